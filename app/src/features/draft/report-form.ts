@@ -1,0 +1,20 @@
+import type { Activity, AnimalGroup, Gear, Setting, Status } from '@tidecall/core/reports/vocabulary';
+import type { DraftPhoto } from '../photos/draft-photo';
+import type { Pin } from '../position/pin';
+
+/** What the reporter has entered so far, exactly as entered. It is stored as JSON. */
+export interface ReportForm {
+  status: Status;
+  setting: Setting | null;
+  group: AnimalGroup | null;
+  gear: Gear | null;
+  speciesId: string | null;
+  count: string;
+  activity: Activity | null;
+  pin: Pin | null;
+  observedAt: string;
+  notes: string;
+  contactName: string;
+  contactPhone: string;
+  photos: DraftPhoto[];
+}

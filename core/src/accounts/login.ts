@@ -1,0 +1,17 @@
+import { parsePhone } from '../phone';
+
+/** A Chinese keyboard types the dots of an address as "。". */
+export function tidyEmail(text: string): string {
+  return text.normalize('NFKC').replaceAll('。', '.').trim().toLowerCase();
+}
+
+/** Many fishers have no e-mail, so their phone number is their login. */
+export function loginOf(account: { email?: string | null; phone: string }): string {
+  return account.email ?? account.phone;
+}
+
+/** A login as typed, in the form that `loginOf` gives. */
+export function tidyLogin(text: string): string {
+  const reading = parsePhone(text);
+  return reading.ok ? reading.phone : tidyEmail(text);
+}

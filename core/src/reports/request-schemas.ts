@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { MAX_NAME_CHARACTERS } from '../accounts/limits';
+import { problem, type FieldProblem } from '../errors';
+import { boundedText, instant, latitude, longitude, phoneOrEmpty, storableString, uuid } from '../field-schemas';
+import { startOfHongKongDay, DAY_MS } from '../time';
+import { MAX_COUNT, MAX_NOTE_CHARACTERS, MAX_PAGE_SIZE, MAX_PHOTOS, MIN_COUNT } from './limits';
+import { REF_CODE_PATTERN, tidyRefCode } from './ref-code';
+import { ACTIVITIES, ANIMAL_GROUPS, PHOTO_KINDS, SETTINGS, STATES, STATUSES, isIncident } from './vocabulary';
+
+const HALF_THE_EQUATOR_M = 20_037_508;
+const pixels = z.int(problem('invalid')).min(1).max(65_535);
+const refCode = z.string(problem('invalid')).overwrite(tidyRefCode).regex(REF_CODE_PATTERN);
+const state = z.enum(STATES, problem('invalid'));
+const status = z.enum(STATUSES, problem('invalid'));
+
+/** A photo that a report announces before its bytes travel. */
+const listedPhotoSchema = z
+  .object({
+    id: uuid,
+    takenAt: instant,
+    lat: latitude.nullable().default(null),
+    lng: longitude.nullable().default(null),
+    locationEstimated: z.boolean().default(false),
+    width: pixels,
+    height: pixels,
+  })
+  .refine(({ lat, lng }) => (lat === null) === (lng === null));
+export type ListedPhoto = z.output<typeof listedPhotoSchema>;
+
+// Runs even when other fields failed, so the form shows every problem at once.
+function incidentNeeds(field: string, error: FieldProblem) {
+  return {
+    path: [field],
+    error,
+    when: ({ value }: { value: unknown }) => z.object({ status }).safeParse(value).success,
+  };
+}
+const isFilled = (value: { length: number } | null) => Boolean(value?.length);
+
+export const submissionSchema = z
+  .object({
+    id: uuid,
+    refCode,
+    revision: z.int32(problem('invalid')).min(1).default(1),
+    status,
+    group: z.enum(ANIMAL_GROUPS, problem('invalid')),
+    speciesId: storableString.max(100, problem('unknown_species')).nullable().default(null),
+    count: z.int(problem('count_out_of_range')).min(MIN_COUNT).max(MAX_COUNT),
+    setting: z.enum(SETTINGS, problem('invalid')),
+    activity: z.enum(ACTIVITIES, problem('invalid')),
+    lat: latitude,
+    lng: longitude,
+    accuracyM: z.number().min(0).max(HALF_THE_EQUATOR_M).nullable().default(null),
+    locationEstimated: z.boolean().default(false),
+    observedAt: instant,
+    notes: boundedText(MAX_NOTE_CHARACTERS).default(''),
+    contactName: boundedText(MAX_NAME_CHARACTERS).default(''),
+    contactPhone: phoneOrEmpty.default(''),
+    photos: z
+      .array(listedPhotoSchema)
+      .max(MAX_PHOTOS, problem('too_many_photos'))
+      .refine((photos) => new Set(photos.map(({ id }) => id)).size === photos.length, problem('duplicate_photo'))
+      .default([]),
+  })
+  .refine((report) => !isIncident(report.status) || isFilled(report.photos), incidentNeeds('photos', 'photo_required'))
+  .refine((report) => !isIncident(report.status) || isFilled(report.contactName), incidentNeeds('contactName', 'required'))
+  .refine((report) => !isIncident(report.status) || isFilled(report.contactPhone), incidentNeeds('contactPhone', 'required'));
+export type Submission = z.output<typeof submissionSchema>;
+
+export const photoUploadSchema = z.object({
+  id: uuid,
+  kind: z.enum(PHOTO_KINDS, problem('invalid')).default('full'),
+});
+
+export const stateMoveSchema = z.object({
+  id: uuid,
+  from: state,
+  to: state,
+  note: boundedText(MAX_NOTE_CHARACTERS).nullish(),
+});
+export type StateMove = z.output<typeof stateMoveSchema>;
+
+function commaList<Item extends z.ZodEnum>(item: Item) {
+  return z
+    .string(problem('invalid'))
+    .describe(`One or more, with commas: ${item.options.join(', ')}`)
+    .transform((text): unknown => text.split(',').map((part) => part.trim().toLowerCase()))
+    .pipe(z.array(item));
+}
+
+/** An instant, or a Hong Kong day read as the instant `intoDayMs` after it begins. */
+function dayOrInstant(intoDayMs: number) {
+  const day = z.iso
+    .date()
+    .transform((date) => new Date(startOfHongKongDay(date).getTime() + intoDayMs).toISOString())
+    .pipe(instant);
+  return z.union([instant, day], problem('invalid'));
+}
+
+/** `from` and `to` are on `observedAt`, both inclusive. */
+export const reportFilterSchema = z.object({
+  state: commaList(state).optional(),
+  status: commaList(status).optional(),
+  from: dayOrInstant(0).optional(),
+  to: dayOrInstant(DAY_MS - 1).optional(),
+  refCode: refCode.optional(),
+});
+export type ReportFilter = z.output<typeof reportFilterSchema>;
+
+export const reportQuerySchema = reportFilterSchema.extend({
+  mine: z.stringbool().optional(),
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
+export type ReportQuery = z.output<typeof reportQuerySchema>;

@@ -16,7 +16,9 @@ export function parsePhone(text: string): PhoneReading {
   const compact = text.normalize('NFKC').replace(SEPARATORS, '');
   if (!/^\+?\d+$/.test(compact)) return { ok: false, reason: 'phone_invalid' };
 
-  const dialled = NEIGHBOUR_WITHOUT_PLUS.test(compact) ? `+${compact}` : compact.replace(/^00/, '+');
+  const dialled = NEIGHBOUR_WITHOUT_PLUS.test(compact)
+    ? `+${compact}`
+    : compact.replace(/^00/, '+');
   const number = parsePhoneNumberFromString(dialled, MAINLAND_MOBILE.test(dialled) ? 'CN' : 'HK');
   const digits = (number?.nationalNumber ?? dialled).length;
   // The library also accepts Hong Kong's short service numbers, which can't reach a person.

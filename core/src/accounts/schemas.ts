@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { problem } from '../errors';
 import { boundedText, phoneOrEmpty, storableString } from '../field-schemas';
 import { LANGUAGES } from '../language';
-import { MAX_NAME_CHARACTERS, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_DIGITS } from './limits';
+import {
+  MAX_NAME_CHARACTERS,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  RESET_CODE_DIGITS,
+} from './limits';
 import { tidyEmail, tidyLogin } from './login';
 
 const MAX_EMAIL_LENGTH = 254;

@@ -15,7 +15,9 @@ export const speciesSchema = z.object({
   idFeatures: translated.describe('One field mark a line'),
   lengthMinM: z.number().positive(),
   lengthMaxM: z.number().positive(),
-  conservationStatus: z.enum(['LC', 'NT', 'VU', 'EN', 'CR', 'DD', 'NE']).describe('IUCN Red List category'),
+  conservationStatus: z
+    .enum(['LC', 'NT', 'VU', 'EN', 'CR', 'DD', 'NE'])
+    .describe('IUCN Red List category'),
   imageKeys: z.array(id),
   lookAlikeIds: z.array(id),
   order: z.int().describe('Species that people really meet come first'),

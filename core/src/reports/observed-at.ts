@@ -1,8 +1,7 @@
 import { FAST_CLOCK_ALLOWANCE_MS, MAX_REPORT_AGE_MS } from './limits';
 
 export type ObservedAtCheck =
-  | { ok: true; observedAt: string }
-  | { ok: false; reason: 'in_future' | 'too_old' };
+  { ok: true; observedAt: string } | { ok: false; reason: 'in_future' | 'too_old' };
 
 /** A time slightly ahead is a fast clock, and becomes `now`. */
 export function checkObservedAt(observedAt: string, now: Date): ObservedAtCheck {

@@ -1,11 +1,27 @@
 import { z } from 'zod';
 import { MAX_NAME_CHARACTERS } from '../accounts/limits';
 import { problem, type FieldProblem } from '../errors';
-import { boundedText, instant, latitude, longitude, phoneOrEmpty, storableString, uuid } from '../field-schemas';
+import {
+  boundedText,
+  instant,
+  latitude,
+  longitude,
+  phoneOrEmpty,
+  storableString,
+  uuid,
+} from '../field-schemas';
 import { startOfHongKongDay, DAY_MS } from '../time';
 import { MAX_COUNT, MAX_NOTE_CHARACTERS, MAX_PAGE_SIZE, MAX_PHOTOS, MIN_COUNT } from './limits';
 import { REF_CODE_PATTERN, tidyRefCode } from './ref-code';
-import { ACTIVITIES, ANIMAL_GROUPS, PHOTO_KINDS, SETTINGS, STATES, STATUSES, isIncident } from './vocabulary';
+import {
+  ACTIVITIES,
+  ANIMAL_GROUPS,
+  PHOTO_KINDS,
+  SETTINGS,
+  STATES,
+  STATUSES,
+  isIncident,
+} from './vocabulary';
 
 const HALF_THE_EQUATOR_M = 20_037_508;
 const pixels = z.int(problem('invalid')).min(1).max(65_535);
@@ -59,12 +75,24 @@ export const submissionSchema = z
     photos: z
       .array(listedPhotoSchema)
       .max(MAX_PHOTOS, problem('too_many_photos'))
-      .refine((photos) => new Set(photos.map(({ id }) => id)).size === photos.length, problem('duplicate_photo'))
+      .refine(
+        (photos) => new Set(photos.map(({ id }) => id)).size === photos.length,
+        problem('duplicate_photo'),
+      )
       .default([]),
   })
-  .refine((report) => !isIncident(report.status) || isFilled(report.photos), incidentNeeds('photos', 'photo_required'))
-  .refine((report) => !isIncident(report.status) || isFilled(report.contactName), incidentNeeds('contactName', 'required'))
-  .refine((report) => !isIncident(report.status) || isFilled(report.contactPhone), incidentNeeds('contactPhone', 'required'));
+  .refine(
+    (report) => !isIncident(report.status) || isFilled(report.photos),
+    incidentNeeds('photos', 'photo_required'),
+  )
+  .refine(
+    (report) => !isIncident(report.status) || isFilled(report.contactName),
+    incidentNeeds('contactName', 'required'),
+  )
+  .refine(
+    (report) => !isIncident(report.status) || isFilled(report.contactPhone),
+    incidentNeeds('contactPhone', 'required'),
+  );
 export type Submission = z.output<typeof submissionSchema>;
 
 export const photoUploadSchema = z.object({

@@ -30,7 +30,8 @@ export function nextReviewerState(state: State): State | undefined {
   return REVIEWER_MOVES[state];
 }
 
-export type MovePlan = { ok: true; steps: Step[] } | { ok: false; reason: 'illegal' | 'out_of_date' };
+export type MovePlan =
+  { ok: true; steps: Step[] } | { ok: false; reason: 'illegal' | 'out_of_date' };
 
 /** The history entries that a reviewer's move writes, given where the report now stands. */
 export function planReviewerMove(current: State, { from, to }: Step): MovePlan {

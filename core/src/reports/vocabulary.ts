@@ -19,7 +19,14 @@ export const ACTIVITIES = ['fishing', 'diving', 'sailing', 'swimming', 'beach', 
 export type Activity = (typeof ACTIVITIES)[number];
 
 /** In the order that a report passes through them. */
-export const STATES = ['draft', 'queued', 'submitted', 'acknowledged', 'responded', 'closed'] as const;
+export const STATES = [
+  'draft',
+  'queued',
+  'submitted',
+  'acknowledged',
+  'responded',
+  'closed',
+] as const;
 export type State = (typeof STATES)[number];
 
 export const PHOTO_KINDS = ['preview', 'full'] as const;

@@ -1,4 +1,10 @@
-import type { Activity, AnimalGroup, Gear, Setting, Status } from '@tidecall/core/reports/vocabulary';
+import type {
+  Activity,
+  AnimalGroup,
+  Gear,
+  Setting,
+  Status,
+} from '@tidecall/core/reports/vocabulary';
 import type { DraftPhoto } from '../photos/draft-photo';
 import type { Pin } from '../position/pin';
 

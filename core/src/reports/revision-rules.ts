@@ -1,0 +1,76 @@
+import type { Coordinates } from '../position/coordinates';
+import { metresBetween } from '../position/distance';
+import { checkObservedAt } from './observed-at';
+import { isAcknowledged } from './state-machine';
+import {
+  STORED_LEVELS,
+  isIncident,
+  type PhotoKind,
+  type State,
+  type Status,
+  type StoredLevel,
+} from './vocabulary';
+
+const REALERT_DISTANCE_M = 500;
+
+export interface StoredRevision {
+  revision: number;
+  state: State;
+  observedAt: string;
+  /** Before a fast clock was corrected, so that an edit can tell whether the time changed. */
+  observedAtAsSent: string;
+}
+
+export type SubmissionPlan =
+  | { action: 'create' | 'revise'; observedAt: string }
+  | { action: 'repeat' }
+  | { action: 'too_late' }
+  | { action: 'bad_time'; reason: 'in_future' | 'too_old' };
+
+/** What `POST /reports` does, given the owner's stored report of that id, if there is one. */
+export function planSubmission(
+  stored: StoredRevision | undefined,
+  sent: { revision: number; observedAt: string },
+  now: Date,
+): SubmissionPlan {
+  if (stored) {
+    if (sent.revision <= stored.revision) return { action: 'repeat' };
+    if (isAcknowledged(stored.state)) return { action: 'too_late' };
+    if ([stored.observedAt, stored.observedAtAsSent].includes(sent.observedAt)) {
+      return { action: 'revise', observedAt: stored.observedAt };
+    }
+  }
+  const time = checkObservedAt(sent.observedAt, now);
+  if (!time.ok) return { action: 'bad_time', reason: time.reason };
+  return { action: stored ? 'revise' : 'create', observedAt: time.observedAt };
+}
+
+/** False for a repeat, and for a preview that arrives after the full photo. */
+export function improvesOn(stored: StoredLevel, upload: PhotoKind): boolean {
+  return STORED_LEVELS.indexOf(upload) > STORED_LEVELS.indexOf(stored);
+}
+
+/** Asked after a record, an edit or a photo is stored. A state never moves back. */
+export function becomesSubmitted(
+  state: State,
+  photos: readonly { stored: StoredLevel }[],
+): boolean {
+  return state === 'queued' && photos.every(({ stored }) => stored === 'full');
+}
+
+export type AlertSubject = Coordinates & { status: Status };
+export type AlertChange = 'new' | 'changed' | 'withdrawn';
+
+/**
+ * What reviewers must hear now. `alerted` is the report as they last heard of it, not its previous
+ * revision, so that small moves of the pin add up. `current` is undefined once it is deleted.
+ */
+export function alertChange(
+  alerted: AlertSubject | undefined,
+  current: AlertSubject | undefined,
+): AlertChange | undefined {
+  if (!current || !isIncident(current.status)) return alerted && 'withdrawn';
+  if (!alerted) return 'new';
+  const moved = metresBetween(alerted, current) > REALERT_DISTANCE_M;
+  return moved || alerted.status !== current.status ? 'changed' : undefined;
+}

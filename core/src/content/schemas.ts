@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { problem } from '../errors';
 import { instant, storableString } from '../field-schemas';
 import { GEARS, SETTINGS, SPECIES_GROUPS, STATUSES } from '../reports/vocabulary';
+import { CONSERVATION_STATUSES, PRESENCES, TIP_KINDS } from './vocabulary';
 
 const id = z.string().regex(/^[\w-]{1,100}$/);
 const words = storableString.trim().min(1).max(2000);
@@ -11,13 +13,14 @@ export const speciesSchema = z.object({
   group: z.enum(SPECIES_GROUPS),
   commonName: translated,
   scientificName: words,
+  otherNames: z.array(words).optional().describe('Further names that a search finds'),
   taxonId: z.int().positive().nullable().describe('WoRMS AphiaID'),
   idFeatures: translated.describe('One field mark a line'),
   lengthMinM: z.number().positive(),
   lengthMaxM: z.number().positive(),
-  conservationStatus: z
-    .enum(['LC', 'NT', 'VU', 'EN', 'CR', 'DD', 'NE'])
-    .describe('IUCN Red List category'),
+  conservationStatus: z.enum(CONSERVATION_STATUSES).describe('IUCN Red List category'),
+  presence: z.enum(PRESENCES).optional(),
+  localNote: translated.optional().describe('Where or when it is seen in Hong Kong'),
   imageKeys: z.array(id),
   lookAlikeIds: z.array(id),
   order: z.int().describe('Species that people really meet come first'),
@@ -28,10 +31,10 @@ export type Species = z.infer<typeof speciesSchema>;
 export const guidanceTipSchema = z.object({
   id,
   status: z.enum(STATUSES),
-  kind: z.enum(['do', 'dont']),
+  kind: z.enum(TIP_KINDS),
   settings: z.array(z.enum(SETTINGS)).min(1),
   groups: z.array(z.enum(SPECIES_GROUPS)).min(1),
-  gears: z.array(z.enum(GEARS)).min(1).optional(),
+  gears: z.array(z.enum(GEARS)).min(1).optional().describe('Narrows it among entangled turtles'),
   text: translated,
   order: z.int(),
 });
@@ -56,8 +59,17 @@ export const contentSchema = z.object({
 export type Content = z.infer<typeof contentSchema>;
 
 /** Ids are unique across the three kinds, so one list names every removal. */
-export const contentChangesSchema = contentSchema.extend({
-  removed: z.array(id),
-  cursor: z.string(),
+export const contentDeltaSchema = contentSchema.extend({ removed: z.array(id) });
+export type ContentDelta = z.infer<typeof contentDeltaSchema>;
+
+const cursor = z.string(problem('invalid')).regex(/^[0-9a-f]{32}$/);
+
+export const contentChangesSchema = contentDeltaSchema.extend({
+  cursor,
+  complete: z.boolean().describe('These are all the records: drop any other that you hold'),
 });
 export type ContentChanges = z.infer<typeof contentChangesSchema>;
+
+export const contentQuerySchema = z.object({
+  since: cursor.or(z.literal('')).optional().describe('The cursor of the last answer'),
+});

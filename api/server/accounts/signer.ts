@@ -1,0 +1,41 @@
+import { createHmac, createSecretKey } from 'node:crypto';
+import { SECOND_MS } from '@tidecall/core/time';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
+
+const ACCESS_TOKEN_SECONDS = 15 * 60;
+
+// Neither kind of token has the other's claims, so neither can pass for the other.
+const accessClaims = z.object({ sid: z.uuid(), exp: z.number() });
+const refreshClaims = z.object({ sessionId: z.uuid(), generation: z.int32() });
+export type RefreshClaims = z.infer<typeof refreshClaims>;
+
+export type Signer = ReturnType<typeof createSigner>;
+
+/** Everything that needs TOKEN_SECRET. */
+export function createSigner(secret: string, clock: () => Date) {
+  const key = createSecretKey(secret, 'utf8');
+  // Callers choose what is digested, so that key must not be the one that signs tokens.
+  const digestKey = createHmac('sha256', key).update('digests').digest();
+  const seconds = () => Math.floor(clock().getTime() / SECOND_MS);
+
+  function read<Claims>(schema: z.ZodType<Claims>, token: string): Claims | undefined {
+    try {
+      return schema.parse(
+        jwt.verify(token, key, { algorithms: ['HS256'], clockTimestamp: seconds() }),
+      );
+    } catch {
+      return undefined;
+    }
+  }
+
+  return {
+    accessToken: (sessionId: string) =>
+      jwt.sign({ sid: sessionId, iat: seconds() }, key, { expiresIn: ACCESS_TOKEN_SECONDS }),
+    readAccessToken: (token: string) => read(accessClaims, token)?.sid,
+    refreshToken: (claims: RefreshClaims) => jwt.sign(claims, key, { noTimestamp: true }),
+    readRefreshToken: (token: string) => read(refreshClaims, token),
+    /** A one-way stand-in for text that must be recognised but not kept. */
+    digest: (text: string) => createHmac('sha256', digestKey).update(text).digest('base64url'),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Logger } from 'pino';
+import { createSigner, type Signer } from './accounts/signer';
+import { openDatabase, type Database } from './db/database';
+import { createRates, type Rates } from './limits/rates';
+import type { Mailer } from './mail/mailer';
+import type { PhotoStore } from './photos/photo-store';
+import type { Settings } from './settings';
+
+/** What an entry point hands in. */
+export interface ServerParts {
+  clock: () => Date;
+  photoStore: PhotoStore;
+  mailer: Mailer;
+  logger: Logger;
+}
+
+export interface ServerContext extends ServerParts {
+  settings: Settings;
+  db: Database;
+  signer: Signer;
+  rates: Rates;
+}
+
+/** Connects to the database and migrates it. End with `closeContext`. */
+export async function openContext(settings: Settings, parts: ServerParts): Promise<ServerContext> {
+  const { db, pool } = await openDatabase(settings.DATABASE_URL, parts.logger);
+  const signer = createSigner(settings.TOKEN_SECRET, parts.clock);
+  return { ...parts, settings, db, signer, rates: createRates(pool, signer) };
+}
+
+export async function closeContext({ db, mailer }: ServerContext): Promise<void> {
+  mailer.close();
+  await db.destroy();
+}

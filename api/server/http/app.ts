@@ -1,0 +1,26 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import type { ServerContext } from '../context';
+import { MAX_JSON_BYTES } from '../limits/sizes';
+import { answerErrors } from '../middleware/answer-errors';
+import { answerHeaders } from '../middleware/answer-headers';
+import { logRequests } from '../middleware/log-requests';
+import { ROUTERS } from '../routes/router-list';
+import { ApiError } from './api-error';
+
+export function createApp(context: ServerContext, middleware: RequestHandler[]): Express {
+  const app = express();
+  app.set('trust proxy', context.settings.TRUST_PROXY).disable('x-powered-by').disable('etag');
+  app.use(
+    ...middleware,
+    logRequests(context.logger),
+    ...answerHeaders,
+    compression(),
+    express.json({ limit: MAX_JSON_BYTES }),
+  );
+  app.use(ROUTERS.map((router) => router(context)));
+  app.use(() => {
+    throw new ApiError('not_found');
+  });
+  return app.use(answerErrors(context.logger));
+}

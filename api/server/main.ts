@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+import { exitWith } from './operator-error';
+import { realParts } from './real-parts';
+import { readSettings } from './settings';
+import { startServer } from './start-server';
+
+async function main() {
+  const settings = readSettings(process.env);
+  const parts = await realParts(settings);
+  const server = await startServer(settings, parts);
+  const stopAsked = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  parts.logger.info({ url: server.url }, 'Listening');
+
+  await stopAsked;
+  parts.logger.info('Finishing the requests in flight');
+  await server.close();
+}
+
+await main().catch(exitWith);

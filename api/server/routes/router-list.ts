@@ -1,0 +1,8 @@
+import type { Router } from 'express';
+import type { ServerContext } from '../context';
+import { healthRouter } from './health';
+
+export const ROUTERS: ((context: ServerContext) => Router)[] = [
+  // In the order that they are tried.
+  healthRouter,
+];

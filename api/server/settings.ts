@@ -1,0 +1,61 @@
+import addressparser from 'nodemailer/lib/addressparser';
+import { z } from 'zod';
+import { OperatorError } from './operator-error';
+
+const MIN_SECRET_LENGTH = 32;
+
+function must(be: string) {
+  return {
+    error: ({ input }: { input?: unknown }) =>
+      input === undefined ? `is not set. It must be ${be}` : `must be ${be}`,
+  };
+}
+
+const proxyAddress = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const trustedProxies = z
+  .string()
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text.split(/[\s,]+/)))
+  .refine(
+    (proxies) => typeof proxies === 'number' || z.array(proxyAddress).safeParse(proxies).success,
+    must('the number of proxies in front of the server, or their addresses'),
+  );
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string(must('an address like postgres://user:password@host:5432/tidecall'))
+    .regex(/^postgres(ql)?:\/\//),
+  TOKEN_SECRET: z
+    .string(must(`${MIN_SECRET_LENGTH} or more random characters`))
+    .min(MIN_SECRET_LENGTH),
+  PHOTO_DIR: z.string(must('the directory that keeps the photos')),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    ...must('an address like smtps://user:password@host:465'),
+  }),
+  MAIL_FROM: z
+    .string(must('a sender like "Tidecall <alerts@example.org>"'))
+    .refine((text) => addressparser(text)[0]?.address?.includes('@')),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(must('a port number')).int().min(0).max(65_535).default(4000),
+  TRUST_PROXY: trustedProxies.default(0),
+});
+export type Settings = z.output<typeof settingsSchema>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`);
+  throw new OperatorError([...faults, 'Every setting is listed in .env.example.'].join('\n'));
+}

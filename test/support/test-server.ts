@@ -1,0 +1,53 @@
+import { createLogger } from '@tidecall/api/server/logger';
+import { realParts } from '@tidecall/api/server/real-parts';
+import { readSettings } from '@tidecall/api/server/settings';
+import { startServer, type EntryParts } from '@tidecall/api/server/start-server';
+import { apiClient } from './api-client';
+import { castOf } from './cast';
+import { createTestSite } from './test-site';
+
+interface TestServerOptions {
+  /** Settings, as the environment would give them. */
+  environment?: Record<string, string>;
+  parts?: Partial<EntryParts>;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server, in this process, on a site of its own. */
+export async function startTestServer({ environment, parts }: TestServerOptions = {}) {
+  const site = await createTestSite();
+  const logs: string[] = [];
+  let aheadMs = 0;
+  const clock = () => new Date(Date.now() + aheadMs);
+
+  async function start() {
+    const settings = readSettings({ ...site.environment, ...environment });
+    const logger = createLogger({ write: (line) => logs.push(line) });
+    return startServer(settings, { ...(await realParts(settings)), clock, logger, ...parts });
+  }
+  const server = await start().catch(async (error) => {
+    await site.close();
+    throw error;
+  });
+
+  return {
+    ...site,
+    url: server.url,
+    context: server.context,
+    logs,
+    clock,
+    /** A caller who is not signed in. */
+    nobody: apiClient(server.url),
+    signUp: castOf(server.url, site.database),
+    /** Moves the server's clock on, and with it waiting jobs and rate windows. */
+    async advanceClock(ms: number) {
+      aheadMs += ms;
+      await site.hurry(ms);
+    },
+    async close() {
+      await server.close();
+      await site.close();
+    },
+  };
+}

@@ -1,4 +1,5 @@
 import type { RequestHandler } from 'express';
+import { loadBundledContent } from './content/load-bundle';
 import { closeContext, openContext, type ServerContext, type ServerParts } from './context';
 import { createApp } from './http/app';
 import { listen } from './http/listen';
@@ -28,6 +29,7 @@ export async function startServer(
   };
 
   try {
+    await loadBundledContent(context.db);
     const worker = await startWorker(context);
     closers.push(() => worker.stop());
     const listener = await listen(createApp(context, middleware), settings);

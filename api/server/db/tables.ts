@@ -1,4 +1,5 @@
 import type { Profile, PushDevice } from '@tidecall/core/accounts/schemas';
+import type { Content } from '@tidecall/core/content/schemas';
 import type { Report, ReportPhoto, StateChange } from '@tidecall/core/reports/answer-schemas';
 import type { StoredLevel } from '@tidecall/core/reports/vocabulary';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
@@ -40,5 +41,8 @@ export interface Tables {
   reports: ReportsTable;
   reportPhotos: ReportPhotosTable;
   stateChanges: StateChangesTable;
+  contentEditions: { cursor: string; content: ColumnType<Content, string, never> };
+  contentState: { cursor: string | null; operatorIds: string[] };
+  knownSpecies: { id: string };
   deletedReports: { reportId: string; userId: string | null };
 }

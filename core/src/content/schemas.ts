@@ -2,9 +2,12 @@ import { z } from 'zod';
 import { problem } from '../errors';
 import { instant, storableString } from '../field-schemas';
 import { GEARS, SETTINGS, SPECIES_GROUPS, STATUSES } from '../reports/vocabulary';
-import { CONSERVATION_STATUSES, PRESENCES, TIP_KINDS } from './vocabulary';
+import { ALL_DAY, CONSERVATION_STATUSES, PRESENCES, TIP_KINDS } from './vocabulary';
 
-const id = z.string().regex(/^[\w-]{1,100}$/);
+const id = z
+  .string()
+  .trim()
+  .regex(/^[\w-]{1,100}$/, 'must be Latin letters, digits, - or _');
 const words = storableString.trim().min(1).max(2000);
 const translated = z.object({ en: words, 'zh-Hant': words, 'zh-Hans': words });
 
@@ -40,13 +43,25 @@ export const guidanceTipSchema = z.object({
 });
 export type GuidanceTip = z.infer<typeof guidanceTipSchema>;
 
+// Not parsePhone: a hotline may be a short code, which is dialled with no country code.
+function tidyHotline(phone: string): string {
+  return phone.normalize('NFKC').replace(/[\s()\u2010-\u2015-]/g, '');
+}
+
+function tidyHours(hours: string): string {
+  return /^0?0:00\W+24:00$/.test(hours.normalize('NFKC')) ? ALL_DAY : hours;
+}
+
 export const responderContactSchema = z.object({
   id,
   region: id,
   name: translated,
-  phone: z.string().regex(/^\+?\d{3,15}$/),
+  phone: z
+    .string()
+    .overwrite(tidyHotline)
+    .regex(/^\+?\d{3,15}$/, 'must be one number to dial, of 3 to 15 digits'),
   appliesTo: z.array(z.enum(STATUSES)).min(1),
-  hours: words,
+  hours: words.overwrite(tidyHours).describe(`Shown as written, except ${ALL_DAY}`),
   updatedAt: instant,
 });
 export type ResponderContact = z.infer<typeof responderContactSchema>;

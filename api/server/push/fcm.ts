@@ -1,0 +1,64 @@
+import { ALERT_CHANNELS } from '@tidecall/core/alerts';
+import { SECOND_MS } from '@tidecall/core/time';
+import { JWT } from 'google-auth-library';
+import { z } from 'zod';
+import { GATEWAY_TIMEOUT_MS, type PushGateway, type PushOutcome } from './gateway';
+
+export const serviceAccountSchema = z.object({
+  project_id: z.string().regex(/^[\w.:-]+$/),
+  client_email: z.string(),
+  private_key: z.string(),
+});
+
+const failureSchema = z.object({
+  error: z.object({
+    status: z.string(),
+    message: z.string().default(''),
+    details: z.array(z.object({ errorCode: z.string().optional() })).default([]),
+  }),
+});
+
+function readFailure(status: number, headers: Headers, body: unknown): PushOutcome {
+  // A proxy's 502 is HTML.
+  const failure = failureSchema.safeParse(body).data?.error;
+  const errorCode = failure?.details.find((detail) => detail.errorCode)?.errorCode;
+  const reason = errorCode ?? failure?.status ?? `status ${status}`;
+  if (reason === 'UNREGISTERED') return { result: 'dead_token' };
+  if (reason === 'INVALID_ARGUMENT' && failure?.message.includes('registration token')) {
+    return { result: 'dead_token' };
+  }
+  if (reason === 'INVALID_ARGUMENT' || reason === 'SENDER_ID_MISMATCH') {
+    return { result: 'refused', reason };
+  }
+  const retryAfterMs = Number(headers.get('retry-after')) * SECOND_MS;
+  if (retryAfterMs > 0) return { result: 'busy', retryAfterMs };
+  throw new Error(`FCM: ${reason}`);
+}
+
+export function createFcmGateway(
+  account: z.infer<typeof serviceAccountSchema>,
+  fetchImplementation: typeof fetch,
+): PushGateway {
+  // A JWT client uses only the key that it is given. GoogleAuth would look for others on the network.
+  const client = new JWT({
+    email: account.client_email,
+    key: account.private_key,
+    scopes: 'https://www.googleapis.com/auth/firebase.messaging',
+    transporterOptions: { fetchImplementation, timeout: GATEWAY_TIMEOUT_MS },
+  });
+
+  return {
+    async send(token, { title, body, urgent, data }) {
+      const channel = urgent ? ALERT_CHANNELS.urgent : ALERT_CHANNELS.ordinary;
+      const android = { priority: 'HIGH', notification: { channel_id: channel } };
+      const answer = await client.request({
+        method: 'POST',
+        url: `https://fcm.googleapis.com/v1/projects/${account.project_id}/messages:send`,
+        data: { message: { token, notification: { title, body }, data, android } },
+        validateStatus: () => true,
+      });
+      if (answer.status === 200) return { result: 'sent' };
+      return readFailure(answer.status, answer.headers, answer.data);
+    },
+  };
+}

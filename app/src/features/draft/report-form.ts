@@ -7,6 +7,7 @@ import type {
 } from '@tidecall/core/reports/vocabulary';
 import type { DraftPhoto } from '../photos/draft-photo';
 import type { Pin } from '../position/pin';
+import type { PinEvidence } from '../position/pin-evidence';
 
 /** What the reporter has entered so far, exactly as entered. It is stored as JSON. */
 export interface ReportForm {
@@ -18,6 +19,7 @@ export interface ReportForm {
   count: string;
   activity: Activity | null;
   pin: Pin | null;
+  pinEvidence: PinEvidence;
   observedAt: string;
   notes: string;
   contactName: string;

@@ -1,7 +1,27 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 
-/** Where the animal was, and how that is known. */
-export interface Pin extends Coordinates {
+export interface Spot extends Coordinates {
   accuracyM: number | null;
+}
+
+/** Where the animal was, and how that is known. */
+export interface Pin extends Spot {
   source: 'fix' | 'photo' | 'hand' | 'typed';
+  /** The report's `locationEstimated`: not measured at the animal when it was seen. */
+  estimated: boolean;
+  /** Placed or agreed to by the reporter, so that nothing else may move it. */
+  confirmed: boolean;
+}
+
+// Satellites do better than this, so a wider fix came from masts, Wi-Fi or an approximate permission.
+const ROUGH_FIX_M = 100;
+
+export function isRough({ accuracyM }: Spot): boolean {
+  return accuracyM === null || accuracyM > ROUGH_FIX_M;
+}
+
+export function pinAt(spot: Spot, source: Pin['source']): Pin {
+  const { lat, lng, accuracyM } = spot;
+  const estimated = source === 'hand' || (source === 'fix' && isRough(spot));
+  return { lat, lng, accuracyM, source, estimated, confirmed: false };
 }

@@ -1,0 +1,23 @@
+import type { Coordinates } from '@tidecall/core/position/coordinates';
+
+export interface Fix extends Coordinates {
+  accuracyM: number | null;
+  /** When it was measured, in milliseconds since 1970. A phone may hand over a very old one. */
+  at: number;
+}
+
+/** `approximate` is granted too, but its fixes are kilometres off. */
+export type LocationPermission = 'unasked' | 'denied' | 'approximate' | 'precise';
+
+export interface Locator {
+  /** Never prompts. */
+  permission(): Promise<LocationPermission>;
+  /** Opens the system's prompt, if the system still shows one. */
+  requestPermission(): Promise<LocationPermission>;
+  /** Whether location is switched on for the whole phone. */
+  isSwitchedOn(): Promise<boolean>;
+  /** Takes the person to where location is switched on. */
+  offerToSwitchOn(): Promise<void>;
+  /** Reports fixes until the returned function is called. It may never report anything. */
+  watch(onFix: (fix: Fix) => void, onFailure: () => void): () => void;
+}

@@ -1,0 +1,131 @@
+import type { ExpoConfig } from 'expo/config';
+import en from './src/locales/en.json';
+import zhHans from './src/locales/zh-Hans.json';
+import zhHant from './src/locales/zh-Hant.json';
+
+const { env } = process;
+const APP_ID = env.TIDECALL_APP_ID ?? 'hk.tidecall.app';
+const FONT_PACKAGE = '@expo-google-fonts/atkinson-hyperlegible-next';
+const FONTS = ['400Regular', '700Bold', '800ExtraBold'].map((cut) => ({
+  path: require.resolve(`${FONT_PACKAGE}/${cut}/AtkinsonHyperlegibleNext_${cut}.ttf`),
+  weight: parseInt(cut),
+}));
+
+/** A build is a release unless it says otherwise, so plain http can't ship by accident. */
+function apiUrl(): string {
+  const address = env.TIDECALL_API_URL?.trim() ?? '';
+  const allowed = env.TIDECALL_BUILD === 'development' ? ['https:', 'http:'] : ['https:'];
+  if (URL.canParse(address) && allowed.includes(new URL(address).protocol))
+    return address.replace(/\/+$/, '');
+  throw new Error(
+    `Set TIDECALL_API_URL to the https address of the Tidecall server (it is ${address ? `"${address}"` : 'not set'}). ` +
+      'Plain http is allowed only with TIDECALL_BUILD=development.',
+  );
+}
+
+function systemTexts({ common, permissions }: typeof en) {
+  return {
+    ios: {
+      CFBundleDisplayName: common.appName,
+      NSCameraUsageDescription: permissions.camera,
+      NSLocationWhenInUseUsageDescription: permissions.location,
+      NSPhotoLibraryUsageDescription: permissions.photos,
+    },
+    android: { app_name: common.appName },
+  };
+}
+
+const mapKeys = { ios: env.GOOGLE_MAPS_IOS_KEY, android: env.GOOGLE_MAPS_ANDROID_KEY };
+
+const config: ExpoConfig = {
+  name: en.common.appName,
+  slug: 'tidecall',
+  scheme: 'tidecall',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: systemTexts(en), 'zh-Hant': systemTexts(zhHant), 'zh-Hans': systemTexts(zhHans) },
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    googleServicesFile: env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#0a79d4',
+    },
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  extra: {
+    apiUrl: apiUrl(),
+    hasGoogleMapsKey: { ios: Boolean(mapKeys.ios), android: Boolean(mapKeys.android) },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0a79d4' }],
+    [
+      'react-native-maps',
+      { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android },
+    ],
+    [
+      'expo-font',
+      {
+        ios: { fonts: FONTS.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Atkinson Hyperlegible Next', fontDefinitions: FONTS }] },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: '#fbfdff',
+        dark: { backgroundColor: '#09131d' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: en.permissions.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: en.permissions.photos,
+        cameraPermission: en.permissions.camera,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: en.permissions.photos,
+        savePhotosPermission: false,
+        isAccessMediaLocationEnabled: true,
+        granularPermissions: ['photo'],
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: en.permissions.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

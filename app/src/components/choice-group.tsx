@@ -1,0 +1,62 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { usePalette } from '../hooks/use-palette';
+import { Field, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  drawing?: (colour: string) => ReactNode;
+}
+
+interface Props<Value> extends FieldProps {
+  choices: readonly Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Puts the picture above the words, three to a row. */
+  tiles?: boolean;
+}
+
+/** One-tap choices, big enough for a wet thumb. They wrap as the text grows. */
+export function ChoiceGroup<Value extends string>({
+  choices,
+  value,
+  onChange,
+  tiles,
+  ...field
+}: Props<Value>) {
+  const palette = usePalette();
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
+        {choices.map((choice) => {
+          const chosen = choice.value === value;
+          const colour = chosen ? 'on-accent' : 'accent';
+          return (
+            <Pressable
+              key={choice.value}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(choice.value)}
+              className={clsx(
+                'min-h-14 max-w-full grow items-center justify-center rounded-2xl border py-2 active:opacity-70',
+                tiles ? 'min-w-[30%] gap-0.5 px-2' : 'min-w-14 flex-row gap-2 px-3',
+                chosen ? 'border-accent bg-accent' : 'border-edge bg-card',
+              )}
+            >
+              {choice.icon && <Icon name={choice.icon} colour={colour} />}
+              {choice.drawing?.(palette[colour])}
+              <Text variant="label" colour={colour} className="shrink text-center">
+                {choice.label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from './button';
+import { Notice } from './notice';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  destructive,
+  busy,
+  error,
+  onConfirm,
+  onClose,
+}: Props) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'alarm' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text>{message}</Text>
+      {error !== undefined && <Notice tone="danger" message={error} />}
+    </Sheet>
+  );
+}

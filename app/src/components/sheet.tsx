@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Heading } from './text';
+import { ThemeScope } from './theme-scope';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays under the thumb while the rest scrolls. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. It fades in, which suits reduced motion too. */
+export function Sheet({ title, onClose, children, footer }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            className="grow"
+            style={{ minHeight: insets.top + 16 }}
+            onPress={onClose}
+          />
+          <View
+            className="shrink rounded-t-3xl border-t border-line bg-card"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center pl-4 pr-1 pt-2">
+              <Heading className="flex-1 text-xl">{title}</Heading>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView
+              className="shrink grow-0"
+              contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+            {footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,47 @@
+:root {
+  --chinese-fonts: 'Noto Sans HK', 'Noto Sans SC';
+  color-scheme: light dark;
+}
+
+:root:lang(zh-Hans) {
+  --chinese-fonts: 'Noto Sans SC', 'Noto Sans HK';
+}
+
+#preview-controls {
+  display: none;
+}
+
+@media (min-width: 600px) {
+  html {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 40px;
+    background: light-dark(#d7e2ee, #222a31);
+  }
+
+  /* Paint containment keeps sheets, which are fixed to the body, inside the frame. */
+  html body {
+    contain: paint;
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 40px);
+    border-radius: 28px;
+    box-shadow:
+      0 0 0 10px #161c22,
+      0 24px 60px rgb(9 19 29 / 40%);
+  }
+
+  #preview-controls {
+    display: grid;
+    gap: 12px;
+    max-width: 240px;
+    font:
+      15px/20px 'Atkinson Hyperlegible Next',
+      sans-serif;
+  }
+
+  #preview-controls a {
+    text-decoration: underline;
+  }
+}

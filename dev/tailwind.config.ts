@@ -1,0 +1,10 @@
+import phone from '../app/tailwind.config';
+
+// A phone falls back to its own Chinese font; a laptop may have none.
+export default {
+  ...phone,
+  theme: {
+    ...phone.theme,
+    fontFamily: { sans: [...phone.theme.fontFamily.sans, 'var(--chinese-fonts)', 'sans-serif'] },
+  },
+};

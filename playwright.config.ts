@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/journeys',
+  testMatch: '**/*.journey.ts',
+  globalSetup: './test/journeys/support/global-setup.ts',
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

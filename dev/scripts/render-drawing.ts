@@ -10,10 +10,10 @@ function element(
   return `<${name}${given.map(([key, value]) => ` ${key}="${value}"`).join('')}>${children.join('')}</${name}>`;
 }
 
-function gradientMarkup({ from: [x1, y1], to: [x2, y2], stops }: Gradient, id: string): string {
+function gradientMarkup({ axis, stops }: Gradient, id: string): string {
   return element(
-    'linearGradient',
-    { id, gradientUnits: 'userSpaceOnUse', x1, y1, x2, y2 },
+    axis ? 'linearGradient' : 'radialGradient',
+    { id, gradientUnits: 'userSpaceOnUse', ...(axis ?? { cx: 0, cy: 0, r: 100 }) },
     ...stops.map(([offset, color, opacity]) =>
       element('stop', { offset, 'stop-color': color, 'stop-opacity': opacity }),
     ),

@@ -1,29 +1,42 @@
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import { ClipPath, Defs, G, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
+import {
+  ClipPath,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+  Svg,
+} from 'react-native-svg';
 
-import type { Drawing, Group, Shape } from './drawing';
+import type { Drawing, Gradient, Group, Shape } from './drawing';
+
+function GradientView({ gradient, id }: { gradient: Gradient; id: string }) {
+  const stops = gradient.stops.map(([offset, color, opacity = 1]) => (
+    <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
+  ));
+  return (
+    <Defs>
+      {gradient.axis ? (
+        <LinearGradient id={id} gradientUnits="userSpaceOnUse" {...gradient.axis}>
+          {stops}
+        </LinearGradient>
+      ) : (
+        <RadialGradient id={id} gradientUnits="userSpaceOnUse" cx="0" cy="0" fx="0" fy="0" r="100">
+          {stops}
+        </RadialGradient>
+      )}
+    </Defs>
+  );
+}
 
 function ShapeView({ shape, id }: { shape: Shape; id: string }) {
   const { d, fill = 'none', stroke, width, opacity, holes } = shape;
   return (
     <>
-      {typeof fill !== 'string' && (
-        <Defs>
-          <LinearGradient
-            id={id}
-            gradientUnits="userSpaceOnUse"
-            x1={fill.from[0]}
-            y1={fill.from[1]}
-            x2={fill.to[0]}
-            y2={fill.to[1]}
-          >
-            {fill.stops.map(([offset, color, stopOpacity = 1]) => (
-              <Stop key={offset} offset={offset} stopColor={color} stopOpacity={stopOpacity} />
-            ))}
-          </LinearGradient>
-        </Defs>
-      )}
+      {typeof fill !== 'string' && <GradientView gradient={fill} id={id} />}
       <Path
         d={d}
         fill={typeof fill === 'string' ? fill : `url(#${id})`}

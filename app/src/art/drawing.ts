@@ -1,9 +1,8 @@
 export type Point = readonly [x: number, y: number];
 
-/** A linear gradient, in the coordinates of the shape that it fills. */
 export interface Gradient {
-  from: Point;
-  to: Point;
+  /** In the coordinates of the filled shape. With none, it spreads from the origin to radius 100. */
+  axis?: { x1: number; y1: number; x2: number; y2: number };
   stops: readonly (readonly [offset: number, color: string, opacity?: number])[];
 }
 
@@ -48,20 +47,21 @@ export function placed(transform: string, ...layers: Layer[]): Group {
   return { transform, layers };
 }
 
+export function ramp([x1, y1]: Point, [x2, y2]: Point, ...stops: Gradient['stops']): Gradient {
+  return { axis: { x1, y1, x2, y2 }, stops };
+}
+
 export function blend(from: Point, to: Point, ...colors: string[]): Gradient {
-  return { from, to, stops: colors.map((color, index) => [index / (colors.length - 1), color]) };
+  return ramp(
+    from,
+    to,
+    ...colors.map((color, index) => [index / (colors.length - 1), color] as const),
+  );
 }
 
 /** Full colour at `from`, clear at `to`. */
 export function fade(from: Point, to: Point, color: string): Gradient {
-  return {
-    from,
-    to,
-    stops: [
-      [0, color, 1],
-      [1, color, 0],
-    ],
-  };
+  return ramp(from, to, [0, color, 1], [1, color, 0]);
 }
 
 export function oval(x: number, y: number, rx: number, ry = rx): string {

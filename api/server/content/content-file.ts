@@ -61,7 +61,7 @@ export function readContentFile(bytes: Uint8Array): Content {
   }
   const file = decode(bytes);
   const { data, error } = fileSchema.safeParse(file, {
-    error: ({ input }) => (input === undefined || input === '' ? 'is missing' : undefined),
+    error: ({ input }) => (input === undefined || input === '' ? 'required' : undefined),
   });
   if (error) throw refusal(error.issues.map((issue) => describe(file, issue)));
   const problems = inconsistenciesOf(data);

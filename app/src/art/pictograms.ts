@@ -23,6 +23,9 @@ const waves = (x: number, y: number, count: number) =>
 const BEACHED_DOLPHIN =
   'M97 65C94 63 91 62 88 61.5C86 52 75 48 61 49C56 42 49 39 41 40C44 43 45 47 44 51C34 51 26 46 22 36C26 32 28 25 26 18C23 23 19 25 16 29C12 28 7 29 1 27C4 34 9 37 15 38C17 58 32 75 56 74C70 73.5 85 71 95 69C98 68.5 98.5 66 97 65Z';
 
+const UPTURNED_DOLPHIN =
+  'M98 45L88 50C88 61 77 68 60 68C55 77 46 81 35 80C40 76 42 72 41 66C31 63 24 57 18 53C14 58 8 61 1 60C4 56 6 53 9 50C7 46 5 43 4 38C11 39 16 42 19 46C30 45 42 38 57 37C56 31 53 25 50 20Q50 17 54 18C62 21 68 29 70 37C79 38 87 41 96 40C100 40 100.5 44 98 45Z';
+
 const SHELL_IN_MESH = [
   'M50 39L63 52L50 65L37 52Z',
   'M42.5 27.3Q50 24.7 57.5 27.3L50 34.5Z',
@@ -55,17 +58,17 @@ export const STATUS_PICTOGRAMS: Record<Status, Drawing> = {
   ),
   injured: pictogram(
     placed(
-      'translate(0 23)',
+      'translate(0 21)',
       stencil(
         LEVEL_DOLPHIN,
-        oval(80, 50, 2.3),
-        'M42 44Q43 51 36 55Q36 48 42 44ZM54 41Q55 52 46 58Q46 48 54 41ZM66 41Q67 52 58 58Q58 48 66 41Z',
+        oval(78, 50, 2.3),
+        'M52 39Q53 49 44 54Q44 45 52 39ZM64 39Q65 49 56 54Q56 45 64 39Z',
       ),
     ),
     placed(
-      'translate(70 27) rotate(-38)',
+      'translate(72 25) rotate(-32)',
       stencil(
-        box(-28, -11, 56, 22, 11),
+        box(-27, -11, 54, 22, 11),
         box(-10, -7.5, 20, 15, 2),
         oval(-4, -3, 1.8),
         oval(4, -3, 1.8),
@@ -76,9 +79,8 @@ export const STATUS_PICTOGRAMS: Record<Status, Drawing> = {
   ),
   entangled: pictogram(line(NET, INK, 2.6, SECONDARY), stencil(TURTLE_LIMBS, ...SHELL_IN_MESH)),
   dead: pictogram(
-    placed('translate(0 92) scale(1 -1)', stencil(LEVEL_DOLPHIN, box(74, 48.5, 9, 2.8, 1.4))),
-    line('M6 77H94', INK, 6, SECONDARY),
-    line('M26 90H74', INK, 6, SECONDARY),
+    stencil(UPTURNED_DOLPHIN, 'M76 51.5l3-3l2 2l-3 3l3 3l-2 2l-3-3l-3 3l-2-2l3-3l-3-3l2-2Z'),
+    line('M6 77H24M66 77H94M22 91H78', INK, 6, SECONDARY),
   ),
 };
 

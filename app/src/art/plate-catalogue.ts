@@ -28,7 +28,7 @@ import { indoPacificBottlenose } from './plates/tursiops-aduncus';
 import { commonBottlenose } from './plates/tursiops-truncatus';
 import { SILHOUETTES } from './silhouettes';
 
-const PLATES = new Map<string, Drawing>([
+const PLATES = new Map<string, () => Drawing>([
   ['balaenoptera-edeni', brydesWhale],
   ['balaenoptera-omurai', omurasWhale],
   ['caretta-caretta', loggerheadTurtle],
@@ -56,6 +56,12 @@ const PLATES = new Map<string, Drawing>([
   ['tursiops-truncatus', commonBottlenose],
 ]);
 
+// A plate has thousands of computed points, so each is drawn when first shown, not at launch.
+const drawn = new Map<string, Drawing>();
+
 export function plateFor(speciesId: string, group: SpeciesGroup): Drawing {
-  return PLATES.get(speciesId) ?? SILHOUETTES[group];
+  const plate = drawn.get(speciesId) ?? PLATES.get(speciesId)?.();
+  if (!plate) return SILHOUETTES[group];
+  drawn.set(speciesId, plate);
+  return plate;
 }

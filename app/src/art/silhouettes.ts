@@ -9,6 +9,6 @@ function silhouette(d: string, transform: string): Drawing {
 
 /** For a species with no plate. Plainly a symbol, so that nobody reads field marks into it. */
 export const SILHOUETTES: Record<SpeciesGroup, Drawing> = {
-  cetacean: silhouette(LEVEL_DOLPHIN, 'translate(330 -10) scale(-2.6 2.2)'),
+  cetacean: silhouette(LEVEL_DOLPHIN, 'translate(330 -28) scale(-2.6 2.5)'),
   turtle: silhouette(TURTLE_LIMBS + TURTLE_SHELL, 'translate(122 180) rotate(-90) scale(1.6)'),
 };

@@ -89,11 +89,12 @@ function marginalScutes({ serration = 0 }: Carapace): Point[][] {
   const span = 180 / MARGINALS;
   const near = times(MARGINALS, (index) => {
     const [from, to] = [index * span, (index + 1) * span];
-    const jut = serration * Math.min(1, Math.max(0, (index - 3) / 4));
+    // The shell is longer than it is wide, so the same jut would look longer towards the tail.
+    const jut = index < 5 ? 0 : serration * (0.45 + 0.55 * polar(to, 1)[1]);
     return [
       polar(from, 1),
       polar(from + span / 2, 1.005 + jut / 2),
-      polar(Math.min(177, to + jut * 25), 1 + jut),
+      polar(Math.min(180 - jut * 30, to + jut * 10), 1 + jut),
       ...arc(to, from, INNER_RIM - 0.02, 2),
     ];
   });
@@ -150,8 +151,8 @@ export function carapace(shell: Carapace): Layer {
     return [
       ...(overlap ? [placed('translate(2.4 1)', patch(d, OUTLINE, 0.6))] : []),
       patch(d, horn),
-      ...rays.map((color, ray) => patch(streaks(shell, corners, index * 5 + ray), color, 0.6)),
-      line(d, colors.seam, 1.3),
+      ...rays.map((color, ray) => patch(streaks(shell, corners, index * 5 + ray), color, 0.5)),
+      line(d, colors.seam, 1.2),
     ];
   });
 

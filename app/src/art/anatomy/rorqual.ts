@@ -1,4 +1,4 @@
-import { type Layer, line, patch, placed, type Point, ramp } from '../drawing';
+import { type Layer, line, oval, patch, placed, type Point, ramp } from '../drawing';
 import { OUTLINE, sliver, times } from './brushes';
 
 /** Throat grooves, fanning out below the one that runs from `chin` to `end`. */
@@ -26,6 +26,7 @@ export function headFromAbove(color: string, ridges: string, ...marks: Layer[]):
     line(ROSTRUM, OUTLINE, 0.7, 0.7),
     placed('translate(0 1)', line(ridges, OUTLINE, 1.8, 0.6)),
     line(ridges, '#dbe5ec', 1.5),
+    patch(oval(79, -19.5, 2.4, 1.4) + oval(79, 19.5, 2.4, 1.4), OUTLINE),
     line('M64-1.2l7-2M64 1.2l7 2', OUTLINE, 1.4),
   );
 }

@@ -15,10 +15,7 @@ import { type Carapace, carapace } from './carapace';
 const FORE_FLIPPER =
   'M-13-8C-20 8-20 27-6 40C14 57 56 66 92 61C96 60 95 58 91 56C66 47 40 38 24 24C18 16 18 4 18-8Z';
 const HIND_FLIPPER = 'M-14-6C-10 14 8 32 34 35C46 36 54 31 52 24C46 8 28-4 12-14Z';
-const CLAWS = ['M6 47l1 9l6-5Z', 'M23 54l3 8l5-5Z'];
-const FORE_SCALES = scales([36, 28, 60, 42], 9);
-const HIND_SCALES = scales([20, 12, 36, 28], 8);
-const CHEEK_SCALES = scales([62, 94, 44, 36], 10);
+const CLAWS = ['M6 47q1 6 6 8l0-5Z', 'M23 54q2 5 7 7l-1-5Z'];
 
 interface Skin {
   scale: string;
@@ -35,7 +32,7 @@ interface Head {
   beakColor: string;
   mouth: string;
   eye: Point;
-  /** A second view, snout up and centred on 0, 0, to count the scales between the eyes. */
+  /** A second view, to count the scales between the eyes. */
   fromAbove: { halfWidth: number; snout: number; prefrontalPairs: 1 | 2 };
 }
 
@@ -82,7 +79,10 @@ function headInProfile(
       ),
       {
         clip: scaled,
-        layers: [patch(scaled, skin.scale), line(CHEEK_SCALES + scaled, skin.seam, 1.1)],
+        layers: [
+          patch(scaled, skin.scale),
+          line(scales([60, 94, 46, 36], 12) + scaled, skin.seam, 1.1),
+        ],
       },
       { d: beak, fill: beakColor, stroke: skin.seam, width: 0.8 },
       glow([58, 84, 26, 8], '#ffffff', 0.2, -10),
@@ -93,30 +93,42 @@ function headInProfile(
   ];
 }
 
-function headFromAbove(
-  { halfWidth: w, snout, prefrontalPairs }: Head['fromAbove'],
-  skin: Skin,
-): Layer {
-  const outline = `M${-w * 0.8} 32C${-w * 1.2} 12 ${-w} -4 -4 ${2 - snout}Q0 ${-1 - snout} 4 ${2 - snout}C${w} -4 ${w * 1.2} 12 ${w * 0.8} 32Z`;
+function headFromAbove({ fromAbove, beakColor }: Head, skin: Skin): Layer {
+  const { halfWidth: w, snout, prefrontalPairs } = fromAbove;
+  const outline = `M${-snout} -2C${-snout + 6} ${-w * 0.6} -2 ${-w} 12 ${-w}Q22 ${-w} 34 ${-w * 0.6}V${w * 0.6}Q22 ${w} 12 ${w}C-2 ${w} ${-snout + 6} ${w * 0.6} ${-snout} 2Z`;
+  const lens = oval(0, 0, 28);
+  const prefrontals =
+    prefrontalPairs === 1
+      ? 'M-12 0Q-13-5-7-6L2-7Q6-4 4 0Z'
+      : 'M-12 0Q-13-4-5-6L-4 0ZM-4 0L-5-6L2-7Q6-4 4 0Z';
+  const side: Layer[] = [
+    { d: oval(-1, -w * 0.76, 4, 2.2), fill: '#17130f', stroke: skin.seam, width: 0.6 },
+    { d: prefrontals, fill: '#f6e3a6', stroke: '#3a2a1a', width: 0.9 },
+  ];
   return placed(
-    'translate(42 160)',
-    patch(outline, ramp([0, 20], [0, 32], [0, skin.scale], [1, skin.scale, 0])),
-    line('M-4 6L-7 13L-5 22H5L7 13L4 6M-7 13H7M-7 13l-7 2M7 13l7 2', skin.seam, 0.7, 0.7),
+    'translate(58 164)',
+    patch(lens, '#ffffff', 0.7),
     {
-      d: oval(-w * 0.72, 1, 2.2, 4) + oval(w * 0.72, 1, 2.2, 4),
-      fill: '#17130f',
-      stroke: skin.seam,
-      width: 0.6,
+      clip: lens,
+      layers: [
+        form(
+          outline,
+          patch(outline, skin.scale),
+          line(scales([22, 0, 19, 26], 9), skin.seam, 0.7),
+          patch(oval(-snout - 4, 0, snout - 9, 16), beakColor),
+        ),
+        ...side,
+        placed('scale(1 -1)', ...side),
+      ],
     },
-    patch('M0-10L4.5-9L7-2L6.5 5L0 7L-6.5 5L-7-2L-4.5-9Z', '#f6e3a6'),
-    line(prefrontalPairs === 1 ? 'M0-10V7' : 'M0-10V7M-7-2H7', '#3a2a1a', 1.1),
+    line(lens, OUTLINE, 0.6, 0.4),
   );
 }
 
 /** A hard-shelled turtle from the side and a little above, so that its scutes can be counted. */
 export function turtle({ shell, skin, head, claws }: Turtle): Drawing {
-  const fore = flipper(FORE_FLIPPER, FORE_SCALES, skin);
-  const hind = flipper(HIND_FLIPPER, HIND_SCALES, skin);
+  const fore = flipper(FORE_FLIPPER, scales([36, 28, 60, 42], 9), skin);
+  const hind = flipper(HIND_FLIPPER, scales([20, 12, 36, 28], 8), skin);
   return plate(
     placed(
       'translate(140 70) rotate(-14) scale(0.7 -0.78)',
@@ -132,6 +144,6 @@ export function turtle({ shell, skin, head, claws }: Turtle): Drawing {
       fore,
     ),
     carapace(shell),
-    headFromAbove(head.fromAbove, skin),
+    headFromAbove(head, skin),
   );
 }

@@ -21,35 +21,37 @@ const RIDGES = [
 const HIDE = '#232a33';
 const PALE = '#e6ecef';
 
-const foreFlipper = form(
-  FORE_FLIPPER,
-  patch(FORE_FLIPPER, HIDE),
-  glow([24, 36, 54, 10], '#ffffff', 0.16, 28),
-  spots([44, 36, 88, 36], 200, 1.9, PALE),
-);
+const foreFlipper = () =>
+  form(
+    FORE_FLIPPER,
+    patch(FORE_FLIPPER, HIDE),
+    glow([24, 36, 54, 10], '#ffffff', 0.16, 28),
+    spots([44, 36, 88, 36], 200, 1.9, PALE),
+  );
 
 /** No scutes: a black, white-spotted hide with ridges that meet in a point, and huge flippers. */
-export const leatherbackTurtle = plate(
-  placed('translate(130 60) rotate(-4) scale(0.72 -0.7)', foreFlipper),
-  form(HIND_FLIPPER, patch(HIND_FLIPPER, HIDE), spots([314, 140, 32, 20], 46, 1.8, PALE)),
-  form(
-    HEAD,
-    patch(HEAD, blend([70, 78], [66, 128], HIDE, '#39424d', '#a9aeb4')),
-    spots([76, 104, 58, 30], 150, 2.2, PALE),
-    glow([60, 78, 10, 5], '#eeb0b8', 1),
-    glow([118, 100, 18, 44], OUTLINE, 0.5),
-  ),
-  // The upper jaw has a tooth-like cusp between two notches.
-  line('M25 104l3-2l4 6l4-6C44 105 54 108 64 105', '#b8c0c7', 2.2, 0.7),
-  line('M25 104l3-2l4 6l4-6C44 105 54 108 64 105', OUTLINE, 1.1),
-  turtleEye([46, 91]),
-  placed('translate(134 124)', foreFlipper),
-  form(
-    SHELL,
-    patch(SHELL, blend([0, 42], [0, 144], HIDE, '#3d4855', '#2c343f', '#1a2027')),
-    placed('translate(0 -4)', line(RIDGES, '#ffffff', 8, 0.07)),
-    placed('translate(0 3)', line(RIDGES, '#0a0d11', 5, 0.45)),
-    spots([220, 96, 130, 52], 340, 1.7, PALE, 0.6),
-    line(RIDGES, '#b3bfc9', 1.7, 0.9),
-  ),
-);
+export const leatherbackTurtle = () =>
+  plate(
+    placed('translate(130 62) rotate(-2) scale(0.74 -0.66)', foreFlipper()),
+    form(HIND_FLIPPER, patch(HIND_FLIPPER, HIDE), spots([314, 140, 32, 20], 46, 1.8, PALE)),
+    form(
+      HEAD,
+      patch(HEAD, blend([70, 78], [66, 128], HIDE, '#39424d', '#a9aeb4')),
+      spots([76, 104, 58, 30], 150, 2.2, PALE),
+      glow([60, 78, 10, 5], '#eeb0b8', 1),
+      glow([118, 100, 18, 44], OUTLINE, 0.5),
+    ),
+    // The upper jaw has a tooth-like cusp between two notches.
+    line('M25 104l3-2l4 6l4-6C44 105 54 108 64 105', '#b8c0c7', 2.2, 0.7),
+    line('M25 104l3-2l4 6l4-6C44 105 54 108 64 105', OUTLINE, 1.1),
+    turtleEye([46, 91]),
+    placed('translate(134 122) rotate(-1)', foreFlipper()),
+    form(
+      SHELL,
+      patch(SHELL, blend([0, 42], [0, 144], HIDE, '#3d4855', '#2c343f', '#1a2027')),
+      placed('translate(0 -4)', line(RIDGES, '#ffffff', 8, 0.07)),
+      placed('translate(0 3)', line(RIDGES, '#0a0d11', 5, 0.45)),
+      spots([220, 96, 130, 52], 340, 1.7, PALE, 0.6),
+      line(RIDGES, '#b3bfc9', 1.7, 0.9),
+    ),
+  );

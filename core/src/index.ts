@@ -1,0 +1,2 @@
+export { parsePhone } from './phone';
+export { parsePosition } from './position/parse-position';

@@ -1,0 +1,200 @@
+import { describe, expect, it } from 'vitest';
+import { parsePosition } from '../index';
+import { readPosition } from './parse-position';
+
+function expectPosition(text: string, lat: number, lng: number) {
+  expect(parsePosition(text)).toEqual({
+    ok: true,
+    lat: expect.closeTo(lat, 7),
+    lng: expect.closeTo(lng, 7),
+  });
+}
+
+const SPELLINGS = {
+  'decimal degrees': [
+    '22.175, 114.125',
+    '22.175 114.125',
+    '22.175,114.125',
+    '22.175/114.125',
+    '(22.1750000, 114.1250000)',
+    '[22.175; 114.125]',
+    '22,175 114,125',
+    '22,175, 114,125',
+    '22,175,114,125',
+    '22,175;114,125',
+    '+22.175 +114.125',
+    '22.175 - 114.125',
+    '22.175°N, 114.125°E',
+    '22.175° N 114.125° E',
+    '22.175N114.125E',
+    'N22.175 114.125E',
+    '22.175N 114.125',
+    '114.125E 22.175N',
+    '22.175 north 114.125 east',
+    'Lat: 22.175 Lon: 114.125',
+    'Longitude=114.125, Latitude=22.175',
+    'Lat. 22.175 N\r\nLong. 114.125 E',
+    'Lat/Long: 22.175, 114.125',
+    '{"lat": 22.175, "lng": 114.125}',
+    '\uFEFF \u202A22.175,\u00A0114.125\u202C\n',
+    '22.175\t114.125',
+    '"22.175, 114.125"',
+  ],
+  'degrees and minutes': [
+    "22°10.500'N 114°07.500'E",
+    "N22°10.500' E114°07.500'",
+    'N 22° 10.500′  E 114° 07.500′',
+    '22 10.5 n 114 07.5 e',
+    'n 22 10.5 e 114 7.5',
+    '22-10.5N 114-07.5E',
+    '22 10.500 114 07.500',
+    '22 10.5, 114 7.5',
+    "22°10,5'N 114°07,5'E",
+    '22º10.5´N 114˚07.5`E',
+    "22⁰10.5'N 114⁰07.5'E",
+    '22*10.5N 114*07.5E',
+    "22°10'.5N 114°07'.5E",
+    "22°10.5'N-114°07.5'E",
+    "22°10.5'N – 114°07.5'E",
+    "22°10.5'114°07.5'",
+    '22 deg 10.5 min N, 114 degrees 7.5 minutes E',
+    '2210.500,N,11407.500,E',
+    '2210.5N 11407.5E',
+    "22.175°N 114°07.5'E",
+  ],
+  seconds: [
+    `22°10'30"N 114°07'30"E`,
+    '22°10’30”N 114°7’30”E',
+    '22°10′30.0″N 114°07′30.0″E',
+    "22°10'30''N 114°07'30''E",
+    '22 10 30 114 07 30',
+    '22:10:30N 114:07:30E',
+    '22-10-30N 114-07-30E',
+    '22d10m30sN 114d07m30sE',
+    '221030N 1140730E',
+  ],
+  Chinese: [
+    '22.175，114.125',
+    '２２．１７５，１１４．１２５',
+    '22。175、114。125',
+    '北緯22度10.5分 東經114度7.5分',
+    '北纬22度10分30秒，东经114度7分30秒',
+    '東經114度7點5分北緯22度10點5分',
+    '緯度：22.175　經度：114.125',
+    '经纬度：22.175,114.125',
+    '北22.175 東114.125',
+    'Ｎ２２°１０．５＇ Ｅ１１４°０７．５＇',
+  ],
+  links: [
+    'geo:22.175,114.125',
+    'geo: 22.175, 114.125',
+    'geo:22.175,114.125,12;u=35',
+    'geo:0,0?q=22.175,114.125(Dolphin)',
+    'https://maps.google.com/?q=22.175,114.125',
+    'https://maps.google.com/maps?q=22.175%2C114.125&z=17',
+    'https://www.google.com/maps/search/?api=1&query=22.175,+114.125',
+    'https://www.google.com/maps/@22.175,114.125,15z',
+    'https://www.google.com/maps/place/Lamma/@22.2,114.1,13z/data=!4m2!3d22.175!4d114.125',
+    "https://www.google.com/maps/place/22%C2%B010'30.0%22N+114%C2%B007'30.0%22E/@22.2,114.1,13z",
+    'https://maps.apple.com/?ll=22.175,114.125&q=Dropped%20Pin',
+    'https://www.openstreetmap.org/?mlat=22.175&mlon=114.125#map=12/22.3/114.2',
+  ],
+  messages: [
+    "It's at 22.175, 114.125. Please hurry!",
+    '[14:32, 7/1/2027] Ken: 3 dolphins at 22.175, 114.125',
+    "[7/1, 14:32] Ken: 22°10.5'N 114°07.5'E, seen 5 mins ago",
+    '22.175, 114.125 south west of Lamma',
+    '22.175, 114.125 (±5m)',
+    '有2條海豚在22.175,114.125附近',
+    '📍22.175, 114.125',
+    '22.175, 114.125 分流對出',
+    '22.175, 114.125 https://maps.google.com/?q=22.175,114.125',
+    '22.175, 114.125 https://maps.app.goo.gl/a1B2',
+  ],
+};
+
+const REFUSALS = {
+  no_position: ['', '  ', 'near Lamma', '3 dolphins', 'NaN, Infinity'],
+  swapped: ['114.125, 22.175', '114.125N 22.175E', '114 07.5 22 10.5'],
+  longitude_missing: ['22.175', '22,175', '22 10.5', "22°10.5'N", '22 10 30'],
+  latitude_missing: ['114.125', "E114°07.5'"],
+  minutes_out_of_range: ["22°70.5'N 114°07.5'E", '22 10.5 114 60.0'],
+  seconds_out_of_range: [`22°10'60"N 114°07'30"E`, '22 10 050 114 07 030'],
+  two_latitudes: ['22.175N 114.125N', '22.175N 14.125S'],
+  two_longitudes: ['22.175E 114.125E'],
+  longitude_out_of_range: ['22.175, 194.125'],
+  latitude_out_of_range: ['122.175, 114.125'],
+  several_positions: ['from 22.175, 114.125 to 22.2, 114.2'],
+  link_without_position: [
+    'https://maps.app.goo.gl/a1B2',
+    'geo:0,0?q=Tai+O',
+    'https://maps.google.com/?q=22.175,114.1%3',
+  ],
+  shifted_link: [
+    'https://uri.amap.com/marker?position=114.125,22.175',
+    'https://api.map.baidu.com/marker?location=22.175,114.125',
+  ],
+  too_long: ['2'.repeat(2001)],
+  unclear: [
+    '22.175, 114.1O5',
+    'Z2.175, 114.125',
+    '22.175, 114.1_25',
+    '22.175, 114.1 25',
+    '22.175 114 12',
+    '22. 17, 114. 12',
+    '22.10.500 114.07.500',
+    '22,17,114,12',
+    '22.175-114.125',
+    '-22.175N 114.125E',
+    '22.175, 114.125 west',
+    '22.175 E 14.125',
+    '22.175, 114.125, 22.2',
+    "22°10.5'N 114° and 7.5'E",
+    '北緯22度10分 東經114度7分半',
+    '負8.5, 115.25',
+    '- 22.175, 114.125',
+  ],
+};
+
+describe('parsePosition', () => {
+  describe.each(Object.entries(SPELLINGS))('%s', (_kind, texts) => {
+    it.each(texts)('reads %j', (text) => expectPosition(text, 22.175, 114.125));
+  });
+
+  it.each([
+    ['22.2, 114.12500', 22.2, 114.125],
+    ['-8.5, 115.25', -8.5, 115.25],
+    ['−8.5 −34.875', -8.5, -34.875],
+    ["8°30'S 34°52.5'W", -8.5, -34.875],
+    ["-0°30' -0°15'", -0.5, -0.25],
+    ['8d30m0S 34d52m30W', -8.5, -34.875],
+    ['南緯8度30分 西經34度52.5分', -8.5, -34.875],
+    ['22, 114', 22, 114],
+  ])('reads %j', expectPosition);
+
+  it('never takes decimal degrees for minutes', () => {
+    for (const text of ['22.25 114.25', "22°15.000' 114°15.000'", `22°15'00" 114°15'00"`]) {
+      expectPosition(text, 22.25, 114.25);
+    }
+  });
+
+  describe.each(Object.entries(REFUSALS))('%s', (reason, texts) => {
+    it.each(texts)('refuses %j', (text) =>
+      expect(parsePosition(text)).toEqual({ ok: false, reason }),
+    );
+  });
+});
+
+describe('readPosition', () => {
+  it('offers the other order of a swapped pair', () => {
+    expect(readPosition('114.125, 22.175').ifSwapped).toMatchObject({ lat: 22.175, lng: 114.125 });
+  });
+
+  it.each([
+    ["22°10.500'N 114°07.500'E", 10],
+    ['22.175, 114.125', 79],
+    ['22.2, 114.1', 7872],
+  ])('claims no more accuracy than the digits of %j give', (text, accuracyM) => {
+    expect(readPosition(text).position.accuracyM).toBe(accuracyM);
+  });
+});

@@ -6,13 +6,15 @@ export interface PhotoEvidence {
   origin: 'camera' | 'library';
   /** From a picked photo's metadata, or the phone's fix at the shutter. */
   gps: Spot | null;
+  /** Whether its GPS may set the pin unasked. */
+  setsPin: boolean;
 }
 
 /** All that a draft knows about where the animal was. The pin is worked out from it. */
 export interface PinEvidence {
   /** In milliseconds since 1970. */
   begunAt: number;
-  /** The first fix, sharpened. Its time stays that of the first. */
+  /** The first fix, sharpened. */
   fix: Fix | null;
   /** A sharper fix that came too late, or from too far away, to be taken on trust. */
   rivalFix: Fix | null;

@@ -23,5 +23,12 @@ export function isRough({ accuracyM }: Spot): boolean {
 export function pinAt(spot: Spot, source: Pin['source']): Pin {
   const { lat, lng, accuracyM } = spot;
   const estimated = source === 'hand' || (source === 'fix' && isRough(spot));
-  return { lat, lng, accuracyM, source, estimated, confirmed: false };
+  return {
+    lat,
+    lng,
+    accuracyM,
+    source,
+    estimated,
+    confirmed: source === 'hand' || source === 'typed',
+  };
 }

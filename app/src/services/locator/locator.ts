@@ -16,8 +16,8 @@ export interface Locator {
   requestPermission(): Promise<LocationPermission>;
   /** Whether location is switched on for the whole phone. */
   isSwitchedOn(): Promise<boolean>;
-  /** Takes the person to where location is switched on. */
-  offerToSwitchOn(): Promise<void>;
+  /** Opens this app's permissions, or the phone's own location switch. */
+  openSettings(page: 'app' | 'phone'): Promise<void>;
   /** Reports fixes until the returned function is called. It may never report anything. */
   watch(onFix: (fix: Fix) => void, onFailure: () => void): () => void;
 }

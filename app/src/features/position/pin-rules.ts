@@ -1,0 +1,82 @@
+import { metresBetween } from '@tidecall/core/position/distance';
+import { MINUTE_MS } from '@tidecall/core/time';
+import type { ReportForm } from '../draft/report-form';
+import { isApartInTime } from './fix-rules';
+import { isRough, pinAt, type Pin } from './pin';
+
+export type Doubt = 'late_fix' | 'seen_earlier' | 'sharper_fix' | 'photo_gps';
+
+/** A position that the reporter is asked about. */
+export interface Proposal {
+  key: string;
+  pin: Pin;
+  doubt: Doubt;
+}
+
+interface Candidate extends Proposal {
+  /** It may become the pin with no question. */
+  isTrusted: boolean;
+}
+
+// Long enough to take a photo and then find the app.
+const SEEN_EARLIER_MS = 2 * MINUTE_MS;
+const SAME_PLACE_M = 500;
+
+export function isSamePlace(a: Pin, b: Pin): boolean {
+  return metresBetween(a, b) <= SAME_PLACE_M;
+}
+
+/** The diver who reports from home. A photo from the app's own camera shows that the animal is at hand. */
+function wasSeenEarlier({ observedAt, photos, pinEvidence }: ReportForm): boolean {
+  if (pinEvidence.photos.some(({ origin }) => origin === 'camera')) return false;
+  const times = [observedAt, ...photos.map(({ takenAt }) => takenAt)];
+  return times.some((time) => pinEvidence.begunAt - Date.parse(time) > SEEN_EARLIER_MS);
+}
+
+function fixCandidates(form: ReportForm): Candidate[] {
+  const { begunAt, ...fixes } = form.pinEvidence;
+  const seenEarlier = wasSeenEarlier(form);
+  return (['fix', 'rivalFix'] as const).flatMap((key) => {
+    const fix = fixes[key];
+    if (!fix) return [];
+    const isTimely = !seenEarlier && !isApartInTime(fix, begunAt);
+    const ownDoubt = key === 'fix' ? 'late_fix' : 'sharper_fix';
+    return {
+      key,
+      pin: { ...pinAt(fix, 'fix'), estimated: !isTimely || isRough(fix) },
+      doubt: seenEarlier ? 'seen_earlier' : ownDoubt,
+      isTrusted: key === 'fix' && isTimely,
+    };
+  });
+}
+
+function photoCandidates({ pinEvidence }: ReportForm): Candidate[] {
+  return pinEvidence.photos.flatMap(({ fileName, gps, setsPin }) =>
+    gps ? { key: fileName, pin: pinAt(gps, 'photo'), doubt: 'photo_gps', isTrusted: setsPin } : [],
+  );
+}
+
+/** Every position still in the running, the most telling first. */
+export function candidatesOf(form: ReportForm): Candidate[] {
+  const { photos, fix, declined } = form.pinEvidence;
+  const isWithTheAnimal = photos[0]?.origin === 'camera' && fix !== null && !isRough(fix);
+  const groups = [photoCandidates(form), fixCandidates(form)];
+  return (isWithTheAnimal ? groups.reverse() : groups)
+    .flat()
+    .filter(({ key }) => !declined.includes(key));
+}
+
+export function pinOf(form: ReportForm): Pin | null {
+  if (form.pin?.confirmed) return form.pin;
+  return candidatesOf(form).find(({ isTrusted }) => isTrusted)?.pin ?? null;
+}
+
+function contests({ key, pin: other }: Candidate, pin: Pin): boolean {
+  if (other.source === 'photo') return !isSamePlace(other, pin);
+  return key === 'rivalFix' && pin.source === 'fix';
+}
+
+/** The one question to put to the reporter, if there is any. */
+export function proposalOf(form: ReportForm): Proposal | null {
+  return candidatesOf(form).find((candidate) => !form.pin || contests(candidate, form.pin)) ?? null;
+}

@@ -53,11 +53,11 @@ function flukesAt({ notch, size, color, shape = FLUKES }: Cetacean['flukes']): L
   // Turned a little towards the viewer, as in printed guides, and faded into the tail stock.
   return placed(
     `translate(${notch.join(' ')}) scale(${size})`,
-    patch(shape, ramp([-32, 0], [-22, 0], [0, color, 0], [1, color, 1])),
+    patch(shape, ramp([-32, 0], [-27, 0], [0, color, 0], [1, color, 1])),
     {
       clip: shape,
       layers: [
-        glow([2, -16, 26, 12], OUTLINE, 0.25, -20),
+        glow([2, -16, 26, 12], OUTLINE, 0.22, -20),
         glow([-12, 3, 20, 3], OUTLINE, 0.3, -8),
         glow([0, 15, 20, 6], '#ffffff', 0.16, 32),
       ],

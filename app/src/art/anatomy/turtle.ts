@@ -1,14 +1,4 @@
-import {
-  blend,
-  type Drawing,
-  type Layer,
-  line,
-  oval,
-  patch,
-  placed,
-  type Point,
-  ramp,
-} from '../drawing';
+import { blend, type Drawing, type Layer, line, oval, patch, placed, type Point } from '../drawing';
 import { form, glow, OUTLINE, plate, scales } from './brushes';
 import { type Carapace, carapace } from './carapace';
 

@@ -11,7 +11,7 @@ export const loggerheadTurtle = () =>
       costalSeams: [16, 48, 75, 100, 126, 160],
       colors: { light: '#a4502a', dark: '#682d18', seam: '#e6b877' },
       rays: ['#853c1e'],
-      serration: 0.03,
+      serration: 0.015,
     },
     skin: { scale: '#8f4823', seam: '#f2d896', throat: '#f3dc9c' },
     head: {

@@ -12,7 +12,7 @@ export const hawksbillTurtle = () =>
       colors: { light: '#a86a26', dark: '#4f2a12', seam: '#f7dc9c' },
       rays: ['#cf9638', '#2a150a', '#3d1c0b'],
       overlap: 0.075,
-      serration: 0.13,
+      serration: 0.1,
     },
     skin: { scale: '#3f2a1b', seam: '#f0dc9f', throat: '#f1e2b0' },
     head: {

@@ -35,7 +35,7 @@ export const spermWhale = () =>
       notch: [368, 104],
       size: 1.2,
       color: '#4f4b48',
-      shape: 'M1 0L7-3C9-10 10-17 10-24C-4-20-17-12-32-7V8C-16 14-2 24 13 27C12 19 10 10 7 3Z',
+      shape: 'M1 0L7-3C9-10 10-17 10-24C-4-20-17-12-32-5V6C-16 14-2 24 13 27C12 19 10 10 7 3Z',
     },
     extras: [
       { d: teeth(), fill: '#fffaf0', stroke: '#575350', width: 0.3 },

@@ -16,6 +16,14 @@ describe('a content file', () => {
     expect(readContentFile(Buffer.from(saved))).toEqual(readContentFile(Buffer.from(exported)));
   });
 
+  it('reads keywords in any case or width, and numbers in quotes', () => {
+    const typed = exported
+      .replaceAll('"turtle"', '" Ｔurtle"')
+      .replaceAll('"VU"', '"vu"')
+      .replaceAll('": 2.7', '": "2.7"');
+    expect(readContentFile(Buffer.from(typed))).toEqual(readContentFile(Buffer.from(exported)));
+  });
+
   it.each([
     [{ phone: '１８２３' }, { phone: '1823' }],
     [{ phone: ' (+852) 5550-0100 ' }, { phone: '+85255500100' }],

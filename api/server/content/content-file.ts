@@ -9,6 +9,7 @@ import {
 import JSON5 from 'json5';
 import { z } from 'zod';
 import { OperatorError } from '../operator-error';
+import { tidyField } from './tidy-field';
 
 const MAX_MEGABYTES = 1;
 
@@ -32,7 +33,7 @@ function refusal(problems: string[]): OperatorError {
 function decode(bytes: Uint8Array): unknown {
   try {
     // JSON5 forgives the comma left behind by a deleted record, and names the line of a mistake.
-    return JSON5.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return JSON5.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes), tidyField);
   } catch (error) {
     if (!(error instanceof Error)) throw error;
     throw refusal([`the file must be JSON, saved as UTF-8 (${error.message})`]);

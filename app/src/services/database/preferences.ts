@@ -1,0 +1,32 @@
+import type { ZodType } from 'zod';
+import type { Database } from './database';
+
+/** Declared once, beside the feature that owns it: `{ key: 'language', schema: z.enum(...) }`. */
+export interface Preference<Value> {
+  key: string;
+  schema: ZodType<Value>;
+}
+
+export interface Preferences {
+  /** Undefined when nothing that fits the schema is stored. */
+  get<Value>(preference: Preference<Value>): Value | undefined;
+  /** `get` sees the value at once; the promise says when it is on disk. Undefined removes it. */
+  set<Value>(preference: Preference<Value>, value: NoInfer<Value> | undefined): Promise<void>;
+}
+
+export async function loadPreferences(database: Database): Promise<Preferences> {
+  const rows = await database.all<{ key: string; json: string }>('SELECT * FROM preferences');
+  const values = new Map<string, unknown>(rows.map(({ key, json }) => [key, JSON.parse(json)]));
+  return {
+    get: ({ key, schema }) =>
+      values.has(key) ? schema.safeParse(values.get(key)).data : undefined,
+    set({ key }, value) {
+      if (value === undefined) {
+        values.delete(key);
+        return database.run('DELETE FROM preferences WHERE key = ?', [key]);
+      }
+      values.set(key, value);
+      return database.run('REPLACE INTO preferences VALUES (?, ?)', [key, JSON.stringify(value)]);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+/** The system's connectivity flag. It prompts a retry and never forbids a request. */
+export interface NetworkMonitor {
+  /** Returns the function that stops listening. */
+  onReconnect(listener: () => void): () => void;
+}

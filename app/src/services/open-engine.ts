@@ -1,0 +1,93 @@
+import { createStore } from 'zustand/vanilla';
+import { createAccountDebts } from '../features/account/account-debts';
+import { loadAccountState } from '../features/account/account-state';
+import { authoriseCurrent } from '../features/account/authorise-current';
+import { createKeyring } from '../features/account/keyring';
+import { createSession, type Session } from '../features/account/session';
+import { createFileSweeper } from '../features/outbox/file-sweeper';
+import { createOutbox, type Outbox } from '../features/outbox/outbox';
+import { EMPTY_SUMMARY } from '../features/outbox/outbox-summary';
+import { createReportStore } from '../features/outbox/report-store';
+import { wipeOwned, wipeOwnerless } from '../features/outbox/report-wipe';
+import { createReports, type Reports } from '../features/outbox/reports';
+import { createHttpApi, createOpenRoutes } from './api/http-api';
+import type { TidecallApi } from './api/tidecall-api';
+import { createTransport, type TransportDevice } from './api/transport';
+import { prepareDatabase, type Database, type SqlConnection } from './database/database';
+import { loadPreferences, type Preferences } from './database/preferences';
+import type { PhotoFiles } from './files/photo-files';
+import type { NetworkMonitor } from './network/network-monitor';
+import type { Random } from './random/random';
+import type { TokenStore } from './tokens/token-store';
+
+export interface EngineDevice extends TransportDevice {
+  openDatabase: () => Promise<SqlConnection>;
+  tokens: TokenStore;
+  files: PhotoFiles;
+  network: NetworkMonitor;
+  random: Random;
+}
+
+/** All that the app does without a screen. Nothing in it imports React or React Native. */
+export interface Engine {
+  database: Database;
+  preferences: Preferences;
+  /** Keep photos through these, not the device's own, so that no sweep races a capture. */
+  files: PhotoFiles;
+  api: TidecallApi;
+  session: Session;
+  reports: Reports;
+  outbox: Outbox;
+}
+
+const engines = new WeakMap<EngineDevice, Promise<Engine>>();
+
+/**
+ * Waits for the database alone, and sends nothing until the outbox is started. One device has one
+ * engine, since the screens and the background task may be running in the same process.
+ */
+export function openEngine(device: EngineDevice): Promise<Engine> {
+  const engine = engines.get(device) ?? assemble(device);
+  engines.set(device, engine);
+  engine.catch(() => engines.delete(device));
+  return engine;
+}
+
+async function assemble(device: EngineDevice): Promise<Engine> {
+  const { clock, network, random } = device;
+  const database = await prepareDatabase(await device.openDatabase());
+  const preferences = await loadPreferences(database);
+
+  const summary = createStore(() => EMPTY_SUMMARY);
+  const sweeper = createFileSweeper(database, device.files);
+  const store = createReportStore({
+    database,
+    sweeper,
+    onStorage(storageFull) {
+      if (storageFull !== summary.getState().storageFull) summary.setState({ storageFull });
+    },
+  });
+  const storage = { database, preferences, store, sweeper, files: sweeper.files };
+
+  const transport = createTransport(device);
+  const account = loadAccountState(preferences);
+  const keyring = createKeyring(device.tokens, createOpenRoutes(transport), clock);
+  const api = createHttpApi(transport, authoriseCurrent(account, keyring));
+  const debts = createAccountDebts({
+    account,
+    keyring,
+    apiAs: (keyId) => createHttpApi(transport, keyring.authoriser(keyId)),
+    wipe: (userId) => wipeOwned(storage, userId),
+  });
+  const parts = { ...storage, account, api, clock, debts, keyring, network, random, summary };
+
+  return {
+    database,
+    preferences,
+    files: sweeper.files,
+    api,
+    session: createSession({ ...parts, wipeOwnerless: (userId) => wipeOwnerless(storage, userId) }),
+    reports: createReports(parts),
+    outbox: createOutbox(parts),
+  };
+}

@@ -1,0 +1,93 @@
+import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
+import { deliveryOf } from '@tidecall/app/src/features/outbox/delivery';
+import type { ReportIdentity } from '@tidecall/app/src/features/outbox/local-report';
+import { openEngine } from '@tidecall/app/src/services/open-engine';
+import type { Registration } from '@tidecall/core/accounts/schemas';
+import { expect, vi } from 'vitest';
+import { createFakeModel } from '../fake-api/fake-model';
+import { manualClock } from '../support/manual-clock';
+import { createNodeDevice } from '../support/node-device';
+import { keptPhoto, sampleForm } from '../support/sample-forms';
+import { modelAdapter } from '../support/model-adapter';
+import { scriptedLink } from '../link/scripted-link';
+
+export const registrationOf = (name: string): Registration => ({
+  displayName: name,
+  phone: '+85291234567',
+  email: `${name}@example.org`,
+  password: `${name} at high tide`,
+  language: 'en',
+});
+
+export function createWorld() {
+  const clock = manualClock();
+  const model = createFakeModel({ now: () => new Date(clock.now()) });
+  function acknowledge(id: string) {
+    const { accessToken, user } = model.register(registrationOf('rosa'));
+    model.grantReviewer(user.id);
+    const { state } = model.getReport(accessToken, id);
+    model.moveState(accessToken, id, { id: crypto.randomUUID(), from: state, to: 'acknowledged' });
+  }
+  return { clock, model, acknowledge };
+}
+
+export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
+
+/** The real engine on a manual clock and a scripted link to the fake server, with Mei signed in. */
+export async function startPhone({ world = createWorld(), signedIn = true } = {}) {
+  const { clock, model } = world;
+  const link = scriptedLink(clock, modelAdapter(model));
+  const device = createNodeDevice({ clock, httpAdapter: link.adapter });
+  const remind = vi.fn();
+
+  const phone = {
+    ...world,
+    link,
+    device,
+    remind,
+    engine: await openEngine(device),
+    photo: () => keptPhoto(device),
+    sighting: (changes?: Partial<ReportForm>) => sampleForm(changes, clock.now()),
+    incident: (photoCount = 1, changes?: Partial<ReportForm>): ReportForm =>
+      phone.sighting({
+        status: 'entangled',
+        photos: Array.from({ length: photoCount }, phone.photo),
+        ...changes,
+      }),
+    async signIn(name: string) {
+      const user = await phone.engine.session.register(registrationOf(name));
+      await clock.advance();
+      return user;
+    },
+    async submit(form: ReportForm, identity?: ReportIdentity) {
+      const { id, refCode } = identity ?? phone.engine.reports.newIdentity();
+      expect(await phone.engine.reports.submit({ id, refCode }, form)).toMatchObject({ ok: true });
+      await clock.advance();
+      return { id, refCode, form };
+    },
+    edit: (report: ReportIdentity & { form: ReportForm }, changes: Partial<ReportForm>) =>
+      phone.submit({ ...report.form, ...changes }, report),
+    local: async ({ id }: { id: string }) => (await phone.engine.reports.get(id))!,
+    delivery: async (report: { id: string }) =>
+      deliveryOf(await phone.local(report), phone.engine.session.getState()),
+    stage: async (report: { id: string }) => (await phone.delivery(report)).stage,
+    listed: async () => (await phone.engine.reports.list({ limit: 500 })).map(({ id }) => id),
+    summary: () => phone.engine.outbox.getState(),
+    async sendNow() {
+      link.heal();
+      phone.engine.outbox.wake();
+      await clock.advance();
+    },
+    async relaunch({ inBackground = false } = {}) {
+      await phone.engine.outbox.stop();
+      phone.engine = await openEngine({ ...device });
+      if (!inBackground) phone.engine.outbox.start(remind);
+      await clock.advance();
+    },
+  };
+  phone.engine.outbox.start(remind);
+  await clock.advance();
+  if (signedIn) await phone.signIn('mei');
+  link.log.length = 0;
+  return phone;
+}

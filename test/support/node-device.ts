@@ -1,0 +1,36 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { systemClock } from '@tidecall/app/src/services/clock/clock';
+import type { EngineDevice } from '@tidecall/app/src/services/open-engine';
+import { memoryFiles } from './memory-files';
+import { nodeDatabase } from './node-database';
+
+type Changes = Partial<Omit<EngineDevice, 'files' | 'network'>>;
+export type NodeDevice = ReturnType<typeof createNodeDevice>;
+
+const noSignal = () => Promise.reject(new Error('No signal'));
+
+/**
+ * What the engine needs of a phone. Give it an `apiUrl` or an `httpAdapter`; with neither it has no
+ * signal. `openEngine({ ...device })` is the next launch on the same phone.
+ */
+export function createNodeDevice(changes: Changes = {}) {
+  const listeners = new Set<() => void>();
+  let secret: string | null = null;
+  return {
+    apiUrl: 'http://tidecall.invalid',
+    httpAdapter: changes.apiUrl ? 'http' : noSignal,
+    openDatabase: changes.openDatabase ?? nodeDatabase(),
+    tokens: { read: async () => secret, write: async (text: string) => void (secret = text) },
+    clock: systemClock,
+    random: { uuid: () => randomUUID(), bytes: (count: number) => randomBytes(count) },
+    ...changes,
+    files: memoryFiles(),
+    network: {
+      onReconnect(listener: () => void) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+      reconnect: () => listeners.forEach((listener) => listener()),
+    },
+  };
+}

@@ -4,6 +4,7 @@ import { openDatabase, type Database } from './db/database';
 import { createRates, type Rates } from './limits/rates';
 import type { Mailer } from './mail/mailer';
 import type { PhotoStore } from './photos/photo-store';
+import type { PushGateways } from './push/gateway';
 import type { Settings } from './settings';
 
 /** What an entry point hands in. */
@@ -11,6 +12,7 @@ export interface ServerParts {
   clock: () => Date;
   photoStore: PhotoStore;
   mailer: Mailer;
+  push: PushGateways;
   logger: Logger;
 }
 
@@ -28,7 +30,8 @@ export async function openContext(settings: Settings, parts: ServerParts): Promi
   return { ...parts, settings, db, signer, rates: createRates(pool, signer) };
 }
 
-export async function closeContext({ db, mailer }: ServerContext): Promise<void> {
+export async function closeContext({ db, mailer, push }: ServerContext): Promise<void> {
   mailer.close();
+  await Promise.all(Object.values(push).map((gateway) => gateway?.close?.()));
   await db.destroy();
 }

@@ -46,6 +46,14 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(must('a port number')).int().min(0).max(65_535).default(4000),
   TRUST_PROXY: trustedProxies.default(0),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().optional(),
+  APNS_ENVIRONMENT: z
+    .enum(['production', 'sandbox'], must('production or sandbox'))
+    .default('production'),
+  FCM_KEY_FILE: z.string().optional(),
 });
 export type Settings = z.output<typeof settingsSchema>;
 

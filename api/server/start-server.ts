@@ -1,4 +1,5 @@
 import type { RequestHandler } from 'express';
+import { warnOfAlertGaps } from './alerts/warnings';
 import { loadBundledContent } from './content/load-bundle';
 import { closeContext, openContext, type ServerContext, type ServerParts } from './context';
 import { createApp } from './http/app';
@@ -30,8 +31,8 @@ export async function startServer(
 
   try {
     await loadBundledContent(context.db);
-    const worker = await startWorker(context);
-    closers.push(() => worker.stop());
+    const worker = startWorker(context);
+    closers.push(() => worker.stop(), warnOfAlertGaps(context));
     const listener = await listen(createApp(context, middleware), settings);
     closers.push(listener.close);
     return { url: listener.url, context, close };

@@ -3,6 +3,7 @@ import type { Content } from '@tidecall/core/content/schemas';
 import type { Report, ReportPhoto, StateChange } from '@tidecall/core/reports/answer-schemas';
 import type { StoredLevel } from '@tidecall/core/reports/vocabulary';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { AlertTables } from '../alerts/tables';
 
 type Instant = ColumnType<Date, Date | string, Date | string>;
 
@@ -33,7 +34,7 @@ interface StateChangesTable extends Omit<StateChange, 'byName' | 'at'> {
 }
 
 /** The tables of db/migrations, with their names in camel case. */
-export interface Tables {
+export interface Tables extends AlertTables {
   users: UsersTable;
   sessions: { id: string; userId: string; generation: Generated<number>; expiresAt: Instant };
   devices: PushDevice & { userId: string; sessionId: string };

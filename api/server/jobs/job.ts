@@ -3,8 +3,17 @@ import type { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 
-/** Payloads hold ids only. One with a `userId` is dropped when that account is deleted. */
+/** Payloads hold no names, addresses or tokens. One with a `userId` is dropped with that account. */
 type Payload = Record<string, unknown> & { userId?: string };
+
+/** Each lane has workers of its own, so a mail server that hangs holds up only mail. */
+export type LaneName = 'main' | 'mail' | 'push';
+
+export interface Job {
+  name: string;
+  lane: LaneName;
+  run(payload: unknown, context: ServerContext): Promise<void>;
+}
 
 interface JobOptions {
   /** Replaces a waiting job that has the same key. */
@@ -24,9 +33,11 @@ export function defineJob<Shape extends Payload>(
   name: string,
   payloadSchema: z.ZodType<Shape>,
   handle: (payload: Shape, context: ServerContext) => Promise<void>,
+  lane: LaneName = 'main',
 ) {
   return {
     name,
+    lane,
     run: (payload: unknown, context: ServerContext) =>
       handle(payloadSchema.parse(payload), context),
     with: (payload: Shape, options?: JobOptions): JobRequest => ({ name, payload, ...options }),
@@ -47,9 +58,10 @@ export function addJobCall(job: JobRequest): RawBuilder<unknown> {
   )`;
 }
 
-/** Given a transaction, the job exists only if that commits. */
-export async function enqueue(db: Database, job: JobRequest): Promise<void> {
-  await sql`select from ${addJobCall(job)}`.execute(db);
+/** Given a transaction, the jobs exist only if that commits. */
+export async function enqueue(db: Database, ...jobs: JobRequest[]): Promise<void> {
+  if (jobs.length === 0) return;
+  await sql`select cardinality(array[${sql.join(jobs.map(addJobCall))}])`.execute(db);
 }
 
 export async function dropJobsOfUser(db: Database, userId: string): Promise<void> {

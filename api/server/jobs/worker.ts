@@ -1,24 +1,41 @@
-import { Logger as WorkerLogger, run } from 'graphile-worker';
 import type { ServerContext } from '../context';
+import { openPool } from '../db/database';
+import { MAIL_CONNECTIONS } from '../mail/mailer';
+import type { LaneName } from './job';
 import { JOBS } from './job-list';
+import { startLane } from './lane';
+import { repeat } from './repeat';
+import { UPKEEP_INTERVAL_MS, freeJobsOfDeadWorkers, shortenRetryWaits } from './upkeep';
 
-const CONCURRENT_JOBS = 4;
+const POOL_SIZE = 6;
+const LANES: { name: LaneName; concurrency: number }[] = [
+  { name: 'main', concurrency: 2 },
+  { name: 'mail', concurrency: MAIL_CONNECTIONS },
+  { name: 'push', concurrency: 16 },
+];
 
-export function startWorker(context: ServerContext): Promise<{ stop(): Promise<void> }> {
-  const logger = new WorkerLogger(() => (level, message) => {
-    if (['error', 'warning'].includes(level)) context.logger.warn(message);
+export function startWorker(context: ServerContext): { stop(): Promise<void> } {
+  const { db, logger, settings } = context;
+  const pool = openPool(settings.DATABASE_URL, POOL_SIZE, logger);
+  const lanes = LANES.map(({ name, concurrency }) => {
+    const jobs = JOBS.filter(({ lane }) => lane === name);
+    return startLane(context, pool, jobs, concurrency);
   });
-  return run({
-    connectionString: context.settings.DATABASE_URL,
-    concurrency: CONCURRENT_JOBS,
-    maxPoolSize: CONCURRENT_JOBS,
-    noHandleSignals: true,
-    logger,
-    parsedCronItems: [],
-    taskList: Object.fromEntries(
-      JOBS.map((job) => [job.name, (payload: unknown) => job.run(payload, context)]),
-    ),
-    // Only the batched forms retry when a connection is cut. The plain ones reject unheard.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+
+  const sendingJobs = JOBS.filter(({ lane }) => lane !== 'main').map(({ name }) => name);
+  const stopUpkeep = repeat(UPKEEP_INTERVAL_MS, logger, async () => {
+    await freeJobsOfDeadWorkers(
+      db,
+      lanes.map((lane) => lane.workerId()),
+    );
+    await shortenRetryWaits(db, sendingJobs);
   });
+
+  return {
+    async stop() {
+      await Promise.all(lanes.map((lane) => lane.stop()));
+      await stopUpkeep();
+      await pool.end();
+    },
+  };
 }

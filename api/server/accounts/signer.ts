@@ -1,9 +1,10 @@
 import { createHmac, createSecretKey } from 'node:crypto';
+import { ACCESS_TOKEN_LIFE_MS } from '@tidecall/core/accounts/token-life';
 import { SECOND_MS } from '@tidecall/core/time';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 
-const ACCESS_TOKEN_SECONDS = 15 * 60;
+const ACCESS_TOKEN_SECONDS = ACCESS_TOKEN_LIFE_MS / SECOND_MS;
 
 // Neither kind of token has the other's claims, so neither can pass for the other.
 const accessClaims = z.object({ sid: z.uuid(), exp: z.number() });

@@ -25,3 +25,13 @@ export function asUser<Result>(
 export async function lockReport(trx: Database, reportId: string): Promise<void> {
   await sql`select lock_report(${reportId})`.execute(trx);
 }
+
+/** Waits for the account's writes in flight, and keeps new ones out until the transaction ends. */
+export function lockUser(trx: Database, userId: string) {
+  return trx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError('not_signed_in'));
+}

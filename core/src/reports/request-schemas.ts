@@ -24,6 +24,7 @@ import {
 } from './vocabulary';
 
 const HALF_THE_EQUATOR_M = 20_037_508;
+const MAX_REVISION = 2 ** 31 - 1;
 const pixels = z.int(problem('invalid')).min(1).max(65_535);
 const refCode = z.string(problem('invalid')).overwrite(tidyRefCode).regex(REF_CODE_PATTERN);
 const state = z.enum(STATES, problem('invalid'));
@@ -57,7 +58,7 @@ export const submissionSchema = z
   .object({
     id: uuid,
     refCode,
-    revision: z.int32(problem('invalid')).min(1).default(1),
+    revision: z.int(problem('invalid')).min(1).max(MAX_REVISION).default(1),
     status,
     group: z.enum(ANIMAL_GROUPS, problem('invalid')),
     speciesId: storableString.max(100, problem('unknown_species')).nullable().default(null),
@@ -94,6 +95,10 @@ export const submissionSchema = z
     incidentNeeds('contactPhone', 'required'),
   );
 export type Submission = z.output<typeof submissionSchema>;
+
+export const reportPathSchema = z.object({ id: uuid });
+export const photoPathSchema = reportPathSchema.extend({ photoId: uuid });
+export const photoQuerySchema = z.object({ size: z.literal('thumb').optional() });
 
 export const photoUploadSchema = z.object({
   id: uuid,

@@ -5,6 +5,9 @@ export interface Step {
   to: State;
 }
 
+/** Taken when the last full photo is stored. */
+export const SUBMISSION_STEP: Step = { from: 'queued', to: 'submitted' };
+
 export function hasReached(state: State, milestone: State): boolean {
   return STATES.indexOf(state) >= STATES.indexOf(milestone);
 }
@@ -41,9 +44,6 @@ export function planReviewerMove(current: State, { from, to }: Step): MovePlan {
   if (current !== 'queued') return { ok: true, steps: [{ from: current, to }] };
   return {
     ok: true,
-    steps: [
-      { from: 'queued', to: 'submitted' },
-      { from: 'submitted', to },
-    ],
+    steps: [SUBMISSION_STEP, { from: 'submitted', to }],
   };
 }

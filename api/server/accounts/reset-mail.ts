@@ -1,0 +1,36 @@
+import type { Language } from '@tidecall/core/language';
+import { z } from 'zod';
+import { defineJob } from '../jobs/job';
+import { findUser } from './profile';
+import { issueResetCode, RESET_CODE_MINUTES as MINUTES } from './reset-codes';
+
+const WORDS: Record<Language, { subject: string; before: string; after: string }> = {
+  en: {
+    subject: 'Your Tidecall reset code',
+    before: 'Enter this code in Tidecall to choose a new password:',
+    after: `It works once, within ${MINUTES} minutes. If you did not ask for it, ignore this e-mail and your password stays as it is.`,
+  },
+  'zh-Hant': {
+    subject: '海訊重設密碼驗證碼',
+    before: '請在海訊輸入以下驗證碼，以設定新密碼：',
+    after: `驗證碼於 ${MINUTES} 分鐘內有效，只可使用一次。如你沒有要求重設密碼，請不用理會此電郵，密碼不會更改。`,
+  },
+  'zh-Hans': {
+    subject: '海讯重置密码验证码',
+    before: '请在海讯中输入以下验证码，设置新密码：',
+    after: `验证码 ${MINUTES} 分钟内有效，仅可使用一次。如非本人操作，请忽略此邮件，密码不会改变。`,
+  },
+};
+
+/** The code is made here, so that it never waits in the queue. */
+export const mailResetCodeJob = defineJob(
+  'mail_reset_code',
+  z.object({ userId: z.uuid() }),
+  async ({ userId }, context) => {
+    const user = await findUser(context.db, 'id', userId);
+    if (!user?.email) return;
+    const { subject, before, after } = WORDS[user.language];
+    const text = [before, await issueResetCode(context, userId), after].join('\n\n');
+    await context.mailer.send({ to: user.email, subject, text });
+  },
+);

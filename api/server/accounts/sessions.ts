@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import type { Profile, SignIn } from '@tidecall/core/accounts/schemas';
+import { DAY_MS } from '@tidecall/core/time';
+import type { ServerContext } from '../context';
+import { lockUser } from '../db/locks';
+import { ApiError } from '../http/api-error';
+import { readProfile, toProfile, type User } from './profile';
+import type { RefreshClaims, Signer } from './signer';
+
+const UNUSED_SESSION_LIFE_MS = 365 * DAY_MS;
+
+const expiryFrom = (now: Date) => new Date(now.getTime() + UNUSED_SESSION_LIFE_MS);
+
+function toSignIn(signer: Signer, claims: RefreshClaims, user: Profile): SignIn {
+  const accessToken = signer.accessToken(claims.sessionId);
+  return { accessToken, refreshToken: signer.refreshToken(claims), user };
+}
+
+/** `passwordHash` is the one that was checked. If a reset has since replaced it, this refuses. */
+export function startSession(
+  { db, clock, signer }: ServerContext,
+  { id: userId, passwordHash }: Pick<User, 'id' | 'passwordHash'>,
+): Promise<SignIn> {
+  return db.transaction().execute(async (trx) => {
+    const user = await lockUser(trx, userId);
+    if (user.passwordHash !== passwordHash) throw new ApiError('wrong_credentials');
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('expiresAt', '<=', clock())
+      .execute();
+    const session = { id: randomUUID(), userId, generation: 0, expiresAt: expiryFrom(clock()) };
+    await trx.insertInto('sessions').values(session).execute();
+    return toSignIn(signer, { sessionId: session.id, generation: 0 }, toProfile(user));
+  });
+}
+
+/** A refresh token works until its successor is used, so a lost answer can be asked for again. */
+export async function refreshSession(
+  { db, clock, signer }: ServerContext,
+  refreshToken: string,
+): Promise<SignIn> {
+  const claims = signer.readRefreshToken(refreshToken);
+  if (!claims) throw new ApiError('not_signed_in');
+  const { sessionId, generation } = claims;
+  const { userId } = await db
+    .updateTable('sessions')
+    .set({ generation, expiresAt: expiryFrom(clock()) })
+    .where('id', '=', sessionId)
+    .where('generation', '<=', generation)
+    .where('expiresAt', '>', clock())
+    .returning('userId')
+    .executeTakeFirstOrThrow(() => new ApiError('not_signed_in'));
+  return toSignIn(signer, { sessionId, generation: generation + 1 }, await readProfile(db, userId));
+}
+
+/** The phone's push token goes with the session. */
+export async function endSession({ db, signer }: ServerContext, refreshToken: string) {
+  const claims = signer.readRefreshToken(refreshToken);
+  if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sessionId).execute();
+}

@@ -7,20 +7,14 @@ import { NO_CONTENT, applyDelta, idsOf } from '@tidecall/core/content/delta';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { edited, withHotline } from './edited';
+import { restoreFirstBackup } from './first-backup';
 
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
-
-async function restoreFirstBackup() {
-  await server.database.query(
-    `update content_state set cursor = null, operator_ids = '{}'; delete from content_editions`,
-  );
-  await start();
-}
-beforeEach(restoreFirstBackup);
+beforeEach(() => restoreFirstBackup(server));
 
 const start = (bundle?) => loadBundledContent(server.context.db, bundle);
 const publish = (content) => importContent(server.context, content);

@@ -1,0 +1,113 @@
+import { importContent } from '@tidecall/api/server/content/import-content';
+import { loadBundledContent } from '@tidecall/api/server/content/load-bundle';
+import { openContentCache } from '@tidecall/app/src/features/content/content-cache';
+import { openEngine } from '@tidecall/app/src/services/open-engine';
+import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
+import { NO_CONTENT } from '@tidecall/core/content/delta';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { createNodeDevice } from '../support/node-device';
+import { startTestServer, type TestServer } from '../support/test-server';
+import { edited, withHotline } from './edited';
+import { restoreFirstBackup } from './first-backup';
+
+let server: TestServer;
+let device;
+let intercept;
+beforeAll(async () => {
+  const middleware = [(_request, response, next) => (intercept ? intercept(response) : next())];
+  server = await startTestServer({ parts: { middleware } });
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  device = createNodeDevice({ apiUrl: server.url });
+  await restoreFirstBackup(server);
+});
+
+const publish = (content) => importContent(server.context, content);
+const noSignal = (response) => response.socket.destroy();
+
+/** Starts the app, lets it try one refresh, and gives what it then shows. */
+async function launch({ bundle, answer } = {}) {
+  intercept = answer;
+  let shown;
+  const cache = openContentCache(
+    await openEngine({ ...device }),
+    (content) => (shown = content),
+    bundle,
+  );
+  if (answer) await expect(cache.refresh()).rejects.toThrow();
+  else await cache.refresh();
+  return shown;
+}
+
+it('shows the bundle on a fresh install, with or without signal', async () => {
+  expect(await launch({ answer: noSignal })).toBe(BUNDLED_CONTENT);
+  expect(await launch()).toBe(BUNDLED_CONTENT);
+});
+
+it('takes changes and removals one after another, and keeps them with no signal', async () => {
+  const fewerTips = edited(BUNDLED_CONTENT, ({ tips }) => tips.shift());
+  await publish(fewerTips);
+  expect(await launch()).toEqual(fewerTips);
+
+  await publish(withHotline(fewerTips, '55500100'));
+  const shown = await launch();
+  expect(shown).toMatchObject({ tips: fewerTips.tips, contacts: [{ phone: '55500100' }] });
+  expect(await launch({ answer: noSignal })).toEqual(shown);
+
+  await publish(BUNDLED_CONTENT);
+  expect(await launch()).toEqual(BUNDLED_CONTENT);
+});
+
+const empty = { ...NO_CONTENT, removed: [], cursor: 'f'.repeat(32), complete: false };
+it.each([
+  ['a server error', (response) => response.sendStatus(500)],
+  ['a Wi-Fi login page', (response) => response.send('<html>Sign in</html>')],
+  ['a cut body', (response) => response.type('json').send('{"species":[{"id":"sou')],
+  [
+    'one malformed record',
+    (response) =>
+      response.json({ ...empty, removed: [BUNDLED_CONTENT.tips[0].id], tips: [{ id: 'half' }] }),
+  ],
+  ['content with no hotline', (response) => response.json({ ...empty, complete: true })],
+])('keeps the last good copy after %s', async (_name, answer) => {
+  await publish(withHotline(BUNDLED_CONTENT, '55500100'));
+  const good = await launch();
+  expect(await launch({ answer })).toEqual(good);
+  expect(await launch({ answer: noSignal })).toEqual(good);
+});
+
+it('drops what a restored server no longer has', async () => {
+  await publish(
+    edited(BUNDLED_CONTENT, ({ contacts }) => contacts.push({ ...contacts[0], id: 'second-line' })),
+  );
+  expect((await launch()).contacts).toHaveLength(2);
+  await restoreFirstBackup(server);
+  expect(await launch()).toEqual(BUNDLED_CONTENT);
+});
+
+it('shows an upgrade’s new text with the operator’s changes, before and after a refresh', async () => {
+  await publish(edited(withHotline(BUNDLED_CONTENT, '55500100'), ({ tips }) => tips.shift()));
+  await launch();
+
+  const bundle = edited(BUNDLED_CONTENT, ({ tips }) => (tips[1].text.en = 'Newly bundled'));
+  await loadBundledContent(server.context.db, bundle);
+  const both = { tips: bundle.tips.slice(1), contacts: [{ phone: '55500100' }] };
+  expect(await launch({ bundle, answer: noSignal })).toMatchObject(both);
+  expect(await launch({ bundle })).toMatchObject(both);
+});
+
+it('stops offering a species that an older server would refuse', async () => {
+  const bundle = edited(BUNDLED_CONTENT, ({ species }) =>
+    species.push({ ...species[0], id: 'orcinus-orca' }),
+  );
+  expect(await launch({ bundle })).toEqual(BUNDLED_CONTENT);
+});
+
+it('falls back to the bundle when its copy is unreadable, and then mends it', async () => {
+  await publish(withHotline(BUNDLED_CONTENT, '55500100'));
+  await launch();
+  await (await device.openDatabase()).run(`UPDATE content_cache SET json = '{'`);
+  expect(await launch({ answer: noSignal })).toBe(BUNDLED_CONTENT);
+  expect((await launch()).contacts).toMatchObject([{ phone: '55500100' }]);
+});

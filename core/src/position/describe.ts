@@ -4,10 +4,10 @@ import { isFarFromHongKong } from './charted-area';
 import type { Coordinates } from './coordinates';
 import { metresBetween } from './distance';
 import {
+  HONG_KONG,
   HONG_KONG_ISLANDS,
   HONG_KONG_SHORES,
   NEIGHBOURING_PLACES,
-  place,
   type Place,
 } from './places';
 import { regionOf } from './regions';
@@ -47,7 +47,6 @@ const WORDING: Record<Language, Wording> = {
 
 // A place's own point is no surer than this, so a direction from any closer would be noise.
 const NEAR_M = 250;
-const HONG_KONG = place('Hong Kong', '香港', '香港', 22.29, 114.17);
 const LOCAL_PLACES = [...HONG_KONG_ISLANDS, ...HONG_KONG_SHORES];
 
 function landmarkFor(position: Coordinates): Place {

@@ -12,6 +12,8 @@ export function place(en: string, hant: string, hans: string, lat: number, lng: 
   return { name: { en, 'zh-Hant': hant, 'zh-Hans': hans }, lat, lng };
 }
 
+export const HONG_KONG = place('Hong Kong', '香港', '香港', 22.29, 114.17);
+
 /** Only those small enough that a distance from their middle means something. */
 export const HONG_KONG_ISLANDS = [
   place('Cheung Chau', '長洲', '长洲', 22.2109, 114.0279),

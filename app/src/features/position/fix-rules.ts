@@ -23,6 +23,13 @@ export function isApartInTime(fix: Fix, moment: number): boolean {
   return Math.abs(fix.at - moment) > LATE_AFTER_MS;
 }
 
+/** The sharp fix nearest in time to a shot, if one is near enough. */
+export function fixAtShutter(fixes: Fix[], takenAt: number): Fix | null {
+  const gapMs = (fix: Fix) => Math.abs(fix.at - takenAt);
+  const usable = fixes.filter((fix) => isCurrent(fix, takenAt) && !isRough(fix));
+  return usable.sort((a, b) => gapMs(a) - gapMs(b))[0] ?? null;
+}
+
 /** The moment after which no fix can change the evidence. */
 export function searchEndsAt({ fix, rivalFix }: PinEvidence): number {
   if (!fix) return Infinity;

@@ -1,0 +1,84 @@
+import { memo, useMemo } from 'react';
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { FONT_FAMILY } from '../../config/theme';
+import { useLanguage } from '../../hooks/use-language';
+import { CHART_BOX, type Camera, type Size } from './camera';
+import { useChartColours } from './chart-colours';
+import { LABEL_SIZE, layOutLabels, overlaps, type ChartLabel } from './chart-labels';
+import { chartPaths } from './chart-paths';
+
+const INSHORE_BAND_UNITS = 9;
+
+const Geography = memo(function Geography({ scale }: { scale: number }) {
+  const colours = useChartColours();
+  const { land, grid, boundary } = chartPaths();
+  const { left, top, right, bottom } = CHART_BOX;
+  const dp = 1 / scale;
+  return (
+    <G transform={`scale(${scale})`} fill="none" strokeLinejoin="round">
+      <Rect x={left} y={top} width={right - left} height={bottom - top} fill={colours.sea} />
+      <Path d={land} stroke={colours.inshore} strokeWidth={Math.min(INSHORE_BAND_UNITS, 28 * dp)} />
+      <Path d={grid} stroke={colours.grid} strokeWidth={Math.min(1, 0.5 * dp)} />
+      <Path d={land} fill={colours.land} stroke={colours.coast} strokeWidth={Math.min(1.4, dp)} />
+      <Path
+        d={boundary}
+        stroke={colours.boundary}
+        strokeWidth={dp}
+        strokeDasharray={[7 * dp, 4 * dp]}
+      />
+    </G>
+  );
+});
+
+const Label = memo(function Label({ label: { text, kind, point, box } }: { label: ChartLabel }) {
+  const colours = useChartColours();
+  const lettering = {
+    x: (box.left + box.right) / 2,
+    y: box.top + LABEL_SIZE,
+    textAnchor: 'middle',
+    fontFamily: FONT_FAMILY,
+    fontSize: LABEL_SIZE,
+    fontWeight: kind === 'land' ? '700' : '400',
+    fontStyle: kind === 'water' ? 'italic' : 'normal',
+  } as const;
+  const halo = kind === 'land' ? colours.land : colours.sea;
+  return (
+    <>
+      {kind === 'place' && <Circle cx={point.x} cy={point.y} r={1.75} fill={colours.landName} />}
+      <Text
+        {...lettering}
+        fill={halo}
+        stroke={halo}
+        strokeWidth={3}
+        strokeOpacity={0.85}
+        strokeLinejoin="round"
+      >
+        {text}
+      </Text>
+      <Text {...lettering} fill={kind === 'water' ? colours.seaName : colours.landName}>
+        {text}
+      </Text>
+    </>
+  );
+});
+
+/** The chart as seen by one camera, drawn once. */
+export const ChartSheet = memo(function ChartSheet({ x, y, scale, width, height }: Camera & Size) {
+  const language = useLanguage();
+  const labels = useMemo(() => layOutLabels(scale, language), [scale, language]);
+  const left = x * scale - width / 2;
+  const top = y * scale - height / 2;
+  const inView = { left, top, right: left + width, bottom: top + height };
+  return (
+    <Svg width={width} height={height}>
+      <G transform={`translate(${-left} ${-top})`}>
+        <Geography scale={scale} />
+        {labels
+          .filter(({ box }) => overlaps(box, inView))
+          .map((label) => (
+            <Label key={label.text} label={label} />
+          ))}
+      </G>
+    </Svg>
+  );
+});

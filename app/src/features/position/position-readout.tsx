@@ -1,0 +1,37 @@
+import { describePosition } from '@tidecall/core/position/describe';
+import { formatDegreesMinutes } from '@tidecall/core/position/format';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/badge';
+import { Text } from '../../components/text';
+import { useLanguage } from '../../hooks/use-language';
+import { lengthWords } from './length-words';
+import type { Pin, Spot } from './pin';
+
+interface Props {
+  position: Spot & Partial<Pick<Pin, 'source'>>;
+  estimated?: boolean;
+}
+
+/** A position in words and in degrees and minutes, with how far to trust it. */
+export function PositionReadout({ position, estimated = false }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { accuracyM, source } = position;
+  const accuracy =
+    accuracyM === null
+      ? t('position.accuracyUnknown')
+      : t('position.within', { length: lengthWords(t, accuracyM) });
+  return (
+    <View className="gap-0.5">
+      <Text variant="strong">{describePosition(position, language)}</Text>
+      <Text selectable>{formatDegreesMinutes(position)}</Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="small" colour="muted" className="shrink">
+          {source ? `${accuracy} · ${t(`position.source.${source}`)}` : accuracy}
+        </Text>
+        {estimated && <Badge tone="warning" label={t('position.estimated')} />}
+      </View>
+    </View>
+  );
+}

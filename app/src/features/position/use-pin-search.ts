@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { ReportForm } from '../draft/report-form';
+import { searchEndsAt } from './fix-rules';
+import { useFixes } from './use-fixes';
+import { useHasPassed } from './use-has-passed';
+import { usePinEvents, type UpdateForm } from './use-pin-events';
+
+function needsFixUntil(form: ReportForm | null): number {
+  if (!form || form.pin?.confirmed || form.pin?.source === 'photo') return 0;
+  return searchEndsAt(form.pinEvidence);
+}
+
+/** Looks for the open draft's position for as long as a fix could help. It never prompts. */
+export function usePinSearch(form: ReportForm | null, updateForm: UpdateForm): void {
+  const send = usePinEvents(updateForm);
+  const isOver = useHasPassed(needsFixUntil(form));
+  useFixes(!isOver, (fix) => send({ kind: 'fix', fix, now: Date.now() }));
+
+  const observedAt = form?.observedAt;
+  const retime = useEffectEvent(() => send({ kind: 'retimed' }));
+  useEffect(() => {
+    if (observedAt) retime();
+  }, [observedAt]);
+}

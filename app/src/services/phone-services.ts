@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import { systemClock } from './clock/clock';
+import { openPhoneDatabase } from './database/phone-database';
+import type { DeviceServices } from './device-services';
+import { phoneFiles } from './files/phone-files';
+import { phoneLocator } from './locator/phone-locator';
+import { phoneMap } from './map/phone-map';
+import { phoneNetwork } from './network/phone-network';
+import { phoneRandom } from './random/phone-random';
+import { phoneTokens } from './tokens/phone-tokens';
+
+export const phoneServices: DeviceServices = {
+  apiUrl: Constants.expoConfig?.extra?.apiUrl,
+  clock: systemClock,
+  files: phoneFiles,
+  locator: phoneLocator,
+  OnlineMap: phoneMap(),
+  network: phoneNetwork,
+  openDatabase: openPhoneDatabase,
+  random: phoneRandom,
+  tokens: phoneTokens,
+};

@@ -1,0 +1,26 @@
+import { Chart } from '@tidecall/app/src/features/chart/chart';
+import { systemClock } from '@tidecall/app/src/services/clock/clock';
+import { openPhoneDatabase } from '@tidecall/app/src/services/database/phone-database';
+import type { DeviceServices } from '@tidecall/app/src/services/device-services';
+import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
+import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
+import { browserFiles } from './browser-files';
+import { createBrowserLocator } from './browser-locator';
+import { browserTokens } from './browser-tokens';
+
+/** The phone's own modules wherever they run in a browser, and stand-ins for the rest. */
+export const browserServices: DeviceServices = {
+  // An exported preview is served with the API beside it.
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `${location.origin}/api`,
+  clock: systemClock,
+  files: browserFiles,
+  locator: createBrowserLocator(),
+  // A getter, so that the chart loads when it is first shown.
+  get OnlineMap() {
+    return Chart;
+  },
+  network: phoneNetwork,
+  openDatabase: openPhoneDatabase,
+  random: phoneRandom,
+  tokens: browserTokens,
+};

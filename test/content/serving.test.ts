@@ -40,7 +40,7 @@ describe('GET /content', () => {
   it('starts a phone afresh when a restored backup never saw its cursor', async () => {
     await publish(withHotline(BUNDLED_CONTENT, '55500100'));
     const { cursor } = await changes();
-    await restoreFirstBackup();
+    await restoreFirstBackup(server);
     await publish(withHotline(BUNDLED_CONTENT, '55500200'));
     expect(await changes(cursor)).toMatchObject({
       complete: true,

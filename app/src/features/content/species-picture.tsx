@@ -6,6 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { SpeciesPlate } from '../../art/species-plate';
 import { photographOf } from './photographs';
 
+// A plate is drawn right up to its frame.
+const PLATE_SHARE = 0.92;
+
 interface Props {
   species: Species;
   /** For screen readers. Leave it out where the name stands beside the picture. */
@@ -25,8 +28,13 @@ export function SpeciesPicture({ species, label, className }: Props) {
       {photograph ? (
         <Image source={photograph.source} alt={label ?? ''} style={StyleSheet.absoluteFill} />
       ) : (
-        <View className="absolute inset-0">
-          <SpeciesPlate speciesId={species.id} group={species.group} width={width} label={label} />
+        <View className="absolute inset-0 items-center justify-center">
+          <SpeciesPlate
+            speciesId={species.id}
+            group={species.group}
+            width={width * PLATE_SHARE}
+            label={label}
+          />
         </View>
       )}
     </View>

@@ -1,0 +1,1 @@
+export { GuideScreen as default } from '../../src/screens/guide/guide-screen';

@@ -1,0 +1,1 @@
+export { SpeciesScreen as default } from '../../src/screens/guide/species-screen';

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastHost } from '../../components/toast-host';
+import { useProfileUpkeep } from '../../features/account/use-profile-upkeep';
+import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in';
+import { useContentUpkeep } from '../../features/content/use-content-upkeep';
+import { usePalette } from '../../hooks/use-palette';
+
+/** Keeps every screen clear of the status bar and the keyboard, and runs what is app-wide. */
+export function RootLayout() {
+  const { page } = usePalette();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useProfileUpkeep();
+  useContentUpkeep();
+  useReturnToSignIn();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      <StatusBar style="auto" />
+      <View style={{ height: top }} />
+      <View className="flex-1">
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+        <ToastHost />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

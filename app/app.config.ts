@@ -47,7 +47,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: systemTexts(en), 'zh-Hant': systemTexts(zhHant), 'zh-Hans': systemTexts(zhHans) },
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: env.GOOGLE_SERVICES_FILE,

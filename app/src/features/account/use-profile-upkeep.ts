@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useAppActive } from '../../hooks/use-app-active';
+import { useSession } from '../../hooks/use-session';
+import { useDevice, useEngine } from '../../providers/services';
+import { matchProfileLanguage } from '../language/language-choice';
+import { senderOf } from './account-state';
+
+// With no signal the stored profile stands, and the next launch or reconnection tries again.
+const untilNextTime = () => undefined;
+
+/** Keeps the role and the language in step with the server. */
+export function useProfileUpkeep() {
+  const engine = useEngine();
+  const { network } = useDevice();
+  const { user } = useSession();
+  const active = useAppActive();
+
+  useEffect(() => {
+    matchProfileLanguage(engine).catch(untilNextTime);
+  }, [engine, user?.id, user?.language]);
+
+  useEffect(() => {
+    if (!active) return;
+    function refresh() {
+      if (!senderOf(engine.session.getState())) return;
+      engine.session
+        .refreshProfile()
+        .then(() => matchProfileLanguage(engine))
+        .catch(untilNextTime);
+    }
+    refresh();
+    return network.onReconnect(refresh);
+  }, [engine, network, active]);
+}

@@ -1,0 +1,20 @@
+import { router, useSegments } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useSession } from '../../hooks/use-session';
+
+/**
+ * Opens sign-in once when the server ends a sign-in. It waits while Start or the reporting flow is
+ * showing, since nothing may come between a person and "Call now". Submit asks for itself.
+ */
+export function useReturnToSignIn() {
+  const { expired } = useSession();
+  const place = useSegments().join('/');
+  const asked = useRef(false);
+
+  useEffect(() => {
+    if (!expired) asked.current = false;
+    if (!expired || asked.current || place === '(tabs)' || /^(report|$)/.test(place)) return;
+    asked.current = true;
+    if (!place.startsWith('(auth)')) router.push('/sign-in');
+  }, [expired, place]);
+}

@@ -1,0 +1,40 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useCallback, useEffect, useState, type ContextType, type PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { ThemeScope } from '../components/theme-scope';
+import { restoreLanguage } from '../features/language/language-choice';
+import { i18n } from '../locales/i18n';
+import { FailureScreen } from '../screens/shell/failure-screen';
+import type { DeviceServices } from '../services/device-services';
+import { openEngine } from '../services/open-engine';
+import { ServerDataProvider } from './server-data-provider';
+import { ServicesContext } from './services';
+
+async function openServices(device: DeviceServices) {
+  const engine = await openEngine(device);
+  await restoreLanguage(engine);
+  return { device, engine };
+}
+
+export function AppProviders({ device, children }: PropsWithChildren<{ device: DeviceServices }>) {
+  const [services, setServices] = useState<ContextType<typeof ServicesContext> | 'failed'>(null);
+  const open = useCallback(() => {
+    void openServices(device)
+      .then(setServices, () => setServices('failed'))
+      .then(hideSplash);
+  }, [device]);
+  useEffect(open, [open]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeScope>
+        {services === 'failed' && <FailureScreen retry={open} />}
+        {services && services !== 'failed' && (
+          <ServicesContext value={services}>
+            <ServerDataProvider>{children}</ServerDataProvider>
+          </ServicesContext>
+        )}
+      </ThemeScope>
+    </I18nextProvider>
+  );
+}

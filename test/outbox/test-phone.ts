@@ -2,34 +2,12 @@ import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
 import { deliveryOf } from '@tidecall/app/src/features/outbox/delivery';
 import type { ReportIdentity } from '@tidecall/app/src/features/outbox/local-report';
 import { openEngine } from '@tidecall/app/src/services/open-engine';
-import type { Registration } from '@tidecall/core/accounts/schemas';
 import { expect, vi } from 'vitest';
-import { createFakeModel } from '../fake-api/fake-model';
-import { manualClock } from '../support/manual-clock';
 import { createNodeDevice } from '../support/node-device';
 import { keptPhoto, sampleForm } from '../support/sample-forms';
 import { modelAdapter } from '../support/model-adapter';
 import { scriptedLink } from '../link/scripted-link';
-
-export const registrationOf = (name: string): Registration => ({
-  displayName: name,
-  phone: '+85291234567',
-  email: `${name}@example.org`,
-  password: `${name} at high tide`,
-  language: 'en',
-});
-
-export function createWorld() {
-  const clock = manualClock();
-  const model = createFakeModel({ now: () => new Date(clock.now()) });
-  function acknowledge(id: string) {
-    const { accessToken, user } = model.register(registrationOf('rosa'));
-    model.grantReviewer(user.id);
-    const { state } = model.getReport(accessToken, id);
-    model.moveState(accessToken, id, { id: crypto.randomUUID(), from: state, to: 'acknowledged' });
-  }
-  return { clock, model, acknowledge };
-}
+import { createWorld, registrationOf } from './world';
 
 export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
 

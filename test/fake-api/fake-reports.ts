@@ -1,9 +1,9 @@
 import type { Profile } from '@tidecall/core/accounts/schemas';
-import { uuid } from '@tidecall/core/field-schemas';
 import type { Report, ReportPage } from '@tidecall/core/reports/answer-schemas';
 import {
   photoUploadSchema,
   reportFilterSchema,
+  reportPathSchema,
   reportQuerySchema,
   stateMoveSchema,
   submissionSchema,
@@ -18,7 +18,6 @@ import type { Entry, ReportStore } from './report-store';
 
 type Token = string | undefined;
 
-const pathSchema = z.object({ id: uuid });
 const cursorSchema = z.object({ cursor: z.coerce.number().int().default(Infinity) });
 
 function matches(report: Report, filter: ReportFilter): boolean {
@@ -46,7 +45,7 @@ export function createFakeReports(
   }
 
   function visibleTo(user: Profile, id: string): Entry {
-    const entry = store.entries.get(parse(pathSchema, { id }).id);
+    const entry = store.entries.get(parse(reportPathSchema, { id }).id);
     if (entry && (user.role === 'reviewer' || entry.report.userId === user.id)) return entry;
     throw new Refusal('not_found');
   }
@@ -91,7 +90,7 @@ export function createFakeReports(
     },
 
     uploadPhoto(token: Token, reportId: string, fields: unknown, bytes: Uint8Array) {
-      const entry = ownedBy(accounts.caller(token), parse(pathSchema, { id: reportId }).id);
+      const entry = ownedBy(accounts.caller(token), parse(reportPathSchema, { id: reportId }).id);
       if (!entry) throw new Refusal('not_found');
       const { id, kind } = parse(photoUploadSchema, fields);
       const photo = entry.report.photos.find((listed) => listed.id === id);
@@ -156,7 +155,7 @@ export function createFakeReports(
 
     deleteReport(token: Token, reportId: string): void {
       const user = accounts.caller(token);
-      const { id } = parse(pathSchema, { id: reportId });
+      const { id } = parse(reportPathSchema, { id: reportId });
       if (deleted.has(`${user.id} ${id}`)) return;
       const entry = ownedBy(user, id);
       deleted.add(`${user.id} ${id}`);

@@ -1,4 +1,4 @@
-import { MAX_JSON_BYTES, MAX_UPLOAD_BYTES } from '@tidecall/api/server/limits/sizes';
+import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from '@tidecall/api/server/limits/sizes';
 import { stringify } from 'csv-stringify/sync';
 import { json, Router, type ErrorRequestHandler, type Request, type RequestHandler } from 'express';
 import multer from 'multer';
@@ -20,7 +20,7 @@ function answer(call: (request: Request<any>, token?: string) => unknown, status
 }
 
 export function fakeRoutes(model: FakeModel): Router {
-  const upload = multer({ limits: { fileSize: MAX_UPLOAD_BYTES } }).single('file');
+  const upload = multer({ limits: { fileSize: MAX_PHOTO_BYTES } }).single('file');
   const router = Router().use(json({ limit: MAX_JSON_BYTES }));
 
   const jsonRoutes: Record<string, RequestHandler> = {
@@ -68,7 +68,7 @@ export function fakeRoutes(model: FakeModel): Router {
 
   router.get('/export/reports.csv', (request, response) => {
     const reports = model.exportReports(tokenOf(request), request.query);
-    const rows = reports.map(({ id }) => [`urn:uuid:${id}`]);
+    const rows = reports.map(({ id }) => [id]);
     response.type('csv').send(stringify([['occurrenceID'], ...rows], { bom: true }));
   });
 

@@ -8,7 +8,7 @@ import {
   type AlertChange,
   type AlertSubject,
 } from '@tidecall/core/reports/revision-rules';
-import { deletionOutcome, type Step } from '@tidecall/core/reports/state-machine';
+import { deletionOutcome, SUBMISSION_STEP, type Step } from '@tidecall/core/reports/state-machine';
 import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 
 interface Upload {
@@ -49,7 +49,7 @@ export function createReportStore(now: () => Date) {
 
   function submitIfComplete(entry: Entry) {
     const { state, photos } = entry.report;
-    if (becomesSubmitted(state, photos)) step(entry, { from: 'queued', to: 'submitted' });
+    if (becomesSubmitted(state, photos)) step(entry, SUBMISSION_STEP);
   }
 
   function revise(entry: Entry, sent: Submission, observedAt: string) {

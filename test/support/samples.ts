@@ -55,7 +55,7 @@ export function incidentBody(changes: Partial<Submission> = {}): Submission {
   });
 }
 
-/** `grain` adds sensor-like noise: at 2,048 × 1,536, a grain of 10 makes about 1 MB. */
+/** `grain` adds sensor-like noise: at 2,048 × 1,536, a grain of 13 makes about 1 MB. */
 export function makeJpeg({ width = 640, height = 480, colour = '#2a6f97', grain = 0 } = {}) {
   const noise = grain ? { noise: { type: 'gaussian' as const, mean: 128, sigma: grain } } : {};
   return sharp({ create: { width, height, channels: 3, background: colour, ...noise } })

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
 import { until } from './until';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -45,4 +46,10 @@ export async function startServerProcess(...options: Parameters<typeof spawnServ
     return /"url":"(http[^"]+)"/.exec(server.output())?.[1];
   });
   return { ...server, url };
+}
+
+/** Runs `npm run build`, and gives the `nodeArguments` of what `npm start` runs. */
+export async function buildServer(): Promise<string[]> {
+  await execa('npm', ['run', 'build'], { cwd: ROOT });
+  return ['api/dist/main.js'];
 }

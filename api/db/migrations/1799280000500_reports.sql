@@ -70,21 +70,22 @@ create table deleted_reports (
 );
 create index deleted_reports_by_user on deleted_reports (user_id);
 
--- Every write to a report holds this, and it works before the row exists.
-create function lock_report(report_id uuid) returns void language sql
-return pg_advisory_xact_lock(hashtextextended(report_id::text, 0));
+-- The advisory lock that a write to a report holds. It works before the row exists.
+create function report_lock(report_id uuid) returns bigint language sql immutable
+return hashtextextended(report_id::text, 0);
 
--- Stores a first-time report, given in its wire form, in one round trip.
--- Returns false, having written nothing, when its id, its code or its sender is not as expected.
+-- Stores a first-time report, given in its wire form. Returns false, having written nothing, if its
+-- id is known or was deleted, its code is taken or its sender is gone. It also does so rather than
+-- wait for a lock, since other people's reports share its statement.
 create function store_new_report(report jsonb, observed_at_as_sent timestamptz)
 returns boolean language plpgsql as $$
 declare
   new_id uuid := report ->> 'id';
   sender uuid := report ->> 'userId';
 begin
-  perform from users where id = sender for key share;
+  perform from users where id = sender for key share skip locked;
   if not found then return false; end if;
-  perform lock_report(new_id);
+  if not pg_try_advisory_xact_lock(report_lock(new_id)) then return false; end if;
 
   insert into reports (
     id, user_id, observed_at_as_sent, ref_code, revision, status, "group", species_id, count,

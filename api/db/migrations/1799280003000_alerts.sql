@@ -15,8 +15,8 @@ create table alert_deliveries (
   user_id uuid not null references users on delete cascade,
   -- 'mail', or the fingerprint of a push token.
   channel text not null,
-  -- Null while the first alert is on its way.
-  sent_alert_id uuid,
+  -- The last alert that went.
+  alert_id uuid not null,
   primary key (report_id, user_id, channel)
 );
 create index alert_deliveries_by_user on alert_deliveries (user_id);

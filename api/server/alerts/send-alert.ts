@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { defineJob, enqueue, type JobRequest } from '../jobs/job';
 import { ATTEMPTS_FOR_THREE_DAYS } from '../jobs/upkeep';
-import { beginDelivery } from './deliveries';
+import { readDueAlert, recordDelivery } from './deliveries';
 import { MAIL_CHANNEL, readReviewers } from './recipients';
 import { readAlerted, summarySchema, type Summary } from './summary';
 import type { AlertKind } from './tables';
@@ -38,13 +38,11 @@ async function send(sending: Sending, context: ServerContext): Promise<void> {
     return;
   }
 
-  const delivery = await beginDelivery(db, sending.alertId, sending);
-  if (!delivery) return;
-  let sent = false;
-  try {
-    sent = await deliver(delivery.kind, delivery.summary);
-  } finally {
-    await delivery.end(sent);
+  const alert = await readDueAlert(db, sending);
+  if (!alert || !(await deliver(alert.kind, alert.summary))) return;
+  const stands = await recordDelivery(db, alert.summary.id, sending);
+  if (!stands) {
+    await enqueue(db, sendingJob({ ...addressee.parse(sending), withdrawn: alert.summary }));
   }
 }
 

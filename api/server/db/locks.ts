@@ -23,7 +23,7 @@ export function asUser<Result>(
 
 /** Held until the transaction ends, whether or not the report exists. */
 export async function lockReport(trx: Database, reportId: string): Promise<void> {
-  await sql`select lock_report(${reportId})`.execute(trx);
+  await sql`select pg_advisory_xact_lock(report_lock(${reportId}))`.execute(trx);
 }
 
 /** Waits for the account's writes in flight, and keeps new ones out until the transaction ends. */

@@ -8,6 +8,9 @@ import { logRequests } from '../middleware/log-requests';
 import { ROUTERS } from '../routes/router-list';
 import { ApiError } from './api-error';
 
+// Compressing less than this costs more than it saves.
+const ONE_PACKET_BYTES = 1400;
+
 export function createApp(context: ServerContext, middleware: RequestHandler[]): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY).disable('x-powered-by').disable('etag');
@@ -15,7 +18,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
     ...middleware,
     logRequests(context.logger),
     ...answerHeaders,
-    compression(),
+    compression({ threshold: ONE_PACKET_BYTES }),
     express.json({ limit: MAX_JSON_BYTES }),
   );
   app.use(ROUTERS.map((router) => router(context)));

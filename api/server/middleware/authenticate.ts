@@ -11,19 +11,12 @@ export interface Caller {
 
 /** Asks the database every time, so that a sign-out or a revoked role takes effect at once. */
 export async function authenticate(
-  { db, signer }: ServerContext,
+  { findCaller, signer }: ServerContext,
   request: Request,
 ): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const sessionId = token && signer.readAccessToken(token);
-  const caller =
-    sessionId &&
-    (await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['userId', 'sessions.id as sessionId', 'role'])
-      .where('sessions.id', '=', sessionId)
-      .executeTakeFirst());
+  const caller = sessionId && (await findCaller(sessionId));
   if (!caller) throw new ApiError('not_signed_in');
   return caller;
 }

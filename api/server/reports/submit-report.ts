@@ -12,7 +12,7 @@ import type { Caller } from '../middleware/authenticate';
 import { tidyPhotos } from '../photos/tidy-photos';
 import { findOwnReport, readReport } from './read-report';
 import { reviseReport } from './revise-report';
-import { storeNewReport } from './store-new-report';
+import { storeNewReports } from './store-new-reports';
 
 async function applySubmission(trx: Database, userId: string, sent: Submission, now: Date) {
   await lockReport(trx, sent.id);
@@ -33,9 +33,9 @@ async function applySubmission(trx: Database, userId: string, sent: Submission, 
     await reviseReport(trx, stored, sent, { ...plan, now });
   } else {
     // Under the locks, only a taken code can stop it.
-    let { refCode } = sent;
-    while (!(await storeNewReport(trx, userId, { ...sent, refCode }, { ...plan, now }))) {
-      refCode = makeRefCode(randomBytes);
+    const newcomer = { userId, sent, observedAt: plan.observedAt, now };
+    while ((await storeNewReports(trx, [newcomer])).includes(undefined)) {
+      newcomer.sent = { ...sent, refCode: makeRefCode(randomBytes) };
     }
   }
   return plan.action;
@@ -47,6 +47,7 @@ export async function submitReport(
   sent: Submission,
 ): Promise<{ created: boolean; report: Report }> {
   const { db } = context;
+  const { userId } = caller;
   const now = context.clock();
   if (sent.speciesId !== null && !(await speciesEverExisted(db, sent.speciesId))) {
     throw invalid({ speciesId: 'unknown_species' });
@@ -55,12 +56,12 @@ export async function submitReport(
   // Nearly every submission is new, and its alert is waiting: try that before looking anything up.
   const ifNew = planSubmission(undefined, sent, now);
   if (ifNew.action === 'create') {
-    const report = await storeNewReport(db, caller.userId, sent, { ...ifNew, now });
+    const report = await context.storeIfNew({ userId, sent, observedAt: ifNew.observedAt, now });
     if (report) return { created: true, report };
   }
 
-  const { action, report } = await asUser(db, caller.userId, async (trx) => ({
-    action: await applySubmission(trx, caller.userId, sent, now),
+  const { action, report } = await asUser(db, userId, async (trx) => ({
+    action: await applySubmission(trx, userId, sent, now),
     report: await readReport(trx, caller, sent.id),
   }));
   if (action === 'revise') await tidyPhotos(context, sent.id);

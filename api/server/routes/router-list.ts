@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import { authRouter } from './auth';
 import { contentRouter } from './content';
 import { docsRouter } from './docs';
+import { exportRouter } from './export';
 import { healthRouter } from './health';
 import { meRouter } from './me';
 import { photosRouter } from './photos';
@@ -15,6 +16,7 @@ export const ROUTERS: ((context: ServerContext) => Router)[] = [
   authRouter,
   meRouter,
   contentRouter,
+  exportRouter,
   healthRouter,
   docsRouter,
 ];

@@ -44,12 +44,14 @@ const listedPhotoSchema = z
   .refine(({ lat, lng }) => (lat === null) === (lng === null));
 export type ListedPhoto = z.output<typeof listedPhotoSchema>;
 
+const withStatus = z.object({ status });
+
 // Runs even when other fields failed, so the form shows every problem at once.
 function incidentNeeds(field: string, error: FieldProblem) {
   return {
     path: [field],
     error,
-    when: ({ value }: { value: unknown }) => z.object({ status }).safeParse(value).success,
+    when: ({ value }: { value: unknown }) => withStatus.safeParse(value).success,
   };
 }
 const isFilled = (value: { length: number } | null) => Boolean(value?.length);

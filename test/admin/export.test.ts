@@ -1,0 +1,48 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { incidentBody } from '../support/samples';
+import { spawnServer } from '../support/server-process';
+import { startTestServer } from '../support/test-server';
+import { runAdmin } from './run-admin';
+
+const server = await startTestServer();
+afterAll(server.close);
+const [mei, rosa] = [await server.signUp('mei'), await server.signUp('rosa')];
+for (const status of ['dead', 'injured', 'live_stranded'] as const) {
+  await mei.post('/reports', incidentBody({ status }));
+}
+const expected = (await rosa.get('/export/reports.csv?status=dead,live_stranded')).body.toString();
+const file = join(server.photoDir, 'reports.csv');
+
+test.each([
+  '--status Live-stranded，DEAD --from 2020/1/7 --to ２１００年１月７日',
+  '--status dead --status live_stranded --state queued,',
+])('export %s writes the file that Review gets', async (options) => {
+  await runAdmin(server.context, `export ${file} ${options}`);
+  expect(await readFile(file, 'utf8')).toBe(expected);
+});
+
+test.each([
+  ['--from 7/1/2027', '--from must be a Hong Kong day with the year first'],
+  ['--to 2027-02-30', '--to must be a Hong Kong day'],
+  ['--status hurt', '--status must be one or more of sighting, live_stranded'],
+  ['--from 2027-02-01 --to 2027-01-01', '--from is after --to'],
+  ['no-such-folder/reports.csv', "The file can't be written"],
+])('export %s is refused', async (options, message) => {
+  await expect(runAdmin(server.context, `export ${options}`)).rejects.toThrow(message);
+});
+
+test('as a process, admin prints only its result or one plain error, and exits accordingly', async () => {
+  async function run(...words: string[]) {
+    const admin = spawnServer(server.environment, [
+      '--import',
+      'tsx',
+      'api/server/admin.ts',
+      ...words,
+    ]);
+    return [await admin.exited, admin.output()];
+  }
+  expect(await run('export', '--status', 'dead, live stranded')).toEqual([0, expected]);
+  expect(await run('free-phone', 'soon')).toEqual([1, '"soon" is not a phone number.\n']);
+});

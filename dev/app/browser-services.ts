@@ -6,6 +6,8 @@ import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
 import { browserFiles } from './browser-files';
 import { createBrowserLocator } from './browser-locator';
+import { browserNotifications } from './browser-notifications';
+import { browserSharing } from './browser-sharing';
 import { browserTokens } from './browser-tokens';
 
 /** The phone's own modules wherever they run in a browser, and stand-ins for the rest. */
@@ -20,7 +22,9 @@ export const browserServices: DeviceServices = {
     return Chart;
   },
   network: phoneNetwork,
+  notifications: browserNotifications,
   openDatabase: openPhoneDatabase,
   random: phoneRandom,
+  sharing: browserSharing,
   tokens: browserTokens,
 };

@@ -1,4 +1,6 @@
 import { createFakeLocator } from './fake-locator';
+import { createFakeNotifications } from './fake-notifications';
+import { createFakeSharing } from './fake-sharing';
 import { createNodeDevice } from './node-device';
 
 /** A whole pretend phone, for component tests. */
@@ -6,6 +8,8 @@ export function createFakeDevice(engineParts: Parameters<typeof createNodeDevice
   return {
     ...createNodeDevice(engineParts),
     locator: createFakeLocator(),
+    notifications: createFakeNotifications(),
+    sharing: createFakeSharing(),
     OnlineMap: null,
   };
 }

@@ -1,10 +1,14 @@
 import type { Locator } from './locator/locator';
 import type { MapSurface } from './map/map-surface';
+import type { Notifications } from './notifications/notifications';
 import type { EngineDevice } from './open-engine';
+import type { Sharing } from './sharing/sharing';
 
 /** What an entry point hands to the app. */
 export interface DeviceServices extends EngineDevice {
   locator: Locator;
+  notifications: Notifications;
+  sharing: Sharing;
   /** Null in a build with no map key. */
   OnlineMap: MapSurface | null;
 }

@@ -6,7 +6,9 @@ import { phoneFiles } from './files/phone-files';
 import { phoneLocator } from './locator/phone-locator';
 import { phoneMap } from './map/phone-map';
 import { phoneNetwork } from './network/phone-network';
+import { phoneNotifications } from './notifications/phone-notifications';
 import { phoneRandom } from './random/phone-random';
+import { phoneSharing } from './sharing/phone-sharing';
 import { phoneTokens } from './tokens/phone-tokens';
 
 export const phoneServices: DeviceServices = {
@@ -16,7 +18,9 @@ export const phoneServices: DeviceServices = {
   locator: phoneLocator,
   OnlineMap: phoneMap(),
   network: phoneNetwork,
+  notifications: phoneNotifications,
   openDatabase: openPhoneDatabase,
   random: phoneRandom,
+  sharing: phoneSharing,
   tokens: phoneTokens,
 };

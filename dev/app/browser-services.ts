@@ -4,16 +4,20 @@ import { openPhoneDatabase } from '@tidecall/app/src/services/database/phone-dat
 import type { DeviceServices } from '@tidecall/app/src/services/device-services';
 import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
+import { browserCamera } from './browser-camera';
 import { browserFiles } from './browser-files';
 import { createBrowserLocator } from './browser-locator';
 import { browserNotifications } from './browser-notifications';
 import { browserSharing } from './browser-sharing';
+import { browserPhotoLibrary } from './browser-photo-library';
+import { browserPhotoResizer } from './browser-photo-resizer';
 import { browserTokens } from './browser-tokens';
 
 /** The phone's own modules wherever they run in a browser, and stand-ins for the rest. */
 export const browserServices: DeviceServices = {
   // An exported preview is served with the API beside it.
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `${location.origin}/api`,
+  camera: browserCamera,
   clock: systemClock,
   files: browserFiles,
   locator: createBrowserLocator(),
@@ -24,6 +28,8 @@ export const browserServices: DeviceServices = {
   network: phoneNetwork,
   notifications: browserNotifications,
   openDatabase: openPhoneDatabase,
+  photoLibrary: browserPhotoLibrary,
+  photoResizer: browserPhotoResizer,
   random: phoneRandom,
   sharing: browserSharing,
   tokens: browserTokens,

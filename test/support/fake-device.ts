@@ -1,12 +1,18 @@
+import { createFakeCamera } from './fake-camera';
 import { createFakeLocator } from './fake-locator';
 import { createFakeNotifications } from './fake-notifications';
 import { createFakeSharing } from './fake-sharing';
+import { createFakePhotoLibrary } from './fake-photo-library';
+import { createFakePhotoResizer } from './fake-photo-resizer';
 import { createNodeDevice } from './node-device';
 
 /** A whole pretend phone, for component tests. */
 export function createFakeDevice(engineParts: Parameters<typeof createNodeDevice>[0] = {}) {
   return {
     ...createNodeDevice(engineParts),
+    camera: createFakeCamera(),
+    photoLibrary: createFakePhotoLibrary(),
+    photoResizer: createFakePhotoResizer(),
     locator: createFakeLocator(),
     notifications: createFakeNotifications(),
     sharing: createFakeSharing(),

@@ -1,17 +1,13 @@
 import { CHARTED_AREA, isFarFromHongKong } from '@tidecall/core/position/charted-area';
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { HONG_KONG_BOUNDARY } from '@tidecall/core/position/regions';
+import type { Size } from '../../components/measured';
 import type { Spot } from '../position/pin';
 import { clamp, METRES_PER_UNIT, project, type Point } from './projection';
 
 /** The chart point at the middle of the view, and how many dp a chart unit takes. */
 export interface Camera extends Point {
   scale: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export interface Box {

@@ -1,7 +1,7 @@
 import { metresBetween } from '@tidecall/core/position/distance';
 import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import type { Fix } from '../../services/locator/locator';
-import { isRough } from './pin';
+import { isRealPlace, isRough } from './pin';
 import type { PinEvidence } from './pin-evidence';
 
 const MAX_FIX_AGE_MS = 10 * SECOND_MS;
@@ -12,10 +12,9 @@ const WAIT_FOR_SATELLITES_MS = 5 * MINUTE_MS;
 // About 40 knots.
 const FAST_BOAT_M_PER_S = 20;
 
-/** False for a last-known fix, and for the 0,0 of a receiver that has none. */
+/** False for a last-known fix. */
 export function isCurrent(fix: Fix, now: number): boolean {
-  const isOnEarth = Math.abs(fix.lat) <= 90 && Math.abs(fix.lng) <= 180;
-  return isOnEarth && (fix.lat !== 0 || fix.lng !== 0) && Math.abs(now - fix.at) <= MAX_FIX_AGE_MS;
+  return isRealPlace(fix) && Math.abs(now - fix.at) <= MAX_FIX_AGE_MS;
 }
 
 /** Whether a boat could have gone far between the fix and that moment. */

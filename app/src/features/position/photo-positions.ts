@@ -1,4 +1,5 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { ReportForm } from '../draft/report-form';
 import type { DraftPhoto } from '../photos/draft-photo';
 import { isApartInTime } from './fix-rules';
@@ -20,17 +21,14 @@ function positionOf({ pin, pinEvidence }: ReportForm, photo: PhotoEvidence, take
   return isSound && !isApartInTime(fix, takenAt) ? placed(fix, false) : placed(pin, true);
 }
 
-/** A photo with no GPS of its own follows the pin. One that moves gets a new id, so it is stamped afresh. */
+/** A photo with no GPS of its own follows the pin. One that changes gets a new id, so it is stamped afresh. */
 export function positionedPhotos(form: ReportForm, newId: () => string): DraftPhoto[] {
   const photos = form.photos.map((photo) => {
     const evidence = form.pinEvidence.photos.find(({ fileName }) => fileName === photo.fileName);
     if (!evidence) return photo;
-    const position = positionOf(form, evidence, Date.parse(photo.takenAt));
-    const isUnmoved =
-      position.lat === photo.lat &&
-      position.lng === photo.lng &&
-      position.locationEstimated === photo.locationEstimated;
-    return isUnmoved ? photo : { ...photo, ...position, id: newId() };
+    const takenAt = evidence.isUndated ? form.observedAt : photo.takenAt;
+    const stamped = { ...photo, takenAt, ...positionOf(form, evidence, Date.parse(takenAt)) };
+    return shallow(stamped, photo) ? photo : { ...stamped, id: newId() };
   });
   return photos.every((photo, index) => photo === form.photos[index]) ? form.photos : photos;
 }

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Fix } from '../../services/locator/locator';
 import type { ReportForm } from '../draft/report-form';
 import type { DraftPhoto } from '../photos/draft-photo';
+import { whenSeenAfter } from '../photos/when-seen';
 import { recordFix } from './fix-rules';
 import { positionedPhotos } from './photo-positions';
 import type { Pin, Spot } from './pin';
@@ -22,6 +23,7 @@ export type PhotoChange =
       photo: Omit<DraftPhoto, 'lat' | 'lng' | 'locationEstimated'>;
       origin: PhotoEvidence['origin'];
       gps: Spot | null;
+      isUndated?: boolean;
     }
   | { kind: 'removed'; fileName: string };
 
@@ -64,7 +66,10 @@ export function withPinEvent(form: ReportForm, event: PinEvent, newId: () => str
   return settled(recorded(form, event), newId);
 }
 
-/** Adds or removes a photo, with all that follows for the pin. `mayLocate` is whether location is allowed. */
+/**
+ * Adds or removes a photo, with all that follows for the pin and "when seen".
+ * `mayLocate` is whether location is allowed.
+ */
 export function withPhotoChange(
   form: ReportForm,
   change: PhotoChange,
@@ -74,12 +79,10 @@ export function withPhotoChange(
   const photos = form.photos.filter((photo) => photo.fileName !== fileName);
   const evidence = form.pinEvidence.photos.filter((photo) => photo.fileName !== fileName);
   if (change.kind === 'added') {
-    const { photo, origin, gps } = change;
+    const { photo, origin, gps, isUndated } = change;
     photos.push({ ...photo, lat: null, lng: null, locationEstimated: false });
-    evidence.push({ fileName, origin, gps, setsPin: origin === 'library' && mayLocate });
+    evidence.push({ fileName, origin, gps, isUndated, setsPin: origin === 'library' && mayLocate });
   }
-  return settled(
-    { ...form, photos, pinEvidence: { ...form.pinEvidence, photos: evidence } },
-    newId,
-  );
+  const changed = { ...form, photos, pinEvidence: { ...form.pinEvidence, photos: evidence } };
+  return settled({ ...changed, observedAt: whenSeenAfter(form, changed) }, newId);
 }

@@ -8,6 +8,8 @@ export interface PhotoEvidence {
   gps: Spot | null;
   /** Whether its GPS may set the pin unasked. */
   setsPin: boolean;
+  /** A picked photo that doesn't say when it was taken. Its time follows "when seen". */
+  isUndated?: boolean;
 }
 
 /** All that a draft knows about where the animal was. The pin is worked out from it. */

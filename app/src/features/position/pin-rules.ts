@@ -29,6 +29,7 @@ export function isSamePlace(a: Pin, b: Pin): boolean {
 /** The diver who reports from home. A photo from the app's own camera shows that the animal is at hand. */
 function wasSeenEarlier({ observedAt, photos, pinEvidence }: ReportForm): boolean {
   if (pinEvidence.photos.some(({ origin }) => origin === 'camera')) return false;
+  if (pinEvidence.photos.some(({ isUndated }) => isUndated)) return true;
   const times = [observedAt, ...photos.map(({ takenAt }) => takenAt)];
   return times.some((time) => pinEvidence.begunAt - Date.parse(time) > SEEN_EARLIER_MS);
 }

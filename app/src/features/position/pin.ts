@@ -16,6 +16,11 @@ export interface Pin extends Spot {
 // Satellites do better than this, so a wider fix came from masts, Wi-Fi or an approximate permission.
 const ROUGH_FIX_M = 100;
 
+/** False for the 0,0 that a receiver with no fix gives, and for a photo whose GPS was wiped. */
+export function isRealPlace({ lat, lng }: Coordinates): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
+}
+
 export function isRough({ accuracyM }: Spot): boolean {
   return accuracyM === null || accuracyM > ROUGH_FIX_M;
 }

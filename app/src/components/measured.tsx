@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import type { Size } from './camera';
+
+export interface Size {
+  width: number;
+  height: number;
+}
 
 /** Fills its parent, and draws its content once it knows its size. */
 export function Measured({ children }: { children: (size: Size) => ReactNode }) {
@@ -11,7 +15,7 @@ export function Measured({ children }: { children: (size: Size) => ReactNode }) 
       setSize({ width: layout.width, height: layout.height });
   }
   return (
-    <View testID="map-frame" className="flex-1 overflow-hidden" onLayout={measure}>
+    <View testID="measured" className="flex-1 overflow-hidden" onLayout={measure}>
       {size && children(size)}
     </View>
   );

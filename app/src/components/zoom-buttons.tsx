@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../components/icon-button';
+import { IconButton } from './icon-button';
 
 interface Props {
   onZoom: (factor: number) => void;
@@ -14,14 +14,14 @@ export function ZoomButtons({ onZoom, canZoomIn = true, canZoomOut = true }: Pro
     <View className="absolute bottom-7 right-2 rounded-2xl border border-edge bg-card">
       <IconButton
         icon="add"
-        label={t('chart.zoomIn')}
+        label={t('common.zoomIn')}
         disabled={!canZoomIn}
         onPress={() => onZoom(2)}
       />
       <View className="mx-2 border-t border-line" />
       <IconButton
         icon="remove"
-        label={t('chart.zoomOut')}
+        label={t('common.zoomOut')}
         disabled={!canZoomOut}
         onPress={() => onZoom(0.5)}
       />

@@ -1,0 +1,49 @@
+import { formatDecimalDegrees } from '@tidecall/core/position/format';
+import { hongKongClock } from '@tidecall/core/time';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/confirm-sheet';
+import type { DraftPhoto } from './draft-photo';
+import { PhotoViewer } from './photo-viewer';
+import { usePhotoUris } from './use-photo-uri';
+
+interface Props {
+  photos: DraftPhoto[];
+  startAt: number;
+  onClose: () => void;
+  onRemove: (fileName: string) => void;
+}
+
+/** What the server will stamp on the photo. */
+function captionOf(t: TFunction, { takenAt, lat, lng, locationEstimated }: DraftPhoto): string {
+  const when = t('photos.takenAt', hongKongClock(takenAt));
+  if (lat === null || lng === null) return `${when}\n${t('photos.followsPin')}`;
+  const position = formatDecimalDegrees({ lat, lng });
+  return `${when}\n${locationEstimated ? t('photos.estimatedAt', { position }) : position}`;
+}
+
+export function DraftPhotoViewer({ photos, onRemove, ...viewer }: Props) {
+  const { t } = useTranslation();
+  const uris = usePhotoUris(photos.map(({ fileName }) => fileName));
+  const [unwanted, setUnwanted] = useState<DraftPhoto>();
+  const viewed = photos.map((photo, index) => {
+    const uri = uris[index];
+    return { source: typeof uri === 'string' ? { uri } : uri, caption: captionOf(t, photo) };
+  });
+
+  return (
+    <PhotoViewer {...viewer} photos={viewed} onRemove={(index) => setUnwanted(photos[index])}>
+      {unwanted && (
+        <ConfirmSheet
+          destructive
+          title={t('photos.removeTitle')}
+          message={t('photos.removeMessage')}
+          confirmLabel={t('photos.removeConfirm')}
+          onConfirm={() => onRemove(unwanted.fileName)}
+          onClose={() => setUnwanted(undefined)}
+        />
+      )}
+    </PhotoViewer>
+  );
+}

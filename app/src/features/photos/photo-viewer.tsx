@@ -1,0 +1,104 @@
+import type { ImageSource } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '../../components/button';
+import { FullScreen } from '../../components/full-screen';
+import { IconButton } from '../../components/icon-button';
+import { Text } from '../../components/text';
+import { Measured } from '../chart/measured';
+import { ZoomableImage } from './zoomable-image';
+
+interface ViewedPhoto {
+  /** Undefined while it is on its way, and null when there is none to show. */
+  source: ImageSource | null | undefined;
+  caption?: string;
+}
+
+interface Props {
+  photos: ViewedPhoto[];
+  startAt: number;
+  onClose: () => void;
+  onRemove?: (index: number) => void;
+  /** A sheet to show on top: iOS can present one only from inside. */
+  children?: ReactNode;
+}
+
+/** Photos at full screen, open for as long as it is mounted. */
+export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Props) {
+  const { t } = useTranslation();
+  const [wanted, show] = useState(startAt);
+  const [failedUri, setFailedUri] = useState<string>();
+  const index = Math.min(wanted, photos.length - 1);
+  const { source, caption } = photos[index] ?? { source: null };
+  const title = t('photos.numbered', { number: index + 1, total: photos.length });
+  const isMissing = source === null || (source !== undefined && source.uri === failedUri);
+
+  const stepButton = (step: -1 | 1) =>
+    photos.length > 1 && (
+      <IconButton
+        icon={step < 0 ? 'arrow-back' : 'arrow-forward'}
+        label={step < 0 ? t('photos.previous') : t('photos.next')}
+        className="border border-edge"
+        disabled={!photos[index + step]}
+        onPress={() => show(index + step)}
+      />
+    );
+
+  const footer = (
+    <>
+      {caption !== undefined && (
+        <Text variant="small" colour="muted" className="text-center">
+          {caption}
+        </Text>
+      )}
+      <View className="flex-row items-center gap-2">
+        {stepButton(-1)}
+        {onRemove ? (
+          <Button
+            label={t('photos.remove')}
+            variant="destructive"
+            className="flex-1"
+            onPress={() => onRemove(index)}
+          />
+        ) : (
+          <Button
+            label={t('common.close')}
+            variant="secondary"
+            className="flex-1"
+            onPress={onClose}
+          />
+        )}
+        {stepButton(1)}
+      </View>
+    </>
+  );
+
+  return (
+    <FullScreen title={title} onClose={onClose} footer={footer}>
+      <View className="flex-1 justify-center bg-black">
+        {isMissing ? (
+          <Text colour="on-alarm" className="p-6 text-center">
+            {t('photos.cannotShow')}
+          </Text>
+        ) : (
+          <ActivityIndicator aria-hidden size="large" color="white" className="absolute inset-0" />
+        )}
+        {source && !isMissing && (
+          <Measured>
+            {(frame) => (
+              <ZoomableImage
+                key={index}
+                source={source}
+                label={title}
+                frame={frame}
+                onError={() => setFailedUri(source.uri)}
+              />
+            )}
+          </Measured>
+        )}
+      </View>
+      {children}
+    </FullScreen>
+  );
+}

@@ -1,0 +1,13 @@
+import { File } from 'expo-file-system';
+import { createPhotoResizer } from './create-photo-resizer';
+
+export const phonePhotoResizer = createPhotoResizer({
+  sizeOf: async (uri) => new File(uri).size,
+  discard(uri) {
+    try {
+      new File(uri).delete();
+    } catch {
+      // The system empties the cache in its own time.
+    }
+  },
+});

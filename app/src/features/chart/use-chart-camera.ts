@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { within, type Camera, type Limits, type Size } from './camera';
+import type { Size } from '../../components/measured';
+import { within, type Camera, type Limits } from './camera';
 
 export interface ChartCamera {
   size: Size;

@@ -1,4 +1,4 @@
-import type { Size } from '../chart/camera';
+import type { Size } from '../../components/measured';
 import type { Point } from '../chart/projection';
 
 /** How far a photo is enlarged, and where its middle lies from the frame's. */

@@ -5,8 +5,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/button';
 import { FullScreen } from '../../components/full-screen';
 import { IconButton } from '../../components/icon-button';
+import { Measured } from '../../components/measured';
 import { Text } from '../../components/text';
-import { Measured } from '../chart/measured';
 import { ZoomableImage } from './zoomable-image';
 
 interface ViewedPhoto {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Size } from '../chart/camera';
-import { ZoomButtons } from '../chart/zoom-buttons';
+import type { Size } from '../../components/measured';
+import { ZoomButtons } from '../../components/zoom-buttons';
 import { MAX_ZOOM, WHOLE_PHOTO, fittedSize, panned, zoomed } from './photo-view';
 
 interface Props {

@@ -10,13 +10,13 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { fromScreen, openingCamera, type Size } from '../../features/chart/camera';
+import { Measured, type Size } from '../../components/measured';
+import { ZoomButtons } from '../../components/zoom-buttons';
+import { fromScreen, openingCamera } from '../../features/chart/camera';
 import { useChartColours } from '../../features/chart/chart-colours';
 import { handAccuracyM } from '../../features/chart/hand-accuracy';
-import { Measured } from '../../features/chart/measured';
 import { unproject } from '../../features/chart/projection';
 import { StatusMarker } from '../../features/chart/status-marker';
-import { ZoomButtons } from '../../features/chart/zoom-buttons';
 import { useThemeName } from '../../hooks/use-palette';
 import type { MapSurfaceProps } from './map-surface';
 

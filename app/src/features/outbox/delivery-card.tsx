@@ -13,6 +13,7 @@ import { planJobs } from './job';
 import { statusOf, type LocalReport } from './local-report';
 import { NextTry } from './next-try';
 import { PhotoProgress } from './photo-progress';
+import { SignalReminderOffer } from '../delivery/signal-reminder-offer';
 
 /** How far a report has truly got, and what would move it on. "Call now" and "Edit" are the screen's. */
 export function DeliveryCard({ report }: { report: LocalReport }) {
@@ -43,7 +44,12 @@ function WayForward({ report }: { report: LocalReport }) {
   if (!outgoing && planJobs(report).length === 0) return null;
   if (!senderId) {
     const signIn = () => router.push({ pathname: '/sign-in', params: { reportId: id } });
-    return <Button icon="log-in" label={t('delivery.signInToSend')} onPress={signIn} />;
+    return (
+      <>
+        <Button icon="log-in" label={t('delivery.signInToSend')} onPress={signIn} />
+        {outgoing && <SignalReminderOffer />}
+      </>
+    );
   }
   if (!ownerId) {
     // A full disk shows among the notices.

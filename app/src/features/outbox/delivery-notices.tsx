@@ -4,7 +4,7 @@ import { Notice } from '../../components/notice';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { useEngine } from '../../providers/services';
 import type { PhotoDelivery } from './delivery';
-import type { LocalReport } from './local-report';
+import { isEditable, type LocalReport } from './local-report';
 
 /** Whatever the headline leaves unsaid: the fate of an edit, a lost photo, a full disk. */
 export function DeliveryNotices({
@@ -48,7 +48,7 @@ export function DeliveryNotices({
               key={id}
               tone="warning"
               title={t(`delivery.photoFault.${fault}`, { number: index + 1 })}
-              message={t('delivery.restKept')}
+              message={t(isEditable(report) ? 'delivery.restKeptEditable' : 'delivery.restKept')}
             />
           ),
       )}

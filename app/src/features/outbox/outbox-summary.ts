@@ -4,7 +4,7 @@ import type { Job, Retry } from './job';
 import { nextRetry } from './job-table';
 import type { Backlog } from './report-table';
 
-/** What has not gone yet, among the reports in view. */
+/** What has not gone yet, among the reports in view that this person has not disowned. */
 export interface BacklogCounts {
   /** Records and edits that the server has not confirmed. */
   unsent: number;
@@ -60,7 +60,9 @@ export async function countBacklog(sql: Sql, session: SessionState): Promise<Bac
   const groups = await sql.all<Group>(
     `SELECT backlog, count(*) AS reports, sum(incident) AS incidents,
        sum(owner_id IS NULL) AS ownerless, sum(photos_left) AS photos
-     FROM reports WHERE backlog IS NOT NULL AND (owner_id IS NULL OR owner_id = ?) GROUP BY backlog`,
+     FROM reports WHERE backlog IS NOT NULL AND (owner_id = ?1 OR owner_id IS NULL AND NOT EXISTS (
+       SELECT 1 FROM json_each(reports.json, '$.declinedBy') WHERE value = ?1))
+     GROUP BY backlog`,
     [session.user?.id ?? null],
   );
   const count = (backlog: Backlog, column: Exclude<keyof Group, 'backlog'> = 'reports') =>

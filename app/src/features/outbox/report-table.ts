@@ -30,9 +30,9 @@ export async function writeReport(
 ) {
   const photosLeft = planJobs(report).filter(({ kind }) => kind === 'full').length;
   await sql.run(
-    `INSERT INTO reports VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10)
+    `INSERT INTO reports VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11)
      ON CONFLICT DO UPDATE SET owner_id = ?2, deleted = ?4, incident = ?5, backlog = ?6,
-       photos_left = ?7, received_at = ?8, file_names = ?9, json = ?10`,
+       photos_left = ?7, received_at = ?8, unseen_change = ?9, file_names = ?10, json = ?11`,
     [
       report.id,
       report.ownerId,
@@ -42,6 +42,7 @@ export async function writeReport(
       backlogOf(report, photosLeft),
       photosLeft,
       report.server?.receivedAt ?? null,
+      Number(report.unseenChange),
       JSON.stringify(fileNamesOf(report)),
       JSON.stringify(report),
     ],

@@ -13,7 +13,7 @@ import {
 } from './local-report';
 import { createReportRefresh, type RefreshParts, type ReportRefresh } from './report-refresh';
 import type { ReportListener } from './report-store';
-import { VISIBLE, selectReports } from './report-table';
+import { VISIBLE, selectIds, selectReports } from './report-table';
 import { withDeletion, withSubmitted, withoutEdits } from './reporter-changes';
 
 export type SubmitResult =
@@ -47,6 +47,8 @@ export interface Reports extends ReportRefresh {
   decline(ids: string[]): Promise<void>;
   /** Gone from the phone at once. The server erases or anonymises it when it hears. */
   remove(id: string): Promise<void>;
+  /** How many reports a reviewer has moved on since the reporter last looked. */
+  countUnseen(): Promise<number>;
   markSeen(id: string): Promise<void>;
   subscribe(listener: ReportListener): () => void;
 }
@@ -142,6 +144,8 @@ export function createReports(parts: RefreshParts & { clock: Clock; random: Rand
     },
 
     remove: (id) => amendVisible([id], withDeletion),
+    countUnseen: async () =>
+      (await selectIds(database, `unseen_change AND ${VISIBLE}`, [viewer()])).length,
     markSeen: (id) =>
       amendVisible([id], (report) => ({ ...report, unseenChange: false, unseenNotice: false })),
 

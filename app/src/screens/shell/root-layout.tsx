@@ -7,7 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '../../components/toast-host';
 import { useProfileUpkeep } from '../../features/account/use-profile-upkeep';
 import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in';
+import { AlertsHost } from '../../features/alerts/alerts-host';
 import { useContentUpkeep } from '../../features/content/use-content-upkeep';
+import { AdoptQuestion } from '../../features/delivery/adopt-question';
+import { OutboxLine } from '../../features/delivery/outbox-line';
+import { useOutboxUpkeep } from '../../features/delivery/use-outbox-upkeep';
 import { usePalette } from '../../hooks/use-palette';
 
 /** Keeps every screen clear of the status bar and the keyboard, and runs what is app-wide. */
@@ -15,6 +19,7 @@ export function RootLayout() {
   const { page } = usePalette();
   const { top } = useSafeAreaInsets();
   useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useOutboxUpkeep();
   useProfileUpkeep();
   useContentUpkeep();
   useReturnToSignIn();
@@ -23,8 +28,11 @@ export function RootLayout() {
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <StatusBar style="auto" />
       <View style={{ height: top }} />
+      <OutboxLine />
+      <AlertsHost />
       <View className="flex-1">
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+        <AdoptQuestion />
         <ToastHost />
       </View>
     </KeyboardAvoidingView>

@@ -15,12 +15,14 @@ export const MIGRATIONS = [
     backlog TEXT,
     photos_left INTEGER NOT NULL,
     received_at TEXT,
+    unseen_change INTEGER NOT NULL,
     file_names TEXT NOT NULL,
     json TEXT NOT NULL
   );
   CREATE INDEX reports_by_age ON reports (created_at, id, owner_id) WHERE NOT deleted;
   CREATE INDEX reports_in_backlog ON reports (backlog, owner_id, incident, photos_left)
     WHERE backlog IS NOT NULL;
+  CREATE INDEX reports_with_news ON reports (owner_id) WHERE unseen_change;
 
   -- One row for each request that is owed to the server.
   CREATE TABLE jobs (

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { useDevice } from '../providers/services';
+
+/** Read again whenever the app comes back, which is when the person returns from Settings. */
+export function useNotificationPermission() {
+  const { notifications } = useDevice();
+  const { data: permission, refetch } = useQuery({
+    queryKey: ['notification-permission'],
+    queryFn: () => notifications.permission(),
+  });
+  const request = () =>
+    permission === 'unasked' ? notifications.requestPermission() : notifications.openSettings();
+  return { permission, ask: () => void request().finally(() => void refetch()) };
+}

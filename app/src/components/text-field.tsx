@@ -1,6 +1,6 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../hooks/use-palette';
 import { Field, type FieldProps } from './field';
 
@@ -32,17 +32,24 @@ export function TextBox({ label, invalid, multiline, className, ...props }: Text
   );
 }
 
-export type TextFieldProps = FieldProps & Omit<TextBoxProps, 'invalid'>;
+export interface TextFieldProps extends FieldProps, Omit<TextBoxProps, 'invalid'> {
+  /** A button inside the box, at its end. */
+  trailing?: ReactNode;
+}
 
-export function TextField({ label, hint, error, ...props }: TextFieldProps) {
+export function TextField({ label, hint, error, trailing, ...props }: TextFieldProps) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextBox
-        label={label}
-        invalid={error !== undefined}
-        accessibilityHint={error ?? hint}
-        {...props}
-      />
+      <View className="justify-center">
+        <TextBox
+          label={label}
+          invalid={error !== undefined}
+          accessibilityHint={error ?? hint}
+          className={trailing ? 'pr-14' : undefined}
+          {...props}
+        />
+        {trailing && <View className="absolute right-0">{trailing}</View>}
+      </View>
     </Field>
   );
 }

@@ -1,0 +1,1 @@
+export { AuthLayout as default } from '../../src/screens/auth/auth-layout';

@@ -1,0 +1,75 @@
+import { passwordResetSchema, resetRequestSchema } from '@tidecall/core/accounts/schemas';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { Notice } from '../../components/notice';
+import { Text } from '../../components/text';
+import { AccountField } from '../../features/account/account-field';
+import { useAccountForm } from '../../features/account/use-account-form';
+import { useEngine } from '../../providers/services';
+import { showToast } from '../../stores/toast';
+import { AuthFrame } from './auth-frame';
+import { useSignInErrand } from './use-sign-in-errand';
+
+const isEmail = (login: string) => login.includes('@');
+
+function AskForCode({ login, onAsked }: { login: string; onAsked: (login: string) => void }) {
+  const { t } = useTranslation();
+  const { session } = useEngine();
+  const form = useAccountForm(resetRequestSchema, { login }, async (request) => {
+    if (isEmail(request.login)) await session.requestPasswordReset(request.login);
+    onAsked(request.login);
+  });
+  // Asking again would cancel the code that they hold.
+  const skip = form.handleSubmit((request) => onAsked(request.login));
+
+  return (
+    <AuthFrame title={t('reset.title')} submitLabel={t('reset.getCode')} form={form}>
+      <Text colour="muted">{t('reset.how')}</Text>
+      <AccountField form={form} name="login" />
+      <Button variant="quiet" label={t('reset.haveCode')} onPress={() => void skip()} />
+    </AuthFrame>
+  );
+}
+
+function SetNewPassword({ login, onBack }: { login: string; onBack: () => void }) {
+  const { t } = useTranslation();
+  const { session } = useEngine();
+  const { finish } = useSignInErrand();
+  const form = useAccountForm(
+    passwordResetSchema.omit({ login: true }),
+    { code: '', password: '' },
+    async (reset) => {
+      await session.resetPassword({ ...reset, login });
+      showToast(t('reset.done'));
+      await finish();
+    },
+  );
+
+  return (
+    <AuthFrame title={t('reset.title')} submitLabel={t('reset.submit')} form={form} onBack={onBack}>
+      <Notice
+        icon={isEmail(login) ? 'mail' : undefined}
+        message={isEmail(login) ? t('reset.mailed', { login }) : t('reset.noEmail')}
+      />
+      <AccountField form={form} name="code" next="password" />
+      <AccountField
+        form={form}
+        name="password"
+        label={t('reset.newPassword')}
+        hint={t('account.passwordHint')}
+      />
+    </AuthFrame>
+  );
+}
+
+export function ResetPasswordScreen() {
+  const { login = '' } = useLocalSearchParams<{ login?: string }>();
+  const [step, setStep] = useState({ login, asked: false });
+  return step.asked ? (
+    <SetNewPassword login={step.login} onBack={() => setStep({ ...step, asked: false })} />
+  ) : (
+    <AskForCode login={step.login} onAsked={(asked) => setStep({ login: asked, asked: true })} />
+  );
+}

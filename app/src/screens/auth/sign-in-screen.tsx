@@ -1,0 +1,53 @@
+import { credentialsSchema } from '@tidecall/core/accounts/schemas';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/button';
+import { Notice } from '../../components/notice';
+import { Text } from '../../components/text';
+import { AccountField } from '../../features/account/account-field';
+import { useAccountForm } from '../../features/account/use-account-form';
+import { useSession } from '../../hooks/use-session';
+import { useEngine } from '../../providers/services';
+import { AuthFrame } from './auth-frame';
+import { useSignInErrand, type SignInErrand } from './use-sign-in-errand';
+
+function SignInForm({ report, continueTo, finish }: SignInErrand) {
+  const { t } = useTranslation();
+  const { session } = useEngine();
+  const { user, expired } = useSession();
+  const form = useAccountForm(
+    credentialsSchema,
+    { login: user?.authId ?? report?.form.contactPhone ?? '', password: '' },
+    (credentials) => session.signIn(credentials).then(finish),
+  );
+
+  return (
+    <AuthFrame title={t('common.signIn')} submitLabel={t('common.signIn')} form={form}>
+      {report ? (
+        <Notice tone="warning" title={t('signIn.toSend')} message={t('signIn.keptMeanwhile')} />
+      ) : (
+        <Text colour="muted">{t(expired ? 'signIn.expired' : 'signIn.why')}</Text>
+      )}
+      <AccountField form={form} name="login" next="password" />
+      <AccountField form={form} name="password" autoComplete="current-password" />
+      <View>
+        <Button
+          variant="secondary"
+          icon="person-add-outline"
+          label={t('register.title')}
+          onPress={() => continueTo('/register', form.getValues('login'))}
+        />
+        <Button
+          variant="quiet"
+          label={t('signIn.forgot')}
+          onPress={() => continueTo('/reset-password', form.getValues('login'))}
+        />
+      </View>
+    </AuthFrame>
+  );
+}
+
+export function SignInScreen() {
+  const errand = useSignInErrand();
+  return errand.report === undefined ? null : <SignInForm {...errand} />;
+}

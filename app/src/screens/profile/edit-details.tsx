@@ -1,0 +1,49 @@
+import { profileChangeSchema, type Profile } from '@tidecall/core/accounts/schemas';
+import { formatPhone } from '@tidecall/core/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { Sheet } from '../../components/sheet';
+import { AccountField } from '../../features/account/account-field';
+import { SubmitBar } from '../../features/account/submit-bar';
+import { useAccountForm } from '../../features/account/use-account-form';
+import { useEngine } from '../../providers/services';
+import { showToast } from '../../stores/toast';
+
+/** The form outlives its sheet, so a stray tap outside loses nothing that was typed. */
+export function EditDetails({ user }: { user: Profile }) {
+  const { t } = useTranslation();
+  const { session } = useEngine();
+  const [open, setOpen] = useState(false);
+  const form = useAccountForm(
+    profileChangeSchema,
+    { displayName: user.displayName, phone: formatPhone(user.phone), email: user.email ?? '' },
+    async (change) => {
+      const { authId } = await session.updateProfile(change);
+      showToast(authId === user.authId ? t('profile.saved') : t('profile.newLogin', { authId }));
+      setOpen(false);
+    },
+  );
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={t('profile.edit')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet
+          title={t('profile.edit')}
+          onClose={() => setOpen(false)}
+          footer={<SubmitBar label={t('common.save')} form={form} />}
+        >
+          <AccountField form={form} name="displayName" next="phone" />
+          <AccountField form={form} name="phone" next="email" hint={t('account.phoneHint')} />
+          <AccountField form={form} name="email" hint={t('account.emailHint')} />
+        </Sheet>
+      )}
+    </>
+  );
+}

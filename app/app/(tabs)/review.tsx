@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/shell/not-found-screen';
+export { ReviewScreen as default } from '../../src/screens/review/review-screen';

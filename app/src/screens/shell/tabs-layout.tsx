@@ -1,12 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useUnanswered } from '../../features/alerts/use-unanswered';
 import { useSession } from '../../hooks/use-session';
+import { useUnseenCount } from '../my-reports/use-unseen-count';
 import { TabBar, type TabName } from './tab-bar';
 
 const TABS: TabName[] = ['index', 'guide', 'safety', 'my-reports', 'review', 'profile'];
 
 export function TabsLayout() {
   const isReviewer = useSession().user?.role === 'reviewer';
-  const news = {};
+  const news = { 'my-reports': useUnseenCount(), review: useUnanswered().length };
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

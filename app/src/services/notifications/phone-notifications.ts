@@ -22,11 +22,13 @@ function createChannels() {
 
 async function permissionOf({
   granted,
+  status,
   canAskAgain,
   ios,
 }: System.NotificationPermissionsStatus): Promise<NotificationPermission> {
-  // Android 13 says "denied" before it has ever asked.
+  // Android's status is "denied" before it has ever asked, and when the app's switch is off.
   if (!granted) return canAskAgain ? 'unasked' : 'denied';
+  if (status === System.PermissionStatus.DENIED) return 'denied';
   const urgent = await System.getNotificationChannelAsync(ALERT_CHANNELS.urgent);
   const isChannelQuiet = urgent !== null && urgent.importance < System.AndroidImportance.DEFAULT;
   return isChannelQuiet || ios?.allowsSound === false ? 'silenced' : 'granted';

@@ -1,0 +1,1 @@
+export { MyReportsScreen as default } from '../../src/screens/my-reports/my-reports-screen';

@@ -1,0 +1,67 @@
+import type { Report } from '@tidecall/core/reports/answer-schemas';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { StatusDrawing } from '../../art/status-drawing';
+import { IconButton } from '../../components/icon-button';
+import { Text } from '../../components/text';
+import { STATUS_COLOURS } from '../../config/theme';
+import { factsOfRecord } from '../report-view/report-facts';
+import { useReportWords } from '../report-view/use-report-words';
+import { useTimeWords } from '../report-view/use-time-words';
+
+interface Props {
+  report: Report;
+  /** How many more are waiting behind this one. */
+  others: number;
+  onDismiss: () => void;
+}
+
+/** Sits above the screen rather than over it, so it hides no button while it waits for a tap. */
+export function AlertBanner({ report, others, onDismiss }: Props) {
+  const { t } = useTranslation();
+  const { status, animal, place } = useReportWords()(factsOfRecord(report));
+  const title = t('alerts.banner.title', { status, animal });
+  const footnotes = [useTimeWords()(report.observedAt), report.refCode];
+  if (others > 0) footnotes.push(t('alerts.banner.others', { number: others }));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+    void notificationAsync(NotificationFeedbackType.Warning);
+  }, [report.id, title]);
+
+  return (
+    <View
+      role="alert"
+      aria-label={t('alerts.banner.label')}
+      className="mx-2 mt-1 flex-row items-center rounded-2xl"
+      style={{ backgroundColor: STATUS_COLOURS[report.status] }}
+    >
+      <Pressable
+        role="button"
+        className="flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-70"
+        onPress={() => router.push(`/review/${report.id}`)}
+      >
+        <StatusDrawing status={report.status} size={36} color="white" />
+        <View className="flex-1">
+          <Text variant="label" colour="on-alarm" numberOfLines={2}>
+            {title}
+          </Text>
+          {[place, footnotes.join(' · ')].map((line) => (
+            <Text key={line} variant="caption" colour="on-alarm" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
+        </View>
+      </Pressable>
+      <IconButton
+        icon="close"
+        colour="on-alarm"
+        label={t('alerts.banner.dismiss')}
+        onPress={onDismiss}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { isLiveIncident } from '@tidecall/core/reports/vocabulary';
+import { useEffect } from 'react';
+import { useDevice } from '../../providers/services';
+import { AlertBanner } from './alert-banner';
+import { forgetNoticed, markNoticed, useNoticed } from './noticed-alerts';
+import { ALL_REVIEW_DATA, REVIEW_LISTS } from './review-queries';
+import { usePushRegistration } from './use-push-registration';
+import { useUnanswered } from './use-unanswered';
+
+/** Mounted for as long as one reviewer is signed in. */
+export function ReviewerAlerts() {
+  const { notifications } = useDevice();
+  const client = useQueryClient();
+  const unanswered = useUnanswered();
+  const noticed = useNoticed();
+  usePushRegistration();
+
+  useEffect(() => forgetNoticed, []);
+  useEffect(
+    () => notifications.onArrival(() => void client.invalidateQueries(ALL_REVIEW_DATA)),
+    [notifications, client],
+  );
+  useEffect(() => void client.invalidateQueries(REVIEW_LISTS), [client, unanswered]);
+
+  const news = unanswered.filter(({ id, status }) => noticed[id] !== status);
+  const report = news.find(({ status }) => isLiveIncident(status)) ?? news[0];
+  if (!report) return null;
+  return (
+    <AlertBanner report={report} others={news.length - 1} onDismiss={() => markNoticed(news)} />
+  );
+}

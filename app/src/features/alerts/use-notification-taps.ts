@@ -1,0 +1,26 @@
+import { pushDataSchema } from '@tidecall/core/alerts';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { useDevice } from '../../providers/services';
+
+const tapSchema = pushDataSchema.extend({
+  path: z
+    .string()
+    .regex(/^\/(?!\/)/)
+    .optional(),
+});
+
+/** Opens a push's report, or the route of one of the app's own notifications. */
+export function useNotificationTaps() {
+  const { notifications } = useDevice();
+  useEffect(
+    () =>
+      notifications.onTap((data) => {
+        const { reportId, path } = tapSchema.safeParse(data).data ?? {};
+        if (reportId) router.push(`/review/${reportId}`);
+        else if (path) router.navigate(path);
+      }),
+    [notifications],
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { PressableCard } from '../../components/card';
+import { Icon, type IconName } from '../../components/icon';
+import { Text } from '../../components/text';
+import type { ReportFacts } from './report-facts';
+import { StatusTile } from './status-tile';
+import { useReportWords } from './use-report-words';
+import { useTimeWords } from './use-time-words';
+
+function Line({ icon, words }: { icon: IconName; words: string }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={icon} size={16} colour="muted" />
+      <Text variant="small" colour="muted" className="flex-1">
+        {words}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  facts: ReportFacts;
+  badges: ReactNode;
+  onPress: () => void;
+}
+
+/** One row of a list of reports. */
+export function ReportCard({ facts, badges, onPress }: Props) {
+  const { status, animal, place } = useReportWords()(facts);
+  const seen = useTimeWords()(facts.observedAt);
+  return (
+    <View className="px-4 pb-3">
+      <PressableCard className="gap-2.5 p-3.5" onPress={onPress}>
+        <View className="flex-row items-center gap-3">
+          <StatusTile status={facts.status} />
+          <View className="flex-1">
+            <Text variant="heading">{status}</Text>
+            <Text variant="small">{animal}</Text>
+          </View>
+          <Icon name="chevron-forward" size={18} colour="muted" />
+        </View>
+        <View className="gap-0.5">
+          <Line icon="location-outline" words={place} />
+          <Line icon="time-outline" words={facts.refCode ? `${seen} · ${facts.refCode}` : seen} />
+        </View>
+        <View className="flex-row flex-wrap gap-1.5">{badges}</View>
+      </PressableCard>
+    </View>
+  );
+}

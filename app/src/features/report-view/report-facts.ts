@@ -1,0 +1,30 @@
+import type { Report } from '@tidecall/core/reports/answer-schemas';
+import type { Submission } from '@tidecall/core/reports/request-schemas';
+import type { ReportForm } from '../draft/report-form';
+import type { StoredReport } from '../outbox/local-report';
+import type { Spot } from '../position/pin';
+
+/** What a report says, whether it is a record or a half-filled draft. */
+export interface ReportFacts extends Omit<ReportForm, 'gear' | 'pin' | 'pinEvidence' | 'photos'> {
+  /** Null on a draft, whose code means nothing to anyone yet. */
+  refCode: string | null;
+  spot: Spot | null;
+  locationEstimated: boolean;
+}
+
+const spotOf = ({ lat, lng, accuracyM }: Spot) => ({ lat, lng, accuracyM });
+
+export function factsOfRecord(record: Report | Submission): ReportFacts {
+  return { ...record, count: String(record.count), spot: spotOf(record) };
+}
+
+export function factsOfForm({ pin, ...form }: ReportForm): ReportFacts {
+  const locationEstimated = pin?.estimated ?? false;
+  return { ...form, refCode: null, spot: pin && spotOf(pin), locationEstimated };
+}
+
+/** What was submitted, whatever an edit in progress says. */
+export function factsOfLocal({ outgoing, server, form, refCode }: StoredReport): ReportFacts {
+  const record = outgoing ?? server;
+  return record ? { ...factsOfRecord(record), refCode } : factsOfForm(form);
+}

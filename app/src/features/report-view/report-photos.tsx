@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PhotoViewer } from '../photos/photo-viewer';
+import { PhotoTile } from './photo-tile';
+import { usePhotoSources, type ShownPhoto } from './use-photo-sources';
+
+interface ViewerProps {
+  photos: ShownPhoto[];
+  startAt: number;
+  onClose: () => void;
+}
+
+function Viewer({ photos, ...viewer }: ViewerProps) {
+  const viewed = usePhotoSources(photos).map(({ data, isPending }) => ({
+    source: isPending ? undefined : (data ?? null),
+  }));
+  return <PhotoViewer photos={viewed} {...viewer} />;
+}
+
+export function ReportPhotos({ photos }: { photos: ShownPhoto[] }) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState<number | null>(null);
+  if (photos.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photos.map((photo, index) => (
+        <PhotoTile
+          key={photo.id}
+          photo={photo}
+          label={t('reportView.photo.label', { number: index + 1, of: photos.length })}
+          isLarge={index === 0}
+          onOpen={() => setOpened(index)}
+        />
+      ))}
+      {opened !== null && (
+        <Viewer photos={photos} startAt={opened} onClose={() => setOpened(null)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { DAY_MS, hongKongClock } from '@tidecall/core/time';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks/use-language';
+import { useDevice } from '../../providers/services';
+
+const LOCALES = { en: 'en-GB', 'zh-Hant': 'zh-HK', 'zh-Hans': 'zh-CN' };
+const DAY_STYLE = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
+
+/** "Today 14:05", in Hong Kong time like the stamp and the alerts, whatever the phone is set to. */
+export function useTimeWords() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { clock } = useDevice();
+
+  function dayWords(date: string) {
+    if (date === hongKongClock(clock.now()).date) return t('reportView.today');
+    if (date === hongKongClock(clock.now() - DAY_MS).date) return t('reportView.yesterday');
+    return new Date(date).toLocaleDateString(LOCALES[language], DAY_STYLE);
+  }
+
+  return (instant: string) => {
+    const { date, time } = hongKongClock(instant);
+    return `${dayWords(date)} ${time.slice(0, 'HH:MM'.length)}`;
+  };
+}

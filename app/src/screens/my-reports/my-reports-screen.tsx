@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
+import { Screen } from '../../components/screen';
+import { Spinner } from '../../components/spinner';
+import { senderOf } from '../../features/account/account-state';
+import type { LocalReport } from '../../features/outbox/local-report';
+import { useReportList } from '../../features/outbox/use-report-list';
+import { LoadFailure } from '../../features/report-view/load-failure';
+import { ReportList } from '../../features/report-view/report-list';
+import { StaleNotice } from '../../features/report-view/stale-notice';
+import { useSession } from '../../hooks/use-session';
+import { OwnReportCard } from './own-report-card';
+import { useListRefresh } from './use-list-refresh';
+
+const renderCard = ({ item }: { item: LocalReport }) => <OwnReportCard report={item} />;
+
+function NoReports({ refresh }: { refresh: ReturnType<typeof useListRefresh> }) {
+  const { t } = useTranslation();
+  const isSignedIn = senderOf(useSession()) !== null;
+  if (refresh.error) return <LoadFailure error={refresh.error} retry={refresh.refreshAll} />;
+  if (refresh.isLoading) return <Spinner />;
+  return (
+    <EmptyState
+      scene="no-reports"
+      title={t('myReports.emptyTitle')}
+      message={isSignedIn ? t('myReports.emptyMessage') : t('myReports.signedOutMessage')}
+    >
+      <Button icon="megaphone" label={t('myReports.report')} onPress={() => router.navigate('/')} />
+      {!isSignedIn && (
+        <Button
+          variant="secondary"
+          label={t('common.signIn')}
+          onPress={() => router.push('/sign-in')}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function MyReportsScreen() {
+  const { t } = useTranslation();
+  const { reports, loadMore } = useReportList();
+  const refresh = useListRefresh();
+  const isStale = refresh.error !== null && reports?.some(({ server }) => server);
+  return (
+    <Screen title={t('tabs.my-reports')}>
+      <ReportList
+        data={reports}
+        renderItem={renderCard}
+        onEndReached={loadMore}
+        onRefresh={refresh.refreshAll}
+        ListHeaderComponent={
+          <View className={isStale ? 'px-4 pb-3 pt-1' : 'pt-1'}>
+            {isStale && <StaleNotice error={refresh.error} />}
+          </View>
+        }
+        ListEmptyComponent={
+          <View className="px-4">{reports ? <NoReports refresh={refresh} /> : <Spinner />}</View>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/badge';
+import { hasUnsubmittedEdits, type LocalReport } from '../../features/outbox/local-report';
+import { ReportCard } from '../../features/report-view/report-card';
+import { factsOfLocal } from '../../features/report-view/report-facts';
+import { StateBadge } from '../../features/report-view/state-badge';
+import { useSession } from '../../hooks/use-session';
+import { standingOf } from './standing-of';
+
+export function OwnReportCard({ report }: { report: LocalReport }) {
+  const { t } = useTranslation();
+  const { server, outgoing, lateEdit, unseenChange, unseenNotice } = report;
+  const hasUnsentEdit = Boolean(server && (outgoing ?? lateEdit)) || hasUnsubmittedEdits(report);
+  const badges = (
+    <>
+      <StateBadge standing={standingOf(report, useSession())} />
+      {(unseenChange || unseenNotice) && (
+        <Badge tone="danger" icon="notifications" label={t('myReports.unseen')} />
+      )}
+      {hasUnsentEdit && <Badge tone="warning" icon="create" label={t('myReports.editNotSent')} />}
+    </>
+  );
+  return (
+    <ReportCard
+      facts={factsOfLocal(report)}
+      badges={badges}
+      onPress={() => router.push(`/my-reports/${report.id}`)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { DAY_MS, hongKongClock } from '@tidecall/core/time';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '../../components/chip';
+import { Field } from '../../components/field';
+import { TextField } from '../../components/text-field';
+import { useDevice } from '../../providers/services';
+import type { DayProblem, ReviewFilter } from './review-filter';
+
+const SPANS = [
+  { name: 'today', days: 1 },
+  { name: 'week', days: 7 },
+  { name: 'month', days: 30 },
+] as const;
+
+export function DayRangeFields({ control }: { control: Control<ReviewFilter> }) {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const from = useController({ control, name: 'from' });
+  const to = useController({ control, name: 'to' });
+
+  function startAt(day: string) {
+    from.field.onChange(day);
+    to.field.onChange('');
+  }
+
+  return (
+    <>
+      <Field label={t('reportView.seen')}>
+        <View className="flex-row flex-wrap gap-2">
+          {SPANS.map(({ name, days }) => {
+            const firstDay = hongKongClock(clock.now() - (days - 1) * DAY_MS).date;
+            const selected = from.field.value === firstDay && to.field.value === '';
+            return (
+              <Chip
+                key={name}
+                role="checkbox"
+                label={t(`review.filter.span.${name}`)}
+                selected={selected}
+                onPress={() => startAt(selected ? '' : firstDay)}
+              />
+            );
+          })}
+        </View>
+      </Field>
+      {[from, to].map(({ field: { name, ref, value, onChange }, fieldState: { error } }) => (
+        <TextField
+          key={name}
+          ref={ref}
+          label={t(`review.filter.day.${name}`)}
+          placeholder={t('review.filter.dayPattern')}
+          autoCorrect={false}
+          maxLength={40}
+          value={value}
+          onChangeText={onChange}
+          error={error && t(`review.filter.problem.${error.message as DayProblem}`)}
+        />
+      ))}
+    </>
+  );
+}

@@ -5,6 +5,7 @@ import type { DeviceServices } from '@tidecall/app/src/services/device-services'
 import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
 import { browserCamera } from './browser-camera';
+import { browserDialer } from './browser-dialer';
 import { browserFiles } from './browser-files';
 import { createBrowserLocator } from './browser-locator';
 import { browserNotifications } from './browser-notifications';
@@ -19,6 +20,7 @@ export const browserServices: DeviceServices = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `${location.origin}/api`,
   camera: browserCamera,
   clock: systemClock,
+  dialer: browserDialer,
   files: browserFiles,
   locator: createBrowserLocator(),
   // A getter, so that the chart loads when it is first shown.

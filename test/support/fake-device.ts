@@ -1,4 +1,5 @@
 import { createFakeCamera } from './fake-camera';
+import { createFakeDialer } from './fake-dialer';
 import { createFakeLocator } from './fake-locator';
 import { createFakeNotifications } from './fake-notifications';
 import { createFakeSharing } from './fake-sharing';
@@ -13,6 +14,7 @@ export function createFakeDevice(engineParts: Parameters<typeof createNodeDevice
     camera: createFakeCamera(),
     photoLibrary: createFakePhotoLibrary(),
     photoResizer: createFakePhotoResizer(),
+    dialer: createFakeDialer(),
     locator: createFakeLocator(),
     notifications: createFakeNotifications(),
     sharing: createFakeSharing(),

@@ -1,4 +1,5 @@
 import type { Camera } from './camera/camera';
+import type { Dialer } from './dialer/dialer';
 import type { Locator } from './locator/locator';
 import type { MapSurface } from './map/map-surface';
 import type { Notifications } from './notifications/notifications';
@@ -12,6 +13,7 @@ export interface DeviceServices extends EngineDevice {
   camera: Camera;
   photoLibrary: PhotoLibrary;
   photoResizer: PhotoResizer;
+  dialer: Dialer;
   locator: Locator;
   notifications: Notifications;
   sharing: Sharing;

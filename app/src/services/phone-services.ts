@@ -3,6 +3,7 @@ import { phoneCamera } from './camera/phone-camera';
 import { systemClock } from './clock/clock';
 import { openPhoneDatabase } from './database/phone-database';
 import type { DeviceServices } from './device-services';
+import { phoneDialer } from './dialer/phone-dialer';
 import { phoneFiles } from './files/phone-files';
 import { phoneLocator } from './locator/phone-locator';
 import { phoneMap } from './map/phone-map';
@@ -18,6 +19,7 @@ export const phoneServices: DeviceServices = {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
   camera: phoneCamera,
   clock: systemClock,
+  dialer: phoneDialer,
   files: phoneFiles,
   locator: phoneLocator,
   OnlineMap: phoneMap(),

@@ -13,6 +13,8 @@ import type { PinEvidence } from '../position/pin-evidence';
 export interface ReportForm {
   status: Status;
   setting: Setting | null;
+  /** True until the reporter chooses a setting: till then it follows the status. */
+  isSettingImplied?: boolean;
   group: AnimalGroup | null;
   gear: Gear | null;
   speciesId: string | null;

@@ -1,0 +1,1 @@
+export { ReportLayout as default } from '../../src/screens/report/report-layout';

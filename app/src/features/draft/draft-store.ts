@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isStorageFull } from '../../services/files/storage-full';
+import { coalesce } from '../outbox/coalesce';
+import type { ReportIdentity } from '../outbox/local-report';
+import type { Reports, SubmitResult } from '../outbox/reports';
+import type { UpdateForm } from '../position/use-pin-events';
+import type { ReportForm } from './report-form';
+
+export interface OpenedDraft {
+  identity: ReportIdentity;
+  form: ReportForm;
+  /** `untouched` is a report that has only been looked at. It is not on disk. */
+  stage: 'untouched' | 'draft' | 'submitted';
+}
+
+export interface Draft extends OpenedDraft {
+  /** Why the last write failed. The form stays in memory, and the next write tries again. */
+  saveFailure: 'storageFull' | 'unknown' | null;
+  /** For what the reporter enters. It is saved at once. */
+  updateForm: UpdateForm;
+  /** For what the phone finds out by itself, which makes no draft. */
+  observe: UpdateForm;
+  /** Never rejects: see `saveFailure`. */
+  save: () => Promise<void>;
+  /** Null if it could not be saved. */
+  submit: () => Promise<SubmitResult | null>;
+}
+
+export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreApi<Draft> {
+  const { identity } = opened;
+  return createStore<Draft>((set, get) => {
+    async function written<Result>(write: Promise<Result>): Promise<Result | null> {
+      try {
+        const result = await write;
+        if (get().saveFailure) set({ saveFailure: null });
+        return result;
+      } catch (error) {
+        set({ saveFailure: isStorageFull(error) ? 'storageFull' : 'unknown' });
+        return null;
+      }
+    }
+
+    // No timer, so a kill loses at most the write in flight. Fast typing shares writes instead.
+    const writeLatest = coalesce(async () => {
+      await written(reports.saveDraft(identity, get().form));
+    });
+
+    function save() {
+      if (get().stage === 'untouched') set({ stage: 'draft' });
+      return writeLatest();
+    }
+
+    function changes(change: Parameters<UpdateForm>[0]): boolean {
+      const form = change(get().form);
+      if (form === get().form) return false;
+      set({ form });
+      return true;
+    }
+
+    return {
+      ...opened,
+      saveFailure: null,
+      save,
+      updateForm(change) {
+        if (changes(change)) void save();
+      },
+      observe(change) {
+        if (changes(change) && get().stage !== 'untouched') void save();
+      },
+      async submit() {
+        if (get().stage === 'untouched') set({ stage: 'draft' });
+        const result = await written(reports.submit(identity, get().form));
+        if (result?.ok) set({ stage: 'submitted' });
+        return result;
+      },
+    };
+  });
+}

@@ -42,7 +42,7 @@ export function AlertBanner({ report, others, onDismiss }: Props) {
       <Pressable
         role="button"
         className="flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-70"
-        onPress={() => router.push(`/review/${report.id}`)}
+        onPress={() => router.navigate(`/review/${report.id}`)}
       >
         <StatusDrawing status={report.status} size={36} color="white" />
         <View className="flex-1">

@@ -1,22 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
-import { useDevice } from '../../providers/services';
+import { useNotificationPermission } from '../../hooks/use-notification-permission';
 
-/** Asks again whenever the app comes back, which is when the person returns from Settings. */
 export function NotificationsWarning() {
   const { t } = useTranslation();
-  const { notifications } = useDevice();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notification-permission'],
-    queryFn: () => notifications.permission(),
-  });
+  const { permission, ask } = useNotificationPermission();
   if (!permission || permission === 'granted') return null;
 
   const problem = permission === 'silenced' ? 'silenced' : 'off';
-  const canAsk = permission === 'unasked';
-  const fix = () => (canAsk ? notifications.requestPermission() : notifications.openSettings());
   return (
     <Notice
       tone="warning"
@@ -26,8 +18,8 @@ export function NotificationsWarning() {
     >
       <Button
         variant="secondary"
-        label={canAsk ? t('alerts.turnOn') : t('common.openSettings')}
-        onPress={() => void fix().finally(() => void refetch())}
+        label={permission === 'unasked' ? t('alerts.turnOn') : t('common.openSettings')}
+        onPress={ask}
       />
     </Notice>
   );

@@ -18,7 +18,7 @@ export function useNotificationTaps() {
     () =>
       notifications.onTap((data) => {
         const { reportId, path } = tapSchema.safeParse(data).data ?? {};
-        if (reportId) router.push(`/review/${reportId}`);
+        if (reportId) router.navigate(`/review/${reportId}`);
         else if (path) router.navigate(path);
       }),
     [notifications],

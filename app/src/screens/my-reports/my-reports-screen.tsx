@@ -33,7 +33,7 @@ function NoReports({ refresh }: { refresh: ReturnType<typeof useListRefresh> }) 
         <Button
           variant="secondary"
           label={t('common.signIn')}
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       )}
     </EmptyState>

@@ -25,7 +25,7 @@ export function OwnReportCard({ report }: { report: LocalReport }) {
     <ReportCard
       facts={factsOfLocal(report)}
       badges={badges}
-      onPress={() => router.push(`/my-reports/${report.id}`)}
+      onPress={() => router.navigate(`/my-reports/${report.id}`)}
     />
   );
 }

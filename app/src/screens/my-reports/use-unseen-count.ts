@@ -14,7 +14,7 @@ async function readNews(reports: Reports) {
   const newest = await reports.list({ limit: WATCHED_REPORTS });
   const open = newest.flatMap(({ server }) => (server && server.state !== 'closed' ? server : []));
   return {
-    unseen: newest.filter(({ unseenChange }) => unseenChange).length,
+    unseen: await reports.countUnseen(),
     mayChange: open.length > 0,
     hasOpenIncident: open.some(({ status }) => isIncident(status)),
   };

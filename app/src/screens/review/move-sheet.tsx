@@ -32,12 +32,11 @@ function OvertakenSheet({ change, move }: { change: StateChange; move: StateMovi
 }
 
 /** Confirms a step, which can't be undone. If another reviewer takes it first, it says what they did. */
-export function MoveSheet({ move, history }: { move: StateMoving; history: StateChange[] }) {
+export function MoveSheet({ move }: { move: StateMoving }) {
   const { t } = useTranslation();
   const { forError, forProblem } = useErrorWords();
-  const { step, error } = move;
+  const { step, rival, error } = move;
   if (!step) return null;
-  const rival = history.find(({ id, to }) => to === step.to && id !== move.lastTry?.id);
   if (rival) return <OvertakenSheet change={rival} move={move} />;
 
   const name = stepName(step);

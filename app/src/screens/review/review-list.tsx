@@ -14,7 +14,7 @@ const renderCard = ({ item }: { item: Report }) => (
   <ReportCard
     facts={factsOfRecord(item)}
     badges={<StateBadge standing={item.state} />}
-    onPress={() => router.push(`/review/${item.id}`)}
+    onPress={() => router.navigate(`/review/${item.id}`)}
   />
 );
 

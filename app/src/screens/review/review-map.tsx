@@ -54,7 +54,7 @@ export function ReviewMap({ listing }: { listing: ReviewListing }) {
   );
   return (
     <View className="flex-1 border-t border-line">
-      <SeaMap markers={markers} onMarkerPress={(id) => router.push(`/review/${id}`)} />
+      <SeaMap markers={markers} onMarkerPress={(id) => router.navigate(`/review/${id}`)} />
       <MapCaption listing={listing} />
     </View>
   );

@@ -25,7 +25,7 @@ export function ReviewersOnly() {
           title={t('review.signInTitle')}
           message={t('review.signInMessage')}
         >
-          <Button label={t('common.signIn')} onPress={() => router.push('/sign-in')} />
+          <Button label={t('common.signIn')} onPress={() => router.navigate('/sign-in')} />
         </EmptyState>
       )}
     </BlankReportPage>

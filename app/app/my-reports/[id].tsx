@@ -1,0 +1,1 @@
+export { ReportDetailScreen as default } from '../../src/screens/my-reports/report-detail-screen';

@@ -1,0 +1,101 @@
+import { isIncident } from '@tidecall/core/reports/vocabulary';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { goBack } from '../../components/go-back';
+import { Screen, ScreenScroll } from '../../components/screen';
+import { editReport } from '../../features/draft/open-report';
+import { HotlineCard } from '../../features/hotline/hotline-card';
+import { photoDeliveriesOf } from '../../features/outbox/delivery';
+import { DeliveryCard } from '../../features/outbox/delivery-card';
+import {
+  hasUnsubmittedEdits,
+  isEditable,
+  type LocalReport,
+} from '../../features/outbox/local-report';
+import { ReportDetails } from '../../features/report-view/report-details';
+import { factsOfForm, factsOfLocal, factsOfRecord } from '../../features/report-view/report-facts';
+import { ReportHeading } from '../../features/report-view/report-heading';
+import { ReportHistory } from '../../features/report-view/report-history';
+import { ReportPhotos } from '../../features/report-view/report-photos';
+import { ReportPlace } from '../../features/report-view/report-place';
+import { useAppActive } from '../../hooks/use-app-active';
+import { useSession } from '../../hooks/use-session';
+import { useEngine } from '../../providers/services';
+import { DeleteSheet } from './delete-sheet';
+import { PendingEdit } from './pending-edit';
+import { standingOf } from './standing-of';
+import { UnsentChanges } from './unsent-changes';
+
+function useMarkSeen({ id, unseenChange, unseenNotice }: LocalReport) {
+  const { reports } = useEngine();
+  const [isFocused, isActive] = [useIsFocused(), useAppActive()];
+  const isSeeingNews = isFocused && isActive && (unseenChange || unseenNotice);
+  useEffect(() => {
+    // On a full disk, the mark just stays.
+    if (isSeeingNews) reports.markSeen(id).catch(() => undefined);
+  }, [reports, id, isSeeingNews]);
+}
+
+/** An edit that can no longer be sent, whether or not it was submitted. */
+function strandedEditOf(report: LocalReport) {
+  if (!isEditable(report) && hasUnsubmittedEdits(report)) return factsOfForm(report.form);
+  return report.lateEdit && factsOfRecord(report.lateEdit);
+}
+
+export function OwnReport({ report, onDeleted }: { report: LocalReport; onDeleted: () => void }) {
+  const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  useMarkSeen(report);
+
+  const facts = factsOfLocal(report);
+  const standing = standingOf(report, useSession());
+  const strandedEdit = strandedEditOf(report);
+  const { status, spot } = strandedEdit ?? facts;
+  const shouldCall = isIncident(status) && (isEditable(report) || strandedEdit !== null);
+  const photos = photoDeliveriesOf(report).map(({ id, stored, local }) => ({
+    id,
+    reportId: report.id,
+    stored,
+    fileName: local?.fileName,
+  }));
+
+  const { refCode: code } = facts;
+  const editButton = isEditable(report) && (
+    <Button
+      icon="create-outline"
+      variant={code ? 'secondary' : 'primary'}
+      label={code ? t('myReports.edit') : t('myReports.finish')}
+      onPress={() => editReport(report.id)}
+    />
+  );
+  return (
+    <Screen
+      title={code ? t('reportView.titled', { code }) : t('reportView.state.draft')}
+      onBack={goBack}
+      footer={editButton}
+    >
+      <ScreenScroll>
+        <ReportHeading facts={facts} standing={standing} />
+        <DeliveryCard report={report} />
+        {shouldCall && <HotlineCard status={status} pin={spot} />}
+        {hasUnsubmittedEdits(report) && <PendingEdit report={report} />}
+        {strandedEdit && <UnsentChanges sent={facts} edited={strandedEdit} />}
+        {report.server && <ReportHistory report={report.server} />}
+        <ReportPhotos photos={photos} />
+        <ReportPlace facts={facts} />
+        <ReportDetails facts={facts} withContact />
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('myReports.delete.open')}
+          onPress={() => setIsDeleting(true)}
+        />
+      </ScreenScroll>
+      {isDeleting && (
+        <DeleteSheet report={report} onDeleted={onDeleted} onClose={() => setIsDeleting(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { formatPhone } from '@tidecall/core/phone';
+import type { Report } from '@tidecall/core/reports/answer-schemas';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/card';
+import { Notice } from '../../components/notice';
+import { Text } from '../../components/text';
+import { CallButton } from '../../features/hotline/call-button';
+
+export function ReporterCard({
+  report: { userId, contactName, contactPhone },
+}: {
+  report: Report;
+}) {
+  const { t } = useTranslation();
+  if (userId === null) return <Notice tone="neutral" message={t('review.anonymised')} />;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="strong" className="shrink">
+          {contactName || t('review.noName')}
+        </Text>
+        <Text selectable colour="muted" className="shrink">
+          {contactPhone ? formatPhone(contactPhone) : t('review.noPhone')}
+        </Text>
+      </View>
+      {contactPhone !== '' && (
+        <CallButton variant="secondary" phone={contactPhone} label={t('review.callReporter')} />
+      )}
+    </Card>
+  );
+}

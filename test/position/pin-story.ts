@@ -44,13 +44,18 @@ export function beginStory({ mayLocate = true } = {}) {
       story.form = { ...story.form, observedAt: new Date(at(seconds)).toISOString() };
       happen({ kind: 'retimed' });
     },
-    addPhoto(origin: 'camera' | 'library', seconds: number, position = null) {
+    addPhoto(origin: 'camera' | 'library', seconds: number | null, position = null) {
       const id = newId();
-      const photo = { id, fileName: `${id}.jpg`, takenAt: new Date(at(seconds)).toISOString() };
+      const photo = {
+        id,
+        fileName: `${id}.jpg`,
+        takenAt: new Date(at(seconds ?? 30)).toISOString(),
+      };
       changePhotos({
         kind: 'added',
         photo,
         origin,
+        isUndated: seconds === null,
         gps: position && { ...position, accuracyM: null },
       });
       return photo.fileName;

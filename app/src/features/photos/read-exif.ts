@@ -6,6 +6,8 @@ const DATE_TIME = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 const OFFSET = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 const ZONE_STEP_MS = 30 * MINUTE_MS;
 const WIDEST_ZONE_MS = 14 * HOUR_MS;
+// Beyond this, the figure is a camera's way of saying "unknown".
+const WIDEST_ERROR_M = 1_000_000;
 
 /** A clock's reading as if it were UTC. NaN for blanks, zeros and days that don't exist. */
 function readClock(text: unknown): number {
@@ -54,6 +56,6 @@ export function readGps(exif: Exif): Spot | null {
   const lat = readAngle(exif.GPSLatitude, exif.GPSLatitudeRef, ['N', 'S']);
   const lng = readAngle(exif.GPSLongitude, exif.GPSLongitudeRef, ['E', 'W']);
   const errorM = readNumber(exif.GPSHPositioningError);
-  const accuracyM = Number.isFinite(errorM) && errorM > 0 ? Math.ceil(errorM) : null;
+  const accuracyM = errorM > 0 && errorM <= WIDEST_ERROR_M ? Math.ceil(errorM) : null;
   return isRealPlace({ lat, lng }) ? { lat, lng, accuracyM } : null;
 }

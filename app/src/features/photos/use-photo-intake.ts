@@ -10,22 +10,29 @@ import { usePhotoPlacing } from '../position/use-photo-placing';
 import type { UpdateForm } from '../position/use-pin-events';
 import { readGps, readTakenAt } from './read-exif';
 import { storePhoto } from './store-photo';
+import type { WithheldGps } from './withheld-gps-notice';
 
-export type IntakeProblem = 'storage_full' | 'unreadable' | 'shot_failed' | 'too_many';
+type IntakeProblem = 'storage_full' | 'unreadable' | 'shot_failed' | 'too_many';
 
-interface Arrival extends Pick<PhotoEvidence, 'origin' | 'gps' | 'isUndated'> {
-  uri: string;
+interface Arrival
+  extends Omit<PickedPhoto, 'exif'>, Pick<PhotoEvidence, 'origin' | 'gps' | 'isUndated'> {
   takenAt: number;
 }
 
 // One at a time keeps the photos in order, and only one full-size bitmap in memory.
 const resizing = new Mutex();
 
-function arrivalOf({ uri, exif }: PickedPhoto): Arrival {
+function arrivalOf({ exif, ...file }: PickedPhoto): Arrival {
   const now = Date.now();
   const takenAt = readTakenAt(exif) ?? Infinity;
   const isUndated = takenAt > now + FAST_CLOCK_ALLOWANCE_MS;
-  return { uri, origin: 'library', gps: readGps(exif), takenAt: Math.min(takenAt, now), isUndated };
+  return {
+    ...file,
+    origin: 'library',
+    gps: readGps(exif),
+    takenAt: Math.min(takenAt, now),
+    isUndated,
+  };
 }
 
 /** Brings shots and picked photos into a draft, in the background. */
@@ -35,9 +42,10 @@ export function usePhotoIntake(form: ReportForm, updateForm: UpdateForm, cameraI
   const place = usePhotoPlacing(cameraIsOn);
   const [arriving, setArriving] = useState<Promise<boolean>[]>([]);
   const [problem, setProblem] = useState<IntakeProblem>();
+  const [withheld, setWithheld] = useState<WithheldGps[]>([]);
   const room = Math.max(0, MAX_PHOTOS - form.photos.length - arriving.length);
 
-  async function keep({ uri, takenAt, ...evidence }: Arrival) {
+  async function keep({ uri, takenAt, readWithheldGps, ...evidence }: Arrival) {
     const stored = await storePhoto(uri, { photoResizer, files, random });
     const photo = { ...stored, takenAt: new Date(takenAt).toISOString() };
     updateForm((current) => {
@@ -46,6 +54,8 @@ export function usePhotoIntake(form: ReportForm, updateForm: UpdateForm, cameraI
       const fits = isSameReport && current.photos.length < MAX_PHOTOS;
       return fits ? place(current, { kind: 'added', photo, ...evidence }) : current;
     });
+    if (readWithheldGps && !evidence.gps)
+      setWithheld((all) => [...all, { fileName: photo.fileName, read: readWithheldGps }]);
   }
 
   function fail(error: unknown, otherwise: IntakeProblem) {
@@ -67,6 +77,7 @@ export function usePhotoIntake(form: ReportForm, updateForm: UpdateForm, cameraI
   return {
     room,
     problem,
+    withheld,
     addShot(shot: Promise<string>) {
       const takenAt = Date.now();
       setProblem(undefined);

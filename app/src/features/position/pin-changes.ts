@@ -25,6 +25,8 @@ export type PhotoChange =
       gps: Spot | null;
       isUndated?: boolean;
     }
+  /** Android gave up the GPS that it had withheld. */
+  | { kind: 'located'; fileName: string; gps: Spot }
   | { kind: 'removed'; fileName: string };
 
 /** Works the pin and the photos' positions out afresh. Gives the same object if they stand. */
@@ -66,23 +68,33 @@ export function withPinEvent(form: ReportForm, event: PinEvent, newId: () => str
   return settled(recorded(form, event), newId);
 }
 
-/**
- * Adds or removes a photo, with all that follows for the pin and "when seen".
- * `mayLocate` is whether location is allowed.
- */
+/** `mayLocate` is whether location is allowed, without which a photo's GPS only proposes a pin. */
+function changedPhotos(form: ReportForm, change: PhotoChange, mayLocate: boolean) {
+  const [photos, evidence] = [form.photos, form.pinEvidence.photos];
+  if (change.kind === 'added') {
+    const { kind, photo, ...known } = change;
+    const setsPin = known.origin === 'library' && mayLocate;
+    return {
+      photos: [...photos, { ...photo, lat: null, lng: null, locationEstimated: false }],
+      evidence: [...evidence, { ...known, fileName: photo.fileName, setsPin }],
+    };
+  }
+  const isOther = ({ fileName }: { fileName: string }) => fileName !== change.fileName;
+  return change.kind === 'removed'
+    ? { photos: photos.filter(isOther), evidence: evidence.filter(isOther) }
+    : {
+        photos,
+        evidence: evidence.map((old) => (isOther(old) ? old : { ...old, gps: change.gps })),
+      };
+}
+
+/** Changes a draft's photos, with all that follows for the pin and "when seen". */
 export function withPhotoChange(
   form: ReportForm,
   change: PhotoChange,
   { newId, mayLocate }: { newId: () => string; mayLocate: boolean },
 ): ReportForm {
-  const fileName = change.kind === 'added' ? change.photo.fileName : change.fileName;
-  const photos = form.photos.filter((photo) => photo.fileName !== fileName);
-  const evidence = form.pinEvidence.photos.filter((photo) => photo.fileName !== fileName);
-  if (change.kind === 'added') {
-    const { photo, origin, gps, isUndated } = change;
-    photos.push({ ...photo, lat: null, lng: null, locationEstimated: false });
-    evidence.push({ fileName, origin, gps, isUndated, setsPin: origin === 'library' && mayLocate });
-  }
+  const { photos, evidence } = changedPhotos(form, change, mayLocate);
   const changed = { ...form, photos, pinEvidence: { ...form.pinEvidence, photos: evidence } };
   return settled({ ...changed, observedAt: whenSeenAfter(form, changed) }, newId);
 }

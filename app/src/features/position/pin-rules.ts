@@ -26,12 +26,16 @@ export function isSamePlace(a: Pin, b: Pin): boolean {
   return metresBetween(a, b) <= SAME_PLACE_M;
 }
 
-/** The diver who reports from home. A photo from the app's own camera shows that the animal is at hand. */
+/** The diver who reports from home. */
 function wasSeenEarlier({ observedAt, photos, pinEvidence }: ReportForm): boolean {
+  const isEarlier = (time: string) => pinEvidence.begunAt - Date.parse(time) > SEEN_EARLIER_MS;
+  if (isEarlier(observedAt)) return true;
+  // A photo from the app's own camera shows that the animal is at hand, however old the others are.
   if (pinEvidence.photos.some(({ origin }) => origin === 'camera')) return false;
-  if (pinEvidence.photos.some(({ isUndated }) => isUndated)) return true;
-  const times = [observedAt, ...photos.map(({ takenAt }) => takenAt)];
-  return times.some((time) => pinEvidence.begunAt - Date.parse(time) > SEEN_EARLIER_MS);
+  return (
+    pinEvidence.photos.some(({ isUndated }) => isUndated) ||
+    photos.some(({ takenAt }) => isEarlier(takenAt))
+  );
 }
 
 function fixCandidates(form: ReportForm): Candidate[] {

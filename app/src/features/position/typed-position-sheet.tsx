@@ -1,5 +1,6 @@
 import { isFarFromHongKong } from '@tidecall/core/position/charted-area';
 import { readPosition } from '@tidecall/core/position/parse-position';
+import { regionOf } from '@tidecall/core/position/regions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
@@ -8,6 +9,8 @@ import { Sheet } from '../../components/sheet';
 import { TextField } from '../../components/text-field';
 import { pinAt, type Pin } from './pin';
 import { PinEcho } from './pin-echo';
+
+const TOO_FEW_DIGITS_M = 1000;
 
 interface Props {
   /** Held by the form, so that closing the sheet loses nothing. */
@@ -63,6 +66,20 @@ export function TypedPositionSheet({ text, onChangeText, onPlace, onClose }: Pro
       )}
       {isFar && (
         <Notice tone="warning" title={t('position.far')} message={t('position.typed.checkFar')} />
+      )}
+      {spot && !isFar && !regionOf(spot) && (
+        <Notice
+          tone="warning"
+          title={t('position.outside')}
+          message={t('position.typed.checkOutside')}
+        />
+      )}
+      {spot && spot.accuracyM > TOO_FEW_DIGITS_M && !isFar && (
+        <Notice
+          tone="warning"
+          title={t('position.rough')}
+          message={t('position.typed.moreDigits')}
+        />
       )}
       {spot && <PinEcho spot={spot} />}
     </Sheet>

@@ -1,0 +1,54 @@
+import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { Notice } from '../../components/notice';
+import { showToast } from '../../stores/toast';
+import type { ReportForm } from '../draft/report-form';
+import { isRealPlace } from '../position/pin';
+import { usePhotoPlacing } from '../position/use-photo-placing';
+import type { UpdateForm } from '../position/use-pin-events';
+
+export interface WithheldGps {
+  fileName: string;
+  read: () => Promise<Coordinates | null>;
+}
+
+interface Props {
+  withheld: WithheldGps[];
+  form: ReportForm;
+  updateForm: UpdateForm;
+}
+
+/** Explains Android's prompt for the photo library, and offers it once for each photo that it could place. */
+export function WithheldGpsNotice({ withheld, form, updateForm }: Props) {
+  const { t } = useTranslation();
+  const place = usePhotoPlacing(false);
+  const [triedCount, setTriedCount] = useState(0);
+  const untried = withheld
+    .slice(triedCount)
+    .filter(({ fileName }) => form.photos.some((photo) => photo.fileName === fileName));
+  if (untried.length === 0) return null;
+
+  async function readAll() {
+    setTriedCount(withheld.length);
+    for (const { fileName, read } of untried) {
+      const position = await read().catch(() => null);
+      if (!position || !isRealPlace(position))
+        return showToast(t('photos.withheld.failed'), 'danger');
+      const gps = { ...position, accuracyM: null };
+      updateForm((current) => place(current, { kind: 'located', fileName, gps }));
+    }
+    showToast(t('photos.withheld.found'));
+  }
+
+  return (
+    <Notice icon="location" message={t('photos.withheld.why')}>
+      <Button
+        variant="secondary"
+        label={t('photos.withheld.read')}
+        onPress={() => void readAll()}
+      />
+    </Notice>
+  );
+}

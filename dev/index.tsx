@@ -4,8 +4,10 @@ import './app/preview.css';
 import { Tidecall } from '@tidecall/app/src/tidecall';
 import { registerRootComponent } from 'expo';
 import { addFonts } from './app/add-fonts';
+import { addPositionControl } from './app/add-position-control';
 import { browserServices } from './app/browser-services';
 
 addFonts();
+addPositionControl(browserServices.locator);
 
 registerRootComponent(() => <Tidecall device={browserServices} />);

@@ -56,8 +56,8 @@ function pretendSource(position: Coordinates): Source {
 
 let source = browserSource;
 
-/** Puts the preview at a position from the next report on. Null goes back to the browser's own. */
-export function pretendPosition(position: Coordinates | null): void {
+/** Holds for every search begun from now on. Undefined goes back to the browser's own position. */
+export function pretendPosition(position: Coordinates | undefined): void {
   source = position ? pretendSource(position) : browserSource;
 }
 

@@ -41,6 +41,21 @@
       sans-serif;
   }
 
+  #preview-controls label {
+    display: grid;
+    gap: 6px;
+    font-weight: 700;
+  }
+
+  #preview-controls select {
+    padding: 10px;
+    border: 1px solid #7c8fa3;
+    border-radius: 12px;
+    background: Field;
+    color: FieldText;
+    font-weight: 400;
+  }
+
   #preview-controls a {
     text-decoration: underline;
   }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/shell/not-found-screen';
+export { StartScreen as default } from '../../src/screens/report/start/start-screen';

@@ -1,7 +1,9 @@
 import type { Species } from '@tidecall/core/content/schemas';
+import { MAX_COUNT, MIN_COUNT } from '@tidecall/core/reports/limits';
 import type { AnimalGroup, Setting, Status } from '@tidecall/core/reports/vocabulary';
 import { newPinEvidence } from '../position/pin-evidence';
 import type { ReportForm } from './report-form';
+import { readCount } from './to-submission';
 
 /** The other statuses happen on shore and at sea alike, so they assume neither. */
 const IMPLIED_SETTINGS: Partial<Record<Status, Setting>> = {
@@ -49,4 +51,15 @@ export function withSpecies(
   species: Pick<Species, 'id' | 'group'> | null,
 ): ReportForm {
   return { ...form, speciesId: species?.id ?? null, group: species?.group ?? form.group };
+}
+
+/** A step from anything out of range, or unreadable, lands on the nearest valid count. */
+export function withCountStep(form: ReportForm, by: number): ReportForm {
+  const stepped = (readCount(form.count) || 0) + by;
+  return { ...form, count: String(Math.min(MAX_COUNT, Math.max(MIN_COUNT, stepped))) };
+}
+
+/** Moves "When seen", but never into the future. */
+export function withTimeSeen(form: ReportForm, time: number, now: number): ReportForm {
+  return { ...form, observedAt: new Date(Math.min(time, now)).toISOString() };
 }

@@ -1,6 +1,7 @@
 import { fieldProblems, type FieldProblem, type FieldProblems } from '@tidecall/core/errors';
 import { checkObservedAt } from '@tidecall/core/reports/observed-at';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
+import isEqual from 'fast-deep-equal';
 import type { DraftPhoto } from '../photos/draft-photo';
 import type { Pin } from '../position/pin';
 import type { ReportForm } from './report-form';
@@ -43,6 +44,17 @@ export function toFormProblems(fields: FieldProblems): FormProblems {
   const { lat, lng, accuracyM, locationEstimated, ...rest } = fields;
   const pin = lat ?? lng ?? accuracyM ?? locationEstimated;
   return pin ? { ...rest, pin } : rest;
+}
+
+/** A problem found in `judged` stands until its field is changed. */
+export function standingProblems(
+  problems: FormProblems,
+  judged: ReportForm,
+  form: ReportForm,
+): FormProblems {
+  const fields = Object.keys(problems) as (keyof ReportForm)[];
+  const unchanged = fields.filter((field) => isEqual(form[field], judged[field]));
+  return Object.fromEntries(unchanged.map((field) => [field, problems[field]]));
 }
 
 /** Undefined when nothing is typed, and NaN for anything but a whole number. */

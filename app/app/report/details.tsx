@@ -1,0 +1,1 @@
+export { DetailsScreen as default } from '../../src/screens/report/details/details-screen';

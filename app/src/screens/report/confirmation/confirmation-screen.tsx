@@ -1,0 +1,58 @@
+import { isIncident } from '@tidecall/core/reports/vocabulary';
+import { Redirect, router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { Screen, ScreenScroll } from '../../../components/screen';
+import { Text } from '../../../components/text';
+import { useDraft } from '../../../features/draft/use-draft';
+import { HotlineDetails } from '../../../features/hotline/hotline-card';
+import { DeliveryCard } from '../../../features/outbox/delivery-card';
+import { isEditable, type LocalReport } from '../../../features/outbox/local-report';
+import { useLiveReport } from '../../../features/outbox/use-live-report';
+import { factsOfLocal } from '../../../features/report-view/report-facts';
+import { CallFooter } from '../call-footer';
+import { TopTips } from '../top-tips';
+import { ReportTicket } from './report-ticket';
+
+function Confirmation({ report }: { report: LocalReport }) {
+  const { t } = useTranslation();
+  const facts = factsOfLocal(report);
+  const kind = isIncident(facts.status) ? 'incident' : 'sighting';
+  const need = { status: facts.status, pin: facts.spot };
+  const done = { label: t('common.done'), onPress: () => router.dismissTo('/') };
+  const offersCall = kind === 'incident' || report.lateEdit !== null;
+  const edit = isEditable(report) && (
+    <Button
+      variant={report.refusal ? 'primary' : 'secondary'}
+      icon="create"
+      label={t('confirmation.edit')}
+      onPress={() => router.navigate('/report/details')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t(`confirmation.title.${kind}`)}
+      footer={offersCall ? <CallFooter {...need} onward={done} /> : <Button {...done} />}
+    >
+      <ScreenScroll>
+        <DeliveryCard report={report} />
+        {report.refusal && edit}
+        <ReportTicket report={report} />
+        <Card>
+          <Text variant="label">{t(`confirmation.hotline.${kind}`)}</Text>
+          <HotlineDetails {...need} />
+        </Card>
+        {kind === 'incident' && <TopTips situation={{ ...facts, gear: report.form.gear }} />}
+        {!report.refusal && edit}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+export function ConfirmationScreen() {
+  const report = useLiveReport(useDraft().identity.id);
+  if (report === null) return <Redirect href="/" />;
+  return report && <Confirmation report={report} />;
+}

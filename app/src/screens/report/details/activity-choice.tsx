@@ -1,0 +1,43 @@
+import { ACTIVITIES, type Activity } from '@tidecall/core/reports/vocabulary';
+import { useTranslation } from 'react-i18next';
+import { ChoiceGroup } from '../../../components/choice-group';
+import type { IconName } from '../../../components/icon';
+import { rememberActivity } from '../../../features/draft/days-activity';
+import { useDraft } from '../../../features/draft/use-draft';
+import { useEngine } from '../../../providers/services';
+
+const ICONS: Record<Activity, IconName> = {
+  fishing: 'fish',
+  diving: 'glasses',
+  sailing: 'boat',
+  swimming: 'water',
+  beach: 'umbrella',
+  other: 'ellipsis-horizontal',
+};
+
+export function ActivityChoice({ error }: { error?: string }) {
+  const { t } = useTranslation();
+  const engine = useEngine();
+  const { form, updateForm } = useDraft();
+
+  function choose(activity: Activity) {
+    updateForm((held) => ({ ...held, activity }));
+    // If this can't be written, nor can the draft, which says so.
+    rememberActivity(engine, activity, form.observedAt).catch(() => undefined);
+  }
+
+  return (
+    <ChoiceGroup
+      tiles
+      label={t('details.activity')}
+      error={error}
+      choices={ACTIVITIES.map((value) => ({
+        value,
+        label: t(`activity.${value}`),
+        icon: ICONS[value],
+      }))}
+      value={form.activity}
+      onChange={choose}
+    />
+  );
+}

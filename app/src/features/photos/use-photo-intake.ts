@@ -48,12 +48,7 @@ export function usePhotoIntake(form: ReportForm, updateForm: UpdateForm, cameraI
   async function keep({ uri, takenAt, readWithheldGps, ...evidence }: Arrival) {
     const stored = await storePhoto(uri, { photoResizer, files, random });
     const photo = { ...stored, takenAt: new Date(takenAt).toISOString() };
-    updateForm((current) => {
-      // Another report may have been opened meanwhile.
-      const isSameReport = current.pinEvidence.begunAt === form.pinEvidence.begunAt;
-      const fits = isSameReport && current.photos.length < MAX_PHOTOS;
-      return fits ? place(current, { kind: 'added', photo, ...evidence }) : current;
-    });
+    updateForm((current) => place(current, { kind: 'added', photo, ...evidence }));
     if (readWithheldGps && !evidence.gps)
       setWithheld((all) => [...all, { fileName: photo.fileName, read: readWithheldGps }]);
   }

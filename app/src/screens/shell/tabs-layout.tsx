@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useUnanswered } from '../../features/alerts/use-unanswered';
+import { useReturnFromPicker } from '../../features/photos/use-return-from-picker';
 import { useSession } from '../../hooks/use-session';
 import { useUnseenCount } from '../my-reports/use-unseen-count';
 import { TabBar, type TabName } from './tab-bar';
@@ -9,6 +10,7 @@ const TABS: TabName[] = ['index', 'guide', 'safety', 'my-reports', 'review', 'pr
 export function TabsLayout() {
   const isReviewer = useSession().user?.role === 'reviewer';
   const news = { 'my-reports': useUnseenCount(), review: useUnanswered().length };
+  useReturnFromPicker();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -1,0 +1,128 @@
+import { MAX_PHOTOS } from '@tidecall/core/reports/limits';
+import { isIncident } from '@tidecall/core/reports/vocabulary';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { goBack } from '../../../components/go-back';
+import { Notice } from '../../../components/notice';
+import { Screen } from '../../../components/screen';
+import { Text } from '../../../components/text';
+import { useDraft } from '../../../features/draft/use-draft';
+import { PhotoRow } from '../../../features/photos/photo-row';
+import { ArrivingTile } from '../../../features/photos/photo-tile';
+import { useCameraAccess } from '../../../features/photos/use-camera-access';
+import { usePhotoIntake } from '../../../features/photos/use-photo-intake';
+import { usePicker } from '../../../features/photos/use-picker';
+import { WithheldGpsNotice } from '../../../features/photos/withheld-gps-notice';
+import { SearchNotice } from '../../../features/position/search-notice';
+import { useLocationAccess } from '../../../features/position/use-location-access';
+import { useAppActive } from '../../../hooks/use-app-active';
+import { SaveFailure } from '../save-failure';
+import { CameraOff, type OffReason } from './camera-off';
+import { LibraryBar } from './library-bar';
+import { LiveView } from './live-view';
+import { ShutterBar, type OnwardButton } from './shutter-bar';
+import { useShutter } from './use-shutter';
+
+export function CaptureScreen() {
+  const { t } = useTranslation();
+  const { from } = useLocalSearchParams();
+  const { form, updateForm } = useDraft();
+  const { permission } = useCameraAccess();
+  const location = useLocationAccess();
+  const shutter = useShutter();
+  const [isViewing, setViewing] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
+  const isFocused = useIsFocused();
+  const isInFront = useAppActive() && isFocused && !isViewing;
+
+  function whyOff(): OffReason | null {
+    if (form.photos.length >= MAX_PHOTOS) return 'full';
+    if (permission === 'unasked' || permission === 'denied') return permission;
+    return shutter.hasFailed ? 'failed' : null;
+  }
+  const offReason = whyOff();
+  const mayRun = isInFront && permission === 'granted' && !offReason;
+  const intake = usePhotoIntake(form, updateForm, mayRun);
+  const picker = usePicker(intake.addPicked);
+  const total = MAX_PHOTOS - intake.room;
+
+  // A photo still being saved must not miss a quick Submit, nor fail where nobody sees it.
+  async function leave(go: () => void) {
+    if (isLeaving) return;
+    setLeaving(true);
+    if (await intake.finish()) go();
+    setLeaving(false);
+  }
+
+  const onward: OnwardButton = {
+    label: total === 0 && !isIncident(form.status) ? t('capture.skip') : t('capture.continue'),
+    variant: total > 0 ? 'primary' : 'secondary',
+    busy: isLeaving,
+    onPress: () =>
+      void leave(from === 'details' ? goBack : () => router.navigate('/report/details')),
+  };
+  const actions = {
+    onward,
+    canPick: intake.room > 0 && !shutter.isShooting && !isLeaving && !picker.isOpen,
+    onPick: () => void picker.open(intake.room),
+  };
+  const footer = offReason ? (
+    <LibraryBar {...actions} reason={offReason} />
+  ) : (
+    <ShutterBar
+      {...actions}
+      canShoot={shutter.canShoot && actions.canPick}
+      onShoot={() => intake.addShot(shutter.shoot())}
+    />
+  );
+  const tally = (
+    <Text variant="label" colour="muted" aria-live="polite" className="pr-2">
+      {t('capture.tally', { number: total, total: MAX_PHOTOS })}
+    </Text>
+  );
+
+  return (
+    <Screen
+      title={t('photos.title')}
+      onBack={() => void leave(goBack)}
+      action={tally}
+      footer={footer}
+    >
+      <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4 pb-2.5">
+        <SaveFailure />
+        {intake.problem && (
+          <Notice
+            tone="danger"
+            title={t(`capture.problem.${intake.problem}.title`, { number: MAX_PHOTOS })}
+            message={t(`capture.problem.${intake.problem}.message`)}
+          />
+        )}
+        <WithheldGpsNotice withheld={intake.withheld} form={form} updateForm={updateForm} />
+        {!offReason && !form.pin && location.permission === 'unasked' && (
+          <SearchNotice otherwise={t('position.placeOrType')} />
+        )}
+        {offReason ? (
+          <CameraOff reason={offReason} onRetry={shutter.retry} />
+        ) : (
+          <LiveView
+            {...shutter.viewfinder}
+            isOn={mayRun && !picker.isOpen}
+            isShooting={shutter.isShooting}
+            advice={
+              isIncident(form.status) ? t('capture.adviceIncident') : t('capture.adviceSighting')
+            }
+          />
+        )}
+        {total > 0 && (
+          <PhotoRow form={form} updateForm={updateForm} onViewing={setViewing}>
+            {Array.from({ length: total - form.photos.length }, (_, index) => (
+              <ArrivingTile key={index} />
+            ))}
+          </PhotoRow>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -15,7 +15,9 @@ export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
 export async function startPhone({ world = createWorld(), signedIn = true } = {}) {
   const { clock, model } = world;
   const link = scriptedLink(clock, modelAdapter(model));
-  const device = createNodeDevice({ clock, httpAdapter: link.adapter });
+  let aheadMs = 0;
+  const ownClock = { after: clock.after, now: () => clock.now() + aheadMs };
+  const device = createNodeDevice({ clock: ownClock, httpAdapter: link.adapter });
   const remind = vi.fn();
 
   const phone = {
@@ -24,8 +26,10 @@ export async function startPhone({ world = createWorld(), signedIn = true } = {}
     device,
     remind,
     engine: await openEngine(device),
+    /** Ahead of the server's. Running timers keep their delays. */
+    setClockAhead: (ms: number) => void (aheadMs = ms),
     photo: () => keptPhoto(device),
-    sighting: (changes?: Partial<ReportForm>) => sampleForm(changes, clock.now()),
+    sighting: (changes?: Partial<ReportForm>) => sampleForm(changes, ownClock.now()),
     incident: (photoCount = 1, changes?: Partial<ReportForm>): ReportForm =>
       phone.sighting({
         status: 'entangled',

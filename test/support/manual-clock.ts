@@ -44,10 +44,5 @@ export function manualClock(start = Date.UTC(2027, 0, 7, 5)) {
       }
       now = end;
     },
-    /** Sets the time of day as a person would. Running timers keep their delays. */
-    shift(ms: number) {
-      now += ms;
-      timers.forEach((timer) => (timer.at += ms));
-    },
   };
 }

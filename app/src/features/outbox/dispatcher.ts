@@ -6,9 +6,10 @@ import { STORAGE_RETRY_MS, launch, type Flight, type FlightParts } from './fligh
 import type { Job } from './job';
 import { dueJobs, nextRetry, survivingJobIds } from './job-table';
 import type { Transfer } from './outbox-summary';
-import { mayStart } from './right-of-way';
+import { isUpload, mayStart } from './right-of-way';
 
 const MOST_JOBS_PER_REPORT = 1 + MAX_PHOTOS * PHOTO_KINDS.length;
+const tryKey = ({ id, failures }: Job) => `${id} ${failures}`;
 
 /** Starts each job when it is due and has the right of way. */
 export interface Dispatcher {
@@ -27,6 +28,7 @@ export function createDispatcher(
 ): Dispatcher {
   const { clock, database } = parts;
   const flights = new Set<Flight>();
+  const restarts = new Set<string>();
   let senderId: string | null = null;
   let stopTimer: (() => void) | undefined;
   /** Counts the events that make a list of due jobs stale while it is being read. */
@@ -41,6 +43,18 @@ export function createDispatcher(
         share,
       })),
     );
+  }
+
+  /**
+   * A record costs little to start again, while an upload may be nearly there. Only once, or
+   * impatient taps would keep a slow record from ever arriving.
+   */
+  function restartStale() {
+    for (const { job, isHurried, isQuiet, cancel } of flights) {
+      if (!isHurried || !isQuiet || isUpload(job) || restarts.has(tryKey(job))) continue;
+      restarts.add(tryKey(job));
+      cancel();
+    }
   }
 
   function start(job: Job) {
@@ -88,6 +102,7 @@ export function createDispatcher(
     if (!senderId) return;
     try {
       const now = clock.now();
+      restartStale();
       await cancelObsolete();
       await startDue(now);
       const retry = await nextRetry(database, senderId, now);
@@ -106,7 +121,7 @@ export function createDispatcher(
       stopTimer?.();
       flights.forEach((flight) => flight.cancel());
     },
-    hurryFlights: () => flights.forEach((flight) => flight.hurry()),
+    hurryFlights: () => flights.forEach((flight) => (flight.isHurried = true)),
     async idle() {
       let settledAt;
       do {

@@ -3,7 +3,7 @@ import { ApiError, type ApiErrorCode } from '../../services/api/api-error';
 import type { Clock } from '../../services/clock/clock';
 import type { Job, Trouble } from './job';
 import { hurryJobs, postponeJob } from './job-table';
-import { isUpload, patienceMs } from './right-of-way';
+import { patienceMs } from './right-of-way';
 import { sendJob, type SenderParts } from './send-job';
 
 export const STORAGE_RETRY_MS = 30 * SECOND_MS;
@@ -21,19 +21,18 @@ export interface Flight {
   job: Job;
   share: number;
   isQuiet: boolean;
+  /** The link may be a new one, so this try no longer speaks for it. */
+  isHurried: boolean;
   /** Resolves when the result, or the next try, has been stored. Never rejects. */
   landed: Promise<void>;
   /** Ends it without counting a failure. */
   cancel(): void;
-  /** The link may be a new one, so this try no longer speaks for it. */
-  hurry(): void;
 }
 
 export function launch(job: Job, parts: FlightParts, onChange: (flight: Flight) => void): Flight {
   const { clock, database, store } = parts;
   const controller = new AbortController();
   const { signal } = controller;
-  let isHurried = false;
   let isOver = false;
   let stopWaiting = waitForQuiet();
 
@@ -54,7 +53,7 @@ export function launch(job: Job, parts: FlightParts, onChange: (flight: Flight) 
     const { code, retryAfterMs } = error;
     const now = clock.now();
     await postponeJob(database, job, { trouble: TROUBLES[code] ?? 'server', retryAfterMs, now });
-    if (isHurried) await hurryJobs(database, { jobId: job.id }, now);
+    if (flight.isHurried) await hurryJobs(database, { jobId: job.id });
     store.announce([job.reportId]);
   }
 
@@ -73,6 +72,7 @@ export function launch(job: Job, parts: FlightParts, onChange: (flight: Flight) 
     job,
     share: 0,
     isQuiet: false,
+    isHurried: false,
     landed: sendJob(job, { ...parts, signal, onProgress })
       .catch(postpone)
       .catch(rest)
@@ -81,11 +81,6 @@ export function launch(job: Job, parts: FlightParts, onChange: (flight: Flight) 
         stopWaiting();
       }),
     cancel: () => controller.abort(),
-    hurry() {
-      isHurried = true;
-      // A record costs little to start again. An upload may be nearly there.
-      if (flight.isQuiet && !isUpload(job)) controller.abort();
-    },
   };
   return flight;
 }

@@ -35,16 +35,17 @@ export async function syncJobs(sql: Sql, before: StoredReport | undefined, after
 
 /**
  * In the order of sending. A full photo stands back for the first quick retries of its report's
- * previews: on a link that keeps dropping, it would take the bandwidth that they need.
+ * previews: on a link that keeps dropping, it would take the bandwidth that they need. A job that
+ * failed in the future is due, since the phone's clock has been put back.
  */
 export function dueJobs(sql: Sql, ownerId: string, now: number, limit: number): Promise<Job[]> {
   return sql.all(
     `SELECT ${JOB_COLUMNS} FROM jobs
-     WHERE owner_id = ? AND due_at <= ? AND NOT (kind = 'full' AND EXISTS (
+     WHERE owner_id = ?1 AND (due_at <= ?2 OR failed_at > ?2) AND NOT (kind = 'full' AND EXISTS (
        SELECT 1 FROM jobs AS preview
        WHERE preview.report_id = jobs.report_id AND preview.kind = 'preview'
-         AND preview.trouble = 'no_link' AND preview.failures < ?))
-     ORDER BY rank, id LIMIT ?`,
+         AND preview.trouble = 'no_link' AND preview.failures < ?3))
+     ORDER BY rank, id LIMIT ?4`,
     [ownerId, now, FIRST_WAITS_MS.length, limit],
   );
 }
@@ -84,8 +85,9 @@ export function postponeJob(
   const notBefore = retryAfterMs > 0 ? now + Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS) : 0;
   const dueAt = Math.max(notBefore, now + (FIRST_WAITS_MS[job.failures] ?? LATER_WAIT_MS));
   return sql.run(
-    'UPDATE jobs SET failures = failures + 1, trouble = ?, due_at = ?, not_before = ? WHERE id = ?',
-    [trouble, dueAt, notBefore, job.id],
+    `UPDATE jobs SET failures = failures + 1, trouble = ?, failed_at = ?, due_at = ?, not_before = ?
+     WHERE id = ?`,
+    [trouble, now, dueAt, notBefore, job.id],
   );
 }
 
@@ -96,15 +98,9 @@ const HURRY = {
 };
 export type HurryScope = keyof typeof HURRY | { jobId: number };
 
-/**
- * Ends waits early, except those that the server asked for. One that is further off than any
- * could be was set before the phone's clock was put back.
- */
-export function hurryJobs(sql: Sql, scope: HurryScope, now: number) {
+/** Ends waits early, except those that the server asked for. */
+export function hurryJobs(sql: Sql, scope: HurryScope) {
   const [condition, values] =
     typeof scope === 'string' ? [HURRY[scope], []] : ['id = ?', [scope.jobId]];
-  return sql.run(`UPDATE jobs SET due_at = iif(not_before > ?, 0, not_before) WHERE ${condition}`, [
-    now + LONGEST_RETRY_AFTER_MS,
-    ...values,
-  ]);
+  return sql.run(`UPDATE jobs SET due_at = not_before WHERE ${condition}`, values);
 }

@@ -70,7 +70,7 @@ export function createOutbox(parts: Parts): Outbox {
 
   async function hurry(scope: HurryScope) {
     // On a full disk the waits stand, and what is due still goes.
-    await hurryJobs(database, scope, clock.now()).catch(() => undefined);
+    await hurryJobs(database, scope).catch(() => undefined);
     store.announce();
   }
 
@@ -81,6 +81,8 @@ export function createOutbox(parts: Parts): Outbox {
   async function wake() {
     if (!isRunning()) return;
     dispatcher.hurryFlights();
+    // With nobody to send as, only a probe can tell that the signal is back.
+    if (foreground && !sender()) void linkWatch.check();
     await Promise.all([hurry('everything'), settleDebts()]);
   }
 

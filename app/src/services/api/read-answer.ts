@@ -9,6 +9,7 @@ type Answer = Pick<AxiosResponse<unknown>, 'status' | 'data' | 'headers'>;
 
 const NO_CONTENT = 204;
 const REQUEST_TIMEOUT = 408;
+const NETWORK_LOGIN_REQUIRED = 511;
 
 /** Only an answer in Tidecall's own shape counts. A Wi-Fi login page says 200 to anything. */
 export function readAnswer<Body>(answer: Answer, schema: ZodType<Body>, now: number): Body {
@@ -30,7 +31,7 @@ function refusalIn({ status, data, headers }: Answer, now: number): ApiError {
 const isKnown = (code: string): code is ErrorCode => Object.keys(ERROR_STATUS).includes(code);
 
 function codeOf(status: number, code: string | undefined): ApiErrorCode {
-  if (status === REQUEST_TIMEOUT) return 'no_link';
+  if (status === REQUEST_TIMEOUT || status === NETWORK_LOGIN_REQUIRED) return 'no_link';
   if (status === ERROR_STATUS.rate_limited) return 'rate_limited';
   if (status === ERROR_STATUS.unavailable) return 'unavailable';
   if (status >= ERROR_STATUS.server_error) return 'server_error';

@@ -34,6 +34,7 @@ export const MIGRATIONS = [
     rank INTEGER NOT NULL,
     failures INTEGER NOT NULL DEFAULT 0,
     trouble TEXT,
+    failed_at INTEGER NOT NULL DEFAULT 0,
     due_at INTEGER NOT NULL DEFAULT 0,
     not_before INTEGER NOT NULL DEFAULT 0,
     UNIQUE (report_id, kind, subject)

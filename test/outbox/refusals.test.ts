@@ -1,0 +1,67 @@
+import { stateOf } from '@tidecall/app/src/features/outbox/delivery';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
+import { expect, test } from 'vitest';
+import { isLost, isRefused } from '../link/scripted-link';
+import { startPhone } from './test-phone';
+
+test('a refused report is a draft again, with the error on its field, until it is corrected', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident(2, { speciesId: 'kraken' }));
+  await phone.clock.advance(HOUR_MS);
+
+  const refused = await phone.local(report);
+  expect(stateOf(refused)).toBe('draft');
+  expect(refused).toMatchObject({ form: report.form, refusal: { speciesId: 'unknown_species' } });
+  expect(await phone.engine.reports.latestDraft()).toEqual(refused);
+  expect(phone.summary()).toMatchObject({ refused: 1, unsent: 0 });
+  expect(phone.link.log).toHaveLength(1);
+
+  await phone.edit(report, { speciesId: null });
+  expect(await phone.stage(report)).toBe('submitted');
+  expect(phone.summary().refused).toBe(0);
+});
+
+test("a refusal of the position shows on the form's pin", async () => {
+  const phone = await startPhone();
+  phone.link.set(isRefused(422, 'validation_failed', { lng: 'longitude_out_of_range' }));
+  const report = await phone.submit(phone.sighting());
+  expect((await phone.local(report)).refusal).toEqual({ pin: 'longitude_out_of_range' });
+});
+
+test('a report that passes 30 days in the queue returns to draft, whole', async () => {
+  const phone = await startPhone();
+  phone.link.set(isLost);
+  const report = await phone.submit(phone.incident());
+  await phone.relaunch({ inBackground: true });
+  await phone.clock.advance(31 * DAY_MS);
+  phone.link.heal();
+  await phone.relaunch();
+
+  expect(await phone.local(report)).toMatchObject({
+    form: report.form,
+    refusal: { observedAt: 'too_old' },
+  });
+  expect(phone.device.files.kept.size).toBe(2);
+});
+
+test('a phone whose clock is 15 minutes fast is not refused', async () => {
+  const phone = await startPhone();
+  phone.setClockAhead(15 * MINUTE_MS);
+  const report = await phone.submit(phone.incident());
+  expect(Date.parse(report.form.observedAt) - phone.clock.now()).toBe(15 * MINUTE_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+  expect(phone.link.sent('record')).toHaveLength(1);
+});
+
+test('an invalid form is saved and not sent, and nor is an abandoned draft', async () => {
+  const phone = await startPhone();
+  const { reports } = phone.engine;
+  await reports.saveDraft(reports.newIdentity(), phone.incident());
+  const result = await reports.submit(reports.newIdentity(), phone.incident(0));
+  expect(result).toEqual({ ok: false, problems: { photos: 'photo_required' } });
+
+  await phone.relaunch();
+  await phone.sendNow();
+  expect(await phone.listed()).toHaveLength(2);
+  expect(phone.link.log).toEqual([]);
+});

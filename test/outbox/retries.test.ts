@@ -1,0 +1,168 @@
+import { photoDeliveriesOf } from '@tidecall/app/src/features/outbox/delivery';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
+import { expect, test } from 'vitest';
+import { hangs, isAnswered, isLost, meetsLoginPage, type Passage } from '../link/scripted-link';
+import { startPhone, type TestPhone } from './test-phone';
+
+const secondsBetween = (tries: Passage[]) =>
+  tries.slice(1).map(({ at }, index) => (at - tries[index]!.at) / SECOND_MS);
+
+/** An incident that has just begun a ten-minute wait. */
+async function inTheLongWait(fate = isLost) {
+  const phone = await startPhone();
+  phone.link.set(fate);
+  const report = await phone.submit(phone.incident());
+  await phone.clock.advance(5 * MINUTE_MS + SECOND_MS);
+  expect(phone.summary().retry!.dueAt - phone.clock.now()).toBeGreaterThan(7 * MINUTE_MS);
+  phone.link.heal();
+  return { phone, report };
+}
+
+test('tries again after 5 s, 30 s, 2 min and then every 10 min', async () => {
+  const phone = await startPhone();
+  phone.link.set(isAnswered(500), 'record');
+  await phone.submit(phone.sighting());
+  await phone.clock.advance(35 * MINUTE_MS);
+  expect(secondsBetween(phone.link.sent('record'))).toEqual([5, 30, 120, 600, 600, 600]);
+});
+
+test('each photo has a schedule and a state of its own', async () => {
+  const phone = await startPhone();
+  const [good, bad] = [phone.photo(), phone.photo()];
+  phone.link.set(isAnswered(503), ({ photoId }) => photoId === bad.id);
+  const report = await phone.submit(phone.sighting({ photos: [good, bad] }));
+  await phone.clock.advance(3 * MINUTE_MS);
+
+  const triesOf = ({ id }) => phone.link.log.filter(({ photoId }) => photoId === id);
+  expect(secondsBetween(triesOf(bad))).toEqual([5, 30, 120]);
+  expect(triesOf(good)).toHaveLength(1);
+  expect(photoDeliveriesOf(await phone.local(report))).toMatchObject([
+    { uploadState: 'uploaded', retry: null },
+    { uploadState: 'failed', retry: { dueAt: triesOf(bad)[3]!.at + 10 * MINUTE_MS } },
+  ]);
+});
+
+test('a restart tries at once, and keeps its place in the schedule', async () => {
+  const phone = await startPhone();
+  phone.link.set(isAnswered(500));
+  await phone.submit(phone.sighting());
+  await phone.clock.advance(6 * SECOND_MS);
+  await phone.relaunch();
+  await phone.clock.advance(13 * MINUTE_MS);
+  expect(secondsBetween(phone.link.sent('record'))).toEqual([5, 1, 120, 600]);
+});
+
+test.each<[string, (phone: TestPhone) => unknown]>([
+  ['a reconnection', ({ device }) => device.network.reconnect()],
+  ['a launch', (phone) => phone.relaunch()],
+  ['"Send now" or the foreground', ({ engine }) => engine.outbox.wake()],
+  ['a sign-in', (phone) => phone.engine.session.signOut().then(() => phone.signIn('mei'))],
+])('%s ends the wait at once', async (_, trigger) => {
+  const { phone, report } = await inTheLongWait();
+  await trigger(phone);
+  await phone.clock.advance();
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test.each([
+  ['refuses', isLost],
+  ['swallows', hangs],
+  ['shows a login page for', meetsLoginPage],
+])('the probe notices within 30 s when a link that %s everything comes back', async (_, fate) => {
+  const { phone, report } = await inTheLongWait(fate);
+  await phone.clock.advance(30 * SECOND_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('the radio is left alone once everything has gone', async () => {
+  const { phone } = await inTheLongWait();
+  await phone.sendNow();
+  phone.link.log.length = 0;
+  await phone.clock.advance(HOUR_MS);
+  expect(phone.link.log).toEqual([]);
+});
+
+test('the background task sends everything with the app closed, and ends if it cannot', async () => {
+  const { phone, report } = await inTheLongWait();
+  await phone.relaunch({ inBackground: true });
+
+  phone.link.set(isLost);
+  await phone.engine.outbox.drainOnce();
+  phone.link.heal();
+  await phone.clock.advance(HOUR_MS);
+  expect(await phone.stage(report)).toBe('not_sent');
+
+  await phone.engine.outbox.drainOnce();
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+const FALSE_ANSWERS = [
+  ['a 500', isAnswered(500), 'server'],
+  ["a proxy's 502 page", isAnswered(502, '<h1>Bad Gateway</h1>'), 'server'],
+  ['a 408', isAnswered(408), 'no_link'],
+  ['a 429', isAnswered(429), 'busy'],
+  ['a cut body', isAnswered(201, '{"id":"0b9c'), 'no_link'],
+  ['an empty 200', isAnswered(200), 'no_link'],
+  ["a login page's 200", meetsLoginPage, 'no_link'],
+  ["a login page's JSON", isAnswered(200, { captive: true }), 'no_link'],
+  ["a login page's redirect", isAnswered(302), 'no_link'],
+  ["a login page's 401", isAnswered(401, 'Log in to the ferry Wi-Fi'), 'no_link'],
+  ["a login page's 511", isAnswered(511, 'Log in to the ferry Wi-Fi'), 'no_link'],
+  ["a proxy's 404", isAnswered(404, 'Not Found'), 'no_link'],
+] as const;
+
+test.each(FALSE_ANSWERS)(
+  'after %s a record, a photo and a deletion are all still owed',
+  async (_, fate, trouble) => {
+    const phone = await startPhone();
+    const deleted = await phone.submit(phone.sighting());
+    phone.link.set(fate, 'full');
+    await phone.submit(phone.incident());
+    phone.link.set(fate);
+    await phone.engine.reports.remove(deleted.id);
+    const unsent = await phone.submit(phone.sighting());
+
+    expect(await phone.delivery(unsent)).toMatchObject({ stage: 'not_sent', retry: { trouble } });
+    expect(phone.summary()).toMatchObject({
+      unsent: 1,
+      photosLeft: 1,
+      deletions: 1,
+      needSignIn: 0,
+    });
+
+    await phone.sendNow();
+    expect(phone.model.inspect.reports().map(({ state }) => state)).toEqual([
+      'submitted',
+      'submitted',
+    ]);
+  },
+);
+
+test.each([
+  ['seconds', () => '90'],
+  ['a date', (now: number) => new Date(now + 90 * SECOND_MS).toUTCString()],
+])('Retry-After in %s outlasts "Send now" and a restart', async (_, header) => {
+  const phone = await startPhone();
+  phone.link.set(isAnswered(429, '', { 'retry-after': header(phone.clock.now()) }));
+  await phone.submit(phone.sighting());
+  await phone.sendNow();
+  await phone.relaunch();
+  await phone.clock.advance(5 * MINUTE_MS);
+  expect(secondsBetween(phone.link.sent('record'))).toEqual([90]);
+});
+
+test('no Retry-After parks a report for more than an hour', async () => {
+  const phone = await startPhone();
+  phone.link.set(isAnswered(503, '', { 'retry-after': '31536000' }));
+  const report = await phone.submit(phone.sighting());
+  phone.link.heal();
+  await phone.clock.advance(HOUR_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('putting the clock back does not lengthen a wait', async () => {
+  const { phone, report } = await inTheLongWait(isAnswered(500));
+  phone.setClockAhead(-DAY_MS);
+  await phone.clock.advance(10 * MINUTE_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});

@@ -60,3 +60,9 @@
     text-decoration: underline;
   }
 }
+
+/* Tailwind's reset would otherwise override placeholderTextColor. */
+body input::placeholder,
+body textarea::placeholder {
+  color: var(--placeholderTextColor);
+}

@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center pl-4 pr-1 pt-2">
-              <Heading className="flex-1 text-xl">{title}</Heading>
+              <Heading className="min-w-0 flex-1 text-xl">{title}</Heading>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
             <ScrollView

@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
-import { StatusDrawing } from '../../art/status-drawing';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { STATUS_COLOURS } from '../../config/theme';
 import { factsOfRecord } from '../report-view/report-facts';
+import { StatusTile } from '../report-view/status-tile';
 import { useReportWords } from '../report-view/use-report-words';
 import { useTimeWords } from '../report-view/use-time-words';
 
@@ -24,8 +24,8 @@ export function AlertBanner({ report, others, onDismiss }: Props) {
   const { t } = useTranslation();
   const { status, animal, place } = useReportWords()(factsOfRecord(report));
   const title = t('alerts.banner.title', { status, animal });
-  const footnotes = [useTimeWords()(report.observedAt), report.refCode];
-  if (others > 0) footnotes.push(t('alerts.banner.others', { number: others }));
+  const lead = [t('alerts.banner.label'), useTimeWords()(report.observedAt)];
+  if (others > 0) lead.push(t('alerts.banner.others', { number: others }));
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -41,19 +41,20 @@ export function AlertBanner({ report, others, onDismiss }: Props) {
     >
       <Pressable
         role="button"
-        className="flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-70"
+        className="flex-1 flex-row items-center gap-1 py-2 pl-1 active:opacity-70"
         onPress={() => router.navigate(`/review/${report.id}`)}
       >
-        <StatusDrawing status={report.status} size={36} color="white" />
+        <StatusTile status={report.status} group={report.group} />
         <View className="flex-1">
+          <Text variant="caption" colour="on-alarm" numberOfLines={1}>
+            {lead.join(' · ')}
+          </Text>
           <Text variant="label" colour="on-alarm" numberOfLines={2}>
             {title}
           </Text>
-          {[place, footnotes.join(' · ')].map((line) => (
-            <Text key={line} variant="caption" colour="on-alarm" numberOfLines={1}>
-              {line}
-            </Text>
-          ))}
+          <Text variant="caption" colour="on-alarm" numberOfLines={1}>
+            {place}
+          </Text>
         </View>
       </Pressable>
       <IconButton

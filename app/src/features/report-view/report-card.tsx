@@ -33,18 +33,20 @@ export function ReportCard({ facts, badges, onPress }: Props) {
     <View className="px-4 pb-3">
       <PressableCard className="gap-2.5 p-3.5" onPress={onPress}>
         <View className="flex-row items-center gap-3">
-          <StatusTile status={facts.status} />
+          <StatusTile status={facts.status} group={facts.group} />
           <View className="flex-1">
             <Text variant="heading">{status}</Text>
             <Text variant="small">{animal}</Text>
           </View>
-          <Icon name="chevron-forward" size={18} colour="muted" />
         </View>
         <View className="gap-0.5">
           <Line icon="location-outline" words={place} />
           <Line icon="time-outline" words={facts.refCode ? `${seen} · ${facts.refCode}` : seen} />
         </View>
-        <View className="flex-row flex-wrap gap-1.5">{badges}</View>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap gap-1.5">{badges}</View>
+          <Icon name="chevron-forward" size={18} colour="muted" />
+        </View>
       </PressableCard>
     </View>
   );

@@ -12,7 +12,7 @@ export function ReportHeading({ facts, standing }: { facts: ReportFacts; standin
   return (
     <View className="gap-2.5">
       <View className="flex-row items-center gap-3">
-        <StatusTile status={facts.status} />
+        <StatusTile status={facts.status} group={facts.group} />
         <View className="flex-1">
           <Heading className="text-xl">{status}</Heading>
           <Text>{animal}</Text>

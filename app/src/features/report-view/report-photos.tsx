@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoViewer } from '../photos/photo-viewer';
-import { PhotoTile } from './photo-tile';
+import { ReportPhoto } from './report-photo';
 import { usePhotoSources, type ShownPhoto } from './use-photo-sources';
 
 interface ViewerProps {
@@ -25,7 +25,7 @@ export function ReportPhotos({ photos }: { photos: ShownPhoto[] }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {photos.map((photo, index) => (
-        <PhotoTile
+        <ReportPhoto
           key={photo.id}
           photo={photo}
           label={t('reportView.photo.label', { number: index + 1, of: photos.length })}

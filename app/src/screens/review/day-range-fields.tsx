@@ -3,8 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../components/chip';
-import { Field } from '../../components/field';
-import { TextField } from '../../components/text-field';
+import { Field, FieldError } from '../../components/field';
+import { TextBox } from '../../components/text-field';
 import { useDevice } from '../../providers/services';
 import type { DayProblem, ReviewFilter } from './review-filter';
 
@@ -19,6 +19,7 @@ export function DayRangeFields({ control }: { control: Control<ReviewFilter> }) 
   const { clock } = useDevice();
   const from = useController({ control, name: 'from' });
   const to = useController({ control, name: 'to' });
+  const problem = (from.fieldState.error ?? to.fieldState.error)?.message;
 
   function startAt(day: string) {
     from.field.onChange(day);
@@ -44,19 +45,25 @@ export function DayRangeFields({ control }: { control: Control<ReviewFilter> }) 
           })}
         </View>
       </Field>
-      {[from, to].map(({ field: { name, ref, value, onChange }, fieldState: { error } }) => (
-        <TextField
-          key={name}
-          ref={ref}
-          label={t(`review.filter.day.${name}`)}
-          placeholder={t('review.filter.dayPattern')}
-          autoCorrect={false}
-          maxLength={40}
-          value={value}
-          onChangeText={onChange}
-          error={error && t(`review.filter.problem.${error.message as DayProblem}`)}
-        />
-      ))}
+      <View className="flex-row flex-wrap gap-2">
+        {[from, to].map(({ field: { name, ref, value, onChange }, fieldState: { invalid } }) => (
+          <View key={name} className="grow basis-[9rem]">
+            <Field label={t(`review.filter.day.${name}`)}>
+              <TextBox
+                ref={ref}
+                label={t(`review.filter.day.${name}`)}
+                placeholder={t('review.filter.dayPattern')}
+                autoCorrect={false}
+                maxLength={40}
+                invalid={invalid}
+                value={value}
+                onChangeText={onChange}
+              />
+            </Field>
+          </View>
+        ))}
+      </View>
+      {problem && <FieldError message={t(`review.filter.problem.${problem as DayProblem}`)} />}
     </>
   );
 }

@@ -45,6 +45,7 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
   );
   return (
     <Sheet title={t('review.filter.title')} onClose={onClose} footer={footer}>
+      <DayRangeFields control={control} />
       <Controller
         control={control}
         name="state"
@@ -71,7 +72,6 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
           />
         )}
       />
-      <DayRangeFields control={control} />
     </Sheet>
   );
 }

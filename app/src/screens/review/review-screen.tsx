@@ -56,16 +56,19 @@ export function ReviewScreen() {
   const actions = (
     <View className="flex-row">
       <IconButton
+        className="max-w-12"
         icon={isMap ? 'list' : 'map-outline'}
         label={isMap ? t('review.showList') : t('review.showMap')}
         onPress={() => setIsMap(!isMap)}
       />
       <IconButton
+        className="max-w-12"
         icon="options-outline"
         label={t('review.filter.title')}
         onPress={() => setSheet('filter')}
       />
       <IconButton
+        className="max-w-12"
         icon="share-outline"
         label={t('review.export.title')}
         disabled={!hasRows}

@@ -21,7 +21,7 @@ interface Props {
   onOpen: () => void;
 }
 
-export function PhotoTile({ photo, label, isLarge, onOpen }: Props) {
+export function ReportPhoto({ photo, label, isLarge, onOpen }: Props) {
   const { t } = useTranslation();
   const [source] = usePhotoSources([photo], isLarge ? undefined : 'thumb');
   const [failedAt, setFailedAt] = useState<number>();
@@ -51,7 +51,7 @@ export function PhotoTile({ photo, label, isLarge, onOpen }: Props) {
       {state === 'shown' && (
         <Image
           source={source?.data}
-          alt=""
+          accessibilityLabel={label}
           // The stamp is in a corner, which cropping would cut off.
           contentFit={isLarge ? 'contain' : 'cover'}
           // Nothing of a deleted report or account may stay on disk.

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { beginStory, HOME } from '../position/pin-story';
+import { beginStory, HOME, OFF_LAMMA } from '../position/pin-story';
 
 const secondsOf = ({ form }, time = form.observedAt) =>
   (Date.parse(time) - form.pinEvidence.begunAt) / 1000;
@@ -50,4 +50,17 @@ it('asks the diver who photographs a camera’s screen at home and puts the time
   expect(story.form.pin).toBeNull();
   story.decline();
   expect(story.proposal()).toBeNull();
+});
+
+it.each([
+  ['library', null],
+  ['camera', OFF_LAMMA],
+])('asks about an old draft’s fix when its %s photo was taken hours later', (origin, gps) => {
+  const story = beginStory();
+  story.fix(1, HOME, 8);
+  const late = story.addPhoto(origin, 4 * 3600, gps);
+  expect([story.form.pin, story.proposal().doubt]).toEqual([null, 'seen_later']);
+  story.removePhoto(late);
+  story.addPhoto('camera', 4 * 3600, HOME);
+  expect([story.form.pin.lat, story.proposal()]).toEqual([HOME.lat, null]);
 });

@@ -9,6 +9,8 @@ import { LABEL_SIZE, layOutLabels, overlaps, type ChartLabel } from './chart-lab
 import { chartPaths } from './chart-paths';
 
 const INSHORE_BAND_UNITS = 9;
+const CONTROL = { width: 140, height: 46 };
+const CREDIT_HEIGHT = 18;
 
 const Geography = memo(function Geography({ scale }: { scale: number }) {
   const colours = useChartColours();
@@ -63,8 +65,22 @@ const Label = memo(function Label({ label: { text, kind, point, box } }: { label
   );
 });
 
+/** A still chart can't be moved to show the rest of a name, so it leaves out any that would be cut. */
+function isLegible(box: Box, view: Box): boolean {
+  const { left, top, right, bottom } = view;
+  const underSwitch = { left, top, right: left + CONTROL.width, bottom: top + CONTROL.height };
+  const underScale = { ...underSwitch, top: bottom - CONTROL.height, bottom };
+  const isInside =
+    box.left > left && box.right < right && box.top > top && box.bottom < bottom - CREDIT_HEIGHT;
+  return isInside && !overlaps(box, underSwitch) && !overlaps(box, underScale);
+}
+
+interface Props extends Camera, Size {
+  isStill?: boolean;
+}
+
 /** The chart as seen by one camera, drawn once. */
-export const ChartSheet = memo(function ChartSheet({ x, y, scale, width, height }: Camera & Size) {
+export const ChartSheet = memo(function ChartSheet({ x, y, scale, width, height, isStill }: Props) {
   const language = useLanguage();
   const labels = useMemo(() => layOutLabels(scale, language), [scale, language]);
   const left = x * scale - width / 2;
@@ -75,7 +91,7 @@ export const ChartSheet = memo(function ChartSheet({ x, y, scale, width, height 
       <G transform={`translate(${-left} ${-top})`}>
         <Geography scale={scale} />
         {labels
-          .filter(({ box }) => overlaps(box, inView))
+          .filter(({ box }) => (isStill ? isLegible : overlaps)(box, inView))
           .map((label) => (
             <Label key={label.text} label={label} />
           ))}

@@ -77,7 +77,11 @@ function SizedChart({
             className="absolute inset-0 overflow-hidden"
           >
             <View aria-hidden className="pointer-events-none flex-1">
-              {isStill ? <ChartSheet {...drawn} {...size} /> : <MovingSheet camera={camera} />}
+              {isStill ? (
+                <ChartSheet {...drawn} {...size} isStill />
+              ) : (
+                <MovingSheet camera={camera} />
+              )}
               {pin && <ChartPin pin={pin} camera={camera} dragged={draggedPin} />}
             </View>
           </View>

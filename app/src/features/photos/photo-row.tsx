@@ -30,7 +30,7 @@ export function PhotoRow({ form: { photos }, updateForm, onViewing, children }: 
   }
 
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-[3px]">
       {photos.map((photo, index) => (
         <PhotoTile
           key={photo.fileName}

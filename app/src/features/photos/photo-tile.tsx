@@ -7,7 +7,7 @@ import { usePalette } from '../../hooks/use-palette';
 import type { DraftPhoto } from './draft-photo';
 import { usePhotoUri } from './use-photo-uri';
 
-const TILE = 'h-15 w-15 items-center justify-center overflow-hidden rounded-2xl';
+const TILE = 'h-15 w-14 max-w-15 grow items-center justify-center overflow-hidden rounded-xl';
 
 interface Props {
   photo: DraftPhoto;

@@ -29,6 +29,7 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
   const { t } = useTranslation();
   const [wanted, show] = useState(startAt);
   const [failedUri, setFailedUri] = useState<string>();
+  const [loadedUri, setLoadedUri] = useState<string>();
   const index = Math.min(wanted, photos.length - 1);
   const { source, caption } = photos[index] ?? { source: null };
   const title = t('photos.numbered', { number: index + 1, total: photos.length });
@@ -77,11 +78,12 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
   return (
     <FullScreen title={title} onClose={onClose} footer={footer}>
       <View className="flex-1 justify-center bg-black">
-        {isMissing ? (
+        {isMissing && (
           <Text colour="on-alarm" className="p-6 text-center">
             {t('photos.cannotShow')}
           </Text>
-        ) : (
+        )}
+        {!isMissing && (!source || source.uri !== loadedUri) && (
           <ActivityIndicator aria-hidden size="large" color="white" className="absolute inset-0" />
         )}
         {source && !isMissing && (
@@ -92,6 +94,7 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
                 source={source}
                 label={title}
                 frame={frame}
+                onLoad={() => setLoadedUri(source.uri)}
                 onError={() => setFailedUri(source.uri)}
               />
             )}

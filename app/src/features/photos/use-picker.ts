@@ -1,15 +1,14 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDevice, useEngine } from '../../providers/services';
 import type { PickedPhoto } from '../../services/photo-library/photo-library';
 import { useDraft } from '../draft/use-draft';
 import { OPEN_PICKER } from './use-return-from-picker';
 
-/** Opens the library for the open draft, and collects a pick that a restart cut off. */
+/** Gives the function that opens the library for the open draft, and collects a pick that a restart cut off. */
 export function usePicker(onPicked: (picking: Promise<PickedPhoto[]>) => Promise<void>) {
   const { photoLibrary } = useDevice();
   const { preferences } = useEngine();
   const { identity, save } = useDraft();
-  const [isOpen, setOpen] = useState(false);
 
   async function collect(picking: Promise<PickedPhoto[]>) {
     await onPicked(picking);
@@ -22,13 +21,9 @@ export function usePicker(onPicked: (picking: Promise<PickedPhoto[]>) => Promise
   });
   useEffect(() => recover(), []);
 
-  async function open(limit: number) {
-    setOpen(true);
+  return async (limit: number) => {
     const note = { reportId: identity.id, openedAt: Date.now() };
     await Promise.allSettled([save(), preferences.set(OPEN_PICKER, note)]);
     await collect(photoLibrary.pick(limit));
-    setOpen(false);
-  }
-
-  return { isOpen, open };
+  };
 }

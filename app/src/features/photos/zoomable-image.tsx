@@ -12,13 +12,14 @@ interface Props {
   source: ImageSource;
   label: string;
   frame: Size;
+  onLoad: () => void;
   onError: () => void;
 }
 
 const TAP_ZOOM = 2.5;
 
 /** Pinch and drag work, and so does one finger: buttons zoom, and a tap brings that spot to the middle. */
-export function ZoomableImage({ source, label, frame, onError }: Props) {
+export function ZoomableImage({ source, label, frame, onLoad, onError }: Props) {
   const view = useSharedValue(WHOLE_PHOTO);
   const [zoom, setZoom] = useState(1);
   const [pixels, setPixels] = useState(frame);
@@ -71,7 +72,10 @@ export function ZoomableImage({ source, label, frame, onError }: Props) {
               contentFit="contain"
               allowDownscaling={false}
               cachePolicy="memory"
-              onLoad={({ source: { width, height } }) => setPixels({ width, height })}
+              onLoad={({ source: { width, height } }) => {
+                setPixels({ width, height });
+                onLoad();
+              }}
               onError={onError}
             />
           </Animated.View>

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { FullScreenMap } from '../chart/full-screen-map';
-import { pinAt, type Pin, type Spot } from './pin';
+import { isVague, pinAt, type Pin, type Spot } from './pin';
 import { PositionReadout } from './position-readout';
 
 interface Props {
@@ -27,7 +27,10 @@ export function PinPicker({ start, onPlace, onClose }: Props) {
         contentContainerClassName="grow justify-center"
       >
         {placed ? (
-          <PositionReadout position={placed} />
+          <PositionReadout
+            position={placed}
+            advice={isVague(placed) ? t('position.picker.again') : undefined}
+          />
         ) : (
           <>
             <Text variant="strong">{t('position.picker.tap')}</Text>

@@ -2,9 +2,9 @@ import { metresBetween } from '@tidecall/core/position/distance';
 import { MINUTE_MS } from '@tidecall/core/time';
 import type { ReportForm } from '../draft/report-form';
 import { isApartInTime } from './fix-rules';
-import { isRough, pinAt, type Pin } from './pin';
+import { isRough, pinAt, type Pin, type Spot } from './pin';
 
-export type Doubt = 'late_fix' | 'seen_earlier' | 'sharper_fix' | 'photo_gps';
+export type Doubt = 'late_fix' | 'seen_earlier' | 'seen_later' | 'sharper_fix' | 'photo_gps';
 
 /** A position that the reporter is asked about. */
 export interface Proposal {
@@ -20,9 +20,11 @@ interface Candidate extends Proposal {
 
 // Long enough to take a photo and then find the app.
 const SEEN_EARLIER_MS = 2 * MINUTE_MS;
+// Long enough for a call to the hotline before the first photo.
+const SEEN_LATER_MS = 20 * MINUTE_MS;
 const SAME_PLACE_M = 500;
 
-export function isSamePlace(a: Pin, b: Pin): boolean {
+export function isSamePlace(a: Spot, b: Spot): boolean {
   return metresBetween(a, b) <= SAME_PLACE_M;
 }
 
@@ -38,18 +40,32 @@ function wasSeenEarlier({ observedAt, photos, pinEvidence }: ReportForm): boolea
   );
 }
 
+/** An old draft, taken up again for a new animal. A shot from the same place settles the matter. */
+function wasSeenLater({ observedAt, pinEvidence }: ReportForm): boolean {
+  const { photos, fix, begunAt } = pinEvidence;
+  const hasStayed = photos.some(
+    ({ origin, gps }) => origin === 'camera' && gps && fix && isSamePlace(gps, fix),
+  );
+  return !hasStayed && Date.parse(observedAt) - begunAt > SEEN_LATER_MS;
+}
+
+function timeDoubtOf(form: ReportForm): Doubt | null {
+  if (wasSeenEarlier(form)) return 'seen_earlier';
+  return wasSeenLater(form) ? 'seen_later' : null;
+}
+
 function fixCandidates(form: ReportForm): Candidate[] {
   const { begunAt, ...fixes } = form.pinEvidence;
-  const seenEarlier = wasSeenEarlier(form);
+  const timeDoubt = timeDoubtOf(form);
   return (['fix', 'rivalFix'] as const).flatMap((key) => {
     const fix = fixes[key];
     if (!fix) return [];
-    const isTimely = !seenEarlier && !isApartInTime(fix, begunAt);
+    const isTimely = !timeDoubt && !isApartInTime(fix, begunAt);
     const ownDoubt = key === 'fix' ? 'late_fix' : 'sharper_fix';
     return {
       key,
       pin: { ...pinAt(fix, 'fix'), estimated: !isTimely || isRough(fix) },
-      doubt: seenEarlier ? 'seen_earlier' : ownDoubt,
+      doubt: timeDoubt ?? ownDoubt,
       isTrusted: key === 'fix' && isTimely,
     };
   });

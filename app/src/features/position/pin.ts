@@ -15,6 +15,7 @@ export interface Pin extends Spot {
 
 // Satellites do better than this, so a wider fix came from masts, Wi-Fi or an approximate permission.
 const ROUGH_FIX_M = 100;
+const VAGUE_M = 1000;
 
 /** False for the 0,0 that a receiver with no fix gives, and for a photo whose GPS was wiped. */
 export function isRealPlace({ lat, lng }: Coordinates): boolean {
@@ -23,6 +24,11 @@ export function isRealPlace({ lat, lng }: Coordinates): boolean {
 
 export function isRough({ accuracyM }: Spot): boolean {
   return accuracyM === null || accuracyM > ROUGH_FIX_M;
+}
+
+/** Typed or placed so loosely that a boat could reach the pin and not see the animal. */
+export function isVague({ accuracyM }: Spot): boolean {
+  return accuracyM !== null && accuracyM > VAGUE_M;
 }
 
 export function pinAt(spot: Spot, source: Pin['source']): Pin {

@@ -74,16 +74,14 @@ export function PositionField({ form, updateForm }: { form: ReportForm; updateFo
       <SeaMapPreview pin={shown} onPress={() => setOpen('picker')} />
       <View className="flex-row flex-wrap gap-2">
         <Button
-          className="max-w-full grow"
+          className="max-w-full grow px-2"
           variant={shown ? 'secondary' : 'primary'}
-          icon="location"
           label={t(shown ? 'position.move' : 'position.place')}
           onPress={() => setOpen('picker')}
         />
         <Button
-          className="max-w-full grow"
+          className="max-w-full grow px-2"
           variant="secondary"
-          icon="keypad"
           label={t('position.typed.title')}
           onPress={() => setOpen('typing')}
         />

@@ -11,10 +11,12 @@ import type { Pin, Spot } from './pin';
 interface Props {
   position: Spot & Partial<Pick<Pin, 'source'>>;
   estimated?: boolean;
+  /** How to make it more exact. */
+  advice?: string;
 }
 
 /** A position in words and in degrees and minutes, with how far to trust it. */
-export function PositionReadout({ position, estimated = false }: Props) {
+export function PositionReadout({ position, estimated = false, advice }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { accuracyM, source } = position;
@@ -31,6 +33,11 @@ export function PositionReadout({ position, estimated = false }: Props) {
           {source ? `${accuracy} · ${t(`position.source.${source}`)}` : accuracy}
         </Text>
         {estimated && <Badge tone="warning" label={t('position.estimated')} />}
+        {advice && (
+          <Text variant="label" colour="warning" className="shrink">
+            {advice}
+          </Text>
+        )}
       </View>
     </View>
   );

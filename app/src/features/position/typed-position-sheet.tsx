@@ -7,10 +7,8 @@ import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Sheet } from '../../components/sheet';
 import { TextField } from '../../components/text-field';
-import { pinAt, type Pin } from './pin';
+import { isVague, pinAt, type Pin } from './pin';
 import { PinEcho } from './pin-echo';
-
-const TOO_FEW_DIGITS_M = 1000;
 
 interface Props {
   /** Held by the form, so that closing the sheet loses nothing. */
@@ -74,7 +72,7 @@ export function TypedPositionSheet({ text, onChangeText, onPlace, onClose }: Pro
           message={t('position.typed.checkOutside')}
         />
       )}
-      {spot && spot.accuracyM > TOO_FEW_DIGITS_M && !isFar && (
+      {spot && isVague(spot) && !isFar && (
         <Notice
           tone="warning"
           title={t('position.rough')}

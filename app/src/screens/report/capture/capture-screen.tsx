@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { goBack } from '../../../components/go-back';
-import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { Text } from '../../../components/text';
 import { useDraft } from '../../../features/draft/use-draft';
@@ -14,12 +13,9 @@ import { ArrivingTile } from '../../../features/photos/photo-tile';
 import { useCameraAccess } from '../../../features/photos/use-camera-access';
 import { usePhotoIntake } from '../../../features/photos/use-photo-intake';
 import { usePicker } from '../../../features/photos/use-picker';
-import { WithheldGpsNotice } from '../../../features/photos/withheld-gps-notice';
-import { SearchNotice } from '../../../features/position/search-notice';
-import { useLocationAccess } from '../../../features/position/use-location-access';
 import { useAppActive } from '../../../hooks/use-app-active';
-import { SaveFailure } from '../save-failure';
 import { CameraOff, type OffReason } from './camera-off';
+import { CaptureNotices } from './capture-notices';
 import { LibraryBar } from './library-bar';
 import { LiveView } from './live-view';
 import { ShutterBar, type OnwardButton } from './shutter-bar';
@@ -30,12 +26,11 @@ export function CaptureScreen() {
   const { from } = useLocalSearchParams();
   const { form, updateForm } = useDraft();
   const { permission } = useCameraAccess();
-  const location = useLocationAccess();
   const shutter = useShutter();
-  const [isViewing, setViewing] = useState(false);
+  const [isCovered, setCovered] = useState(false);
   const [isLeaving, setLeaving] = useState(false);
   const isFocused = useIsFocused();
-  const isInFront = useAppActive() && isFocused && !isViewing;
+  const isInFront = useAppActive() && isFocused && !isCovered;
 
   function whyOff(): OffReason | null {
     if (form.photos.length >= MAX_PHOTOS) return 'full';
@@ -45,7 +40,7 @@ export function CaptureScreen() {
   const offReason = whyOff();
   const mayRun = isInFront && permission === 'granted' && !offReason;
   const intake = usePhotoIntake(form, updateForm, mayRun);
-  const picker = usePicker(intake.addPicked);
+  const pick = usePicker(intake.addPicked);
   const total = MAX_PHOTOS - intake.room;
 
   // A photo still being saved must not miss a quick Submit, nor fail where nobody sees it.
@@ -65,8 +60,11 @@ export function CaptureScreen() {
   };
   const actions = {
     onward,
-    canPick: intake.room > 0 && !shutter.isShooting && !isLeaving && !picker.isOpen,
-    onPick: () => void picker.open(intake.room),
+    canPick: intake.room > 0 && !shutter.isShooting && !isLeaving && !isCovered,
+    onPick() {
+      setCovered(true);
+      void pick(intake.room).finally(() => setCovered(false));
+    },
   };
   const footer = offReason ? (
     <LibraryBar {...actions} reason={offReason} />
@@ -91,24 +89,13 @@ export function CaptureScreen() {
       footer={footer}
     >
       <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4 pb-2.5">
-        <SaveFailure />
-        {intake.problem && (
-          <Notice
-            tone="danger"
-            title={t(`capture.problem.${intake.problem}.title`, { number: MAX_PHOTOS })}
-            message={t(`capture.problem.${intake.problem}.message`)}
-          />
-        )}
-        <WithheldGpsNotice withheld={intake.withheld} form={form} updateForm={updateForm} />
-        {!offReason && !form.pin && location.permission === 'unasked' && (
-          <SearchNotice otherwise={t('position.placeOrType')} />
-        )}
+        <CaptureNotices intake={intake} hasViewfinder={!offReason} />
         {offReason ? (
           <CameraOff reason={offReason} onRetry={shutter.retry} />
         ) : (
           <LiveView
             {...shutter.viewfinder}
-            isOn={mayRun && !picker.isOpen}
+            isOn={mayRun}
             isShooting={shutter.isShooting}
             advice={
               isIncident(form.status) ? t('capture.adviceIncident') : t('capture.adviceSighting')
@@ -116,7 +103,7 @@ export function CaptureScreen() {
           />
         )}
         {total > 0 && (
-          <PhotoRow form={form} updateForm={updateForm} onViewing={setViewing}>
+          <PhotoRow form={form} updateForm={updateForm} onViewing={setCovered}>
             {Array.from({ length: total - form.photos.length }, (_, index) => (
               <ArrivingTile key={index} />
             ))}

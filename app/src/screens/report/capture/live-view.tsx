@@ -28,11 +28,13 @@ export function LiveView({ advice, isOn, isShooting, onClosed, ...viewfinder }: 
           {advice}
         </Text>
       </View>
-      <ZoomButtons
-        canZoomIn={steps < ZOOMS.length - 1}
-        canZoomOut={steps > 0}
-        onZoom={(factor) => setSteps(steps + Math.log2(factor))}
-      />
+      {isOn && (
+        <ZoomButtons
+          canZoomIn={steps < ZOOMS.length - 1}
+          canZoomOut={steps > 0}
+          onZoom={(factor) => setSteps(steps + Math.log2(factor))}
+        />
+      )}
     </View>
   );
 }

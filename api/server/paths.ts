@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
 
-// This file and the built bundles both sit one folder below api/, so the path holds for either.
+// This file and the built bundles both sit one directory below api/, so the paths hold for either.
+export const FONTCONFIG_FILE = fileURLToPath(new URL('../config/fonts.conf', import.meta.url));
 export const MIGRATIONS_DIR = fileURLToPath(new URL('../db/migrations', import.meta.url));

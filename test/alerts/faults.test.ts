@@ -13,9 +13,6 @@ const alertsAt = ({ mail }: TestSite) =>
 const onePerReviewer = (reports: { refCode: string }[], reviewers: { email: string | null }[]) =>
   reports.flatMap(({ refCode }) => reviewers.map(({ email }) => `${refCode} ${email}`)).sort();
 
-const BLOCKED = `select pid from pg_locks where not granted
-  and database = (select oid from pg_database where datname = current_database())`;
-
 test('a server killed in the middle of a mail, and just past a commit, loses neither alert', async () => {
   const site = await createTestSite();
   const silentSmtp = createServer((socket) => socket.on('error', () => undefined));
@@ -45,17 +42,16 @@ test('a server killed in the middle of a mail, and just past a commit, loses nei
 test('connections cut while a job runs, or while one is fetched, lose no alert', async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
-  const { query } = server.database;
+  const { query, countBlockedQueries, terminateConnections } = server.database;
   const [mei, rosa] = [await server.signUp('mei'), await server.signUp('rosa')];
   const reports = [incidentBody(), incidentBody()];
 
   await query('begin; lock table alerts');
   await mei.post('/reports', reports[0]);
-  await until('the job is running', async () => (await query(BLOCKED)).length > 0);
+  await until('the job is running', async () => (await countBlockedQueries()) > 0);
   await query('lock table graphile_worker.jobs');
-  await until('the workers are fetching', async () => (await query(BLOCKED)).length > 3);
-  await query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
-    where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`);
+  await until('the workers are fetching', async () => (await countBlockedQueries()) > 3);
+  await terminateConnections();
   await query('rollback');
 
   await until('it is stored', async () => (await mei.post('/reports', reports[1])).status < 300);

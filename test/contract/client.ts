@@ -42,7 +42,7 @@ export async function signUp(url: string, changes?: object) {
   const registration = aRegistration(changes);
   const { body } = await clientOf(url).post('/auth/register', registration);
   const { accessToken, refreshToken, user } = body;
-  return { ...clientOf(url, accessToken), ...registration, id: user.id, refreshToken };
+  return { ...clientOf(url, accessToken), ...registration, id: user.id, accessToken, refreshToken };
 }
 
 export type Client = ReturnType<typeof clientOf>;

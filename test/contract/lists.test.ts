@@ -25,6 +25,7 @@ describeContract('GET /reports', (api) => {
 
   test.each([
     ['no filter', '', [beforeMidnight, afterMidnight, dead]],
+    ['blank filters', 'state=&status=&from=&cursor=', [beforeMidnight, afterMidnight, dead]],
     ['a state', 'state=queued', [beforeMidnight, dead]],
     ['two statuses', 'status=dead,sighting', [afterMidnight, dead]],
     ['a first day', `from=${day}`, [afterMidnight, dead]],

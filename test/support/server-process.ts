@@ -5,10 +5,13 @@ import { execa } from 'execa';
 import { until } from './until';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const FROM_SOURCE = ['--import', 'tsx', 'api/server/main.ts'];
+export const SOURCE_NODE_ARGUMENTS = ['--import', 'tsx', 'api/server/main.ts'];
 
 /** Runs the real entry as a child process. `nodeArguments` may name a built one. */
-export function spawnServer(environment: Record<string, string>, nodeArguments = FROM_SOURCE) {
+export function spawnServer(
+  environment: Record<string, string>,
+  nodeArguments = SOURCE_NODE_ARGUMENTS,
+) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT,
     env: { ...process.env, ...environment },

@@ -31,6 +31,17 @@ export async function createTestDatabase() {
     url,
     /** Plain SQL; gives the rows. */
     query: async (text: string, values?: unknown[]) => (await pool.query(text, values)).rows,
+    /** How many statements are waiting for a lock. */
+    async countBlockedQueries() {
+      // Inside a transaction, pg_stat_activity is a cached snapshot.
+      await pool.query('select pg_stat_clear_snapshot()');
+      const blocked = `select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'`;
+      return (await pool.query(blocked, [name])).rows.length;
+    },
+    /** Terminates every backend of this database except the test's own. */
+    terminateConnections: () =>
+      pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`),
     async drop() {
       await pool.end();
       await onLocalServer((server) =>

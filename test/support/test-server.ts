@@ -4,19 +4,21 @@ import { readSettings } from '@tidecall/api/server/settings';
 import { startServer, type EntryParts } from '@tidecall/api/server/start-server';
 import { apiClient } from './api-client';
 import { castOf } from './cast';
-import { createTestSite } from './test-site';
+import { createTestSite, type TestSite } from './test-site';
 
 interface TestServerOptions {
   /** Settings, as the environment would give them. */
   environment?: Record<string, string>;
   parts?: Partial<EntryParts>;
+  /** An existing site, owned and closed by the caller. By default the server creates its own. */
+  site?: TestSite;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** The real server, in this process, on a site of its own. */
-export async function startTestServer({ environment, parts }: TestServerOptions = {}) {
-  const site = await createTestSite();
+/** The real server, in this process. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { environment, parts, site = await createTestSite() } = options;
   const logs: string[] = [];
   let aheadMs = 0;
   const clock = () => new Date(Date.now() + aheadMs);
@@ -27,7 +29,7 @@ export async function startTestServer({ environment, parts }: TestServerOptions 
     return startServer(settings, { ...(await realParts(settings)), clock, logger, ...parts });
   }
   const server = await start().catch(async (error) => {
-    await site.close();
+    if (!options.site) await site.close();
     throw error;
   });
 
@@ -47,7 +49,7 @@ export async function startTestServer({ environment, parts }: TestServerOptions 
     },
     async close() {
       await server.close();
-      await site.close();
+      if (!options.site) await site.close();
     },
   };
 }

@@ -5,6 +5,7 @@ import { MAX_JSON_BYTES } from '../limits/sizes';
 import { answerErrors } from '../middleware/answer-errors';
 import { answerHeaders } from '../middleware/answer-headers';
 import { logRequests } from '../middleware/log-requests';
+import { rejectOversizedBody } from '../middleware/reject-oversized-body';
 import { ROUTERS } from '../routes/router-list';
 import { ApiError } from './api-error';
 
@@ -18,6 +19,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
     ...middleware,
     logRequests(context.logger),
     ...answerHeaders,
+    rejectOversizedBody,
     compression({ threshold: ONE_PACKET_BYTES }),
     express.json({ limit: MAX_JSON_BYTES }),
   );

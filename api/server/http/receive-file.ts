@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer, { type StorageEngine } from 'multer';
-import { MAX_PHOTO_BYTES, MAX_UPLOAD_BYTES } from '../limits/sizes';
+import { MAX_PHOTO_BYTES } from '../limits/sizes';
 import { ApiError, invalid } from './api-error';
 
 const LIMITS = {
@@ -42,14 +42,14 @@ function refuseForm(error: NodeJS.ErrnoException): never {
 
 /**
  * Reads a multipart form: its fields into `request.body` and its `file` onto disk, so that hundreds
- * of slow uploads take no memory. The file lasts until `use` ends.
+ * of slow uploads take no memory. The file lasts until `handle` ends.
  */
 export async function receiveFile<Result>(
   request: Request,
   response: Response,
-  use: (readFile: () => Promise<Buffer>) => Promise<Result>,
+  handle: (readFile: () => Promise<Buffer>) => Promise<Result>,
 ): Promise<Result> {
-  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) throw new ApiError('too_large');
+  if (!request.is('multipart')) throw invalid({ file: 'required' });
   const spool = await openSpool();
   try {
     const readForm = multer({ storage: storageIn(spool), limits: LIMITS }).single('file');
@@ -58,7 +58,7 @@ export async function receiveFile<Result>(
     await promisify(readForm)(request, response).catch(refuseForm);
     if (!request.file) throw invalid({ file: 'required' });
     const { size } = request.file;
-    return await use(async () => (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer);
+    return await handle(async () => (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer);
   } finally {
     await spool.close();
   }

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isDatabaseUnavailable } from '../db/database-errors';
 import { ApiError } from '../http/api-error';
-import { MAX_UPLOAD_BYTES } from '../limits/sizes';
+import { isBodyOversized } from './reject-oversized-body';
 
 /** How Express and its body parser report a bad request. */
 const expressRefusal = z.object({ status: z.int().min(400).max(499) });
@@ -21,7 +21,7 @@ function asApiError(error: unknown): ApiError {
 
 /** A phone that is answered in mid-upload sees a network failure, and never learns of its 401. */
 async function hearOut(request: Request): Promise<void> {
-  if (request.complete || Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) return;
+  if (request.complete || isBodyOversized(request)) return;
   await finished(request.resume()).catch(() => undefined);
 }
 

@@ -132,19 +132,24 @@ function dayOrInstant(intoDayMs: number) {
   return z.union([instant, day], problem('invalid'));
 }
 
+/** An empty query parameter, as in `?state=&from=`, is treated as absent. */
+function allowBlank<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+}
+
 /** `from` and `to` are on `observedAt`, both inclusive. */
 export const reportFilterSchema = z.object({
-  state: commaList(state).optional(),
-  status: commaList(status).optional(),
-  from: dayOrInstant(0).optional(),
-  to: dayOrInstant(DAY_MS - 1).optional(),
-  refCode: refCode.optional(),
+  state: allowBlank(commaList(state)),
+  status: allowBlank(commaList(status)),
+  from: allowBlank(dayOrInstant(0)),
+  to: allowBlank(dayOrInstant(DAY_MS - 1)),
+  refCode: allowBlank(refCode),
 });
 export type ReportFilter = z.output<typeof reportFilterSchema>;
 
 export const reportQuerySchema = reportFilterSchema.extend({
-  mine: z.stringbool().optional(),
-  cursor: z.string().max(200).optional(),
+  mine: allowBlank(z.stringbool()),
+  cursor: allowBlank(z.string().max(200)),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
 });
 export type ReportQuery = z.output<typeof reportQuerySchema>;

@@ -1,0 +1,40 @@
+import { cp, readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { clientOf } from '../contract/client';
+import { sightingBody } from '../support/samples';
+import { startTestServer } from '../support/test-server';
+import { createTestSite } from '../support/test-site';
+
+const RELEASES_DIRECTORY = join(import.meta.dirname, 'releases');
+
+test.each(await readdir(RELEASES_DIRECTORY))(
+  'a backup of %s restores, migrates and serves',
+  async (version) => {
+    const readFixture = (path: string) => readFile(join(RELEASES_DIRECTORY, version, path));
+    const { reporter, reports, deletedId, unsentAlert } = JSON.parse(
+      `${await readFixture('facts.json')}`,
+    );
+    const site = await createTestSite();
+    onTestFinished(site.close);
+    await site.database.query(`${await readFixture('dump.sql')}; reset all`);
+    await cp(join(RELEASES_DIRECTORY, version, 'photos'), site.photoDir, { recursive: true });
+    const server = await startTestServer({ site });
+    onTestFinished(server.close);
+
+    const { accessToken } = (await server.nobody.post('/auth/login', reporter)).body;
+    const kit = clientOf(server.url, accessToken);
+    expect((await kit.get('/reports?mine=1')).body.items).toMatchObject(reports);
+
+    const [queued, , acknowledged] = reports;
+    const { id, storageKey } = acknowledged.photos[0];
+    const { body: jpeg } = await kit.get(`/reports/${acknowledged.id}/photos/${id}`);
+    expect(jpeg.equals(await readFixture(`photos/${storageKey}`))).toBe(true);
+
+    await kit.upload(queued, queued.photos[0]);
+    expect((await kit.read(queued)).state).toBe('submitted');
+    expect((await kit.submit(sightingBody({ id: deletedId }))).status).toBe(410);
+    expect((await kit.submit(sightingBody())).status).toBe(201);
+    await site.mail.waitFor(({ subject }) => subject.includes(unsentAlert));
+  },
+);

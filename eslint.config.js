@@ -71,4 +71,12 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'off',
     },
   },
+  {
+    files: ['{test,bench}/**', '**/*.test.{ts,tsx}'],
+    rules: {
+      // Tests and benchmarks are not type-checked.
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
 );

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { exitWith } from './operator-error';
+import { FONTCONFIG_FILE } from './paths';
 import { realParts } from './real-parts';
 import { readSettings } from './settings';
 import { startServer } from './start-server';
 
 async function main() {
+  // Overrides the host's fontconfig, whose hinting settings would change the rendered stamp.
+  process.env.FONTCONFIG_FILE = FONTCONFIG_FILE;
   const settings = readSettings(process.env);
   const parts = await realParts(settings);
   const server = await startServer(settings, parts);

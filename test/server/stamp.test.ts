@@ -115,14 +115,15 @@ test('a host with no fonts stamps the same', async () => {
     FONTCONFIG_FILE,
     `<fontconfig><cachedir>${fontDirectory}</cachedir></fontconfig>`,
   );
-  const fontlessServer = await startServerProcess({ ...server.environment, FONTCONFIG_FILE });
-  onTestFinished(async () => void (await fontlessServer.stop()));
-
   const jpeg = await makeJpeg();
-  const fontlessResult = await uploadAndFetch(
-    jpeg,
-    'full',
-    apiClient(fontlessServer.url, mei.accessToken),
-  );
-  expect(fontlessResult.equals(await uploadAndFetch(jpeg))).toBe(true);
+
+  async function stampInNewProcess(environment: Record<string, string>) {
+    const { url, stop } = await startServerProcess({ ...server.environment, ...environment });
+    return uploadAndFetch(jpeg, 'full', apiClient(url, mei.accessToken)).finally(stop);
+  }
+  const [withFonts, withoutFonts] = await Promise.all([
+    stampInNewProcess({}),
+    stampInNewProcess({ FONTCONFIG_FILE }),
+  ]);
+  expect(withoutFonts.equals(withFonts)).toBe(true);
 });

@@ -4,10 +4,6 @@ import { formatDecimalDegrees } from '@tidecall/core/position/format';
 import type { ListedPhoto } from '@tidecall/core/reports/request-schemas';
 import { HONG_KONG_OFFSET, hongKongClock } from '@tidecall/core/time';
 import sharp, { type OverlayOptions } from 'sharp';
-import { FONTCONFIG_FILE } from '../paths';
-
-// Overrides the host's fontconfig, whose hinting settings would change the rendered stamp.
-process.env.FONTCONFIG_FILE = FONTCONFIG_FILE;
 
 const FONT = 'Atkinson Hyperlegible Mono Bold';
 const FONT_FILE = createRequire(import.meta.url).resolve(

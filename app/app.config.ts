@@ -5,9 +5,9 @@ import zhHant from './src/locales/zh-Hant.json';
 
 const { env } = process;
 const APP_ID = env.TIDECALL_APP_ID ?? 'hk.tidecall.app';
-const FONT_PACKAGE = '@expo-google-fonts/atkinson-hyperlegible-next';
+const FONT_PACKAGE = '../node_modules/@expo-google-fonts/atkinson-hyperlegible-next';
 const FONTS = ['400Regular', '700Bold', '800ExtraBold'].map((cut) => ({
-  path: require.resolve(`${FONT_PACKAGE}/${cut}/AtkinsonHyperlegibleNext_${cut}.ttf`),
+  path: `${FONT_PACKAGE}/${cut}/AtkinsonHyperlegibleNext_${cut}.ttf`,
   weight: parseInt(cut),
 }));
 
@@ -51,6 +51,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,

@@ -5,7 +5,7 @@ import { showToast } from '@tidecall/app/src/stores/toast';
 type Source = Pick<Locator, 'permission' | 'requestPermission' | 'watch'>;
 
 const PERMISSIONS = { granted: 'precise', denied: 'denied', prompt: 'unasked' } as const;
-const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
+const activeWatchIds = new Set<number>();
 
 // A browser that was refused once, or can show no prompt, still says that it has not asked.
 let wasRefused = false;
@@ -36,9 +36,14 @@ const browserSource: Source = {
           at: Date.now(),
         }),
       onFailure,
-      FRESH,
+      // While another watch is active the cached position is current, and no new one is sent.
+      { enableHighAccuracy: true, maximumAge: activeWatchIds.size > 0 ? Infinity : 0 },
     );
-    return () => navigator.geolocation.clearWatch(id);
+    activeWatchIds.add(id);
+    return () => {
+      activeWatchIds.delete(id);
+      navigator.geolocation.clearWatch(id);
+    };
   },
 };
 

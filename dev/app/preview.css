@@ -62,7 +62,14 @@
 }
 
 /* Tailwind's reset would otherwise override placeholderTextColor. */
+body :is(input, textarea):placeholder-shown,
 body input::placeholder,
 body textarea::placeholder {
   color: var(--placeholderTextColor);
+}
+
+/* A phone draws no ring of its own: the field's border shows focus and errors. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: 3px solid rgb(17 152 245 / 30%);
 }

@@ -49,6 +49,9 @@ export function createFakeNotifications() {
     phone,
     arrive: () => events.emit('arrival'),
     tap: (data: unknown) => events.emit('tap', data),
-    renewToken: (token: string) => events.emit('token', { platform: 'ios', token }),
+    renewToken(token: string) {
+      phone.token = token;
+      events.emit('token', { platform: 'ios', token });
+    },
   };
 }

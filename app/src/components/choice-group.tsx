@@ -1,10 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../hooks/use-palette';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+
+const TILE_MIN_WIDTH = 88;
 
 export interface Choice<Value> {
   value: Value;
@@ -30,6 +32,7 @@ export function ChoiceGroup<Value extends string>({
   ...field
 }: Props<Value>) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
@@ -42,9 +45,10 @@ export function ChoiceGroup<Value extends string>({
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(choice.value)}
+              style={tiles && { minWidth: TILE_MIN_WIDTH * fontScale }}
               className={clsx(
                 'min-h-14 max-w-full grow items-center justify-center rounded-2xl border py-2 active:opacity-70',
-                tiles ? 'min-w-[30%] gap-0.5 px-2' : 'min-w-14 flex-row gap-2 px-3',
+                tiles ? 'basis-[5.5rem] gap-0.5 px-1' : 'min-w-14 flex-row gap-2 px-3',
                 chosen ? 'border-accent bg-accent' : 'border-edge bg-card',
               )}
             >

@@ -41,7 +41,13 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center pl-4 pr-1 pt-2">
-              <Heading className="min-w-0 flex-1 text-xl">{title}</Heading>
+              {/* Fixed size, as in ScreenHeader: the title is outside the scrolling area. */}
+              <Heading
+                allowFontScaling={false}
+                className="min-w-0 flex-1 text-[22px] leading-[28px]"
+              >
+                {title}
+              </Heading>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
             <ScrollView

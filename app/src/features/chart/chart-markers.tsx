@@ -39,7 +39,7 @@ function GroupMarker({ group, camera: { live, size }, onPress }: Props & { group
         onPress={() => onPress(group)}
       >
         {isAlone ? (
-          <StatusMarker status={members[0].status} />
+          <StatusMarker status={members[0].status} group={members[0].group} />
         ) : (
           <View className="h-10 w-10 items-center justify-center rounded-full border-2 border-white bg-accent">
             <MapText colour="on-accent">{String(members.length)}</MapText>

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import type { Size } from '../../components/measured';
 import { FONT_FAMILY } from '../../config/theme';
 import { useLanguage } from '../../hooks/use-language';
-import { CHART_BOX, type Camera } from './camera';
+import { CHART_BOX, type Box, type Camera } from './camera';
 import { useChartColours } from './chart-colours';
 import { LABEL_SIZE, layOutLabels, overlaps, type ChartLabel } from './chart-labels';
 import { chartPaths } from './chart-paths';

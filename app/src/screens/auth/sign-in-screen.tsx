@@ -30,17 +30,19 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
       )}
       <AccountField form={form} name="login" next="password" />
       <AccountField form={form} name="password" autoComplete="current-password" />
-      <View>
+      <Button
+        variant="quiet"
+        className="-my-3 self-end px-1"
+        label={t('signIn.forgot')}
+        onPress={() => continueTo('/reset-password', form.getValues('login'))}
+      />
+      <View className="gap-1.5 border-t border-line pt-4">
+        <Text variant="label">{t('signIn.newHere')}</Text>
         <Button
           variant="secondary"
           icon="person-add-outline"
           label={t('register.title')}
           onPress={() => continueTo('/register', form.getValues('login'))}
-        />
-        <Button
-          variant="quiet"
-          label={t('signIn.forgot')}
-          onPress={() => continueTo('/reset-password', form.getValues('login'))}
         />
       </View>
     </AuthFrame>

@@ -9,6 +9,7 @@ import { goBack } from '../../components/go-back';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { Heading, Text } from '../../components/text';
 import { useContent } from '../../features/content/use-content';
+import { reportSpecies } from '../../features/draft/open-report';
 import { useLanguage } from '../../hooks/use-language';
 import { FieldMarks } from './field-marks';
 import { SpeciesBadges } from './species-badges';
@@ -46,7 +47,13 @@ export function SpeciesScreen() {
     <Screen
       title={inLanguage(species.commonName, language)}
       onBack={goBack}
-      footer={<Button icon="add-circle" label={t('species.report')} onPress={() => undefined} />}
+      footer={
+        <Button
+          icon="add-circle"
+          label={t('species.report')}
+          onPress={() => reportSpecies(species)}
+        />
+      }
     >
       <ScreenScroll>
         <Card className="gap-2 p-2">

@@ -12,7 +12,7 @@ function Detail({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row items-center gap-3">
       <Icon name={icon} colour="muted" size={20} />
-      <Text className="flex-1">{text}</Text>
+      <Text className="min-w-0 flex-1">{text}</Text>
     </View>
   );
 }

@@ -46,10 +46,7 @@ export function StatusButtons({ current, onChoose }: Props) {
               {t(`start.means.${status}`)}
             </Text>
           </View>
-          <Icon
-            name={status === current ? 'checkmark-circle' : 'chevron-forward'}
-            colour="on-alarm"
-          />
+          {status === current && <Icon name="checkmark-circle" colour="on-alarm" />}
         </Pressable>
       ))}
     </View>

@@ -46,9 +46,9 @@ export function ReviewMap({ listing }: { listing: ReviewListing }) {
   const markers = useMemo(
     () =>
       listing.data?.map((report) => {
-        const { id, lat, lng, status } = report;
+        const { id, lat, lng, status, group } = report;
         const label = Object.values(wordsOf(factsOfRecord(report))).join(', ');
-        return { id, lat, lng, status, label };
+        return { id, lat, lng, status, group, label };
       }),
     [listing.data, wordsOf],
   );

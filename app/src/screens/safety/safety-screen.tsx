@@ -3,10 +3,10 @@ import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { STATUSES, type Status } from '@tidecall/core/reports/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StatusDrawing } from '../../art/status-drawing';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { Heading, Text } from '../../components/text';
-import { STATUS_COLOURS } from '../../config/theme';
+import { HotlineCard } from '../../features/hotline/hotline-card';
+import { StatusTile } from '../../features/report-view/status-tile';
 import { useLanguage } from '../../hooks/use-language';
 import { ExpandableCard } from './expandable-card';
 import { StatusAdvice } from './status-advice';
@@ -14,9 +14,7 @@ import { StatusAdvice } from './status-advice';
 function StatusTitle({ status }: { status: Status }) {
   return (
     <>
-      <View className="rounded-2xl p-1" style={{ backgroundColor: STATUS_COLOURS[status] }}>
-        <StatusDrawing status={status} size={40} color="white" />
-      </View>
+      <StatusTile status={status} />
       <Text variant="strong" className="flex-1">
         {inLanguage(STATUS_NAMES[status], useLanguage())}
       </Text>
@@ -29,6 +27,7 @@ export function SafetyScreen() {
   return (
     <Screen title={t('safety.title')}>
       <ScreenScroll>
+        <HotlineCard />
         <View className="gap-2.5">
           <Heading className="px-1">{t('safety.intro')}</Heading>
           {STATUSES.map((status) => (

@@ -124,7 +124,7 @@ function SizedMap({ size, ...props }: MapSurfaceProps & { size: Size }) {
             accessibilityLabel={marker.label}
             onPress={() => onMarkerPress?.(marker.id)}
           >
-            <StatusMarker status={marker.status} />
+            <StatusMarker status={marker.status} group={marker.group} />
           </Marker>
         ))}
       </MapView>

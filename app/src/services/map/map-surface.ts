@@ -1,11 +1,12 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
-import type { Status } from '@tidecall/core/reports/vocabulary';
+import type { AnimalGroup, Status } from '@tidecall/core/reports/vocabulary';
 import type { ComponentType } from 'react';
 import type { Spot } from '../../features/position/pin';
 
 export interface MapMarker extends Coordinates {
   id: string;
   status: Status;
+  group: AnimalGroup;
   /** What a screen reader says. */
   label: string;
 }

@@ -28,7 +28,7 @@ export function ReportTicket({ report }: { report: LocalReport }) {
       <View className="flex-row items-center gap-3 overflow-hidden rounded-2xl px-3 py-2">
         <StatusFill status={facts.status} />
         <View>
-          <StatusDrawing status={facts.status} size={52} color="white" />
+          <StatusDrawing status={facts.status} group={facts.group} size={44} color="white" />
         </View>
         <View className="flex-1">
           <Heading className="text-white">{status}</Heading>

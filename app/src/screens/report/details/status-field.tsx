@@ -39,7 +39,7 @@ export function StatusField() {
       >
         <StatusFill status={form.status} />
         <View>
-          <StatusDrawing status={form.status} size={40} color="white" />
+          <StatusDrawing status={form.status} group={form.group} size={40} color="white" />
         </View>
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="strong" className="shrink text-white">

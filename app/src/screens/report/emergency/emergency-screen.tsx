@@ -29,7 +29,7 @@ export function EmergencyScreen() {
   };
   const emblem = (
     <View className="mr-2 rounded-xl p-1" style={{ backgroundColor: STATUS_COLOURS[status] }}>
-      <StatusDrawing status={status} size={32} color="white" />
+      <StatusDrawing status={status} group={form.group} size={32} color="white" />
     </View>
   );
 

@@ -1,0 +1,75 @@
+import { waitFor } from '@testing-library/react-native';
+import * as ExpoNotifications from 'expo-notifications';
+import { phoneNotifications } from './phone-notifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 },
+  PermissionStatus: { DENIED: 'denied' },
+  setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+const expoNotifications = jest.mocked(ExpoNotifications);
+
+const grantedResponse = { status: 'granted', granted: true, canAskAgain: true };
+test.each([
+  [
+    'iOS, never asked',
+    { status: 'undetermined', granted: false, canAskAgain: true },
+    null,
+    'unasked',
+  ],
+  [
+    'Android 13, never asked',
+    { status: 'denied', granted: false, canAskAgain: true },
+    null,
+    'unasked',
+  ],
+  ['refused for good', { status: 'denied', granted: false, canAskAgain: false }, null, 'denied'],
+  ['Android, the app’s switch off', { ...grantedResponse, status: 'denied' }, null, 'denied'],
+  ['Android, the urgent channel blocked', grantedResponse, { importance: 2 }, 'silenced'],
+  ['iOS, sounds off', { ...grantedResponse, ios: { allowsSound: false } }, null, 'silenced'],
+  ['Android, allowed', grantedResponse, { importance: 6 }, 'granted'],
+  ['iOS, allowed', { ...grantedResponse, ios: { allowsSound: true } }, null, 'granted'],
+])('reads the permission: %s', async (_, response, channel, permission) => {
+  expoNotifications.getPermissionsAsync.mockResolvedValue(response);
+  expoNotifications.getNotificationChannelAsync.mockResolvedValue(channel);
+  expect(await phoneNotifications.permission()).toBe(permission);
+});
+
+test('the channels that the server names exist before it is given a token', async () => {
+  expoNotifications.getDevicePushTokenAsync.mockResolvedValue({
+    type: 'android',
+    data: 'dQw4:APA91b-x_Y',
+  });
+  const listener = jest.fn(() =>
+    expoNotifications.setNotificationChannelAsync.mock.calls.map(([id, { importance }]) => [
+      id,
+      importance,
+    ]),
+  );
+  phoneNotifications.watchPushToken(listener);
+  await waitFor(() =>
+    expect(listener).toHaveBeenCalledWith({ platform: 'android', token: 'dQw4:APA91b-x_Y' }),
+  );
+  expect(listener).toHaveReturnedWith([
+    ['live-animal', 6],
+    ['reports', 5],
+  ]);
+});
+
+test('the tap that launched the app is given, and then cleared', () => {
+  const data = { reportId: 'a-report' };
+  expoNotifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { content: { data } } },
+  });
+  const listener = jest.fn();
+  phoneNotifications.onTap(listener);
+  expect(listener.mock.calls).toEqual([[data]]);
+  expect(expoNotifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,76 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { incidentBody, sightingBody } from '../support/samples';
+import { createSignedInApp } from './signed-in-app';
+
+const BANNER = 'Entangled or hooked: Dolphin or whale';
+
+test('the banner puts a live animal first, and the tab counts incidents but no sightings', async () => {
+  const { renderPath, submitReport, device } = await createSignedInApp('rosa');
+  await renderPath('/profile');
+  submitReport();
+  submitReport(incidentBody({ status: 'dead' }));
+  submitReport(sightingBody());
+  await act(async () => device.notifications.arrive());
+
+  expect(await screen.findByText(BANNER)).toBeOnTheScreen();
+  expect(screen.getByText(/\+1 more/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText('Dismiss the alert'));
+  expect(screen.queryByLabelText('New incident')).toBeNull();
+  expect(screen.getByLabelText('Review, 2 new')).toBeOnTheScreen();
+});
+
+test('a tapped push opens its report, from a cold start too', async () => {
+  const { renderPath, submitReport, device } = await createSignedInApp('rosa');
+  const [first, second] = [submitReport(), submitReport()];
+  device.notifications.phone.launchedBy = { reportId: first.id, 'google.sent_time': 1 };
+  await renderPath('/');
+  expect(await screen.findByText(`Report ${first.refCode}`)).toBeOnTheScreen();
+
+  await act(async () => device.notifications.tap({ reportId: second.id }));
+  expect(await screen.findByText(`Report ${second.refCode}`)).toBeOnTheScreen();
+});
+
+test('each token is registered once signal allows, and again after signing out and in', async () => {
+  const { renderPath, link, device, engine, signIn, getRequestBodies } =
+    await createSignedInApp('rosa');
+  const expectTokens = (...tokens: string[]) =>
+    waitFor(() =>
+      expect(getRequestBodies('put /me/device').map(({ token }) => token)).toEqual(tokens),
+    );
+  link.isUp = false;
+  await renderPath('/review');
+  await screen.findByText('This didn’t load');
+  link.isUp = true;
+  await expectTokens('first-token');
+
+  await act(async () => device.notifications.renewToken('second-token'));
+  await expectTokens('first-token', 'second-token');
+
+  await act(() => engine.session.signOut());
+  await waitFor(() => expect(getRequestBodies('post /auth/logout')).toHaveLength(1));
+  await act(() => signIn());
+  await expectTokens('first-token', 'second-token', 'second-token');
+});
+
+test('a reporter’s phone gives no token', async () => {
+  const { renderPath, submitReport, getRequestBodies } = await createSignedInApp('mei');
+  submitReport();
+  await renderPath('/my-reports');
+  await screen.findByText('Entangled or hooked');
+  expect(screen.queryByText(BANNER)).toBeNull();
+  expect(getRequestBodies('put /me/device')).toEqual([]);
+});
+
+test('Review warns while notifications are off, and leads to the prompt and then to Settings', async () => {
+  const { renderPath, device } = await createSignedInApp('rosa');
+  const phone = Object.assign(device.notifications.phone, {
+    permission: 'unasked',
+    answer: 'denied',
+  });
+  await renderPath('/review');
+
+  fireEvent.press(await screen.findByText('Turn on notifications'));
+  fireEvent.press(await screen.findByText('Open settings'));
+  await waitFor(() => expect(phone).toMatchObject({ prompts: 1, settingsOpened: 1 }));
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});

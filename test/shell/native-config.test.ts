@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { beforeAll, expect, test } from 'vitest';
+import { ROOT, runExpo } from '../../dev/server/expo';
+
+const readConfig = (type: string, env: Record<string, string>) =>
+  runExpo('app', ['config', '--type', type, '--json'], { env: { TIDECALL_BUILD: '', ...env } });
+
+let config, infoPlist, manifest;
+beforeAll(async () => {
+  const { stdout } = await readConfig('introspect', {
+    TIDECALL_API_URL: ' https://tidecall.example/ ',
+    TIDECALL_APP_ID: 'org.example.tidecall',
+  });
+  config = JSON.parse(stdout);
+  ({ infoPlist } = config._internal.modResults.ios);
+  ({ manifest } = config._internal.modResults.android.manifest);
+});
+
+test('the build takes its identifier and its server from the environment', () => {
+  expect([config.ios.bundleIdentifier, manifest.$.package]).toEqual(
+    Array(2).fill('org.example.tidecall'),
+  );
+  expect(config.extra.apiUrl).toBe('https://tidecall.example');
+  expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('every icon and font that it names is there', () => {
+  const { _internal, ...publicConfig } = config;
+  const files = JSON.stringify(publicConfig).match(/(?<=")\.[^"]+\.(png|ttf)/g);
+  expect(files.length).toBeGreaterThan(8);
+  expect(files.filter((file) => !existsSync(path.join(ROOT, 'app', file)))).toEqual([]);
+});
+
+test('iOS explains only camera, photos and location in use, in three languages', () => {
+  const permissionNames = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(permissionNames.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  for (const key of permissionNames) {
+    const texts = ['en', 'zh-Hant', 'zh-Hans'].map((language) => config.locales[language].ios[key]);
+    expect(new Set(texts.filter(Boolean)).size).toBe(3);
+  }
+  expect(infoPlist.UIBackgroundModes).not.toContain('location');
+});
+
+test('Android asks for no microphone, overlay, video or background location', () => {
+  const permissionNames = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']);
+  expect(permissionNames).toContain('android.permission.ACCESS_FINE_LOCATION');
+  expect(
+    permissionNames.filter((name) => /AUDIO|VIDEO|ALERT_WINDOW|BACKGROUND|WRITE/.test(name)),
+  ).toEqual([]);
+});
+
+test.each(['', 'http://tidecall.example'])('a release refuses the API address "%s"', (apiUrl) =>
+  expect(readConfig('public', { TIDECALL_API_URL: apiUrl })).rejects.toThrow(
+    'Set TIDECALL_API_URL to the https address',
+  ),
+);

@@ -1,0 +1,198 @@
+import { DAY_MS, MINUTE_MS, hongKongClock, startOfHongKongDay } from '@tidecall/core/time';
+import { readFile } from 'node:fs/promises';
+import { incidentBody, makeJpeg, sightingBody } from '../support/samples';
+import { expectAccessible } from './support/access';
+import {
+  acknowledgeReport,
+  getReportCard,
+  sendReport,
+  getHistoryList,
+  getFirstPhoto,
+} from './support/filed-reports';
+import { fileReport } from './support/flow';
+import { expect, test } from './support/journey';
+import { signIn } from './support/phone';
+
+test('Check 7 and Check 8: an entangled report alerts a reviewer, whose answer reaches the reporter', async ({
+  server,
+  openPhone,
+}) => {
+  const [mei, rosa] = await Promise.all([server.signUp('mei'), server.signUp('rosa')]);
+  const reviewer = await openPhone({ signedInAs: rosa });
+  const reporter = await openPhone({ signedInAs: mei });
+  await reviewer.openTab('Review');
+  await expect(reviewer.text('No incident is waiting')).toBeVisible();
+
+  const refCode = await fileReport(reporter, 'entangled');
+  await reporter.tap('Done');
+
+  const mail = await server.mail.waitFor(({ to }) => to === rosa.email);
+  expect(mail.subject).toMatch(new RegExp(`Entangled.*Tai O.*${refCode}`));
+  const banner = reviewer.page.getByRole('alert', { name: 'New incident' });
+  await expect(banner).toContainText(/Entangled or hooked.*Tai O/);
+  await expect(reviewer.page.getByRole('tab', { name: 'Review, 1 new' })).toBeVisible();
+  await expect(getReportCard(reviewer, { refCode })).toContainText('Submitted');
+
+  await banner.getByText('Entangled or hooked').click();
+  await expect(banner).toBeHidden();
+  const shownBytes = await getFirstPhoto(reviewer).evaluate(
+    async ({ src }: HTMLImageElement) => (await (await fetch(src)).blob()).size,
+  );
+  const [report] = (await rosa.get(`/reports?refCode=${refCode}`)).body.items;
+  const stamped = await rosa.get(`/reports/${report.id}/photos/${report.photos[0].id}`);
+  expect(shownBytes).toBe(stamped.body.length);
+  await reviewer.tap('Photo 1 of 1');
+  await expect(reviewer.page.getByRole('dialog').locator('img')).toBeVisible();
+  await reviewer.tap('Close');
+
+  await reviewer.tap('Acknowledge');
+  await reviewer.field(/^Note to the reporter/).fill('A boat is leaving Tai O now');
+  await reviewer.tap('Confirm');
+  await expect(getHistoryList(reviewer)).toContainText('Rosa Lam');
+
+  await reporter.openTab('My Reports');
+  await expect(getReportCard(reporter, { refCode })).toContainText(/Acknowledged.*New update/);
+  await getReportCard(reporter, { refCode }).click();
+  await expect(getHistoryList(reporter).getByRole('listitem').last()).toHaveText(
+    /^Acknowledged.*A boat is leaving Tai O now$/,
+  );
+});
+
+test('a mail link opens after signing in, and the report is acknowledged before its photos', async ({
+  server,
+  openPhone,
+}) => {
+  const [mei, rosa] = await Promise.all([server.signUp('mei'), server.signUp('rosa')]);
+  const report = incidentBody();
+  const upload = async (width: number, kind: 'preview' | 'full') =>
+    mei.upload(report.id, report.photos[0].id, await makeJpeg({ width }), kind);
+  await mei.post('/reports', report);
+  const mail = await server.mail.waitFor(({ to }) => to === rosa.email);
+
+  const phone = await openPhone({ path: /tidecall:\/(\S+)/.exec(mail.text)[1] });
+  await phone.tap('Sign in');
+  await signIn(phone.page, rosa);
+  await expect(phone.text('Received, photos on their way')).toBeVisible();
+  await expect(phone.text('This photo hasn’t arrived')).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: 'Call reporter' })).toBeVisible();
+  await upload(600, 'preview');
+
+  await phone.tap('Acknowledge without waiting for photos');
+  await phone.tap('Confirm');
+  await expect(getHistoryList(phone).getByRole('listitem')).toHaveText([
+    /^Received/,
+    /^Submitted/,
+    /^Acknowledged.*Rosa Lam/,
+  ]);
+  await expect(getFirstPhoto(phone)).toHaveJSProperty('naturalWidth', 600);
+  await upload(1600, 'full');
+  await expectAccessible(phone.page);
+  await expect(getFirstPhoto(phone)).toHaveJSProperty('naturalWidth', 1600);
+});
+
+test('the second of two reviewers is shown what the first did', async ({ server, openPhone }) => {
+  const [mei, rosa, wen] = await Promise.all(
+    ['mei', 'rosa', 'wen'].map((name) => server.signUp(name)),
+  );
+  const report = await sendReport(mei);
+  const phone = await openPhone({ signedInAs: rosa, path: `/review/${report.id}` });
+  await phone.page.route(
+    '**/state',
+    async (route) => {
+      await acknowledgeReport(wen, report, '我们的船已出发');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+
+  await phone.tap('Acknowledge');
+  await phone.field(/^Note to the reporter/).fill('Keep your distance');
+  await phone.tap('Confirm');
+
+  const sheet = phone.page.getByRole('dialog');
+  await expect(sheet).toContainText('Acknowledged by 李文');
+  await expect(sheet).toContainText('我们的船已出发');
+  await phone.tap('Done');
+  await phone.tap('Mark as responded');
+  await expect(phone.field(/^Note to the reporter/)).toHaveValue('Keep your distance');
+  expect((await rosa.get(`/reports/${report.id}`)).body.state).toBe('acknowledged');
+});
+
+test('a reviewer whose role is revoked is told "Not allowed"', async ({ server, openPhone }) => {
+  const [mei, rosa] = await Promise.all([server.signUp('mei'), server.signUp('rosa')]);
+  const report = await sendReport(mei);
+  const phone = await openPhone({ signedInAs: rosa, path: `/review/${report.id}` });
+  await phone.page.route('**/state', async (route) => {
+    await server.database.query(`update users set role = 'reporter'`);
+    await route.continue();
+  });
+
+  await phone.tap('Acknowledge');
+  await phone.tap('Confirm');
+
+  await expect(phone.text('Not allowed')).toBeVisible();
+  await expect(phone.text('Mei Chan')).toBeHidden();
+  await phone.tap('Go to Profile');
+  await expect(phone.page.getByRole('tab')).toHaveCount(5);
+  expect((await mei.get(`/reports/${report.id}`)).body.state).toBe('submitted');
+});
+
+test('Review filters by state, status and Hong Kong day, looks up a code, and exports', async ({
+  server,
+  openPhone,
+}) => {
+  const [mei, rosa] = await Promise.all([server.signUp('mei'), server.signUp('rosa')]);
+  const day = hongKongClock(Date.now() - 3 * DAY_MS).date;
+  const buildObservedAt = (minutes: number) => ({
+    observedAt: new Date(startOfHongKongDay(day).getTime() + minutes * MINUTE_MS).toISOString(),
+  });
+  const dayBefore = await sendReport(mei, sightingBody(buildObservedAt(-30)));
+  const matchingSighting = await sendReport(
+    mei,
+    sightingBody({ ...buildObservedAt(30), notes: '三條白海豚' }),
+  );
+  const acknowledgedSighting = await sendReport(mei, sightingBody(buildObservedAt(40)));
+  await acknowledgeReport(rosa, acknowledgedSighting);
+  const incident = await sendReport(mei, incidentBody(buildObservedAt(50)));
+  const phone = await openPhone({ signedInAs: rosa, timezoneId: 'America/Los_Angeles' });
+  const { page } = phone;
+  async function expectOnlyCard(expectedReport) {
+    await expect(getReportCard(phone, expectedReport)).toBeVisible();
+    for (const other of [dayBefore, matchingSighting, acknowledgedSighting, incident].filter(
+      (each) => each !== expectedReport,
+    )) {
+      await expect(getReportCard(phone, other)).toBeHidden();
+    }
+  }
+
+  await phone.openTab('Review');
+  await expectOnlyCard(incident);
+  await expectAccessible(page);
+  await phone
+    .field('Look up a reference code')
+    .fill(dayBefore.refCode.toLowerCase().replace(/..../, '$& - '));
+  await expectOnlyCard(dayBefore);
+
+  await phone.tap('Filter');
+  await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
+  await page.getByRole('checkbox', { name: 'Submitted' }).click();
+  await page.getByRole('checkbox', { name: 'Free-swimming sighting' }).click();
+  await phone.field('First day').fill('3/4/2026');
+  await phone.field('Last day').fill(day.replaceAll('-', '/'));
+  await phone.tap('Show reports');
+  await expect(phone.text('Either number could be the month')).toBeVisible();
+  await phone.field('First day').fill(day);
+  await phone.tap('Show reports');
+  await expectOnlyCard(matchingSighting);
+  await expect(getReportCard(phone, matchingSighting)).toContainText('00:30');
+
+  await phone.tap('Export');
+  const [download] = await Promise.all([page.waitForEvent('download'), phone.tap('Export CSV')]);
+  const [header, ...rows] = (await readFile(await download.path(), 'utf8')).trim().split('\n');
+  expect(header).toContain('decimalLatitude');
+  expect(rows).toEqual([expect.stringContaining('三條白海豚')]);
+
+  await phone.tap('Show the map');
+  await page.getByRole('button', { name: /^Free-swimming sighting, / }).click();
+  await expect(phone.text(`Report ${matchingSighting.refCode}`)).toBeVisible();
+});

@@ -55,7 +55,10 @@ export function openEngine(device: EngineDevice): Promise<Engine> {
 
 async function assemble(device: EngineDevice): Promise<Engine> {
   const { clock, network, random } = device;
-  const database = await prepareDatabase(await device.openDatabase());
+  // The database opens on another thread, so the HTTP client's modules load in the meantime.
+  const pendingConnection = device.openDatabase();
+  const transport = createTransport(device);
+  const database = await prepareDatabase(await pendingConnection);
   const preferences = await loadPreferences(database);
 
   const summary = createStore(() => EMPTY_SUMMARY);
@@ -69,7 +72,6 @@ async function assemble(device: EngineDevice): Promise<Engine> {
   });
   const storage = { database, preferences, store, sweeper, files: sweeper.files };
 
-  const transport = createTransport(device);
   const account = loadAccountState(preferences);
   const keyring = createKeyring(device.tokens, createOpenRoutes(transport), clock);
   const api = createHttpApi(transport, authoriseCurrent(account, keyring));

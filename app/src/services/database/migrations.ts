@@ -22,6 +22,7 @@ export const MIGRATIONS = [
   CREATE INDEX reports_by_age ON reports (created_at, id, owner_id) WHERE NOT deleted;
   CREATE INDEX reports_in_backlog ON reports (backlog, owner_id, incident, photos_left)
     WHERE backlog IS NOT NULL;
+  CREATE INDEX reports_by_arrival ON reports (received_at, owner_id, id);
   CREATE INDEX reports_with_news ON reports (owner_id) WHERE unseen_change;
 
   -- One row for each request that is owed to the server.

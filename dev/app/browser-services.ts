@@ -1,10 +1,10 @@
 import { Chart } from '@tidecall/app/src/features/chart/chart';
 import { systemClock } from '@tidecall/app/src/services/clock/clock';
-import { openPhoneDatabase } from '@tidecall/app/src/services/database/phone-database';
 import type { DeviceServices } from '@tidecall/app/src/services/device-services';
 import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
 import { browserCamera } from './browser-camera';
+import { openBrowserDatabase } from './browser-database';
 import { browserDialer } from './browser-dialer';
 import { browserFiles } from './browser-files';
 import { createBrowserLocator } from './browser-locator';
@@ -29,7 +29,7 @@ export const browserServices: DeviceServices = {
   },
   network: phoneNetwork,
   notifications: browserNotifications,
-  openDatabase: openPhoneDatabase,
+  openDatabase: openBrowserDatabase,
   photoLibrary: browserPhotoLibrary,
   photoResizer: browserPhotoResizer,
   random: phoneRandom,

@@ -21,6 +21,20 @@ test('a refused report is a draft again, with the error on its field, until it i
   expect(phone.summary().refused).toBe(0);
 });
 
+test('a revision that arrives after its successor was refused gets its photos on refresh', async () => {
+  const phone = await startPhone();
+  phone.link.set(isLost);
+  const report = await phone.submit(phone.incident());
+  const [delayedRequest] = phone.link.sent('record');
+  phone.link.heal();
+  await phone.edit(report, { speciesId: 'kraken' });
+  await delayedRequest.deliver();
+
+  await phone.engine.reports.refresh('recent');
+  await phone.clock.advance();
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
 test("a refusal of the position shows on the form's pin", async () => {
   const phone = await startPhone();
   phone.link.set(isRefused(422, 'validation_failed', { lng: 'longitude_out_of_range' }));

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { incidentBody, sightingBody } from '../support/samples';
-import { createSignedInApp } from './signed-in-app';
+import { createSignedInApp } from '../support/signed-in-app';
 
 const BANNER = 'Entangled or hooked: Dolphin or whale';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { keptPhoto, sampleForm } from '../support/sample-forms';
 import { sightingBody } from '../support/samples';
-import { createSignedInApp } from './signed-in-app';
+import { createSignedInApp } from '../support/signed-in-app';
 
 const pressText = async (label: string) => fireEvent.press(await screen.findByText(label));
 

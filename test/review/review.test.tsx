@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sightingBody } from '../support/samples';
-import { createSignedInApp } from './signed-in-app';
+import { createSignedInApp } from '../support/signed-in-app';
 
 const pressText = async (label: string) => fireEvent.press(await screen.findByText(label));
 const getNoteInput = () => screen.getByLabelText('Note to the reporter (optional)');

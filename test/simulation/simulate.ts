@@ -72,6 +72,9 @@ async function comeAshore(voyage: Voyage) {
     await adoptReports(voyage);
     await clock.advance(MINUTE_MS);
     await ask(({ reports }) => reports.refresh('all'));
+    // A refresh can reveal an earlier revision that arrived after a refusal, and start its uploads.
+    const { refused: refusedCount } = await ask(async ({ outbox }) => outbox.getState());
+    if (refusedCount > 0) await clock.advance(MINUTE_MS);
     await checkAtSea(voyage);
     await checkAccount(voyage);
   }

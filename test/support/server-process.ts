@@ -39,8 +39,6 @@ export function spawnServer(
   };
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** The same, once it listens. Give it the `environment` of a test site. */
 export async function startServerProcess(...options: Parameters<typeof spawnServer>) {
   const server = spawnServer(...options);

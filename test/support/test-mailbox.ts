@@ -11,8 +11,6 @@ export interface CaughtMail {
   at: number;
 }
 
-export type TestMailbox = Awaited<ReturnType<typeof startTestMailbox>>;
-
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startTestMailbox() {
   const received: CaughtMail[] = [];

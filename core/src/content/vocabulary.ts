@@ -1,6 +1,5 @@
 /** IUCN Red List categories. */
 export const CONSERVATION_STATUSES = ['LC', 'NT', 'VU', 'EN', 'CR', 'DD', 'NE'] as const;
-export type ConservationStatus = (typeof CONSERVATION_STATUSES)[number];
 
 /** How a species occurs in Hong Kong. */
 export const PRESENCES = ['resident', 'nesting', 'visitor', 'rare'] as const;

@@ -1,10 +1,10 @@
 import { openEngine } from '@tidecall/app/src/services/open-engine';
 import { randomUUID } from 'node:crypto';
 import { createFakeModel } from '../fake-api/fake-model';
-import { createFakeDevice } from '../support/fake-device';
-import { modelAdapter, routeOf, type HttpRequest } from '../support/model-adapter';
-import { renderApp } from '../support/render-app';
-import { incidentBody } from '../support/samples';
+import { createFakeDevice } from './fake-device';
+import { modelAdapter, routeOf, type HttpRequest } from './model-adapter';
+import { renderApp } from './render-app';
+import { incidentBody } from './samples';
 
 const PASSWORD = 'at high tide';
 

@@ -30,6 +30,11 @@ test('each reviewer is told what, where and when in their language, and nothing 
   expect(mailsAbout(sent, mei)).toEqual([]);
 });
 
+test('an alert gives the accuracy of its position', async () => {
+  const [mail] = mailsAbout(await report({ accuracyM: 3000, locationEstimated: true }));
+  expect(mail.text).toContain(`114°07.520'E ±3000 m (estimated)`);
+});
+
 test('a sighting alerts nobody', async () => {
   expect(mailsAbout(await report({ status: 'sighting' }))).toEqual([]);
 });

@@ -133,3 +133,11 @@ test("an edit is not lost to the same revision from the person's other phone", a
 
   expect(phone.model.inspect.reports()).toMatchObject([{ count: 3, photos: [{ stored: 'full' }] }]);
 });
+
+test('a submitted sighting that is edited into an incident offline reads as not sent', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident(1, { status: 'sighting' }));
+  phone.link.set(isLost);
+  await phone.edit(report, { status: 'entangled' });
+  expect(await phone.stage(report)).toBe('not_sent');
+});

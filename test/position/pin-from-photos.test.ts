@@ -12,6 +12,14 @@ describe('a picked photo', () => {
     expect(story.form).toMatchObject({ pin: HOME, photos: [] });
   });
 
+  it.each([0, -86_400])('only proposes a pin once "when seen" is moved to %i s', (seconds) => {
+    const story = beginStory();
+    story.addPhoto('library', -7200, OFF_LAMMA);
+    story.seenAt(seconds);
+    expect(story.form.pin).toBeNull();
+    expect(story.proposal()).toMatchObject({ doubt: 'photo_gps', pin: OFF_LAMMA });
+  });
+
   it('only proposes a pin when location is denied', () => {
     const story = beginStory({ mayLocate: false });
     story.addPhoto('library', -60, OFF_LAMMA);

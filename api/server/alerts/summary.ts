@@ -15,6 +15,7 @@ export const summarySchema = reportSchema
     setting: true,
     lat: true,
     lng: true,
+    accuracyM: true,
     locationEstimated: true,
     observedAt: true,
   })

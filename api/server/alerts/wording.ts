@@ -23,6 +23,10 @@ function animalOf({ speciesName, group, count }: Summary, language: Language): s
   return count > 1 ? `${name} × ${count}` : name;
 }
 
+function formatAccuracy(accuracyM: number | null): string {
+  return accuracyM === null ? '' : ` ±${Math.ceil(accuracyM)} m`;
+}
+
 export function wordAlert(
   kind: AlertKind | 'withdrawn',
   summary: Summary,
@@ -32,7 +36,10 @@ export function wordAlert(
   const status = inLanguage(STATUS_NAMES[summary.status], language);
   const animal = animalOf(summary, language);
   const place = describePosition(summary, language);
-  const position = formatDegreesMinutes(summary) + (summary.locationEstimated ? say.estimated : '');
+  const position =
+    formatDegreesMinutes(summary) +
+    formatAccuracy(summary.accuracyM) +
+    (summary.locationEstimated ? say.estimated : '');
   const { date, time } = hongKongClock(summary.observedAt);
   const seen = `${date} ${time.slice(0, 'HH:MM'.length)}${say.hongKongTime}`;
 

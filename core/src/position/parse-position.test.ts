@@ -198,3 +198,18 @@ describe('readPosition', () => {
     expect(readPosition(text).position.accuracyM).toBe(accuracyM);
   });
 });
+
+describe('imprecise input', () => {
+  it.each([
+    ['https://www.google.com/maps/@22.2512345,113.9012345,11z', 15_288],
+    ['https://www.google.com/maps/@22.2512345,113.9012345,900m/data=!3m1!1e3', 450],
+    ['https://www.openstreetmap.org/#map=17/22.25123/113.90123', 239],
+    ['https://www.openstreetmap.org/?mlat=22.25123&mlon=113.90123#map=9/22.3/114.2', 10],
+  ])('%s is accurate to %i m', (link, accuracyM) => {
+    expect(readPosition(link)).toMatchObject({ ok: true, position: { accuracyM } });
+  });
+
+  it.each(['22度10分5 114度7分5', "22°10'5 N 114°07'5 E"])('%s is ambiguous', (text) => {
+    expect(parsePosition(text)).toEqual({ ok: false, reason: 'seconds_out_of_range' });
+  });
+});

@@ -1,5 +1,6 @@
 import type { Coordinates } from './coordinates';
 import { METRES_IN_A_DEGREE, metresBetween } from './distance';
+import { getMapViewRadius } from './map-view-radius';
 import { splitLinks } from './position-links';
 import { passagesOf } from './position-notation';
 import { readAngle, type Angle } from './read-angle';
@@ -119,7 +120,9 @@ export function readPosition(text: string): PositionReading {
   const [position, ...others] = readings.flatMap((reading) => (reading.ok ? reading.position : []));
   if (position) {
     const agrees = (other: TypedPosition) => metresBetween(position, other) <= RECEIVER_ERROR_M;
-    return others.every(agrees) ? { ok: true, position } : refuse('several_positions');
+    if (!others.every(agrees)) return refuse('several_positions');
+    const accuracyM = Math.max(position.accuracyM, getMapViewRadius(text));
+    return { ok: true, position: { ...position, accuracyM } };
   }
   if (hasLink && linked.length === 0) return refuse('link_without_position');
   return (

@@ -57,7 +57,10 @@ export function readAngle(text: string): Angle | null {
   const size = figures.reduce((sum, figure, index) => sum + Number(figure) / 60 ** index, 0);
   const decimals = figures.at(-1)?.split('.')[1]?.length ?? 0;
   const symbol = hemisphere ?? label;
-  const secondsProblem = exceedsSixty(seconds) ? 'seconds_out_of_range' : null;
+  // In 10'5, the last digit could be seconds or tenths of a minute.
+  const hasAmbiguousSeconds = /' ?[1-9][ A-Z]*$/.test(text);
+  const secondsProblem =
+    exceedsSixty(seconds) || hasAmbiguousSeconds ? 'seconds_out_of_range' : null;
   return {
     degrees: size > 0 && (isSouthOrWest || sign === '-') ? -size : size,
     step: 10 ** -decimals / 60 ** (figures.length - 1),

@@ -23,3 +23,8 @@ export function reportSpecies({ id }: Pick<Species, 'id'>): void {
 export function editReport(id: string, step: DraftStep = 'details'): void {
   open(step, { report: id });
 }
+
+/** Pops to Details, or replaces the current screen with it if it is not in the stack. */
+export function returnToDetails(): void {
+  router.dismissTo('/report/details');
+}

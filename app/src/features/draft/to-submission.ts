@@ -4,6 +4,7 @@ import { submissionSchema, type Submission } from '@tidecall/core/reports/reques
 import isEqual from 'fast-deep-equal';
 import type { DraftPhoto } from '../photos/draft-photo';
 import type { Pin } from '../position/pin';
+import { proposalOf } from '../position/pin-rules';
 import type { ReportForm } from './report-form';
 
 export type FormProblems = Partial<Record<keyof ReportForm, FieldProblem>>;
@@ -32,11 +33,14 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
     photos: form.photos.map((photo) => placed(photo, pin)),
   });
   const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.error));
+  // An open "Was the animal here?" question means that the pin is contested.
+  if (proposalOf(form)) problems.pin ??= 'required';
   const time = checkObservedAt(form.observedAt, now);
   if (!time.ok && form.observedAt !== acceptedObservedAt) {
     return { ok: false, problems: { observedAt: time.reason, ...problems } };
   }
-  return parsed.success ? { ok: true, submission: parsed.data } : { ok: false, problems };
+  if (!parsed.success || problems.pin) return { ok: false, problems };
+  return { ok: true, submission: parsed.data };
 }
 
 /** The form has one pin where the record has four fields. */

@@ -1,5 +1,5 @@
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
-import type { State, StoredLevel } from '@tidecall/core/reports/vocabulary';
+import { isIncident, type State, type StoredLevel } from '@tidecall/core/reports/vocabulary';
 import type { SessionState } from '../account/account-state';
 import type { DraftPhoto } from '../photos/draft-photo';
 import type { Retry } from './job';
@@ -20,7 +20,9 @@ export function deliveryOf(
   { expired }: Pick<SessionState, 'expired'>,
 ): Delivery {
   const { server, outgoing, refusal, ownerId, retries } = report;
-  if (!server) {
+  // A sighting alerts nobody, so an incident is unsent while the server holds only the sighting.
+  const isUnsentIncident = outgoing && isIncident(outgoing.status) && server?.status === 'sighting';
+  if (!server || isUnsentIncident) {
     if (!outgoing) return { stage: refusal ? 'refused' : 'draft' };
     if (ownerId === null || expired) return { stage: 'needs_sign_in' };
     return { stage: 'not_sent', retry: soonest(retries) };

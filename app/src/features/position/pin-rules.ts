@@ -22,6 +22,7 @@ interface Candidate extends Proposal {
 const SEEN_EARLIER_MS = 2 * MINUTE_MS;
 // Long enough for a call to the hotline before the first photo.
 const SEEN_LATER_MS = 20 * MINUTE_MS;
+const MAX_PHOTO_TIME_GAP_MS = 20 * MINUTE_MS;
 const SAME_PLACE_M = 500;
 
 export function isSamePlace(a: Spot, b: Spot): boolean {
@@ -71,17 +72,28 @@ function fixCandidates(form: ReportForm): Candidate[] {
   });
 }
 
-function photoCandidates({ pinEvidence }: ReportForm): Candidate[] {
-  return pinEvidence.photos.flatMap(({ fileName, gps, setsPin }) =>
-    gps ? { key: fileName, pin: pinAt(gps, 'photo'), doubt: 'photo_gps', isTrusted: setsPin } : [],
+/** A photo's GPS locates the animal only if its `takenAt` is close to `observedAt`. */
+function isTakenWhenSeen({ photos, observedAt }: ReportForm, fileName: string): boolean {
+  return photos.some(
+    (photo) =>
+      photo.fileName === fileName &&
+      Math.abs(Date.parse(photo.takenAt) - Date.parse(observedAt)) <= MAX_PHOTO_TIME_GAP_MS,
   );
+}
+
+function listPhotoCandidates(form: ReportForm): Candidate[] {
+  return form.pinEvidence.photos.flatMap(({ fileName, gps, setsPin }) => {
+    if (!gps) return [];
+    const isTrusted = setsPin && isTakenWhenSeen(form, fileName);
+    return { key: fileName, pin: pinAt(gps, 'photo'), doubt: 'photo_gps', isTrusted };
+  });
 }
 
 /** Every position still in the running, the most telling first. */
 export function candidatesOf(form: ReportForm): Candidate[] {
   const { photos, fix, declined } = form.pinEvidence;
   const isWithTheAnimal = photos[0]?.origin === 'camera' && fix !== null && !isRough(fix);
-  const groups = [photoCandidates(form), fixCandidates(form)];
+  const groups = [listPhotoCandidates(form), fixCandidates(form)];
   return (isWithTheAnimal ? groups.reverse() : groups)
     .flat()
     .filter(({ key }) => !declined.includes(key));

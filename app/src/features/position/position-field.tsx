@@ -10,7 +10,7 @@ import type { ReportForm } from '../draft/report-form';
 import { HereNowSheet } from './here-now-sheet';
 import type { Pin } from './pin';
 import { PinPicker } from './pin-picker';
-import { proposalOf, type Proposal } from './pin-rules';
+import { candidatesOf, isSamePlace, proposalOf, type Proposal } from './pin-rules';
 import { PinWarnings } from './pin-warnings';
 import { PositionReadout } from './position-readout';
 import { SearchNotice } from './search-notice';
@@ -38,7 +38,10 @@ export function PositionField({ form, updateForm }: { form: ReportForm; updateFo
 
   function decline(declined: Proposal) {
     send({ kind: 'declined', proposal: declined });
-    if (!pin) setOpen('picker');
+    const hasOtherCandidate = candidatesOf(form).some(
+      (candidate) => !isSamePlace(candidate.pin, declined.pin),
+    );
+    if (!pin && !hasOtherCandidate) setOpen('picker');
   }
 
   return (

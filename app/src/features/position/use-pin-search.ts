@@ -5,20 +5,22 @@ import { useFixes } from './use-fixes';
 import { useHasPassed } from './use-has-passed';
 import { usePinEvents, type UpdateForm } from './use-pin-events';
 
-function needsFixUntil(form: ReportForm | null): number {
-  if (!form || form.pin?.confirmed || form.pin?.source === 'photo') return 0;
+function getSearchDeadline(form: ReportForm): number {
+  if (form.pin?.confirmed || form.pin?.source === 'photo') return 0;
   return searchEndsAt(form.pinEvidence);
 }
 
 /** Looks for the open draft's position for as long as a fix could help. It never prompts. */
-export function usePinSearch(form: ReportForm | null, updateForm: UpdateForm): void {
+export function usePinSearch(
+  form: ReportForm,
+  updateForm: UpdateForm,
+  { acceptsFixes }: { acceptsFixes: boolean },
+): void {
   const send = usePinEvents(updateForm);
-  const isOver = useHasPassed(needsFixUntil(form));
-  useFixes(!isOver, (fix) => send({ kind: 'fix', fix, now: Date.now() }));
+  const isOver = useHasPassed(getSearchDeadline(form));
+  useFixes(acceptsFixes && !isOver, (fix) => send({ kind: 'fix', fix, now: Date.now() }));
 
-  const observedAt = form?.observedAt;
+  const { observedAt } = form;
   const retime = useEffectEvent(() => send({ kind: 'retimed' }));
-  useEffect(() => {
-    if (observedAt) retime();
-  }, [observedAt]);
+  useEffect(() => retime(), [observedAt]);
 }

@@ -6,7 +6,7 @@ import type { Spot } from '../position/pin';
 
 /** What a report says, whether it is a record or a half-filled draft. */
 export interface ReportFacts extends Omit<ReportForm, 'gear' | 'pin' | 'pinEvidence' | 'photos'> {
-  /** Null on a draft, whose code means nothing to anyone yet. */
+  /** Null for a bare form. */
   refCode: string | null;
   spot: Spot | null;
   locationEstimated: boolean;
@@ -26,5 +26,5 @@ export function factsOfForm({ pin, ...form }: ReportForm): ReportFacts {
 /** What was submitted, whatever an edit in progress says. */
 export function factsOfLocal({ outgoing, server, form, refCode }: StoredReport): ReportFacts {
   const record = outgoing ?? server;
-  return record ? { ...factsOfRecord(record), refCode } : factsOfForm(form);
+  return { ...(record ? factsOfRecord(record) : factsOfForm(form)), refCode };
 }

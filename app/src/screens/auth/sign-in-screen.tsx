@@ -1,4 +1,5 @@
 import { credentialsSchema } from '@tidecall/core/accounts/schemas';
+import { isIncident } from '@tidecall/core/reports/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
@@ -6,6 +7,7 @@ import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
 import { AccountField } from '../../features/account/account-field';
 import { useAccountForm } from '../../features/account/use-account-form';
+import { CallNowButton } from '../../features/hotline/hotline-card';
 import { useSession } from '../../hooks/use-session';
 import { useEngine } from '../../providers/services';
 import { AuthFrame } from './auth-frame';
@@ -24,7 +26,11 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
   return (
     <AuthFrame title={t('common.signIn')} submitLabel={t('common.signIn')} form={form}>
       {report ? (
-        <Notice tone="warning" title={t('signIn.toSend')} message={t('signIn.keptMeanwhile')} />
+        <Notice tone="warning" title={t('signIn.toSend')} message={t('signIn.keptMeanwhile')}>
+          {isIncident(report.form.status) && (
+            <CallNowButton status={report.form.status} pin={report.form.pin} />
+          )}
+        </Notice>
       ) : (
         <Text colour="muted">{t(expired ? 'signIn.expired' : 'signIn.why')}</Text>
       )}

@@ -3,10 +3,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
+import { Card } from '../../components/card';
 import { goBack } from '../../components/go-back';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { editReport } from '../../features/draft/open-report';
-import { HotlineCard } from '../../features/hotline/hotline-card';
+import { CallFooter } from '../../features/hotline/call-footer';
+import { HotlineDetails } from '../../features/hotline/hotline-card';
 import { photoDeliveriesOf } from '../../features/outbox/delivery';
 import { DeliveryCard } from '../../features/outbox/delivery-card';
 import {
@@ -14,6 +16,7 @@ import {
   isEditable,
   type LocalReport,
 } from '../../features/outbox/local-report';
+import { PendingEdit } from '../../features/report-view/pending-edit';
 import { ReportDetails } from '../../features/report-view/report-details';
 import { factsOfForm, factsOfLocal, factsOfRecord } from '../../features/report-view/report-facts';
 import { ReportHeading } from '../../features/report-view/report-heading';
@@ -24,9 +27,9 @@ import { useAppActive } from '../../hooks/use-app-active';
 import { useSession } from '../../hooks/use-session';
 import { useEngine } from '../../providers/services';
 import { DeleteSheet } from './delete-sheet';
-import { PendingEdit } from './pending-edit';
 import { standingOf } from './standing-of';
 import { UnsentChanges } from './unsent-changes';
+import { UnsentPhotos } from './unsent-photos';
 
 function useMarkSeen({ id, unseenChange, unseenNotice }: LocalReport) {
   const { reports } = useEngine();
@@ -61,27 +64,35 @@ export function OwnReport({ report, onDeleted }: { report: LocalReport; onDelete
     fileName: local?.fileName,
   }));
 
-  const { refCode: code } = facts;
+  const isDraft = !report.outgoing && !report.server;
+  const editAction = {
+    label: isDraft ? t('myReports.finish') : t('myReports.edit'),
+    onPress: () => editReport(report.id),
+  };
   const editButton = isEditable(report) && (
-    <Button
-      icon="create-outline"
-      variant={code ? 'secondary' : 'primary'}
-      label={code ? t('myReports.edit') : t('myReports.finish')}
-      onPress={() => editReport(report.id)}
-    />
+    <Button icon="create-outline" variant={isDraft ? 'primary' : 'secondary'} {...editAction} />
+  );
+  const callFooter = (
+    <CallFooter status={status} pin={spot} onward={isEditable(report) ? editAction : undefined} />
   );
   return (
     <Screen
-      title={code ? t('reportView.titled', { code }) : t('reportView.state.draft')}
+      title={t('reportView.titled', { code: report.refCode })}
       onBack={goBack}
-      footer={editButton}
+      footer={shouldCall ? callFooter : editButton}
     >
       <ScreenScroll>
         <ReportHeading facts={facts} standing={standing} />
         <DeliveryCard report={report} />
-        {shouldCall && <HotlineCard status={status} pin={spot} />}
+
         {hasUnsubmittedEdits(report) && <PendingEdit report={report} />}
         {strandedEdit && <UnsentChanges sent={facts} edited={strandedEdit} />}
+        {strandedEdit && <UnsentPhotos report={report} />}
+        {shouldCall && (
+          <Card>
+            <HotlineDetails status={status} pin={spot} />
+          </Card>
+        )}
         {report.server && <ReportHistory report={report.server} />}
         <ReportPhotos photos={photos} />
         <ReportPlace facts={facts} />

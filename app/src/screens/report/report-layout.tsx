@@ -12,7 +12,7 @@ function ReportStack() {
   const { page } = usePalette();
   const { identity, form, stage, observe } = useDraft();
   // The phone has moved on since a report was submitted, so its position no longer counts.
-  usePinSearch(stage === 'submitted' ? null : form, observe);
+  usePinSearch(form, observe, { acceptsFixes: stage !== 'submitted' });
 
   const screen = useSegments().at(-1);
   useEffect(() => {

@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 import { goBack } from '../../../components/go-back';
 import { Screen } from '../../../components/screen';
 import { Text } from '../../../components/text';
+import { returnToDetails } from '../../../features/draft/open-report';
 import { useDraft } from '../../../features/draft/use-draft';
 import { PhotoRow } from '../../../features/photos/photo-row';
 import { ArrivingTile } from '../../../features/photos/photo-tile';
@@ -56,7 +57,7 @@ export function CaptureScreen() {
     variant: total > 0 ? 'primary' : 'secondary',
     busy: isLeaving,
     onPress: () =>
-      void leave(from === 'details' ? goBack : () => router.navigate('/report/details')),
+      void leave(from === 'details' ? returnToDetails : () => router.navigate('/report/details')),
   };
   const actions = {
     onward,

@@ -8,10 +8,15 @@ import { Text } from '../../../components/text';
 import { useDraft } from '../../../features/draft/use-draft';
 import { HotlineDetails } from '../../../features/hotline/hotline-card';
 import { DeliveryCard } from '../../../features/outbox/delivery-card';
-import { isEditable, type LocalReport } from '../../../features/outbox/local-report';
+import {
+  hasUnsubmittedEdits,
+  isEditable,
+  type LocalReport,
+} from '../../../features/outbox/local-report';
 import { useLiveReport } from '../../../features/outbox/use-live-report';
+import { PendingEdit } from '../../../features/report-view/pending-edit';
 import { factsOfLocal } from '../../../features/report-view/report-facts';
-import { CallFooter } from '../call-footer';
+import { CallFooter } from '../../../features/hotline/call-footer';
 import { TopTips } from '../top-tips';
 import { ReportTicket } from './report-ticket';
 
@@ -21,7 +26,9 @@ function Confirmation({ report }: { report: LocalReport }) {
   const kind = isIncident(facts.status) ? 'incident' : 'sighting';
   const need = { status: facts.status, pin: facts.spot };
   const done = { label: t('common.done'), onPress: () => router.dismissTo('/') };
-  const offersCall = kind === 'incident' || report.lateEdit !== null;
+  // The form counts too: it may have been edited into an incident, and not submitted.
+  const hotlineKind = isIncident(report.form.status) ? 'incident' : kind;
+  const offersCall = hotlineKind === 'incident' || report.lateEdit !== null;
   const edit = isEditable(report) && (
     <Button
       variant={report.refusal ? 'primary' : 'secondary'}
@@ -37,11 +44,12 @@ function Confirmation({ report }: { report: LocalReport }) {
       footer={offersCall ? <CallFooter {...need} onward={done} /> : <Button {...done} />}
     >
       <ScreenScroll>
+        {hasUnsubmittedEdits(report) && <PendingEdit report={report} />}
         <DeliveryCard report={report} />
         {report.refusal && edit}
         <ReportTicket report={report} />
         <Card>
-          <Text variant="label">{t(`confirmation.hotline.${kind}`)}</Text>
+          <Text variant="label">{t(`confirmation.hotline.${hotlineKind}`)}</Text>
           <HotlineDetails {...need} />
         </Card>
         {kind === 'incident' && <TopTips situation={{ ...facts, gear: report.form.gear }} />}

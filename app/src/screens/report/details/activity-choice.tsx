@@ -1,4 +1,5 @@
 import { ACTIVITIES, type Activity } from '@tidecall/core/reports/vocabulary';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '../../../components/choice-group';
 import type { IconName } from '../../../components/icon';
@@ -18,13 +19,13 @@ const ICONS: Record<Activity, IconName> = {
 export function ActivityChoice({ error }: { error?: string }) {
   const { t } = useTranslation();
   const engine = useEngine();
-  const { form, updateForm } = useDraft();
+  const { form, stage, updateForm } = useDraft();
 
-  function choose(activity: Activity) {
-    updateForm((held) => ({ ...held, activity }));
-    // If this can't be written, nor can the draft, which says so.
-    rememberActivity(engine, activity, form.observedAt).catch(() => undefined);
-  }
+  useEffect(() => {
+    if (stage !== 'draft' || !form.activity) return;
+    // A storage failure also fails the draft's own write, which reports it.
+    rememberActivity(engine, form.activity, form.observedAt).catch(() => undefined);
+  }, [engine, stage, form.activity, form.observedAt]);
 
   return (
     <ChoiceGroup
@@ -37,7 +38,7 @@ export function ActivityChoice({ error }: { error?: string }) {
         icon: ICONS[value],
       }))}
       value={form.activity}
-      onChange={choose}
+      onChange={(activity) => updateForm((current) => ({ ...current, activity }))}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Heading } from '../../../components/text';
 import type { FormProblems } from '../../../features/draft/to-submission';
 import { useDraft } from '../../../features/draft/use-draft';
 import { PhotoStrip } from '../../../features/photos/photo-strip';
+import { proposalOf } from '../../../features/position/pin-rules';
 import { PositionField } from '../../../features/position/position-field';
 import { useErrorWords } from '../../../hooks/use-error-words';
 import { GroupChoice, SettingChoice } from '../situation-choices';
@@ -30,7 +31,10 @@ export function FormFields({
   const { t } = useTranslation();
   const { forProblem } = useErrorWords();
   const { form, updateForm } = useDraft();
-  const pinError = forProblem(problems.pin);
+  const pinError =
+    problems.pin === 'required'
+      ? proposalOf(form) && t('details.answerFirst')
+      : forProblem(problems.pin);
 
   function field(name: FieldName, Control: ComponentType<{ error?: string }>) {
     const isUnchosen = problems[name] && CHOICES.includes(name);

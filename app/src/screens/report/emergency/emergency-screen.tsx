@@ -8,10 +8,11 @@ import { Card } from '../../../components/card';
 import { goBack } from '../../../components/go-back';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { STATUS_COLOURS } from '../../../config/theme';
+import { returnToDetails } from '../../../features/draft/open-report';
 import { useDraft } from '../../../features/draft/use-draft';
 import { HotlineDetails } from '../../../features/hotline/hotline-card';
 import { useLanguage } from '../../../hooks/use-language';
-import { CallFooter } from '../call-footer';
+import { CallFooter } from '../../../features/hotline/call-footer';
 import { SaveFailure } from '../save-failure';
 import { GearChoice, GroupChoice, SettingChoice } from '../situation-choices';
 import { TopTips } from '../top-tips';
@@ -25,7 +26,7 @@ export function EmergencyScreen() {
   const { status, pin } = form;
   const onward = {
     label: t('emergency.continue'),
-    onPress: from === 'details' ? goBack : () => router.navigate('/report/capture'),
+    onPress: from === 'details' ? returnToDetails : () => router.navigate('/report/capture'),
   };
   const emblem = (
     <View className="mr-2 rounded-xl p-1" style={{ backgroundColor: STATUS_COLOURS[status] }}>

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
-import { CallNowButton } from '../../features/hotline/hotline-card';
+import { CallNowButton } from './hotline-card';
 
 interface Props extends ComponentProps<typeof CallNowButton> {
-  onward: { label: string; onPress: () => void };
+  onward?: { label: string; onPress: () => void };
 }
 
 /** "Call now" beside the way onward. Large text stacks them. */
@@ -14,7 +14,9 @@ export function CallFooter({ onward, ...call }: Props) {
       <View className="max-w-full grow-[8]">
         <CallNowButton {...call} />
       </View>
-      <Button variant="secondary" className="min-w-24 max-w-full grow px-3" {...onward} />
+      {onward && (
+        <Button variant="secondary" className="min-w-24 max-w-full grow px-3" {...onward} />
+      )}
     </View>
   );
 }

@@ -69,6 +69,16 @@ test('a deleted account leaves nothing of the person in any table or in the phot
   expect([lat, history.at(-1).note]).toEqual([closed.lat, 'Net cut away']);
 });
 
+test('deleting an acknowledged report redacts the reporter from its notes', async () => {
+  const reporter = await signUp(server.url);
+  const report = incidentBody({ notes: 'Call 9123 4567 at the pier' });
+  await reporter.submit(report);
+  await reviewer.move(report, 'queued', 'acknowledged', { note: 'Met Mei, tag 17' });
+  await reporter.remove(report);
+  const { notes, history } = await reviewer.read(report);
+  expect([notes, history.at(-1).note]).toEqual(['Call […] at the pier', 'Met […], tag 17']);
+});
+
 test('photos that could not be removed with their account go a minute later', async () => {
   const { ingrid } = await populateAccount();
   vi.spyOn(server.context.photoStore, 'keepOnly').mockRejectedValueOnce(new Error('EIO'));

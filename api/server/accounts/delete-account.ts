@@ -6,29 +6,7 @@ import { lockUser } from '../db/locks';
 import { dropJobsOfUser } from '../jobs/job';
 import { tidyPhotos, tidyPhotosLater } from '../photos/tidy-photos';
 import { anonymiseReports, eraseReports } from '../reports/delete-report';
-import { mentions, type PersonalDetails } from './mentions';
-
-/** A reviewer's note stays for the record, unless it names the person who is leaving. */
-async function dropNotesAbout(
-  trx: Database,
-  userId: string,
-  reportIds: string[],
-  details: PersonalDetails,
-) {
-  const changes = await trx
-    .selectFrom('stateChanges')
-    .select(['reportId', 'id', 'note'])
-    .where((eb) => eb('reportId', '=', anyOf(reportIds)).or('byUserId', '=', userId))
-    .execute();
-  for (const { note, ...key } of changes) {
-    if (!note || !mentions(note, details)) continue;
-    await trx
-      .updateTable('stateChanges')
-      .set({ note: null })
-      .where((eb) => eb.and(key))
-      .execute();
-  }
-}
+import { collectPersonalDetails, redactHistoryNotes } from '../reports/redact-notes';
 
 /** Gives the ids of the reports that had photos. */
 async function eraseAccount(trx: Database, userId: string): Promise<Set<string>> {
@@ -54,10 +32,9 @@ async function eraseAccount(trx: Database, userId: string): Promise<Set<string>>
   await eraseReports(trx, erased);
   await anonymiseReports(trx, kept, userId);
   await trx.updateTable('reports').set({ notes: '' }).where('id', '=', anyOf(kept)).execute();
-  await dropNotesAbout(trx, userId, kept, {
-    names: [...new Set([user.displayName, ...reports.map(({ contactName }) => contactName)])],
-    phones: [...new Set([user.phone, ...reports.map(({ contactPhone }) => contactPhone)])],
-    identifiers: user.email ? [userId, user.email] : [userId],
+  await redactHistoryNotes(trx, collectPersonalDetails(user, reports), {
+    reportIds: kept,
+    authorIds: [userId],
   });
   await dropJobsOfUser(trx, userId);
   await trx.deleteFrom('users').where('id', '=', userId).execute();

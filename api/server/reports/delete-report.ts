@@ -1,5 +1,6 @@
 import { deletionOutcome } from '@tidecall/core/reports/state-machine';
 import { sql } from 'kysely';
+import { readProfile } from '../accounts/profile';
 import { noteIncidentChanges } from '../alerts/incident-changes';
 import type { ServerContext } from '../context';
 import { anyOf } from '../db/any-of';
@@ -7,6 +8,8 @@ import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
 import { tidyPhotos, tidyPhotosLater } from '../photos/tidy-photos';
 import { findOwnReport } from './read-report';
+import { collectPersonalDetails, redactHistoryNotes } from './redact-notes';
+import { redactText } from './redact-text';
 
 /** Leaves only the ids. The caller sees to the files. */
 export async function eraseReports(trx: Database, ids: string[]): Promise<void> {
@@ -39,6 +42,10 @@ export async function deleteReport(context: ServerContext, userId: string, repor
       await trx.insertInto('deletedReports').values({ reportId, userId }).execute();
     } else if (deletionOutcome(report.state) === 'anonymised') {
       await anonymiseReports(trx, [reportId], userId);
+      const details = collectPersonalDetails(await readProfile(trx, userId), [report]);
+      const notes = redactText(report.notes, details);
+      await trx.updateTable('reports').set({ notes }).where('id', '=', reportId).execute();
+      await redactHistoryNotes(trx, details, { reportIds: [reportId] });
     } else {
       await eraseReports(trx, [reportId]);
       await tidyPhotosLater(trx, reportId);

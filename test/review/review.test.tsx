@@ -58,3 +58,12 @@ test('older reports come a page at a time', async () => {
   await pressText('Load older');
   expect(await screen.findByText('Reports on the map: 53')).toBeOnTheScreen();
 });
+
+test('an empty list shows an error once the server stops answering', async () => {
+  const { renderPath, link } = await createSignedInApp('rosa');
+  await renderPath('/review');
+  await screen.findByText('No incident is waiting');
+  link.isUp = false;
+  await screen.findByText('This didn’t load');
+  expect(screen.queryByText('No incident is waiting')).toBeNull();
+});

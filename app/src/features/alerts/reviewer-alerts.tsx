@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { isLiveIncident } from '@tidecall/core/reports/vocabulary';
 import { useEffect } from 'react';
-import { useDevice } from '../../providers/services';
+import { useDevice, useEngine } from '../../providers/services';
 import { AlertBanner } from './alert-banner';
 import { forgetNoticed, markNoticed, useNoticed } from './noticed-alerts';
-import { ALL_REVIEW_DATA, REVIEW_LISTS } from './review-queries';
+import { ALL_REVIEW_DATA, REVIEW_LISTS, unansweredQuery } from './review-queries';
 import { usePushRegistration } from './use-push-registration';
 import { useUnanswered } from './use-unanswered';
 
@@ -13,6 +13,7 @@ export function ReviewerAlerts() {
   const { notifications } = useDevice();
   const client = useQueryClient();
   const unanswered = useUnanswered();
+  const { isError: isPollFailing } = useQuery(unansweredQuery(useEngine()));
   const noticed = useNoticed();
   usePushRegistration();
 
@@ -21,7 +22,8 @@ export function ReviewerAlerts() {
     () => notifications.onArrival(() => void client.invalidateQueries(ALL_REVIEW_DATA)),
     [notifications, client],
   );
-  useEffect(() => void client.invalidateQueries(REVIEW_LISTS), [client, unanswered]);
+  // Refetching when the poll fails makes an open list show the error, not a stale empty state.
+  useEffect(() => void client.invalidateQueries(REVIEW_LISTS), [client, unanswered, isPollFailing]);
 
   const news = unanswered.filter(({ id, status }) => noticed[id] !== status);
   const report = news.find(({ status }) => isLiveIncident(status)) ?? news[0];

@@ -19,7 +19,7 @@ export function useReportWords() {
       const name = names ? inLanguage(names, language) : t('reportView.unknownAnimal');
       return {
         status: inLanguage(STATUS_NAMES[status], language),
-        animal: Number(count) > 1 ? `${name} × ${count}` : name,
+        animal: Number(count) > 1 ? `${name} ×\u00A0${count}` : name,
         place: spot ? describePosition(spot, language) : t('reportView.noPosition'),
       };
     },

@@ -41,7 +41,11 @@ export function EditDetails({ user }: { user: Profile }) {
         >
           <AccountField form={form} name="displayName" next="phone" />
           <AccountField form={form} name="phone" next="email" hint={t('account.phoneHint')} />
-          <AccountField form={form} name="email" hint={t('account.emailHint')} />
+          <AccountField
+            form={form}
+            name="email"
+            hint={t(user.role === 'reviewer' ? 'account.reviewerEmailHint' : 'account.emailHint')}
+          />
         </Sheet>
       )}
     </>

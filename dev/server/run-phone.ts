@@ -1,8 +1,11 @@
 import { exitWith } from '@tidecall/api/server/operator-error';
-import { lanNetwork } from 'lan-network';
+import { createRequire } from 'node:module';
 import { startDevBackend } from './dev-backend';
 import { runExpo } from './expo';
 import { printWelcome, runUntilStopped } from './terminal';
+
+// lan-network exports only a CommonJS entry.
+const { lanNetwork }: typeof import('lan-network') = createRequire(import.meta.url)('lan-network');
 
 async function main() {
   const backend = await startDevBackend({ host: '0.0.0.0' });

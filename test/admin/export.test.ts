@@ -25,6 +25,7 @@ test.each([
 test.each([
   ['--from 7/1/2027', '--from must be a Hong Kong day with the year first'],
   ['--to 2027-02-30', '--to must be a Hong Kong day'],
+  ['--status dead, injured', '"injured" was read as the file name'],
   ['--status hurt', '--status must be one or more of sighting, live_stranded'],
   ['--from 2027-02-01 --to 2027-01-01', '--from is after --to'],
   ['no-such-folder/reports.csv', "The file can't be written"],

@@ -50,6 +50,10 @@ export function exportCommand(withContext: WithContext): Command {
 
   return command.action((path: string | undefined, options: unknown) => {
     const filter = readFilter(options);
+    // The shell splits `--status dead, injured`, which would make "injured" the output file.
+    if ([...STATES, ...STATUSES].some((keyword) => keyword === path?.toLowerCase())) {
+      throw new OperatorError(`"${path}" was read as the file name. Write lists with no spaces.`);
+    }
     return withContext(async ({ db }, print) => {
       if (path === undefined) return writeReportsCsv(db, filter, process.stdout);
       // It holds the exact positions of protected animals.

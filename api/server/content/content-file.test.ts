@@ -27,6 +27,7 @@ describe('a content file', () => {
   it.each([
     [{ phone: '１８２３' }, { phone: '1823' }],
     [{ phone: ' (+852) 5550-0100 ' }, { phone: '+85255500100' }],
+    [{ phone: '(852) 5550 0100' }, { phone: '+85255500100' }],
     [{ hours: '0:00 – 24:00' }, { hours: '00:00-24:00' }],
     [{ hours: '10:00-24:00' }, { hours: '10:00-24:00' }],
     [{ updatedAt: undefined }, { phone: '1823' }],
@@ -69,6 +70,9 @@ describe('a content file', () => {
       (file) => (file.tips[0].text.en = 'a\0b'),
     ],
     ['tips number 2, id: required', (file) => delete file.tips[1].id],
+    ['tips: none has the status injured', (file) => (file.tips = [])],
+    ['species: the list is empty', (file) => (file.species = [])],
+    ['phone: must be one number', (file) => (file.contacts[0].phone = '1823 (5550 0100)')],
     ['tips: required', (file) => delete file.tips],
   ])('is refused with: %s', (message, edit) => {
     expect(() => readEdited(edit)).toThrow(message);

@@ -1,7 +1,11 @@
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
+import { DatabaseError } from 'pg';
+import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
 import { connect } from './connect';
+
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 export async function migrate(databaseUrl: string): Promise<void> {
   const client = await connect(databaseUrl);
@@ -18,6 +22,13 @@ export async function migrate(databaseUrl: string): Promise<void> {
       noLock: true,
       log: () => undefined,
     });
+  } catch (error) {
+    if (error instanceof DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
+      throw new OperatorError(
+        `Migration failed: ${error.message}.\nThe role in DATABASE_URL must own the database.`,
+      );
+    }
+    throw error;
   } finally {
     await client.end();
   }

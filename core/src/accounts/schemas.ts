@@ -12,7 +12,11 @@ import { tidyEmail, tidyLogin } from './login';
 
 const MAX_EMAIL_LENGTH = 254;
 
-const displayName = boundedText(MAX_NAME_CHARACTERS).min(1, problem('required'));
+const VISIBLE_CHARACTER = /[^\s\u200B-\u200F\u2060]/;
+const displayName = boundedText(MAX_NAME_CHARACTERS).refine(
+  (text) => VISIBLE_CHARACTER.test(text),
+  problem('required'),
+);
 const phone = phoneOrEmpty.refine((text) => text !== '', problem('required'));
 const email = z
   .string(problem('email_invalid'))

@@ -39,9 +39,17 @@ function missingHotlines({ contacts }: Content): string[] {
     : [];
 }
 
+function findEmptySections({ species, tips }: Content): string[] {
+  const statusesWithoutTips = STATUSES.filter(
+    (status) => !tips.some((tip) => tip.status === status),
+  );
+  const problems = statusesWithoutTips.map((status) => `tips: none has the status ${status}`);
+  return species.length === 0 ? [...problems, 'species: the list is empty'] : problems;
+}
+
 /** What is wrong across records that are each well formed, in words for the operator. */
 export function inconsistenciesOf(content: Content): string[] {
-  return [repeatedIds, speciesProblems, misplacedGears, missingHotlines].flatMap((check) =>
-    check(content),
+  return [repeatedIds, speciesProblems, misplacedGears, missingHotlines, findEmptySections].flatMap(
+    (check) => check(content),
   );
 }

@@ -45,7 +45,10 @@ export type GuidanceTip = z.infer<typeof guidanceTipSchema>;
 
 // Not parsePhone: a hotline may be a short code, which is dialled with no country code.
 function tidyHotline(phone: string): string {
-  return phone.normalize('NFKC').replace(/[\s()\u2010-\u2015-]/g, '');
+  return phone
+    .normalize('NFKC')
+    .replace(/[\s()\u2010-\u2015-]/g, '')
+    .replace(/^852\d{8}$/, '+$&');
 }
 
 function tidyHours(hours: string): string {
@@ -59,7 +62,10 @@ export const responderContactSchema = z.object({
   phone: z
     .string()
     .overwrite(tidyHotline)
-    .regex(/^\+?\d{3,15}$/, 'must be one number to dial, of 3 to 15 digits'),
+    .regex(
+      /^(\d{3,9}|\+\d{3,15})$/,
+      'must be one number to dial: 3 to 9 digits, or + and up to 15',
+    ),
   appliesTo: z.array(z.enum(STATUSES)).min(1),
   hours: words.overwrite(tidyHours).describe(`Shown as written, except ${ALL_DAY}`),
   updatedAt: instant,

@@ -33,6 +33,17 @@ describe('searchSpecies', () => {
     for (const query of ['turtles', '海龜', '海龟']) expect(found(query)).toHaveLength(5);
   });
 
+  it.each([
+    ['dolphins', 'dolphin'],
+    ['Whales', 'whale'],
+    ['鯨魚', '鯨'],
+    ['鲸鱼', '鲸'],
+    ['乌龟', '海龟'],
+  ])('finds for "%s" what it finds for "%s"', (query, stem) => {
+    expect(found(query)).not.toEqual([]);
+    expect(found(query)).toEqual(found(stem));
+  });
+
   it('gives everything for a blank query, and nothing for an animal that is not listed', () => {
     expect(found('  ')).toHaveLength(species.length);
     expect(found('shark (.*')).toEqual([]);

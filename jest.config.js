@@ -1,3 +1,5 @@
+import { WORKER_COUNT } from './test/support/worker-count.js';
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -12,6 +14,7 @@ const UNTRANSPILED = [
 
 // Component tests run twice, once with each phone's preset.
 export default {
+  maxWorkers: WORKER_COUNT,
   testTimeout: 180_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/support/chromium';
+import { WORKER_COUNT } from './test/support/worker-count.js';
 
 export default defineConfig({
   testDir: 'test/journeys',
   testMatch: '**/*.journey.ts',
   globalSetup: './test/journeys/support/global-setup.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: WORKER_COUNT,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,

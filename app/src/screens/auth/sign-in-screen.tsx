@@ -23,6 +23,17 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
     (credentials) => session.signIn(credentials).then(finish),
   );
 
+  // A user who submits while signed out probably has no account, and must not scroll to make one.
+  const showsRegisterFirst = report !== null && user === null;
+  const registerButton = (
+    <Button
+      variant="secondary"
+      icon="person-add-outline"
+      label={t('register.title')}
+      onPress={() => continueTo('/register', form.getValues('login'))}
+    />
+  );
+
   return (
     <AuthFrame title={t('common.signIn')} submitLabel={t('common.signIn')} form={form}>
       {report ? (
@@ -34,6 +45,7 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
       ) : (
         <Text colour="muted">{t(expired ? 'signIn.expired' : 'signIn.why')}</Text>
       )}
+      {showsRegisterFirst && <View className="border-b border-line pb-4">{registerButton}</View>}
       <AccountField form={form} name="login" next="password" />
       <AccountField form={form} name="password" autoComplete="current-password" />
       <Button
@@ -42,15 +54,12 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
         label={t('signIn.forgot')}
         onPress={() => continueTo('/reset-password', form.getValues('login'))}
       />
-      <View className="gap-1.5 border-t border-line pt-4">
-        <Text variant="label">{t('signIn.newHere')}</Text>
-        <Button
-          variant="secondary"
-          icon="person-add-outline"
-          label={t('register.title')}
-          onPress={() => continueTo('/register', form.getValues('login'))}
-        />
-      </View>
+      {!showsRegisterFirst && (
+        <View className="gap-1.5 border-t border-line pt-4">
+          <Text variant="label">{t('signIn.newHere')}</Text>
+          {registerButton}
+        </View>
+      )}
     </AuthFrame>
   );
 }

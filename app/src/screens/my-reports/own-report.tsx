@@ -16,7 +16,6 @@ import {
   isEditable,
   type LocalReport,
 } from '../../features/outbox/local-report';
-import { PendingEdit } from '../../features/report-view/pending-edit';
 import { ReportDetails } from '../../features/report-view/report-details';
 import { factsOfForm, factsOfLocal, factsOfRecord } from '../../features/report-view/report-facts';
 import { ReportHeading } from '../../features/report-view/report-heading';
@@ -27,6 +26,7 @@ import { useAppActive } from '../../hooks/use-app-active';
 import { useSession } from '../../hooks/use-session';
 import { useEngine } from '../../providers/services';
 import { DeleteSheet } from './delete-sheet';
+import { PendingEdit } from './pending-edit';
 import { standingOf } from './standing-of';
 import { UnsentChanges } from './unsent-changes';
 import { UnsentPhotos } from './unsent-photos';

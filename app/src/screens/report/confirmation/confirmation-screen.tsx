@@ -3,6 +3,7 @@ import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { Notice } from '../../../components/notice';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { Text } from '../../../components/text';
 import { useDraft } from '../../../features/draft/use-draft';
@@ -14,7 +15,6 @@ import {
   type LocalReport,
 } from '../../../features/outbox/local-report';
 import { useLiveReport } from '../../../features/outbox/use-live-report';
-import { PendingEdit } from '../../../features/report-view/pending-edit';
 import { factsOfLocal } from '../../../features/report-view/report-facts';
 import { CallFooter } from '../../../features/hotline/call-footer';
 import { TopTips } from '../top-tips';
@@ -29,6 +29,7 @@ function Confirmation({ report }: { report: LocalReport }) {
   // The form counts too: it may have been edited into an incident, and not submitted.
   const hotlineKind = isIncident(report.form.status) ? 'incident' : kind;
   const offersCall = hotlineKind === 'incident' || report.lateEdit !== null;
+  const hasPendingEdit = !report.refusal && hasUnsubmittedEdits(report);
   const edit = isEditable(report) && (
     <Button
       variant={report.refusal ? 'primary' : 'secondary'}
@@ -44,7 +45,11 @@ function Confirmation({ report }: { report: LocalReport }) {
       footer={offersCall ? <CallFooter {...need} onward={done} /> : <Button {...done} />}
     >
       <ScreenScroll>
-        {hasUnsubmittedEdits(report) && <PendingEdit report={report} />}
+        {hasPendingEdit && (
+          <Notice tone="warning" icon="create" title={t('myReports.pendingEdit.title')}>
+            {edit}
+          </Notice>
+        )}
         <DeliveryCard report={report} />
         {report.refusal && edit}
         <ReportTicket report={report} />
@@ -53,7 +58,7 @@ function Confirmation({ report }: { report: LocalReport }) {
           <HotlineDetails {...need} />
         </Card>
         {kind === 'incident' && <TopTips situation={{ ...facts, gear: report.form.gear }} />}
-        {!report.refusal && edit}
+        {!report.refusal && !hasPendingEdit && edit}
       </ScreenScroll>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Notice } from '../../components/notice';
-import { isEditable, type LocalReport } from '../outbox/local-report';
+import { isEditable, type LocalReport } from '../../features/outbox/local-report';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { useEngine } from '../../providers/services';
 

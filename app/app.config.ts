@@ -6,9 +6,10 @@ import zhHant from './src/locales/zh-Hant.json';
 const { env } = process;
 const APP_ID = env.TIDECALL_APP_ID ?? 'hk.tidecall.app';
 const FONT_PACKAGE = '../node_modules/@expo-google-fonts/atkinson-hyperlegible-next';
-const FONTS = ['400Regular', '700Bold', '800ExtraBold'].map((cut) => ({
-  path: `${FONT_PACKAGE}/${cut}/AtkinsonHyperlegibleNext_${cut}.ttf`,
-  weight: parseInt(cut),
+const FONTS = ['400Regular', '400Regular_Italic', '700Bold', '800ExtraBold'].map((face) => ({
+  path: `${FONT_PACKAGE}/${face}/AtkinsonHyperlegibleNext_${face}.ttf`,
+  weight: parseInt(face),
+  style: face.endsWith('Italic') ? 'italic' : 'normal',
 }));
 
 /** A build is a release unless it says otherwise, so plain http can't ship by accident. */

@@ -17,7 +17,6 @@ export default {
     },
     // Only type is sized in rem, so the preview's text grows alone, as a phone's does.
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
-    fontFamily: { sans: [FONT_FAMILY] },
     fontSize: {
       xs: ['0.8125rem', '1.125rem'],
       sm: ['0.9375rem', '1.25rem'],
@@ -27,6 +26,10 @@ export default {
       '2xl': ['1.625rem', '2rem'],
       '4xl': ['2.25rem', '2.625rem'],
     },
-    extend: { borderRadius: { xl: '12px', '2xl': '16px', '3xl': '24px' } },
+    extend: {
+      // NativeWind's native preset sets `sans` under `extend`, which overrides `theme.fontFamily`.
+      fontFamily: { sans: [FONT_FAMILY] },
+      borderRadius: { xl: '12px', '2xl': '16px', '3xl': '24px' },
+    },
   },
 };

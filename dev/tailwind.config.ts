@@ -5,6 +5,11 @@ export default {
   ...phone,
   theme: {
     ...phone.theme,
-    fontFamily: { sans: [...phone.theme.fontFamily.sans, 'var(--chinese-fonts)', 'sans-serif'] },
+    extend: {
+      ...phone.theme.extend,
+      fontFamily: {
+        sans: [...phone.theme.extend.fontFamily.sans, 'var(--chinese-fonts)', 'sans-serif'],
+      },
+    },
   },
 };

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createFakeDevice } from '../support/fake-device';
 import { renderApp } from '../support/render-app';
 
@@ -91,4 +92,11 @@ it('comes back to the draft, with the pick and its withheld GPS, after Android e
       photos: [position],
     }),
   );
+});
+
+it('confirms a removal without a nested Modal, which iOS would leave on screen', async () => {
+  await renderApp(CAPTURE_PATH);
+  for (const label of ['Take photo', 'View photo 1', 'Remove']) await pressButton(label);
+  await findEnabledButton('Remove photo');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });

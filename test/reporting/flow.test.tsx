@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 import { createSignedInApp } from '../support/signed-in-app';
 
 jest.mock('expo-haptics', () => ({
@@ -75,4 +76,13 @@ test('with approximate location, Details offers precise location', async () => {
   await screen.findByText('Finding your position…');
   await act(async () => device.locator.send({ ...FIX, accuracyM: 2000 }));
   expect(await screen.findByRole('button', { name: 'Allow precise location' })).toBeOnTheScreen();
+});
+
+test('a field error is announced to screen readers', async () => {
+  const { renderPath } = await createSignedInApp('mei');
+  await renderPath('/report/details?status=sighting');
+  await userEvent.paste(await screen.findByLabelText('How many?'), '0');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a whole number from 1 to 999',
+  );
 });

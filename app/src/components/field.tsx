@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -10,8 +11,9 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View role="alert" className="flex-row gap-1.5">
       <Icon name="alert-circle" size={20} colour="danger" />
       <Text variant="label" colour="danger" className="flex-1">
         {message}

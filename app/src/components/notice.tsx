@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { TONES, type Tone } from './tones';
@@ -16,10 +17,10 @@ interface Props {
 
 export function Notice({ tone = 'info', icon, title, message, children }: Props) {
   const look = TONES[tone];
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       className={clsx('gap-3 rounded-2xl p-3', look.fill)}
     >
       <View className="flex-row gap-2.5">

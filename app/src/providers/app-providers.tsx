@@ -1,4 +1,4 @@
-import { hide as hideSplash } from 'expo-splash-screen';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useCallback, useEffect, useState, type ContextType, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { ThemeScope } from '../components/theme-scope';
@@ -11,6 +11,8 @@ import { ServerDataProvider } from './server-data-provider';
 import { ServicesContext } from './services';
 
 async function openServices(device: DeviceServices) {
+  // Preloaded so that icons draw with the first screen. On failure, each icon loads it again.
+  Ionicons.loadFont().catch(() => undefined);
   const engine = await openEngine(device);
   await restoreLanguage(engine);
   return { device, engine };
@@ -19,9 +21,7 @@ async function openServices(device: DeviceServices) {
 export function AppProviders({ device, children }: PropsWithChildren<{ device: DeviceServices }>) {
   const [services, setServices] = useState<ContextType<typeof ServicesContext> | 'failed'>(null);
   const open = useCallback(() => {
-    void openServices(device)
-      .then(setServices, () => setServices('failed'))
-      .then(hideSplash);
+    void openServices(device).then(setServices, () => setServices('failed'));
   }, [device]);
   useEffect(open, [open]);
 

@@ -9,6 +9,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TONES } from '../../components/tones';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useSession } from '../../hooks/use-session';
 import { useDevice, useEngine } from '../../providers/services';
 import { senderOf } from '../account/account-state';
@@ -39,13 +40,16 @@ function Line({ tone, what, number, why }: OutboxNews) {
   const [place] = useSegments();
   const [hasLasted, setHasLasted] = useState(false);
   useEffect(() => clock.after(QUICK_SEND_MS, () => setHasLasted(true)), [clock]);
-  if (why === 'sending' && !hasLasted) return null;
 
   const { fill, colour, icon } = TONES[tone];
   const subject =
     what === 'unsaved'
       ? t('outbox.unsaved')
       : t(`outbox.${what}.${number === 1 ? 'one' : 'many'}`, { number });
+  const message = `${subject} · ${t(`outbox.why.${why}`)}`;
+  useAnnouncement(why === 'sending' ? undefined : message);
+  if (why === 'sending' && !hasLasted) return null;
+
   const row = clsx('flex-row items-center gap-2 px-4 py-1.5', fill);
   const words = (
     <>
@@ -56,7 +60,7 @@ function Line({ tone, what, number, why }: OutboxNews) {
         allowFontScaling={false}
         className="flex-1 text-[14px] font-bold leading-[18px]"
       >
-        {`${subject} · ${t(`outbox.why.${why}`)}`}
+        {message}
       </Text>
     </>
   );
@@ -64,7 +68,7 @@ function Line({ tone, what, number, why }: OutboxNews) {
   const leadsOn = place !== 'report' && place !== '(auth)';
   const needsSignIn = why === 'signIn' || why === 'signalBack';
   return (
-    <View role="status" aria-live="polite">
+    <View role="status">
       {leadsOn ? (
         <Pressable
           role="link"

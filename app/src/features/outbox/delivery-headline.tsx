@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TONES, type Tone } from '../../components/tones';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import type { Delivery } from './delivery';
 
 type Kind = 'incident' | 'sighting';
@@ -57,8 +57,7 @@ export function DeliveryHeadline({ delivery, kind }: { delivery: Delivery; kind:
   const { t } = useTranslation();
   const [tone, icon, title, message] = headlineOf(delivery, kind, t);
   const { fill, colour } = TONES[tone];
-  // iOS has no live regions.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <View role="status" className={clsx('flex-row gap-3 rounded-2xl p-3', fill)}>
       <Icon name={icon} size={28} colour={colour} />

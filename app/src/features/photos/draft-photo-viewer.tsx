@@ -1,9 +1,7 @@
 import { formatDecimalDegrees } from '@tidecall/core/position/format';
 import { hongKongClock } from '@tidecall/core/time';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/confirm-sheet';
 import type { DraftPhoto } from './draft-photo';
 import { PhotoViewer } from './photo-viewer';
 import { usePhotoUris } from './use-photo-uri';
@@ -26,24 +24,15 @@ function captionOf(t: TFunction, { takenAt, lat, lng, locationEstimated }: Draft
 export function DraftPhotoViewer({ photos, onRemove, ...viewer }: Props) {
   const { t } = useTranslation();
   const uris = usePhotoUris(photos.map(({ fileName }) => fileName));
-  const [unwanted, setUnwanted] = useState<DraftPhoto>();
   const viewed = photos.map((photo, index) => {
     const uri = uris[index];
     return { source: typeof uri === 'string' ? { uri } : uri, caption: captionOf(t, photo) };
   });
 
-  return (
-    <PhotoViewer {...viewer} photos={viewed} onRemove={(index) => setUnwanted(photos[index])}>
-      {unwanted && (
-        <ConfirmSheet
-          destructive
-          title={t('photos.removeTitle')}
-          message={t('photos.removeMessage')}
-          confirmLabel={t('photos.removeConfirm')}
-          onConfirm={() => onRemove(unwanted.fileName)}
-          onClose={() => setUnwanted(undefined)}
-        />
-      )}
-    </PhotoViewer>
-  );
+  function removeAt(index: number) {
+    const photo = photos[index];
+    if (photo) onRemove(photo.fileName);
+  }
+
+  return <PhotoViewer {...viewer} photos={viewed} onRemove={removeAt} />;
 }

@@ -1,5 +1,5 @@
 import type { ImageSource } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/button';
@@ -7,6 +7,7 @@ import { FullScreen } from '../../components/full-screen';
 import { IconButton } from '../../components/icon-button';
 import { Measured } from '../../components/measured';
 import { Text } from '../../components/text';
+import { RemovePhotoPrompt } from './remove-photo-prompt';
 import { ZoomableImage } from './zoomable-image';
 
 interface ViewedPhoto {
@@ -20,17 +21,16 @@ interface Props {
   startAt: number;
   onClose: () => void;
   onRemove?: (index: number) => void;
-  /** A sheet to show on top: iOS can present one only from inside. */
-  children?: ReactNode;
 }
 
 /** Photos at full screen, open for as long as it is mounted. */
-export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Props) {
+export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props) {
   const { t } = useTranslation();
-  const [wanted, show] = useState(startAt);
+  const [selectedIndex, setSelectedIndex] = useState(startAt);
+  const [isConfirmingRemoval, setConfirmingRemoval] = useState(false);
   const [failedUri, setFailedUri] = useState<string>();
   const [loadedUri, setLoadedUri] = useState<string>();
-  const index = Math.min(wanted, photos.length - 1);
+  const index = Math.min(selectedIndex, photos.length - 1);
   const { source, caption } = photos[index] ?? { source: null };
   const title = t('photos.numbered', { number: index + 1, total: photos.length });
   const isMissing = source === null || (source !== undefined && source.uri === failedUri);
@@ -42,7 +42,7 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
         label={step < 0 ? t('photos.previous') : t('photos.next')}
         className="border border-edge"
         disabled={!photos[index + step]}
-        onPress={() => show(index + step)}
+        onPress={() => setSelectedIndex(index + step)}
       />
     );
 
@@ -60,7 +60,7 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
             label={t('photos.remove')}
             variant="destructive"
             className="flex-1"
-            onPress={() => onRemove(index)}
+            onPress={() => setConfirmingRemoval(true)}
           />
         ) : (
           <Button
@@ -74,9 +74,19 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
       </View>
     </>
   );
+  const removalPrompt = (
+    <RemovePhotoPrompt
+      onConfirm={() => onRemove?.(index)}
+      onCancel={() => setConfirmingRemoval(false)}
+    />
+  );
 
   return (
-    <FullScreen title={title} onClose={onClose} footer={footer}>
+    <FullScreen
+      title={title}
+      onClose={onClose}
+      footer={isConfirmingRemoval ? removalPrompt : footer}
+    >
       <View className="flex-1 justify-center bg-black">
         {isMissing && (
           <Text colour="on-alarm" className="p-6 text-center">
@@ -101,7 +111,6 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove, children }: Pr
           </Measured>
         )}
       </View>
-      {children}
     </FullScreen>
   );
 }

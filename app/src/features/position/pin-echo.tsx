@@ -6,8 +6,8 @@ import { PositionReadout } from './position-readout';
 /** Shows a position back, in words and on the chart, before it is taken. */
 export function PinEcho({ spot }: { spot: Spot }) {
   return (
-    <View aria-live="polite" className="gap-3">
-      <PositionReadout position={spot} />
+    <View className="gap-3">
+      <PositionReadout isLive position={spot} />
       <View className="pointer-events-none h-44 overflow-hidden rounded-2xl border border-line">
         <Chart pin={spot} isStill />
       </View>

@@ -22,12 +22,12 @@ export function PinPicker({ start, onPlace, onClose }: Props) {
       {/* Its height is fixed, or the map would shift under the finger as the words change. */}
       <ScrollView
         tabIndex={0}
-        aria-live="polite"
         className="h-19 grow-0"
         contentContainerClassName="grow justify-center"
       >
         {placed ? (
           <PositionReadout
+            isLive
             position={placed}
             advice={isVague(placed) ? t('position.picker.again') : undefined}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/badge';
 import { Text } from '../../components/text';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useLanguage } from '../../hooks/use-language';
 import { lengthWords } from './length-words';
 import type { Pin, Spot } from './pin';
@@ -13,12 +14,16 @@ interface Props {
   estimated?: boolean;
   /** How to make it more exact. */
   advice?: string;
+  /** Announces each new position to screen readers. */
+  isLive?: boolean;
 }
 
 /** A position in words and in degrees and minutes, with how far to trust it. */
-export function PositionReadout({ position, estimated = false, advice }: Props) {
+export function PositionReadout({ position, estimated = false, advice, isLive }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const description = describePosition(position, language);
+  useAnnouncement(isLive ? description : undefined);
   const { accuracyM, source } = position;
   const accuracy =
     accuracyM === null
@@ -26,7 +31,7 @@ export function PositionReadout({ position, estimated = false, advice }: Props) 
       : t('position.within', { length: lengthWords(t, accuracyM) });
   return (
     <View className="gap-0.5">
-      <Text variant="strong">{describePosition(position, language)}</Text>
+      <Text variant="strong">{description}</Text>
       <Text selectable>{formatDegreesMinutes(position)}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="small" colour="muted" className="shrink">

@@ -12,7 +12,7 @@ import { failedWith } from '../../services/api/api-error';
 import { stepName } from './step-name';
 import type { StateMoving } from './use-state-move';
 
-function OvertakenSheet({ change, move }: { change: StateChange; move: StateMoving }) {
+function ConflictNotice({ change, move }: { change: StateChange; move: StateMoving }) {
   const { t } = useTranslation();
   const title = t('review.overtaken.by', {
     state: t(`reportView.state.${change.to}`),
@@ -20,14 +20,10 @@ function OvertakenSheet({ change, move }: { change: StateChange; move: StateMovi
     time: useTimeWords()(change.at),
   });
   return (
-    <Sheet
-      title={t('review.overtaken.title')}
-      onClose={move.close}
-      footer={<Button label={t('common.done')} onPress={move.close} />}
-    >
+    <>
       <Notice icon="people" title={title} message={change.note ?? undefined} />
       {move.note.trim() !== '' && <Text>{t('review.overtaken.noteKept')}</Text>}
-    </Sheet>
+    </>
   );
 }
 
@@ -37,7 +33,16 @@ export function MoveSheet({ move }: { move: StateMoving }) {
   const { forError, forProblem } = useErrorWords();
   const { step, rival, error } = move;
   if (!step) return null;
-  if (rival) return <OvertakenSheet change={rival} move={move} />;
+  // Both branches return a Sheet at the root, so its Modal stays mounted: iOS can't present one
+  // Modal while another is being dismissed.
+  if (rival) {
+    const doneButton = <Button label={t('common.done')} onPress={move.close} />;
+    return (
+      <Sheet title={t('review.overtaken.title')} onClose={move.close} footer={doneButton}>
+        <ConflictNotice change={rival} move={move} />
+      </Sheet>
+    );
+  }
 
   const name = stepName(step);
   const noteProblem = failedWith(error, 'validation_failed') ? error.fields.note : undefined;

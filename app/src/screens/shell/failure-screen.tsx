@@ -1,5 +1,7 @@
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { chooseContact } from '@tidecall/core/content/choose-contact';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/button';
@@ -8,6 +10,7 @@ import { EmptyState } from '../../components/empty-state';
 /** Shown when the database won't open or a screen throws. It needs nothing stored, and still gives the hotline. */
 export function FailureScreen({ retry }: { retry: () => void }) {
   const { t } = useTranslation();
+  useEffect(() => hideSplash(), []);
   const { phone } = chooseContact(BUNDLED_CONTENT.contacts, {
     region: null,
     status: 'injured',

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
@@ -19,6 +20,7 @@ export function RootLayout() {
   const { page } = usePalette();
   const { top } = useSafeAreaInsets();
   useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useEffect(() => hideSplash(), []);
   useOutboxUpkeep();
   useProfileUpkeep();
   useContentUpkeep();

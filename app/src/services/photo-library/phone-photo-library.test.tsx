@@ -32,7 +32,14 @@ it('recovers a pick, or its failure, after Android ended the app', async () => {
   await expect(phonePhotoLibrary.recoverPicked()).rejects.toThrow('ENOSPC');
 });
 
+it('does not offer withheld GPS below Android 13', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+  launchImageLibraryAsync.mockResolvedValue(picked({ assetId: '1000000034' }));
+  expect(await phonePhotoLibrary.pick(5)).toEqual([{ uri, exif: {} }]);
+});
+
 it('asks for the library only on Android, and only when told to read withheld GPS', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
   launchImageLibraryAsync.mockResolvedValue(picked({ assetId: '1000000034' }));
   getAssetInfoAsync.mockResolvedValue({ location: { latitude: 22.25, longitude: 113.85 } });
   const [photo] = await phonePhotoLibrary.pick(5);

@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 import { openPicker } from './open-picker';
 import type { PhotoLibrary, PickedPhoto } from './photo-library';
 
+// Below this level, getAssetInfoAsync also needs WRITE_EXTERNAL_STORAGE, which the app omits.
+const MIN_ANDROID_API_LEVEL = 33;
+
 async function readOriginalGps(assetId: string) {
   const { granted } = await requestPermissionsAsync(false, ['photo']);
   const location = granted ? (await getAssetInfoAsync(assetId))?.location : null;
@@ -14,7 +17,8 @@ async function readOriginalGps(assetId: string) {
 function pickedPhotoOf({ uri, exif, assetId }: ImagePickerAsset): PickedPhoto {
   const photo = { uri, exif: exif ?? {} };
   // iOS leaves GPS out only when the person tells the picker to.
-  return assetId && Platform.OS === 'android'
+  const canReadOriginal = Platform.OS === 'android' && Platform.Version >= MIN_ANDROID_API_LEVEL;
+  return assetId && canReadOriginal
     ? { ...photo, readWithheldGps: () => readOriginalGps(assetId) }
     : photo;
 }

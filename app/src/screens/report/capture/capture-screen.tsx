@@ -14,6 +14,7 @@ import { ArrivingTile } from '../../../features/photos/photo-tile';
 import { useCameraAccess } from '../../../features/photos/use-camera-access';
 import { usePhotoIntake } from '../../../features/photos/use-photo-intake';
 import { usePicker } from '../../../features/photos/use-picker';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useAppActive } from '../../../hooks/use-app-active';
 import { CameraOff, type OffReason } from './camera-off';
 import { CaptureNotices } from './capture-notices';
@@ -76,9 +77,11 @@ export function CaptureScreen() {
       onShoot={() => intake.addShot(shutter.shoot())}
     />
   );
+  const photoCountLabel = t('capture.tally', { number: total, total: MAX_PHOTOS });
+  useAnnouncement(total > 0 ? photoCountLabel : undefined);
   const tally = (
-    <Text variant="label" colour="muted" aria-live="polite" className="pr-2">
-      {t('capture.tally', { number: total, total: MAX_PHOTOS })}
+    <Text variant="label" colour="muted" className="pr-2">
+      {photoCountLabel}
     </Text>
   );
 

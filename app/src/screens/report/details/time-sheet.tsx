@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
 import { withTimeSeen } from '../../../features/draft/form-changes';
 import { useDraft } from '../../../features/draft/use-draft';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useDevice } from '../../../providers/services';
 import { Stepper } from './stepper';
 
@@ -22,6 +23,7 @@ export function TimeSheet({ seen, onClose }: { seen: string; onClose: () => void
   const { clock } = useDevice();
   const { form, updateForm } = useDraft();
   const [now] = useState(() => clock.now());
+  useAnnouncement(seen);
   const time = Date.parse(form.observedAt);
   const setTo = (next: number) => () => updateForm((held) => withTimeSeen(held, next, now));
   const footer = (
@@ -38,7 +40,7 @@ export function TimeSheet({ seen, onClose }: { seen: string; onClose: () => void
 
   return (
     <Sheet title={t('details.when.label')} onClose={onClose} footer={footer}>
-      <View role="status" aria-live="polite" className="rounded-2xl bg-sunken p-3">
+      <View role="status" className="rounded-2xl bg-sunken p-3">
         <Text variant="title" className="text-center">
           {seen}
         </Text>

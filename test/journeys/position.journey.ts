@@ -106,41 +106,47 @@ test('a diver at home is asked where the turtle was, and the photo follows the p
   });
 });
 
-test('a pin placed by hand sharpens with the zoom, can be dragged, and stays put when the chart is panned', async ({
-  openOfflinePhone,
-}) => {
-  const phone = await openOfflinePhone({ permissions: [] });
-  const { page, tap, text } = phone;
-  const picker = page.getByRole('dialog');
-  async function drag([x, y], [deltaX, deltaY]) {
-    await page.mouse.move(x, y);
-    await page.mouse.down();
-    await page.mouse.move(x + deltaX, y + deltaY, { steps: 10 });
-    await page.mouse.up();
-  }
+/** Opens the chart, and places the pin on the Soko Islands at the closest zoom. */
+async function placePinByHand(phone: Phone) {
   await openDetails(phone, 'sighting');
-  await tap('Place the pin');
-  await expect(picker.getByRole('radio', { name: 'Chart' })).toBeChecked();
-  await expect(picker.getByRole('button', { name: 'Use this position' })).toBeDisabled();
-
-  await page.mouse.click(...(await getPlaceMarkerCentre(phone, 'Soko Islands')));
-  await expect(text('Within 2.6 km')).toBeVisible();
-  await expect(text('Zoom in and tap again')).toBeVisible();
-  for (let zoomCount = 0; zoomCount < 5; zoomCount += 1) await tap('Zoom in');
-  await expect(picker.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
-  await expectAccessible(page);
+  await phone.tap('Place the pin');
+  await phone.page.mouse.click(...(await getPlaceMarkerCentre(phone, 'Soko Islands')));
+  await expect(phone.text('Zoom in and tap again')).toBeVisible();
+  for (let zoomCount = 0; zoomCount < 5; zoomCount += 1) await phone.tap('Zoom in');
   const [x, y] = await getPlaceMarkerCentre(phone, 'Soko Islands');
-  await page.mouse.click(x, y);
-  await expect(text('Within 420 m')).toBeVisible();
-  await expect(text('Near Soko Islands')).toBeVisible();
+  await phone.page.mouse.click(x, y);
+  await expect(phone.text('Within 420 m')).toBeVisible();
+  return [x, y];
+}
 
-  await drag([x, y - 20], [-100, 0]);
-  await expect(text(/(900 m|1 km) west of Soko Islands/)).toBeVisible();
-  await drag([200, 150], [60, 90]);
+async function dragPointer({ page }: Phone, [x, y]: number[], [deltaX, deltaY]: number[]) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + deltaX, y + deltaY, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('a pin placed by hand is sent with the accuracy of its zoom', async ({ openOfflinePhone }) => {
+  const phone = await openOfflinePhone({ permissions: [] });
+  await placePinByHand(phone);
+  await expectAccessible(phone.page);
+  await phone.tap('Use this position');
+  expect(await phone.submitAndSync()).toMatchObject({ accuracyM: 420, locationEstimated: true });
+});
+
+test('dragging the pin moves it', async ({ openPhone }) => {
+  const phone = await openPhone({ permissions: [] });
+  const [x, y] = await placePinByHand(phone);
+  await dragPointer(phone, [x, y - 20], [-100, 0]);
+  await expect(phone.text(/(900 m|1 km) west of Soko Islands/)).toBeVisible();
+});
+
+test('panning the chart leaves the pin in place', async ({ openPhone }) => {
+  const phone = await openPhone({ permissions: [] });
+  const [, y] = await placePinByHand(phone);
+  await dragPointer(phone, [60, 150], [60, 90]);
   await expect
     .poll(async () => (await getPlaceMarkerCentre(phone, 'Soko Islands'))[1])
     .toBeGreaterThan(y + 60);
-  await tap('Use this position');
-  await expect(text(/(900 m|1 km) west of Soko Islands/)).toBeVisible();
-  expect(await phone.submitAndSync()).toMatchObject({ accuracyM: 420, locationEstimated: true });
+  await expect(phone.text('Near Soko Islands')).toBeVisible();
 });

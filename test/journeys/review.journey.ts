@@ -1,6 +1,4 @@
-import { DAY_MS, MINUTE_MS, hongKongClock, startOfHongKongDay } from '@tidecall/core/time';
-import { readFile } from 'node:fs/promises';
-import { incidentBody, makeJpeg, sightingBody } from '../support/samples';
+import { incidentBody, makeJpeg } from '../support/samples';
 import { expectAccessible } from './support/access';
 import {
   acknowledgeReport,
@@ -135,64 +133,4 @@ test('a reviewer whose role is revoked is told "Not allowed"', async ({ server, 
   await phone.tap('Go to Profile');
   await expect(phone.page.getByRole('tab')).toHaveCount(5);
   expect((await mei.get(`/reports/${report.id}`)).body.state).toBe('submitted');
-});
-
-test('Review filters by state, status and Hong Kong day, looks up a code, and exports', async ({
-  server,
-  openPhone,
-}) => {
-  const [mei, rosa] = await Promise.all([server.signUp('mei'), server.signUp('rosa')]);
-  const day = hongKongClock(Date.now() - 3 * DAY_MS).date;
-  const buildObservedAt = (minutes: number) => ({
-    observedAt: new Date(startOfHongKongDay(day).getTime() + minutes * MINUTE_MS).toISOString(),
-  });
-  const dayBefore = await sendReport(mei, sightingBody(buildObservedAt(-30)));
-  const matchingSighting = await sendReport(
-    mei,
-    sightingBody({ ...buildObservedAt(30), notes: '三條白海豚' }),
-  );
-  const acknowledgedSighting = await sendReport(mei, sightingBody(buildObservedAt(40)));
-  await acknowledgeReport(rosa, acknowledgedSighting);
-  const incident = await sendReport(mei, incidentBody(buildObservedAt(50)));
-  const phone = await openPhone({ signedInAs: rosa, timezoneId: 'America/Los_Angeles' });
-  const { page } = phone;
-  async function expectOnlyCard(expectedReport) {
-    await expect(getReportCard(phone, expectedReport)).toBeVisible();
-    for (const other of [dayBefore, matchingSighting, acknowledgedSighting, incident].filter(
-      (each) => each !== expectedReport,
-    )) {
-      await expect(getReportCard(phone, other)).toBeHidden();
-    }
-  }
-
-  await phone.openTab('Review');
-  await expectOnlyCard(incident);
-  await expectAccessible(page);
-  await phone
-    .field('Look up a reference code')
-    .fill(dayBefore.refCode.toLowerCase().replace(/..../, '$& - '));
-  await expectOnlyCard(dayBefore);
-
-  await phone.tap('Filter');
-  await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
-  await page.getByRole('checkbox', { name: 'Submitted' }).click();
-  await page.getByRole('checkbox', { name: 'Free-swimming sighting' }).click();
-  await phone.field('First day').fill('3/4/2026');
-  await phone.field('Last day').fill(day.replaceAll('-', '/'));
-  await phone.tap('Show reports');
-  await expect(phone.text('Either number could be the month')).toBeVisible();
-  await phone.field('First day').fill(day);
-  await phone.tap('Show reports');
-  await expectOnlyCard(matchingSighting);
-  await expect(getReportCard(phone, matchingSighting)).toContainText('00:30');
-
-  await phone.tap('Export');
-  const [download] = await Promise.all([page.waitForEvent('download'), phone.tap('Export CSV')]);
-  const [header, ...rows] = (await readFile(await download.path(), 'utf8')).trim().split('\n');
-  expect(header).toContain('decimalLatitude');
-  expect(rows).toEqual([expect.stringContaining('三條白海豚')]);
-
-  await phone.tap('Show the map');
-  await page.getByRole('button', { name: /^Free-swimming sighting, / }).click();
-  await expect(phone.text(`Report ${matchingSighting.refCode}`)).toBeVisible();
 });

@@ -10,7 +10,7 @@ const findEnabledButton = (name: string) => screen.findByRole('button', { name, 
 const pressButton = async (name: string) => userEvent.press(await findEnabledButton(name));
 const getSavedForm = async (engine) => (await engine.reports.latestDraft())?.form;
 
-it('explains before either prompt, and runs camera and GPS only while they are in use', async () => {
+it('prompts for permissions only after "Allow camera" is pressed', async () => {
   const device = createFakeDevice();
   const { camera, locator } = device;
   camera.phone.permission = locator.phone.permission = 'unasked';
@@ -21,6 +21,11 @@ it('explains before either prompt, and runs camera and GPS only while they are i
   await pressButton('Allow camera');
   await findEnabledButton('Take photo');
   expect([camera.phone.prompts, locator.phone.prompts]).toEqual([1, 1]);
+});
+
+it('runs the camera and GPS only while they are in use', async () => {
+  const { device } = await renderApp(CAPTURE_PATH);
+  const { camera, locator } = device;
   const exif = {
     GPSLatitude: 22.25,
     GPSLatitudeRef: 'N',
@@ -59,15 +64,21 @@ it('keeps shooting while photos are resized, and goes on only when all are kept,
   });
 });
 
-it('says so when the camera won’t start, and when the disk is full', async () => {
+it('offers a retry when the camera fails to start', async () => {
   const device = createFakeDevice();
   device.camera.phone.isBroken = true;
-  device.files.keep = () =>
-    Promise.reject(new Error('write failed: ENOSPC (No space left on device)'));
   await renderApp(CAPTURE_PATH, device);
   await screen.findByText('The camera didn’t start');
   device.camera.phone.isBroken = false;
   await pressButton('Try again');
+  expect(await findEnabledButton('Take photo')).toBeOnTheScreen();
+});
+
+it('reports a full disk', async () => {
+  const device = createFakeDevice();
+  device.files.keep = () =>
+    Promise.reject(new Error('write failed: ENOSPC (No space left on device)'));
+  await renderApp(CAPTURE_PATH, device);
   await pressButton('Take photo');
   await screen.findByText('Your phone’s storage is full');
   expect(await screen.findByText('0 of 5')).toBeOnTheScreen();

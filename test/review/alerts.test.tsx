@@ -4,17 +4,25 @@ import { createSignedInApp } from '../support/signed-in-app';
 
 const BANNER = 'Entangled or hooked: Dolphin or whale';
 
-test('the banner puts a live animal first, and the tab counts incidents but no sightings', async () => {
+/** Delivers a live incident, a carcass and a sighting to a reviewer's open app. */
+async function receiveReports() {
   const { renderPath, submitReport, device } = await createSignedInApp('rosa');
   await renderPath('/profile');
   submitReport();
   submitReport(incidentBody({ status: 'dead' }));
   submitReport(sightingBody());
   await act(async () => device.notifications.arrive());
+}
 
+test('the banner puts a live animal first', async () => {
+  await receiveReports();
   expect(await screen.findByText(BANNER)).toBeOnTheScreen();
   expect(screen.getByText(/\+1 more/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByLabelText('Dismiss the alert'));
+});
+
+test('the tab keeps counting incidents once the banner is dismissed', async () => {
+  await receiveReports();
+  fireEvent.press(await screen.findByLabelText('Dismiss the alert'));
   expect(screen.queryByLabelText('New incident')).toBeNull();
   expect(screen.getByLabelText('Review, 2 new')).toBeOnTheScreen();
 });

@@ -16,12 +16,14 @@ const getProfileStatus = async (token: string) =>
   (await apiClient(server.url, token).get('/me')).status;
 
 describe('tokens', () => {
-  test('an access token lasts 15 minutes, and a sign-in a year from its last use', async () => {
+  test('an access token lasts 15 minutes', async () => {
     const mei = await server.signUp('mei');
     await server.advanceClock(15 * MINUTE_MS);
     expect(await getProfileStatus(mei.accessToken)).toBe(401);
+  });
 
-    let tokens = mei;
+  test('a session lasts a year from its last use', async () => {
+    let tokens = await server.signUp('mei');
     for (const days of [360, 360]) {
       await server.advanceClock(days * DAY_MS);
       tokens = (await refreshTokens(tokens)).body;

@@ -12,7 +12,7 @@ const TERMINATION_COUNT = 8;
 const REPORTS_PER_TERMINATION = 20;
 // Longer than the workers' restart delay, so that each termination interrupts running jobs.
 const RECOVERY_DELAY_MS = 1100;
-const BLOCKED_MAIL_COUNT = 3;
+const BLOCKED_MAIL_COUNT = 4;
 const MAIL_FAILURE_INTERVAL_MS = 200;
 
 function setConnectionsAllowed(databaseName: string, isAllowed: boolean) {

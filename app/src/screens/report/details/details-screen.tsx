@@ -16,7 +16,7 @@ import { useSubmit } from './use-submit';
 
 export function DetailsScreen() {
   const { t } = useTranslation();
-  const { identity, form } = useDraft();
+  const { identity, form, stage } = useDraft();
   const report = useLocalReport(identity.id);
   const { scrollRef, contentRef, anchor, showFirstOf, showTop } = useFormScroll();
   const { problems, submit } = useSubmit({
@@ -27,6 +27,9 @@ export function DetailsScreen() {
       showFirstOf(Object.keys(found));
     },
   });
+  // EditNotices sit above the form, so rendering before they load would shift it under a tap.
+  if (stage === 'submitted' && report === undefined) return null;
+
   const hotline = isIncident(form.status) && (
     <Button variant="quiet" icon="call" label={t('details.hotline')} onPress={openEmergencyPanel} />
   );

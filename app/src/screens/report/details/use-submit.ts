@@ -15,22 +15,22 @@ interface Options {
 export function useSubmit({ refusal, onProblems, onNotSaved }: Options) {
   const draft = useDraft();
   const navigation = useNavigation();
-  const isUnderWay = useRef(false);
+  const hasSubmitted = useRef(false);
   const [judged, setJudged] = useState({ form: draft.form, problems: null as FormProblems | null });
 
   async function submit() {
-    if (isUnderWay.current) return;
-    isUnderWay.current = true;
     Keyboard.dismiss();
+    // No tap is dropped: `draft.submit` is idempotent, so only the navigation needs a guard.
     const result = await draft.submit();
+    if (hasSubmitted.current) return;
     void notificationAsync(NotificationFeedbackType[result?.ok ? 'Success' : 'Error']);
     if (result?.ok) {
+      hasSubmitted.current = true;
       // The steps are dropped, so that going back from Confirmation leaves the flow.
       navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: 'confirmation' }] } });
       if (result.needsSignIn) router.push(`/sign-in?reportId=${draft.identity.id}`);
       return;
     }
-    isUnderWay.current = false;
     if (!result) return onNotSaved();
     setJudged({ form: draft.form, problems: result.problems });
     onProblems(result.problems);

@@ -10,6 +10,8 @@ const DETAILS = {
 test.each([
   ['Called Ka Man To', 'Called […] […] […]'],
   ['Rang +852 9123-0001 twice', 'Rang +852 […] twice'],
+  ['Rang 9123/0001', 'Rang […]'],
+  ['Rang 9123·0001', 'Rang […]'],
   ['致電９１２３　０００１', '致電[…]'],
   ['多謝杜嘉敏小姐', '多謝[…]小姐'],
   ['Mailed KM@Example.org today', 'Mailed […] today'],

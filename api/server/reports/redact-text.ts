@@ -1,7 +1,7 @@
 const REDACTION_MARK = '[…]';
 // The last 8 digits identify a phone number with or without its country code.
 const LOCAL_DIGIT_COUNT = 8;
-const DIGIT_SEPARATOR = String.raw`[\s().\p{Pd}]*`;
+const DIGIT_SEPARATOR = String.raw`\D*`;
 const HAN_RUN = /\p{Script=Han}+/gu;
 const NON_HAN_WORD = /[^\P{L}\p{Script=Han}]+/gu;
 const IDENTIFIER_TOKEN = /[\w.+'@-]+/g;

@@ -127,6 +127,18 @@ test('a photo can be removed in the viewer', async ({ openPhone }) => {
   await expect(phone.page.getByRole('button', { name: /^View photo/ })).toHaveCount(0);
 });
 
+test('the viewer steps to the next photo', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openCapture(phone, 'sighting');
+  await phone.tap('Take photo');
+  await pickFromLibrary(phone, [await makeLibraryPhoto({ width: 320, height: 240 })]);
+  await expect(phone.page.getByRole('button', { name: 'View photo 2' })).toBeVisible();
+  await phone.tap('View photo 1');
+  await phone.tap('Next photo');
+  const image = phone.page.getByRole('img', { name: 'Photo 2 of 2' });
+  await expect(image).toHaveJSProperty('naturalWidth', 320);
+});
+
 test('the viewer zooms by button', async ({ openPhone }) => {
   const phone = await openPhone();
   await openDetails(phone, 'injured');

@@ -110,9 +110,13 @@ test('a diver at home is asked where the turtle was, and the photo follows the p
 async function placePinByHand(phone: Phone) {
   await openDetails(phone, 'sighting');
   await phone.tap('Place the pin');
+  const picker = phone.page.getByRole('dialog');
+  await expect(picker.getByRole('button', { name: 'Use this position' })).toBeDisabled();
   await phone.page.mouse.click(...(await getPlaceMarkerCentre(phone, 'Soko Islands')));
+  await expect(phone.text('Within 2.6 km')).toBeVisible();
   await expect(phone.text('Zoom in and tap again')).toBeVisible();
   for (let zoomCount = 0; zoomCount < 5; zoomCount += 1) await phone.tap('Zoom in');
+  await expect(picker.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
   const [x, y] = await getPlaceMarkerCentre(phone, 'Soko Islands');
   await phone.page.mouse.click(x, y);
   await expect(phone.text('Within 420 m')).toBeVisible();
@@ -129,6 +133,7 @@ async function dragPointer({ page }: Phone, [x, y]: number[], [deltaX, deltaY]: 
 test('a pin placed by hand is sent with the accuracy of its zoom', async ({ openOfflinePhone }) => {
   const phone = await openOfflinePhone({ permissions: [] });
   await placePinByHand(phone);
+  await expect(phone.page.getByRole('dialog').getByRole('radio', { name: 'Chart' })).toBeChecked();
   await expectAccessible(phone.page);
   await phone.tap('Use this position');
   expect(await phone.submitAndSync()).toMatchObject({ accuracyM: 420, locationEstimated: true });

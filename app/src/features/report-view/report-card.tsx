@@ -41,7 +41,7 @@ export function ReportCard({ facts, badges, onPress }: Props) {
         </View>
         <View className="gap-0.5">
           <Line icon="location-outline" words={place} />
-          <Line icon="time-outline" words={facts.refCode ? `${seen} · ${facts.refCode}` : seen} />
+          <Line icon="time-outline" words={`${seen} · ${facts.refCode}`} />
         </View>
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap gap-1.5">{badges}</View>

@@ -6,8 +6,7 @@ import type { Spot } from '../position/pin';
 
 /** What a report says, whether it is a record or a half-filled draft. */
 export interface ReportFacts extends Omit<ReportForm, 'gear' | 'pin' | 'pinEvidence' | 'photos'> {
-  /** Null for a bare form. */
-  refCode: string | null;
+  refCode: string;
   spot: Spot | null;
   locationEstimated: boolean;
 }
@@ -18,13 +17,13 @@ export function factsOfRecord(record: Report | Submission): ReportFacts {
   return { ...record, count: String(record.count), spot: spotOf(record) };
 }
 
-export function factsOfForm({ pin, ...form }: ReportForm): ReportFacts {
+export function factsOfForm({ pin, ...form }: ReportForm, refCode: string): ReportFacts {
   const locationEstimated = pin?.estimated ?? false;
-  return { ...form, refCode: null, spot: pin && spotOf(pin), locationEstimated };
+  return { ...form, refCode, spot: pin && spotOf(pin), locationEstimated };
 }
 
 /** What was submitted, whatever an edit in progress says. */
 export function factsOfLocal({ outgoing, server, form, refCode }: StoredReport): ReportFacts {
   const record = outgoing ?? server;
-  return { ...(record ? factsOfRecord(record) : factsOfForm(form)), refCode };
+  return record ? { ...factsOfRecord(record), refCode } : factsOfForm(form, refCode);
 }

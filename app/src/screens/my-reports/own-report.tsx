@@ -43,7 +43,8 @@ function useMarkSeen({ id, unseenChange, unseenNotice }: LocalReport) {
 
 /** An edit that can no longer be sent, whether or not it was submitted. */
 function strandedEditOf(report: LocalReport) {
-  if (!isEditable(report) && hasUnsubmittedEdits(report)) return factsOfForm(report.form);
+  if (!isEditable(report) && hasUnsubmittedEdits(report))
+    return factsOfForm(report.form, report.refCode);
   return report.lateEdit && factsOfRecord(report.lateEdit);
 }
 
@@ -84,7 +85,6 @@ export function OwnReport({ report, onDeleted }: { report: LocalReport; onDelete
       <ScreenScroll>
         <ReportHeading facts={facts} standing={standing} />
         <DeliveryCard report={report} />
-
         {hasUnsubmittedEdits(report) && <PendingEdit report={report} />}
         {strandedEdit && <UnsentChanges sent={facts} edited={strandedEdit} />}
         {strandedEdit && <UnsentPhotos report={report} />}

@@ -1,10 +1,10 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { sendUnattended } from './src/features/delivery/send-unattended';
+import { phoneServices } from './root/phone-services';
+import { sendUnattended } from './root/send-unattended';
+import { Tidecall } from './root/tidecall';
 import { sendInBackground } from './src/services/background/phone-background';
-import { phoneServices } from './src/services/phone-services';
-import { Tidecall } from './src/tidecall';
 
 void preventAutoHideAsync();
 sendInBackground(() => sendUnattended(phoneServices));

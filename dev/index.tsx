@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import '@tidecall/app/global.css';
 import './app/preview.css';
-import { Tidecall } from '@tidecall/app/src/tidecall';
+import { Tidecall } from '@tidecall/app/root/tidecall';
 import { registerRootComponent } from 'expo';
 import { addFonts } from './app/add-fonts';
 import { addPositionControl } from './app/add-position-control';

@@ -1,7 +1,7 @@
 import { importContent } from '@tidecall/api/server/content/import-content';
 import { loadBundledContent } from '@tidecall/api/server/content/load-bundle';
-import { openContentCache } from '@tidecall/app/src/features/content/content-cache';
-import { openEngine } from '@tidecall/app/src/services/open-engine';
+import { openContentCache } from '@tidecall/app/src/engine/content/content-cache';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { NO_CONTENT } from '@tidecall/core/content/delta';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';

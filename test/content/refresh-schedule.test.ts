@@ -1,4 +1,4 @@
-import { scheduleRefreshes } from '@tidecall/app/src/features/content/refresh-schedule';
+import { scheduleRefreshes } from '@tidecall/app/src/engine/content/refresh-schedule';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { expect, it } from 'vitest';
 import { manualClock } from '../support/manual-clock';

@@ -1,4 +1,4 @@
-import { stateOf } from '@tidecall/app/src/features/outbox/delivery';
+import { stateOf } from '@tidecall/app/src/models/report/sync-status';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { isLost, isRefused } from '../link/scripted-link';

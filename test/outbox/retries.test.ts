@@ -1,4 +1,4 @@
-import { photoDeliveriesOf } from '@tidecall/app/src/features/outbox/delivery';
+import { photoDeliveriesOf } from '@tidecall/app/src/models/report/sync-status';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { hangs, isAnswered, isLost, meetsLoginPage, type Passage } from '../link/scripted-link';

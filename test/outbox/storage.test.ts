@@ -1,4 +1,4 @@
-import { photoDeliveriesOf } from '@tidecall/app/src/features/outbox/delivery';
+import { photoDeliveriesOf } from '@tidecall/app/src/models/report/sync-status';
 import { isStorageFull } from '@tidecall/app/src/services/files/storage-full';
 import { HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
 import { expect, test, vi } from 'vitest';

@@ -1,12 +1,12 @@
-import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
-import { deliveryOf } from '@tidecall/app/src/features/outbox/delivery';
-import type { ReportIdentity } from '@tidecall/app/src/features/outbox/local-report';
-import { openEngine } from '@tidecall/app/src/services/open-engine';
+import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
+import { deliveryOf } from '@tidecall/app/src/models/report/sync-status';
+import type { ReportIdentity } from '@tidecall/app/src/models/report/stored-report';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { expect, vi } from 'vitest';
+import { scriptedLink } from '../link/scripted-link';
+import { modelAdapter } from '../support/model-adapter';
 import { createNodeDevice } from '../support/node-device';
 import { keptPhoto, sampleForm } from '../support/sample-forms';
-import { modelAdapter } from '../support/model-adapter';
-import { scriptedLink } from '../link/scripted-link';
 import { createWorld, registrationOf } from './world';
 
 export type TestPhone = Awaited<ReturnType<typeof startPhone>>;

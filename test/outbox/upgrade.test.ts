@@ -1,10 +1,10 @@
 import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { deliveryOf } from '@tidecall/app/src/features/outbox/delivery';
+import { deliveryOf } from '@tidecall/app/src/models/report/sync-status';
 import { prepareDatabase } from '@tidecall/app/src/services/database/database';
 import { MIGRATIONS } from '@tidecall/app/src/services/database/migrations';
-import { openEngine } from '@tidecall/app/src/services/open-engine';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { expect, onTestFinished, test } from 'vitest';
 import { modelAdapter } from '../support/model-adapter';
 import { nodeDatabase } from '../support/node-database';

@@ -3,7 +3,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { MIGRATIONS } from '@tidecall/app/src/services/database/migrations';
-import { openEngine } from '@tidecall/app/src/services/open-engine';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { isLost, scriptedLink } from '../link/scripted-link';
 import { modelAdapter } from '../support/model-adapter';
 import { nodeDatabase } from '../support/node-database';

@@ -1,4 +1,4 @@
-import { isCurrent } from '@tidecall/app/src/features/position/fix-rules';
+import { isCurrent } from '@tidecall/app/src/models/position/fix-rules';
 import { followFixes } from '@tidecall/app/src/features/position/follow-fixes';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createFakeLocator } from '../support/fake-locator';

@@ -1,5 +1,5 @@
-import { withPinEvent } from '@tidecall/app/src/features/position/pin-changes';
 import fc from 'fast-check';
+import { withPinEvent } from '@tidecall/app/src/models/position/pin-changes';
 import { expect, it } from 'vitest';
 import { beginStory, metresNorth, OFF_TAI_O } from './pin-story';
 

@@ -1,7 +1,7 @@
-import { withPhotoChange, withPinEvent } from '@tidecall/app/src/features/position/pin-changes';
-import { pinAt } from '@tidecall/app/src/features/position/pin';
-import { newPinEvidence } from '@tidecall/app/src/features/position/pin-evidence';
-import { proposalOf } from '@tidecall/app/src/features/position/pin-rules';
+import { withPhotoChange, withPinEvent } from '@tidecall/app/src/models/position/pin-changes';
+import { pinAt } from '@tidecall/app/src/models/position/pin';
+import { newPinEvidence } from '@tidecall/app/src/models/position/pin-evidence';
+import { proposalOf } from '@tidecall/app/src/models/position/pin-rules';
 
 export const OFF_TAI_O = { lat: 22.2476, lng: 113.8548 };
 export const OFF_LAMMA = { lat: 22.175, lng: 114.125 };

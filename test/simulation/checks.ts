@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
-import type { LocalReport } from '@tidecall/app/src/features/outbox/local-report';
+import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
+import type { LocalReport } from '@tidecall/app/src/models/report/stored-report';
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
 import { isIncident } from '@tidecall/core/reports/vocabulary';

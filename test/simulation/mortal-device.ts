@@ -1,4 +1,4 @@
-import type { EngineDevice } from '@tidecall/app/src/services/open-engine';
+import type { EngineDevice } from '@tidecall/app/src/services/device-services';
 import type { ManualClock } from '../support/manual-clock';
 import type { Dice } from './dice';
 

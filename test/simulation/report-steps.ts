@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
+import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
 import { MAX_PHOTOS } from '@tidecall/core/reports/limits';
 import { STATUSES, isIncident } from '@tidecall/core/reports/vocabulary';
 import { keptPhoto, sampleForm } from '../support/sample-forms';

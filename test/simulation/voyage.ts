@@ -1,7 +1,8 @@
-import { senderOf } from '@tidecall/app/src/features/account/account-state';
-import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
-import type { ReportIdentity } from '@tidecall/app/src/features/outbox/local-report';
-import { openEngine, type Engine, type EngineDevice } from '@tidecall/app/src/services/open-engine';
+import { getSenderId } from '@tidecall/app/src/models/session-state';
+import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
+import type { ReportIdentity } from '@tidecall/app/src/models/report/stored-report';
+import { openEngine, type Engine } from '@tidecall/app/src/engine/create-engine';
+import type { EngineDevice } from '@tidecall/app/src/services/device-services';
 import { scriptedLink } from '../link/scripted-link';
 import { createNodeDevice } from '../support/node-device';
 import type { Backend } from './backend';
@@ -76,7 +77,7 @@ export async function beginVoyage(seed: number, backend: Backend, sabotage?: Sab
     killAfter: (moments: number) => life?.killAfter(moments),
     killCount: () => launches - 1,
     viewerId: () => engine.session.getState().user?.id ?? null,
-    senderId: () => senderOf(engine.session.getState()),
+    senderId: () => getSenderId(engine.session.getState()),
     async end() {
       life?.killAfter(0);
       await clock.advance();

@@ -1,4 +1,5 @@
-import type { Fix, LocationPermission, Locator } from '@tidecall/app/src/services/locator/locator';
+import type { LocationPermission, Locator } from '@tidecall/app/src/services/locator/locator';
+import type { Fix } from '@tidecall/app/src/models/position/pin';
 
 /** A locator that reports only what a test sends it. */
 export function createFakeLocator(

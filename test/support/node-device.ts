@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { systemClock } from '@tidecall/app/src/services/clock/clock';
-import type { EngineDevice } from '@tidecall/app/src/services/open-engine';
+import type { EngineDevice } from '@tidecall/app/src/services/device-services';
 import { memoryFiles } from './memory-files';
 import { nodeDatabase } from './node-database';
 

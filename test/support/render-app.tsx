@@ -1,5 +1,5 @@
-import { AppProviders } from '@tidecall/app/src/providers/app-providers';
-import { openEngine } from '@tidecall/app/src/services/open-engine';
+import { AppProviders } from '@tidecall/app/root/app-providers';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';

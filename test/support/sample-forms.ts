@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { ReportForm } from '@tidecall/app/src/features/draft/report-form';
-import type { DraftPhoto } from '@tidecall/app/src/features/photos/draft-photo';
-import { pinAt } from '@tidecall/app/src/features/position/pin';
-import { newPinEvidence } from '@tidecall/app/src/features/position/pin-evidence';
+import type { ReportForm, DraftPhoto } from '@tidecall/app/src/models/form/report-form';
+import { pinAt } from '@tidecall/app/src/models/position/pin';
+import { newPinEvidence } from '@tidecall/app/src/models/position/pin-evidence';
 import type { NodeDevice } from './node-device';
 
 const SPOT = { lat: 22.17512, lng: 114.12534 };

@@ -1,4 +1,4 @@
-import { openEngine } from '@tidecall/app/src/services/open-engine';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { randomUUID } from 'node:crypto';
 import { createFakeModel } from '../fake-api/fake-model';
 import { createFakeDevice } from './fake-device';

@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../models/chart/projection';
 
 /** Fills its parent, and draws its content once it knows its size. */
 export function Measured({ children }: { children: (size: Size) => ReactNode }) {

@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getLocales } from 'expo-localization';
-import { languageOfPhone } from '../features/language/language-of-phone';
 import en from './en.json';
+import { languageOfPhone } from './language-of-phone';
 import zhHans from './zh-Hans.json';
 import zhHant from './zh-Hant.json';
 

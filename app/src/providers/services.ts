@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
+import type { Engine } from '../engine/create-engine';
 import type { DeviceServices } from '../services/device-services';
-import type { Engine } from '../services/open-engine';
 
 export const ServicesContext = createContext<{ device: DeviceServices; engine: Engine } | null>(
   null,

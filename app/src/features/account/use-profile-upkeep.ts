@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useAppActive } from '../../hooks/use-app-active';
-import { useSession } from '../../hooks/use-session';
+import { getSenderId } from '../../models/session-state';
 import { useDevice, useEngine } from '../../providers/services';
+import { useSession } from '../../queries/session';
 import { matchProfileLanguage } from '../language/language-choice';
-import { senderOf } from './account-state';
 
 // With no signal the stored profile stands, and the next launch or reconnection tries again.
 const untilNextTime = () => undefined;
@@ -22,7 +22,7 @@ export function useProfileUpkeep() {
   useEffect(() => {
     if (!active) return;
     function refresh() {
-      if (!senderOf(engine.session.getState())) return;
+      if (!getSenderId(engine.session.getState())) return;
       engine.session
         .refreshProfile()
         .then(() => matchProfileLanguage(engine))

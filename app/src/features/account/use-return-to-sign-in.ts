@@ -1,6 +1,6 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useSession } from '../../hooks/use-session';
+import { useSession } from '../../queries/session';
 
 /**
  * Opens sign-in once when the server ends a sign-in. It waits while Start or the reporting flow is

@@ -1,7 +1,7 @@
-import { useSession } from '../../hooks/use-session';
+import { useCanReview } from '../../queries/review';
+import { useSession } from '../../queries/session';
 import { ReviewerAlerts } from './reviewer-alerts';
 import { useNotificationTaps } from './use-notification-taps';
-import { useCanReview } from './use-unanswered';
 
 export function AlertsHost() {
   const { user } = useSession();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { useNotificationPermission } from '../../queries/notification-permission';
 
 export function NotificationsWarning() {
   const { t } = useTranslation();

@@ -2,11 +2,15 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { isLiveIncident } from '@tidecall/core/reports/vocabulary';
 import { useEffect } from 'react';
 import { useDevice, useEngine } from '../../providers/services';
+import {
+  ALL_REVIEW_DATA,
+  REVIEW_LISTS,
+  unansweredQuery,
+  useUnanswered,
+} from '../../queries/review';
 import { AlertBanner } from './alert-banner';
 import { forgetNoticed, markNoticed, useNoticed } from './noticed-alerts';
-import { ALL_REVIEW_DATA, REVIEW_LISTS, unansweredQuery } from './review-queries';
 import { usePushRegistration } from './use-push-registration';
-import { useUnanswered } from './use-unanswered';
 
 /** Mounted for as long as one reviewer is signed in. */
 export function ReviewerAlerts() {

@@ -7,8 +7,8 @@ import {
   place,
   type Place,
 } from '@tidecall/core/position/places';
-import type { Box } from './camera';
-import { project, type Point } from './projection';
+import type { Box } from '../../models/chart/camera';
+import { project, type Point } from '../../models/chart/projection';
 
 type LabelKind = 'land' | 'water' | 'place';
 

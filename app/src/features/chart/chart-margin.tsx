@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { lengthWords } from '../position/length-words';
+import { lengthWords } from '../../locales/length-words';
 import { MapText } from './map-text';
 import { scaleBar } from './scale-bar';
 

@@ -1,13 +1,13 @@
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StatusMarker } from '../../components/status-marker';
+import { toScreen } from '../../models/chart/camera';
 import type { MapMarker } from '../../services/map/map-surface';
-import { toScreen } from './camera';
 import { MapText } from './map-text';
 import { groupMarkers, MARKER_TARGET_DP, type MarkerGroup } from './marker-groups';
 import { OVERHANG_DP } from './moving-sheet';
-import { StatusMarker } from './status-marker';
 import type { ChartCamera } from './use-chart-camera';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@tidecall/core/language';
 import { describe, expect, it } from 'vitest';
-import { MAX_SCALE } from './camera';
+import { MAX_SCALE } from '../../models/chart/camera';
+import { getHandAccuracyM } from '../../models/chart/projection';
 import { layOutLabels, overlaps } from './chart-labels';
 import { chartPaths } from './chart-paths';
 import { COASTLINE } from './coastline';
-import { handAccuracyM } from './hand-accuracy';
 import { groupMarkers, MARKER_TARGET_DP } from './marker-groups';
 import { scaleBar } from './scale-bar';
 
@@ -32,8 +32,8 @@ it.each([
 });
 
 it('never rates a pin placed by hand better than the map, nor than a fingertip', () => {
-  expect(handAccuracyM(10, 400)).toBe(420);
-  expect(handAccuracyM(200, 400)).toBe(2440);
+  expect(getHandAccuracyM(10, 400)).toBe(420);
+  expect(getHandAccuracyM(200, 400)).toBe(2440);
 });
 
 describe('reports at one spot', () => {

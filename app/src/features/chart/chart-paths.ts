@@ -1,8 +1,8 @@
 import { CHARTED_AREA } from '@tidecall/core/position/charted-area';
 import { cornersOf, HONG_KONG_BOUNDARY } from '@tidecall/core/position/regions';
-import { CHART_BOX } from './camera';
+import { CHART_BOX } from '../../models/chart/camera';
+import { project, type Point } from '../../models/chart/projection';
 import { COASTLINE } from './coastline';
-import { project, type Point } from './projection';
 
 // The coastline lacks Sha Chau, the Brothers, the Ninepins and Waglan, so they are drawn as dots.
 const ISLETS = [

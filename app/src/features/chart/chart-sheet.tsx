@@ -1,10 +1,10 @@
-import { memo, useMemo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import type { Size } from '../../components/measured';
+import { memo, useMemo } from 'react';
 import { FONT_FAMILY } from '../../config/theme';
+import { useChartColours } from '../../hooks/use-chart-colours';
 import { useLanguage } from '../../hooks/use-language';
-import { CHART_BOX, type Box, type Camera } from './camera';
-import { useChartColours } from './chart-colours';
+import { CHART_BOX, type Box, type Camera } from '../../models/chart/camera';
+import type { Size } from '../../models/chart/projection';
 import { LABEL_SIZE, layOutLabels, overlaps, type ChartLabel } from './chart-labels';
 import { chartPaths } from './chart-paths';
 

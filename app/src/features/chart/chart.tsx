@@ -2,22 +2,27 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Measured, type Size } from '../../components/measured';
+import { Measured } from '../../components/measured';
 import { ZoomButtons } from '../../components/zoom-buttons';
+import { useChartColours } from '../../hooks/use-chart-colours';
+import { limitsFor, MAX_SCALE, openingCamera, toScreen } from '../../models/chart/camera';
+import {
+  type Size,
+  getHandAccuracyM,
+  METRES_PER_UNIT,
+  project,
+  unproject,
+  type Point,
+} from '../../models/chart/projection';
 import type { MapSurfaceProps } from '../../services/map/map-surface';
-import { limitsFor, MAX_SCALE, openingCamera, toScreen } from './camera';
-import { useChartColours } from './chart-colours';
 import { ChartMargin } from './chart-margin';
 import { ChartMarkers } from './chart-markers';
 import { ChartPin } from './chart-pin';
 import { ChartSheet } from './chart-sheet';
-import { handAccuracyM } from './hand-accuracy';
 import type { MarkerGroup } from './marker-groups';
 import { MovingSheet } from './moving-sheet';
-import { METRES_PER_UNIT, project, unproject, type Point } from './projection';
 import { useChartCamera } from './use-chart-camera';
 import { useChartGestures } from './use-chart-gestures';
-import { wheelZoom } from './wheel-zoom';
 
 const COASTLINE_ERROR_M = 400;
 const EDGE_DP = 48;
@@ -49,7 +54,7 @@ function SizedChart({
     jumpTo(isInView(point, EDGE_DP) ? live.get() : { ...point, scale });
     onPlace?.({
       ...unproject(point),
-      accuracyM: handAccuracyM(METRES_PER_UNIT / scale, COASTLINE_ERROR_M),
+      accuracyM: getHandAccuracyM(METRES_PER_UNIT / scale, COASTLINE_ERROR_M),
     });
   }
 
@@ -69,7 +74,7 @@ function SizedChart({
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.uncharted }}>
       <GestureDetector gesture={gesture}>
-        <View testID="chart" collapsable={false} style={{ flex: 1 }} {...wheelZoom(camera)}>
+        <View testID="chart" collapsable={false} style={{ flex: 1 }}>
           <View
             accessible
             role="img"

@@ -1,6 +1,6 @@
+import { MAX_SCALE } from '../../models/chart/camera';
+import { project, type Point } from '../../models/chart/projection';
 import type { MapMarker } from '../../services/map/map-surface';
-import { MAX_SCALE } from './camera';
-import { project, type Point } from './projection';
 
 export const MARKER_TARGET_DP = 48;
 

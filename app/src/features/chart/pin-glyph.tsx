@@ -1,5 +1,5 @@
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useChartColours } from './chart-colours';
+import { useChartColours } from '../../hooks/use-chart-colours';
 
 export const PIN_SIZE = { width: 30, height: 40 };
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/icon';
-import type { Spot } from '../position/pin';
+import type { Spot } from '../../models/position/pin';
 import { FullScreenMap } from './full-screen-map';
 import { SeaMap } from './sea-map';
 

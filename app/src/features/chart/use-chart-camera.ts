@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { Size } from '../../components/measured';
-import { within, type Camera, type Limits } from './camera';
+import { within, type Camera, type Limits } from '../../models/chart/camera';
+import type { Size } from '../../models/chart/projection';
 
 export interface ChartCamera {
   size: Size;

@@ -1,10 +1,10 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fromScreen, toScreen, within, zoomedAbout, type Camera } from './camera';
+import { fromScreen, toScreen, within, zoomedAbout, type Camera } from '../../models/chart/camera';
+import type { Point } from '../../models/chart/projection';
 import { OVERHANG_DP } from './moving-sheet';
 import { PIN_SIZE } from './pin-glyph';
-import type { Point } from './projection';
 import type { ChartCamera } from './use-chart-camera';
 
 const TAP_SLOP_DP = 10;

@@ -1,7 +1,7 @@
 import { useSegments } from 'expo-router';
 import { useState } from 'react';
-import type { Reports } from '../outbox/reports';
-import { useReportsReading } from '../outbox/use-reports-reading';
+import type { Reports } from '../../engine/reports/reports';
+import { useReportsReading } from '../../queries/own-reports';
 import { AdoptSheet } from './adopt-sheet';
 
 const awaitingOwner = (reports: Reports) => reports.awaitingOwner();

@@ -8,9 +8,9 @@ import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { useLanguage } from '../../hooks/use-language';
-import { useSession } from '../../hooks/use-session';
+import { statusOf, type LocalReport } from '../../models/report/stored-report';
 import { useEngine } from '../../providers/services';
-import { statusOf, type LocalReport } from '../outbox/local-report';
+import { useSession } from '../../queries/session';
 import { StatusTile } from '../report-view/status-tile';
 import { useTimeWords } from '../report-view/use-time-words';
 

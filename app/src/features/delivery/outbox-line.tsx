@@ -10,9 +10,9 @@ import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TONES } from '../../components/tones';
 import { useAnnouncement } from '../../hooks/use-announcement';
-import { useSession } from '../../hooks/use-session';
+import { getSenderId } from '../../models/session-state';
 import { useDevice, useEngine } from '../../providers/services';
-import { senderOf } from '../account/account-state';
+import { useSession } from '../../queries/session';
 import { outboxNewsOf, type OutboxNews } from './outbox-news';
 
 // On a good link all is sent within this, and the screen need not jump.
@@ -26,7 +26,7 @@ const ICONS: Partial<Record<OutboxNews['why'], IconName>> = {
 
 /** Says, above every screen, what has not gone and why. */
 export function OutboxLine() {
-  const canSend = senderOf(useSession()) !== null;
+  const canSend = getSenderId(useSession()) !== null;
   const news = useStore(
     useEngine().outbox,
     useShallow((summary) => outboxNewsOf(summary, canSend)),

@@ -1,6 +1,6 @@
 import type { Tone } from '../../components/tones';
-import type { Trouble } from '../outbox/job';
-import type { OutboxSummary } from '../outbox/outbox-summary';
+import type { OutboxSummary } from '../../engine/queue/outbox-summary';
+import type { Trouble } from '../../models/report/job';
 
 const MOST_PRESSING_FIRST = ['unsent', 'refused', 'notices', 'photosLeft', 'deletions'] as const;
 

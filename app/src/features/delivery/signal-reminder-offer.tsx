@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/button';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { useEngine } from '../../providers/services';
+import { useNotificationPermission } from '../../queries/notification-permission';
 
 /** The reminder to sign in is a notification, and a reporter has had no other reason to allow those. */
 export function SignalReminderOffer() {

@@ -1,7 +1,7 @@
 import { ACTIVITIES, type Activity } from '@tidecall/core/reports/vocabulary';
 import { hongKongClock } from '@tidecall/core/time';
 import { z } from 'zod';
-import type { Engine } from '../../services/open-engine';
+import type { Engine } from '../../engine/create-engine';
 
 const DAYS_ACTIVITY = {
   key: 'days-activity',

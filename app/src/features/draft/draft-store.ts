@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Reports, SubmitResult } from '../../engine/reports/reports';
+import { coalesce } from '../../lib/coalesce';
+import type { UpdateForm, ReportForm } from '../../models/form/report-form';
+import type { ReportIdentity } from '../../models/report/stored-report';
 import { isStorageFull } from '../../services/files/storage-full';
-import { coalesce } from '../outbox/coalesce';
-import type { ReportIdentity } from '../outbox/local-report';
-import type { Reports, SubmitResult } from '../outbox/reports';
-import type { UpdateForm } from '../position/use-pin-events';
-import type { ReportForm } from './report-form';
 
 export interface OpenedDraft {
   identity: ReportIdentity;

@@ -1,10 +1,10 @@
 import type { Species } from '@tidecall/core/content/schemas';
 import type { Status } from '@tidecall/core/reports/vocabulary';
-import type { Engine } from '../../services/open-engine';
+import type { Engine } from '../../engine/create-engine';
+import { newForm, withSpecies } from '../../models/form/form-changes';
+import type { ReportForm } from '../../models/form/report-form';
 import { recallActivity } from './days-activity';
 import type { OpenedDraft } from './draft-store';
-import { newForm, withSpecies } from './form-changes';
-import type { ReportForm } from './report-form';
 
 function withProfileContact(form: ReportForm, { session }: Engine): ReportForm {
   const { user } = session.getState();

@@ -2,7 +2,7 @@ import { STATUSES } from '@tidecall/core/reports/vocabulary';
 import { useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice, useEngine } from '../../providers/services';
-import { useContent } from '../content/use-content';
+import { useContent } from '../../queries/content';
 import { createDraftStore } from './draft-store';
 import { beginDraft, loadDraft } from './load-draft';
 import type { ReportParams } from './open-report';

@@ -2,7 +2,7 @@ import { chooseContact, type ChosenContact } from '@tidecall/core/content/choose
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { DEFAULT_REGION, regionOf } from '@tidecall/core/position/regions';
 import type { Status } from '@tidecall/core/reports/vocabulary';
-import { useContent } from '../content/use-content';
+import { useContent } from '../../queries/content';
 
 export interface HotlineNeed {
   /** Without one, the line for a live animal. */

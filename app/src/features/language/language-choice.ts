@@ -1,8 +1,8 @@
 import { LANGUAGES, type Language } from '@tidecall/core/language';
 import { z } from 'zod';
+import type { Engine } from '../../engine/create-engine';
 import { i18n } from '../../locales/i18n';
-import type { Engine } from '../../services/open-engine';
-import { senderOf } from '../account/account-state';
+import { getSenderId } from '../../models/session-state';
 
 const CHOICE = {
   key: 'language',
@@ -25,7 +25,7 @@ async function speak({ preferences }: Engine, language: Language, owedTo: string
 /** Brings the phone and the profile to one language. The profile's wins, unless the phone's is the newer choice. */
 export async function matchProfileLanguage(engine: Engine) {
   const state = engine.session.getState();
-  if (!state.user || !senderOf(state)) return;
+  if (!state.user || !getSenderId(state)) return;
   const choice = engine.preferences.get(CHOICE);
   if (choice?.owedTo === state.user.id && choice.language !== state.user.language) {
     await engine.session.updateProfile({ language: choice.language });

@@ -2,7 +2,7 @@ import { formatDecimalDegrees } from '@tidecall/core/position/format';
 import { hongKongClock } from '@tidecall/core/time';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { DraftPhoto } from './draft-photo';
+import type { DraftPhoto } from '../../models/form/report-form';
 import { PhotoViewer } from './photo-viewer';
 import { usePhotoUris } from './use-photo-uri';
 

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ReportForm } from '../draft/report-form';
+import type { ReportForm, UpdateForm } from '../../models/form/report-form';
 import { usePhotoPlacing } from '../position/use-photo-placing';
-import type { UpdateForm } from '../position/use-pin-events';
 import { DraftPhotoViewer } from './draft-photo-viewer';
 import { PhotoTile } from './photo-tile';
 

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Field } from '../../components/field';
 import { useErrorWords } from '../../hooks/use-error-words';
-import type { ReportForm } from '../draft/report-form';
-import type { UpdateForm } from '../position/use-pin-events';
+import type { ReportForm, UpdateForm } from '../../models/form/report-form';
 import { PhotoRow } from './photo-row';
 import { AddTile } from './photo-tile';
 

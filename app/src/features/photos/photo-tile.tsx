@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { usePalette } from '../../hooks/use-palette';
-import type { DraftPhoto } from './draft-photo';
+import type { DraftPhoto } from '../../models/form/report-form';
 import { usePhotoUri } from './use-photo-uri';
 
 const TILE = 'h-15 w-14 max-w-15 grow items-center justify-center overflow-hidden rounded-xl';

@@ -1,5 +1,4 @@
-import type { Size } from '../../components/measured';
-import type { Point } from '../chart/projection';
+import type { Size, Point } from '../../models/chart/projection';
 
 /** How far a photo is enlarged, and where its middle lies from the frame's. */
 interface PhotoView extends Point {

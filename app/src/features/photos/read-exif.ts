@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
+import { isRealPlace, type Spot } from '../../models/position/pin';
 import type { Exif } from '../../services/photo-library/photo-library';
-import { isRealPlace, type Spot } from '../position/pin';
 
 const DATE_TIME = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 const OFFSET = /^[+-](0\d|1[0-4]):[0-5]\d$/;

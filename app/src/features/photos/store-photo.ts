@@ -1,8 +1,8 @@
 import { PHOTO_LONG_EDGE_PX, PREVIEW_LONG_EDGE_PX } from '@tidecall/core/reports/limits';
+import type { DraftPhoto } from '../../models/form/report-form';
 import type { PhotoFiles } from '../../services/files/photo-files';
 import type { PhotoResizer } from '../../services/photo-resizer/photo-resizer';
 import type { Random } from '../../services/random/random';
-import type { DraftPhoto } from './draft-photo';
 
 export type StoredPhoto = Omit<DraftPhoto, 'takenAt' | 'lat' | 'lng' | 'locationEstimated'>;
 

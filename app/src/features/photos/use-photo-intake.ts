@@ -1,13 +1,12 @@
 import { FAST_CLOCK_ALLOWANCE_MS, MAX_PHOTOS } from '@tidecall/core/reports/limits';
 import { Mutex } from 'async-mutex';
 import { useState } from 'react';
+import type { ReportForm, UpdateForm } from '../../models/form/report-form';
+import type { PhotoEvidence } from '../../models/position/pin-evidence';
 import { useDevice, useEngine } from '../../providers/services';
 import { isStorageFull } from '../../services/files/storage-full';
 import type { PickedPhoto } from '../../services/photo-library/photo-library';
-import type { ReportForm } from '../draft/report-form';
-import type { PhotoEvidence } from '../position/pin-evidence';
 import { usePhotoPlacing } from '../position/use-photo-placing';
-import type { UpdateForm } from '../position/use-pin-events';
 import { readGps, readTakenAt } from './read-exif';
 import { storePhoto } from './store-photo';
 import type { WithheldGps } from './withheld-gps-notice';

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
+import type { ReportForm, UpdateForm } from '../../models/form/report-form';
+import { isRealPlace } from '../../models/position/pin';
 import { showToast } from '../../stores/toast';
-import type { ReportForm } from '../draft/report-form';
-import { isRealPlace } from '../position/pin';
 import { usePhotoPlacing } from '../position/use-photo-placing';
-import type { UpdateForm } from '../position/use-pin-events';
 
 export interface WithheldGps {
   fileName: string;

@@ -1,11 +1,11 @@
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Image, type ImageSource } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Size } from '../../components/measured';
 import { ZoomButtons } from '../../components/zoom-buttons';
+import type { Size } from '../../models/chart/projection';
 import { MAX_ZOOM, WHOLE_PHOTO, fittedSize, panned, zoomed } from './photo-view';
 
 interface Props {

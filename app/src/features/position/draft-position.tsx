@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/text';
-import type { ReportForm } from '../draft/report-form';
-import { proposalOf } from './pin-rules';
+import type { ReportForm } from '../../models/form/report-form';
+import { proposalOf } from '../../models/position/pin-rules';
 import { PositionReadout } from './position-readout';
 import { SearchNotice } from './search-notice';
 

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@tidecall/core/time';
-import type { Fix, Locator } from '../../services/locator/locator';
+import type { Fix } from '../../models/position/pin';
+import type { Locator } from '../../services/locator/locator';
 
 const RETRY_MS = 5 * SECOND_MS;
 const IN_STEP_MS = 400;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
-import { pinAt, type Pin } from './pin';
+import { pinAt, type Pin } from '../../models/position/pin';
 import { PinEcho } from './pin-echo';
 import { SearchNotice } from './search-notice';
 import { useFixes } from './use-fixes';

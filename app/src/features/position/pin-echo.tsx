@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import type { Spot } from '../../models/position/pin';
 import { Chart } from '../chart/chart';
-import type { Spot } from './pin';
 import { PositionReadout } from './position-readout';
 
 /** Shows a position back, in words and on the chart, before it is taken. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
+import { isVague, pinAt, type Pin, type Spot } from '../../models/position/pin';
 import { FullScreenMap } from '../chart/full-screen-map';
-import { isVague, pinAt, type Pin, type Spot } from './pin';
 import { PositionReadout } from './position-readout';
 
 interface Props {

@@ -3,8 +3,8 @@ import { regionOf } from '@tidecall/core/position/regions';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
+import { isRough, type Pin } from '../../models/position/pin';
 import { useDevice } from '../../providers/services';
-import { isRough, type Pin } from './pin';
 import { useLocationAccess } from './use-location-access';
 
 function RoughFixNotice() {

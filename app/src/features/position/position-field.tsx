@@ -5,18 +5,23 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Notice } from '../../components/notice';
 import { Heading } from '../../components/text';
+import type { ReportForm, UpdateForm } from '../../models/form/report-form';
+import type { Pin } from '../../models/position/pin';
+import {
+  candidatesOf,
+  isSamePlace,
+  proposalOf,
+  type Proposal,
+} from '../../models/position/pin-rules';
 import { SeaMapPreview } from '../chart/sea-map-preview';
-import type { ReportForm } from '../draft/report-form';
 import { HereNowSheet } from './here-now-sheet';
-import type { Pin } from './pin';
 import { PinPicker } from './pin-picker';
-import { candidatesOf, isSamePlace, proposalOf, type Proposal } from './pin-rules';
 import { PinWarnings } from './pin-warnings';
 import { PositionReadout } from './position-readout';
 import { SearchNotice } from './search-notice';
 import { TypedPositionSheet } from './typed-position-sheet';
 import { useLocationAccess } from './use-location-access';
-import { usePinEvents, type UpdateForm } from './use-pin-events';
+import { usePinEvents } from './use-pin-events';
 
 /** The Details form's card for where the animal was. */
 export function PositionField({ form, updateForm }: { form: ReportForm; updateForm: UpdateForm }) {

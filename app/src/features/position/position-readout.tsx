@@ -6,8 +6,8 @@ import { Badge } from '../../components/badge';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useLanguage } from '../../hooks/use-language';
-import { lengthWords } from './length-words';
-import type { Pin, Spot } from './pin';
+import { lengthWords } from '../../locales/length-words';
+import type { Pin, Spot } from '../../models/position/pin';
 
 interface Props {
   position: Spot & Partial<Pick<Pin, 'source'>>;

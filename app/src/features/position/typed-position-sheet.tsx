@@ -7,7 +7,7 @@ import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Sheet } from '../../components/sheet';
 import { TextField } from '../../components/text-field';
-import { isVague, pinAt, type Pin } from './pin';
+import { isVague, pinAt, type Pin } from '../../models/position/pin';
 import { PinEcho } from './pin-echo';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@tidecall/core/time';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppActive } from '../../hooks/use-app-active';
+import { isCurrent } from '../../models/position/fix-rules';
+import type { Fix } from '../../models/position/pin';
 import { useDevice } from '../../providers/services';
-import type { Fix } from '../../services/locator/locator';
-import { isCurrent } from './fix-rules';
 import { followFixes } from './follow-fixes';
 import { noteLocatorFailed, refreshLocationAccess, useLocationAccess } from './use-location-access';
 

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
+import type { ReportForm } from '../../models/form/report-form';
+import { fixAtShutter } from '../../models/position/fix-rules';
+import type { Fix } from '../../models/position/pin';
+import { withPhotoChange, type PhotoChange } from '../../models/position/pin-changes';
 import { useDevice } from '../../providers/services';
-import type { Fix } from '../../services/locator/locator';
-import type { ReportForm } from '../draft/report-form';
-import { fixAtShutter } from './fix-rules';
-import { withPhotoChange, type PhotoChange } from './pin-changes';
 import { useFixes } from './use-fixes';
 import { isLocationAllowed } from './use-location-access';
 

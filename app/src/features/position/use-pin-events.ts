@@ -1,8 +1,6 @@
+import type { UpdateForm } from '../../models/form/report-form';
+import { withPinEvent, type PinEvent } from '../../models/position/pin-changes';
 import { useDevice } from '../../providers/services';
-import type { ReportForm } from '../draft/report-form';
-import { withPinEvent, type PinEvent } from './pin-changes';
-
-export type UpdateForm = (change: (form: ReportForm) => ReportForm) => void;
 
 export function usePinEvents(updateForm: UpdateForm): (event: PinEvent) => void {
   const { random } = useDevice();

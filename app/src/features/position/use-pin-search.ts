@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { ReportForm } from '../draft/report-form';
-import { searchEndsAt } from './fix-rules';
+import type { ReportForm, UpdateForm } from '../../models/form/report-form';
+import { searchEndsAt } from '../../models/position/fix-rules';
 import { useFixes } from './use-fixes';
 import { useHasPassed } from './use-has-passed';
-import { usePinEvents, type UpdateForm } from './use-pin-events';
+import { usePinEvents } from './use-pin-events';
 
 function getSearchDeadline(form: ReportForm): number {
   if (form.pin?.confirmed || form.pin?.source === 'photo') return 0;

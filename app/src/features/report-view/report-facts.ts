@@ -1,8 +1,8 @@
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
-import type { ReportForm } from '../draft/report-form';
-import type { StoredReport } from '../outbox/local-report';
-import type { Spot } from '../position/pin';
+import type { ReportForm } from '../../models/form/report-form';
+import type { Spot } from '../../models/position/pin';
+import type { StoredReport } from '../../models/report/stored-report';
 
 /** What a report says, whether it is a record or a half-filled draft. */
 export interface ReportFacts extends Omit<ReportForm, 'gear' | 'pin' | 'pinEvidence' | 'photos'> {

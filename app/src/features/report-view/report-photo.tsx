@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/badge';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
-import { usePhotoSources, type ShownPhoto } from './use-photo-sources';
+import { usePhotoSources, type ShownPhoto } from '../../queries/photo-sources';
 
 const ICONS = {
   shown: 'image-outline',

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePhotoSources, type ShownPhoto } from '../../queries/photo-sources';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { ReportPhoto } from './report-photo';
-import { usePhotoSources, type ShownPhoto } from './use-photo-sources';
 
 interface ViewerProps {
   photos: ShownPhoto[];

@@ -4,7 +4,7 @@ import { GROUP_NAMES, STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/use-language';
-import { useContent } from '../content/use-content';
+import { useContent } from '../../queries/content';
 import type { ReportFacts } from './report-facts';
 
 /** Words for what was seen, and where. */

@@ -8,8 +8,8 @@ import { Text } from '../../components/text';
 import { AccountField } from '../../features/account/account-field';
 import { useAccountForm } from '../../features/account/use-account-form';
 import { CallNowButton } from '../../features/hotline/hotline-card';
-import { useSession } from '../../hooks/use-session';
 import { useEngine } from '../../providers/services';
+import { useSession } from '../../queries/session';
 import { AuthFrame } from './auth-frame';
 import { useSignInErrand, type SignInErrand } from './use-sign-in-errand';
 

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEngine } from '../../providers/services';
-import { useLocalReport } from '../../features/outbox/use-local-report';
+import { useLocalReport } from '../../queries/own-reports';
 
 /** What the person came to sign in for: a report that waits to be sent, or nothing in particular. */
 export function useSignInErrand() {

@@ -10,7 +10,7 @@ import { Chip } from '../../components/chip';
 import { EmptyState } from '../../components/empty-state';
 import { Screen } from '../../components/screen';
 import { SearchBox } from '../../components/search-box';
-import { useContent } from '../../features/content/use-content';
+import { useContent } from '../../queries/content';
 import { SpeciesCard } from './species-card';
 
 const renderCard = ({ item }: { item: Species }) => (

@@ -5,8 +5,8 @@ import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/confirm-sheet';
-import type { LocalReport } from '../../features/outbox/local-report';
 import { useErrorWords } from '../../hooks/use-error-words';
+import type { LocalReport } from '../../models/report/stored-report';
 import { useEngine } from '../../providers/services';
 
 function outcomeWords({ server, outgoing }: LocalReport, t: TFunction) {

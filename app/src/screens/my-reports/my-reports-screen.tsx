@@ -5,21 +5,20 @@ import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Screen } from '../../components/screen';
 import { Spinner } from '../../components/spinner';
-import { senderOf } from '../../features/account/account-state';
-import type { LocalReport } from '../../features/outbox/local-report';
-import { useReportList } from '../../features/outbox/use-report-list';
 import { LoadFailure } from '../../features/report-view/load-failure';
 import { ReportList } from '../../features/report-view/report-list';
 import { StaleNotice } from '../../features/report-view/stale-notice';
-import { useSession } from '../../hooks/use-session';
+import type { LocalReport } from '../../models/report/stored-report';
+import { getSenderId } from '../../models/session-state';
+import { useReportList, useListRefresh } from '../../queries/own-reports';
+import { useSession } from '../../queries/session';
 import { OwnReportCard } from './own-report-card';
-import { useListRefresh } from './use-list-refresh';
 
 const renderCard = ({ item }: { item: LocalReport }) => <OwnReportCard report={item} />;
 
 function NoReports({ refresh }: { refresh: ReturnType<typeof useListRefresh> }) {
   const { t } = useTranslation();
-  const isSignedIn = senderOf(useSession()) !== null;
+  const isSignedIn = getSenderId(useSession()) !== null;
   if (refresh.error) return <LoadFailure error={refresh.error} retry={refresh.refreshAll} />;
   if (refresh.isLoading) return <Spinner />;
   return (

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
-import { hasUnsubmittedEdits, type LocalReport } from '../../features/outbox/local-report';
 import { ReportCard } from '../../features/report-view/report-card';
 import { factsOfLocal } from '../../features/report-view/report-facts';
 import { StateBadge } from '../../features/report-view/state-badge';
-import { useSession } from '../../hooks/use-session';
+import { hasUnsubmittedEdits, type LocalReport } from '../../models/report/stored-report';
+import { useSession } from '../../queries/session';
 import { standingOf } from './standing-of';
 
 export function OwnReportCard({ report }: { report: LocalReport }) {

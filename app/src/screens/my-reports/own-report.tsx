@@ -6,16 +6,10 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { goBack } from '../../components/go-back';
 import { Screen, ScreenScroll } from '../../components/screen';
+import { DeliveryCard } from '../../features/delivery/delivery-card';
 import { editReport } from '../../features/draft/open-report';
 import { CallFooter } from '../../features/hotline/call-footer';
 import { HotlineDetails } from '../../features/hotline/hotline-card';
-import { photoDeliveriesOf } from '../../features/outbox/delivery';
-import { DeliveryCard } from '../../features/outbox/delivery-card';
-import {
-  hasUnsubmittedEdits,
-  isEditable,
-  type LocalReport,
-} from '../../features/outbox/local-report';
 import { ReportDetails } from '../../features/report-view/report-details';
 import { factsOfForm, factsOfLocal, factsOfRecord } from '../../features/report-view/report-facts';
 import { ReportHeading } from '../../features/report-view/report-heading';
@@ -23,8 +17,14 @@ import { ReportHistory } from '../../features/report-view/report-history';
 import { ReportPhotos } from '../../features/report-view/report-photos';
 import { ReportPlace } from '../../features/report-view/report-place';
 import { useAppActive } from '../../hooks/use-app-active';
-import { useSession } from '../../hooks/use-session';
+import {
+  hasUnsubmittedEdits,
+  isEditable,
+  type LocalReport,
+} from '../../models/report/stored-report';
+import { photoDeliveriesOf } from '../../models/report/sync-status';
 import { useEngine } from '../../providers/services';
+import { useSession } from '../../queries/session';
 import { DeleteSheet } from './delete-sheet';
 import { PendingEdit } from './pending-edit';
 import { standingOf } from './standing-of';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Notice } from '../../components/notice';
-import { isEditable, type LocalReport } from '../../features/outbox/local-report';
 import { useErrorWords } from '../../hooks/use-error-words';
+import { isEditable, type LocalReport } from '../../models/report/stored-report';
 import { useEngine } from '../../providers/services';
 
 /** For changes that were made in the form and never submitted. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Spinner } from '../../components/spinner';
-import { useLiveReport } from '../../features/outbox/use-live-report';
 import { BlankReportPage } from '../../features/report-view/blank-report-page';
+import { useLiveReport } from '../../queries/own-reports';
 import { showToast } from '../../stores/toast';
 import { OwnReport } from './own-report';
 

@@ -1,7 +1,7 @@
-import type { SessionState } from '../../features/account/account-state';
-import { deliveryOf, stateOf } from '../../features/outbox/delivery';
-import type { LocalReport } from '../../features/outbox/local-report';
 import type { Standing } from '../../features/report-view/state-badge';
+import type { LocalReport } from '../../models/report/stored-report';
+import { deliveryOf, stateOf } from '../../models/report/sync-status';
+import type { SessionState } from '../../models/session-state';
 
 /** The state, except that a report which the server lacks says why. */
 export function standingOf(report: LocalReport, session: SessionState): Standing {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/card';
 import { Heading } from '../../components/text';
-import { photoDeliveriesOf } from '../../features/outbox/delivery';
-import type { LocalReport } from '../../features/outbox/local-report';
 import { ReportPhotos } from '../../features/report-view/report-photos';
+import type { LocalReport } from '../../models/report/stored-report';
+import { photoDeliveriesOf } from '../../models/report/sync-status';
 
 /** Shows the photos that a late edit added, which the server's record does not list. */
 export function UnsentPhotos({ report }: { report: LocalReport }) {

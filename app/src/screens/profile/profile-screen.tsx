@@ -7,7 +7,7 @@ import { ListRow } from '../../components/list-row';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { Heading, Text } from '../../components/text';
 import { LanguagePicker } from '../../features/language/language-picker';
-import { useSession } from '../../hooks/use-session';
+import { useSession } from '../../queries/session';
 import { AccountId } from './account-id';
 import { IdentityCard } from './identity-card';
 import { DeleteAccountRow, SignOutRow } from './leaving-rows';

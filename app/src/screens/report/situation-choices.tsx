@@ -11,9 +11,9 @@ import { View } from 'react-native';
 import { GroupDrawing } from '../../art/group-drawing';
 import { ChoiceGroup } from '../../components/choice-group';
 import { Icon } from '../../components/icon';
-import { withGroup, withSetting } from '../../features/draft/form-changes';
 import { useDraft } from '../../features/draft/use-draft';
 import { useLanguage } from '../../hooks/use-language';
+import { withGroup, withSetting } from '../../models/form/form-changes';
 
 const SETTING_ICONS = { shore: 'footsteps', sea: 'water' } as const;
 

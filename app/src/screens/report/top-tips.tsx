@@ -1,7 +1,7 @@
 import { topTips, type Situation } from '@tidecall/core/content/top-tips';
 import { Card } from '../../components/card';
 import { TipList } from '../../features/content/tip-list';
-import { useContent } from '../../features/content/use-content';
+import { useContent } from '../../queries/content';
 
 export function TopTips({ situation }: { situation: Situation }) {
   const { dos, donts } = topTips(useContent().tips, situation);

@@ -4,9 +4,9 @@ import { EmptyState } from '../../components/empty-state';
 import { Notice } from '../../components/notice';
 import { Spinner } from '../../components/spinner';
 import { LoadFailure } from '../../features/report-view/load-failure';
+import type { ReviewListing } from '../../queries/review';
 import type { CodeReading } from './read-ref-code';
 import { presetOf, type ReviewFilter } from './review-filter';
-import type { ReviewListing } from './use-review-list';
 
 const SCENES = {
   unanswered: 'all-clear',

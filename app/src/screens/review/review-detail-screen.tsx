@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Spinner } from '../../components/spinner';
-import { reviewedReportQuery } from '../../features/alerts/review-queries';
-import { useCanReview } from '../../features/alerts/use-unanswered';
 import { BlankReportPage } from '../../features/report-view/blank-report-page';
-import { useEngine } from '../../providers/services';
-import { failedWith } from '../../services/api/api-error';
 import { LoadFailure } from '../../features/report-view/load-failure';
+import { useEngine } from '../../providers/services';
+import { reviewedReportQuery, useCanReview } from '../../queries/review';
+import { failedWith } from '../../services/api/api-error';
 import { ReviewedReport } from './reviewed-report';
 import { ReviewersOnly } from './reviewers-only';
 

@@ -1,8 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { reportFilterSchema, type ReportFilter } from '@tidecall/core/reports/request-schemas';
 import { STATES, STATUSES } from '@tidecall/core/reports/vocabulary';
-import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import { UNANSWERED } from '../../features/alerts/review-queries';
+import { UNANSWERED } from '../../queries/review';
 import { parseDay, type DayReading } from './parse-day';
 
 const typedDay = z.string().transform((text, context) => {

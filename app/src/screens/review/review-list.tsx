@@ -8,7 +8,7 @@ import { ReportCard } from '../../features/report-view/report-card';
 import { factsOfRecord } from '../../features/report-view/report-facts';
 import { ReportList } from '../../features/report-view/report-list';
 import { StateBadge } from '../../features/report-view/state-badge';
-import type { ReviewListing } from './use-review-list';
+import type { ReviewListing } from '../../queries/review';
 
 const renderCard = ({ item }: { item: Report }) => (
   <ReportCard

@@ -8,7 +8,7 @@ import { SeaMap } from '../../features/chart/sea-map';
 import { factsOfRecord } from '../../features/report-view/report-facts';
 import { useReportWords } from '../../features/report-view/use-report-words';
 import { useErrorWords } from '../../hooks/use-error-words';
-import type { ReviewListing } from './use-review-list';
+import type { ReviewListing } from '../../queries/review';
 
 function MapCaption({ listing }: { listing: ReviewListing }) {
   const { t } = useTranslation();

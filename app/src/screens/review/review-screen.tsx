@@ -7,8 +7,8 @@ import { Screen } from '../../components/screen';
 import { SearchBox } from '../../components/search-box';
 import { markNoticed } from '../../features/alerts/noticed-alerts';
 import { NotificationsWarning } from '../../features/alerts/notifications-warning';
-import { useUnanswered } from '../../features/alerts/use-unanswered';
 import { StaleNotice } from '../../features/report-view/stale-notice';
+import { useUnanswered, useReviewList } from '../../queries/review';
 import { ExportSheet } from './export-sheet';
 import { FilterBar } from './filter-bar';
 import { FilterSheet } from './filter-sheet';
@@ -17,7 +17,6 @@ import { readRefCode, type CodeReading } from './read-ref-code';
 import { PRESETS, toReportFilter, type ReviewFilter } from './review-filter';
 import { ReviewList } from './review-list';
 import { ReviewMap } from './review-map';
-import { useReviewList } from './use-review-list';
 
 /** A code is looked up whatever the filter says. Half a code asks for nothing. */
 function requestOf(filter: ReviewFilter, code: CodeReading | null) {

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
-import { senderOf } from '../../features/account/account-state';
 import { BlankReportPage } from '../../features/report-view/blank-report-page';
-import { useSession } from '../../hooks/use-session';
+import { getSenderId } from '../../models/session-state';
+import { useSession } from '../../queries/session';
 
 export function ReviewersOnly() {
   const { t } = useTranslation();
-  const isSignedIn = senderOf(useSession()) !== null;
+  const isSignedIn = getSenderId(useSession()) !== null;
   return (
     <BlankReportPage>
       {isSignedIn ? (

@@ -4,12 +4,8 @@ import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { stateMoveSchema, type StateMove } from '@tidecall/core/reports/request-schemas';
 import type { Step } from '@tidecall/core/reports/state-machine';
 import { useState } from 'react';
-import {
-  ALL_REVIEW_DATA,
-  checkingRole,
-  reviewedReportQuery,
-} from '../../features/alerts/review-queries';
 import { useDevice, useEngine } from '../../providers/services';
+import { ALL_REVIEW_DATA, checkingRole, reviewedReportQuery } from '../../queries/review';
 import { ApiError } from '../../services/api/api-error';
 
 /** A reviewer's move, from the tap on its button until the report's history holds it. */

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Heading, Text } from '../../components/text';
 import { TipList } from '../../features/content/tip-list';
-import { useContent } from '../../features/content/use-content';
+import { useContent } from '../../queries/content';
 import { animalsOf, inSections, type TipSection } from './tip-sections';
 
 const ICONS: Record<TipSection, IconName> = {

@@ -9,11 +9,11 @@ import { ToastHost } from '../../components/toast-host';
 import { useProfileUpkeep } from '../../features/account/use-profile-upkeep';
 import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in';
 import { AlertsHost } from '../../features/alerts/alerts-host';
-import { useContentUpkeep } from '../../features/content/use-content-upkeep';
+import { useOutboxUpkeep } from '../../features/background/use-outbox-upkeep';
 import { AdoptQuestion } from '../../features/delivery/adopt-question';
 import { OutboxLine } from '../../features/delivery/outbox-line';
-import { useOutboxUpkeep } from '../../features/delivery/use-outbox-upkeep';
 import { usePalette } from '../../hooks/use-palette';
+import { useContentUpkeep } from '../../queries/content';
 
 /** Keeps every screen clear of the status bar and the keyboard, and runs what is app-wide. */
 export function RootLayout() {

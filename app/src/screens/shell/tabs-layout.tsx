@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useUnanswered } from '../../features/alerts/use-unanswered';
 import { useReturnFromPicker } from '../../features/photos/use-return-from-picker';
-import { useSession } from '../../hooks/use-session';
-import { useUnseenCount } from '../my-reports/use-unseen-count';
+import { useUnseenCount } from '../../queries/own-reports';
+import { useUnanswered } from '../../queries/review';
+import { useSession } from '../../queries/session';
 import { TabBar, type TabName } from './tab-bar';
 
 const TABS: TabName[] = ['index', 'guide', 'safety', 'my-reports', 'review', 'profile'];

@@ -1,10 +1,4 @@
-import type { Coordinates } from '@tidecall/core/position/coordinates';
-
-export interface Fix extends Coordinates {
-  accuracyM: number | null;
-  /** When it was measured, in milliseconds since 1970. A phone may hand over a very old one. */
-  at: number;
-}
+import type { Fix } from '../../models/position/pin';
 
 /** `approximate` is granted too, but its fixes are kilometres off. */
 export type LocationPermission = 'unasked' | 'denied' | 'approximate' | 'precise';

@@ -1,7 +1,8 @@
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import type { Fix, LocationPermission, Locator } from './locator';
+import type { Fix } from '../../models/position/pin';
+import type { LocationPermission, Locator } from './locator';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,

@@ -1,7 +1,3 @@
-import type { Coordinates } from '@tidecall/core/position/coordinates';
-import { METRES_IN_A_DEGREE } from '@tidecall/core/position/distance';
-import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import MapView, {
   Circle,
   Marker,
@@ -9,15 +5,18 @@ import MapView, {
   type LatLng,
   type Region,
 } from 'react-native-maps';
+import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { METRES_IN_A_DEGREE } from '@tidecall/core/position/distance';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Measured, type Size } from '../../components/measured';
+import { Measured } from '../../components/measured';
+import { StatusMarker } from '../../components/status-marker';
 import { ZoomButtons } from '../../components/zoom-buttons';
-import { fromScreen, openingCamera } from '../../features/chart/camera';
-import { useChartColours } from '../../features/chart/chart-colours';
-import { handAccuracyM } from '../../features/chart/hand-accuracy';
-import { unproject } from '../../features/chart/projection';
-import { StatusMarker } from '../../features/chart/status-marker';
+import { useChartColours } from '../../hooks/use-chart-colours';
 import { useThemeName } from '../../hooks/use-palette';
+import { fromScreen, openingCamera } from '../../models/chart/camera';
+import { type Size, getHandAccuracyM, unproject } from '../../models/chart/projection';
 import type { MapSurfaceProps } from './map-surface';
 
 // The map is true, but a person picks a spot on it by eye.
@@ -59,7 +58,7 @@ function SizedMap({ size, ...props }: MapSurfaceProps & { size: Size }) {
     onPlace?.({
       lat: latitude,
       lng: longitude,
-      accuracyM: handAccuracyM(metresPerDp, BY_EYE_ERROR_M),
+      accuracyM: getHandAccuracyM(metresPerDp, BY_EYE_ERROR_M),
     });
   }
 

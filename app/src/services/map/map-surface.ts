@@ -1,7 +1,7 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import type { AnimalGroup, Status } from '@tidecall/core/reports/vocabulary';
 import type { ComponentType } from 'react';
-import type { Spot } from '../../features/position/pin';
+import type { Spot } from '../../models/position/pin';
 
 export interface MapMarker extends Coordinates {
   id: string;

@@ -6,17 +6,17 @@ import { Card } from '../../../components/card';
 import { Notice } from '../../../components/notice';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { Text } from '../../../components/text';
+import { DeliveryCard } from '../../../features/delivery/delivery-card';
 import { useDraft } from '../../../features/draft/use-draft';
+import { CallFooter } from '../../../features/hotline/call-footer';
 import { HotlineDetails } from '../../../features/hotline/hotline-card';
-import { DeliveryCard } from '../../../features/outbox/delivery-card';
+import { factsOfLocal } from '../../../features/report-view/report-facts';
 import {
   hasUnsubmittedEdits,
   isEditable,
   type LocalReport,
-} from '../../../features/outbox/local-report';
-import { useLiveReport } from '../../../features/outbox/use-live-report';
-import { factsOfLocal } from '../../../features/report-view/report-facts';
-import { CallFooter } from '../../../features/hotline/call-footer';
+} from '../../../models/report/stored-report';
+import { useLiveReport } from '../../../queries/own-reports';
 import { TopTips } from '../top-tips';
 import { ReportTicket } from './report-ticket';
 

@@ -3,10 +3,10 @@ import { submissionSchema } from '@tidecall/core/reports/request-schemas';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/field';
 import { TextBox } from '../../../components/text-field';
-import { withCountStep } from '../../../features/draft/form-changes';
-import { readCount } from '../../../features/draft/to-submission';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useErrorWords } from '../../../hooks/use-error-words';
+import { withCountStep } from '../../../models/form/form-changes';
+import { readCount } from '../../../models/form/to-submission';
 import { Stepper } from './stepper';
 
 export function CountField({ error: submitError }: { error?: string }) {

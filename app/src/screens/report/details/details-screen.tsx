@@ -5,7 +5,7 @@ import { Button } from '../../../components/button';
 import { goBack } from '../../../components/go-back';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { useDraft } from '../../../features/draft/use-draft';
-import { useLocalReport } from '../../../features/outbox/use-local-report';
+import { useLocalReport } from '../../../queries/own-reports';
 import { SaveFailure } from '../save-failure';
 import { EditNotices } from './edit-notices';
 import { FormFields } from './form-fields';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/notice';
 import { CallNowButton } from '../../../features/hotline/hotline-card';
-import { isEditable, type LocalReport } from '../../../features/outbox/local-report';
+import { isEditable, type LocalReport } from '../../../models/report/stored-report';
 
 /** What someone changing a report that was submitted before needs to know. */
 export function EditNotices({ report }: { report: LocalReport }) {

@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/icon';
 import { SpeciesPicture } from '../../../features/content/species-picture';
-import { useContent } from '../../../features/content/use-content';
-import { withSpecies } from '../../../features/draft/form-changes';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useLanguage } from '../../../hooks/use-language';
+import { withSpecies } from '../../../models/form/form-changes';
+import { useContent } from '../../../queries/content';
 import { PickerField } from './picker-field';
 import { SpeciesSheet } from './species-sheet';
 

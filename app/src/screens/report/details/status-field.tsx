@@ -8,9 +8,9 @@ import { Pressable, View } from 'react-native';
 import { StatusDrawing } from '../../../art/status-drawing';
 import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
-import { withStatus } from '../../../features/draft/form-changes';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useLanguage } from '../../../hooks/use-language';
+import { withStatus } from '../../../models/form/form-changes';
 import { StatusButtons } from '../status-buttons';
 import { StatusFill } from '../status-fill';
 

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Button } from '../../../components/button';
 import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
-import { withTimeSeen } from '../../../features/draft/form-changes';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useAnnouncement } from '../../../hooks/use-announcement';
+import { withTimeSeen } from '../../../models/form/form-changes';
 import { useDevice } from '../../../providers/services';
 import { Stepper } from './stepper';
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { ReportForm } from '../../../features/draft/report-form';
+import type { ReportForm } from '../../../models/form/report-form';
 
 export type FieldName = keyof ReportForm;
 export type FormScroll = ReturnType<typeof useFormScroll>;

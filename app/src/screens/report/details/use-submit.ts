@@ -2,8 +2,8 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { standingProblems, type FormProblems } from '../../../features/draft/to-submission';
 import { useDraft } from '../../../features/draft/use-draft';
+import { standingProblems, type FormProblems } from '../../../models/form/to-submission';
 
 interface Options {
   /** What the server said of the last Submit. */

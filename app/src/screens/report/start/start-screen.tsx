@@ -4,7 +4,7 @@ import { Screen } from '../../../components/screen';
 import { Heading } from '../../../components/text';
 import { startReport } from '../../../features/draft/open-report';
 import { LanguageButton } from '../../../features/language/language-button';
-import { useLatestDraft } from '../../../features/outbox/use-latest-draft';
+import { useLatestDraft } from '../../../queries/own-reports';
 import { StatusButtons } from '../status-buttons';
 import { ReadyCard } from './ready-card';
 import { UnfinishedDraft } from './unfinished-draft';

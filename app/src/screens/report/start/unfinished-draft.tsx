@@ -7,10 +7,10 @@ import { ConfirmSheet } from '../../../components/confirm-sheet';
 import { IconButton } from '../../../components/icon-button';
 import { recallStep } from '../../../features/draft/draft-step';
 import { editReport } from '../../../features/draft/open-report';
-import type { LocalReport } from '../../../features/outbox/local-report';
 import { useTimeWords } from '../../../features/report-view/use-time-words';
 import { useErrorWords } from '../../../hooks/use-error-words';
 import { useLanguage } from '../../../hooks/use-language';
+import type { LocalReport } from '../../../models/report/stored-report';
 import { useEngine } from '../../../providers/services';
 import { OfferCard } from './offer-card';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { senderOf } from '../../../features/account/account-state';
 import { useCameraAccess } from '../../../features/photos/use-camera-access';
 import { useLocationAccess } from '../../../features/position/use-location-access';
-import { useSession } from '../../../hooks/use-session';
+import { getSenderId } from '../../../models/session-state';
+import { useSession } from '../../../queries/session';
 
 export interface ReadyStep {
   name: 'location' | 'camera' | 'account';
@@ -19,7 +19,7 @@ function stateOf(permission: string): ReadyStep['state'] {
 export function useReadiness(): ReadyStep[] {
   const location = useLocationAccess();
   const camera = useCameraAccess();
-  const isSignedIn = senderOf(useSession()) !== null;
+  const isSignedIn = getSenderId(useSession()) !== null;
   if (!location.permission || !camera.permission) return [];
   return [
     { name: 'location', state: stateOf(location.permission), take: () => void location.request() },

@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import { phoneCamera } from '../src/services/camera/phone-camera';
+import { systemClock } from '../src/services/clock/clock';
+import { openPhoneDatabase } from '../src/services/database/phone-database';
+import type { DeviceServices } from '../src/services/device-services';
+import { phoneDialer } from '../src/services/dialer/phone-dialer';
+import { phoneFiles } from '../src/services/files/phone-files';
+import { phoneLocator } from '../src/services/locator/phone-locator';
+import { phoneMap } from '../src/services/map/phone-map';
+import { phoneNetwork } from '../src/services/network/phone-network';
+import { phoneNotifications } from '../src/services/notifications/phone-notifications';
+import { phonePhotoLibrary } from '../src/services/photo-library/phone-photo-library';
+import { phonePhotoResizer } from '../src/services/photo-resizer/phone-photo-resizer';
+import { phoneRandom } from '../src/services/random/phone-random';
+import { phoneSharing } from '../src/services/sharing/phone-sharing';
+import { phoneTokens } from '../src/services/tokens/phone-tokens';
+
+export const phoneServices: DeviceServices = {
+  apiUrl: Constants.expoConfig?.extra?.apiUrl,
+  camera: phoneCamera,
+  clock: systemClock,
+  dialer: phoneDialer,
+  files: phoneFiles,
+  locator: phoneLocator,
+  OnlineMap: phoneMap(),
+  network: phoneNetwork,
+  notifications: phoneNotifications,
+  openDatabase: openPhoneDatabase,
+  photoLibrary: phonePhotoLibrary,
+  photoResizer: phonePhotoResizer,
+  random: phoneRandom,
+  sharing: phoneSharing,
+  tokens: phoneTokens,
+};

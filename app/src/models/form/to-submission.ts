@@ -1,0 +1,74 @@
+import isEqual from 'fast-deep-equal';
+import { fieldProblems, type FieldProblem, type FieldProblems } from '@tidecall/core/errors';
+import { checkObservedAt } from '@tidecall/core/reports/observed-at';
+import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
+import type { Pin } from '../position/pin';
+import { proposalOf } from '../position/pin-rules';
+import type { DraftPhoto, ReportForm } from './report-form';
+
+export type FormProblems = Partial<Record<keyof ReportForm, FieldProblem>>;
+
+type SubmissionReading =
+  { ok: true; submission: Submission } | { ok: false; problems: FormProblems };
+
+interface Context extends Pick<Submission, 'id' | 'refCode' | 'revision'> {
+  now: Date;
+  /** A time that the server already holds does not grow too old. */
+  acceptedObservedAt?: string;
+}
+
+/** The record that a form stands for, or the problem of each field that needs another look. */
+export function toSubmission(form: ReportForm, context: Context): SubmissionReading {
+  const { now, acceptedObservedAt, ...identity } = context;
+  const { pin } = form;
+  const parsed = submissionSchema.safeParse({
+    ...form,
+    ...identity,
+    count: readCount(form.count),
+    lat: pin?.lat,
+    lng: pin?.lng,
+    accuracyM: pin?.accuracyM,
+    locationEstimated: pin?.estimated,
+    photos: form.photos.map((photo) => placed(photo, pin)),
+  });
+  const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.error));
+  // An open "Was the animal here?" question means that the pin is contested.
+  if (proposalOf(form)) problems.pin ??= 'required';
+  const time = checkObservedAt(form.observedAt, now);
+  if (!time.ok && form.observedAt !== acceptedObservedAt) {
+    return { ok: false, problems: { observedAt: time.reason, ...problems } };
+  }
+  if (!parsed.success || problems.pin) return { ok: false, problems };
+  return { ok: true, submission: parsed.data };
+}
+
+/** The form has one pin where the record has four fields. */
+export function toFormProblems(fields: FieldProblems): FormProblems {
+  const { lat, lng, accuracyM, locationEstimated, ...rest } = fields;
+  const pin = lat ?? lng ?? accuracyM ?? locationEstimated;
+  return pin ? { ...rest, pin } : rest;
+}
+
+/** A problem found in `judged` stands until its field is changed. */
+export function standingProblems(
+  problems: FormProblems,
+  judged: ReportForm,
+  form: ReportForm,
+): FormProblems {
+  const fields = Object.keys(problems) as (keyof ReportForm)[];
+  const unchanged = fields.filter((field) => isEqual(form[field], judged[field]));
+  return Object.fromEntries(unchanged.map((field) => [field, problems[field]]));
+}
+
+/** Undefined when nothing is typed, and NaN for anything but a whole number. */
+export function readCount(text: string): number | undefined {
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '') return undefined;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** A photo that never got a position of its own is stamped with the pin's, as an estimate. */
+function placed(photo: DraftPhoto, pin: Pin | null): DraftPhoto {
+  if (photo.lat !== null || !pin) return photo;
+  return { ...photo, lat: pin.lat, lng: pin.lng, locationEstimated: true };
+}

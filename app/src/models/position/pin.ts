@@ -1,0 +1,50 @@
+import type { Coordinates } from '@tidecall/core/position/coordinates';
+
+export interface Spot extends Coordinates {
+  accuracyM: number | null;
+}
+
+export interface Fix extends Spot {
+  /** When it was measured, in milliseconds since 1970. A phone may hand over a very old one. */
+  at: number;
+}
+
+/** Where the animal was, and how that is known. */
+export interface Pin extends Spot {
+  source: 'fix' | 'photo' | 'hand' | 'typed';
+  /** The report's `locationEstimated`: not measured at the animal when it was seen. */
+  estimated: boolean;
+  /** Placed or agreed to by the reporter, so that nothing else may move it. */
+  confirmed: boolean;
+}
+
+// Satellites do better than this, so a wider fix came from masts, Wi-Fi or an approximate permission.
+const ROUGH_FIX_M = 100;
+const VAGUE_M = 1000;
+
+/** False for the 0,0 that a receiver with no fix gives, and for a photo whose GPS was wiped. */
+export function isRealPlace({ lat, lng }: Coordinates): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
+}
+
+export function isRough({ accuracyM }: Spot): boolean {
+  return accuracyM === null || accuracyM > ROUGH_FIX_M;
+}
+
+/** Typed or placed so loosely that a boat could reach the pin and not see the animal. */
+export function isVague({ accuracyM }: Spot): boolean {
+  return accuracyM !== null && accuracyM > VAGUE_M;
+}
+
+export function pinAt(spot: Spot, source: Pin['source']): Pin {
+  const { lat, lng, accuracyM } = spot;
+  const estimated = source === 'hand' || (source === 'fix' && isRough(spot));
+  return {
+    lat,
+    lng,
+    accuracyM,
+    source,
+    estimated,
+    confirmed: source === 'hand' || source === 'typed',
+  };
+}

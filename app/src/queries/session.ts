@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { SessionState } from '../models/session-state';
+import { useEngine } from '../providers/services';
+
+export function useSession(): SessionState {
+  return useStore(useEngine().session);
+}

@@ -1,26 +1,84 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readdirSync } from 'node:fs';
 import typescript from 'typescript-eslint';
 
-const FOLDERS = ['core', 'api', 'app', 'dev', 'test', 'bench'];
+const WORKSPACES = ['core', 'api', 'app', 'dev', 'test', 'bench'];
 
-/** Imports point only this way: dev, test, bench → app, api → core. */
-function mayImportOnlyCore(folder, alsoForbidden = []) {
-  const others = FOLDERS.filter((other) => other !== folder && other !== 'core');
+// Highest first. A layer imports only those after it.
+const LAYERS = ['screens', 'features', 'queries', 'providers', 'engine', 'services', 'models'];
+const SHARED_DIRECTORIES = ['components', 'art', 'hooks', 'stores', 'locales', 'config'];
+
+// The features that other features import, highest first. A total order excludes cycles.
+const IMPORTED_FEATURES = [
+  'updates',
+  'delivery',
+  'report-view',
+  'hotline',
+  'photos',
+  'position',
+  'chart',
+  'draft',
+  'content',
+  'language',
+];
+const FEATURES = [
+  ...readdirSync(`${import.meta.dirname}/app/src/features`).filter(
+    (name) => !IMPORTED_FEATURES.includes(name),
+  ),
+  ...IMPORTED_FEATURES,
+];
+
+const toSourcePath = (directory) => `app/src/${directory}`;
+
+/** Creates zones that forbid each of `directories` to import the ones before it. */
+function createOrderZones(directories, message) {
+  return directories
+    .map((target, index) => ({ target, from: directories.slice(0, index), message }))
+    .slice(1);
+}
+
+const APP_ZONES = [
+  ...createOrderZones(
+    ['app/root', 'app/app', ...[...LAYERS, 'lib'].map(toSourcePath)],
+    'Upward import: see LAYERS in eslint.config.js.',
+  ),
+  ...createOrderZones(
+    FEATURES.map((name) => toSourcePath(`features/${name}`)),
+    'This import could form a cycle between features: see IMPORTED_FEATURES in eslint.config.js.',
+  ),
+  {
+    target: SHARED_DIRECTORIES.map(toSourcePath),
+    from: ['app/root', ...LAYERS.slice(0, LAYERS.indexOf('services')).map(toSourcePath)],
+    message: 'Upward import: shared directories import only services, models and lib.',
+  },
+  {
+    target: ['engine', 'models', 'lib'].map(toSourcePath),
+    from: SHARED_DIRECTORIES.map(toSourcePath),
+    message: 'engine, models and lib run without React, so they import no UI code.',
+  },
+];
+
+/** Imports between workspaces point only this way: dev, test, bench → app, api → core. */
+function restrictImports(workspace, { files = `${workspace}/**`, packages = [], zones = [] } = {}) {
+  const others = WORKSPACES.filter((other) => other !== workspace && other !== 'core');
   return {
-    files: [`${folder}/**`],
+    files: [files],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [...others.map((other) => `@tidecall/${other}`), ...alsoForbidden] },
+        { patterns: [...others.map((other) => `@tidecall/${other}`), ...packages] },
       ],
       'import/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: [{ target: folder, from: others }] },
+        { basePath: import.meta.dirname, zones: [{ target: workspace, from: others }, ...zones] },
       ],
     },
   };
 }
+
+const BROWSER_PACKAGES = ['react-native-web', 'react-dom'];
+const REACT_PACKAGES = ['react', 'react-*', 'expo', 'expo-*', '@tanstack/react-query'];
 
 const NO_SWITCHES = 'Stand-ins are handed in by the entries in dev/, never picked at run time.';
 
@@ -42,9 +100,14 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
-  mayImportOnlyCore('api'),
-  mayImportOnlyCore('app', ['react-native-web', 'react-dom']),
-  mayImportOnlyCore('core'),
+  restrictImports('api'),
+  restrictImports('core'),
+  restrictImports('app', { packages: BROWSER_PACKAGES, zones: APP_ZONES }),
+  restrictImports('app', {
+    files: 'app/src/{engine,models,lib}/**',
+    packages: REACT_PACKAGES,
+    zones: APP_ZONES,
+  }),
   {
     files: ['{app,api,core}/**'],
     rules: {

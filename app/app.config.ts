@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
-import en from './src/locales/en.json';
-import zhHans from './src/locales/zh-Hans.json';
-import zhHant from './src/locales/zh-Hant.json';
+import en from './src/locales/en/shell.json';
+import zhHans from './src/locales/zh-Hans/shell.json';
+import zhHant from './src/locales/zh-Hant/shell.json';
 
 const { env } = process;
 const APP_ID = env.TIDECALL_APP_ID ?? 'hk.tidecall.app';

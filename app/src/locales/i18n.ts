@@ -1,10 +1,10 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getLocales } from 'expo-localization';
-import en from './en.json';
+import en from './en';
 import { languageOfPhone } from './language-of-phone';
-import zhHans from './zh-Hans.json';
-import zhHant from './zh-Hant.json';
+import zhHans from './zh-Hans';
+import zhHant from './zh-Hant';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,0 +1,19 @@
+import account from './account.json';
+import chart from './chart.json';
+import delivery from './delivery.json';
+import flow from './flow.json';
+import guide from './guide.json';
+import position from './position.json';
+import review from './review.json';
+import shell from './shell.json';
+
+export default {
+  ...account,
+  ...chart,
+  ...delivery,
+  ...flow,
+  ...guide,
+  ...position,
+  ...review,
+  ...shell,
+};

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useNetworkState } from 'expo-network';
 import { I18nextProvider } from 'react-i18next';
-import { SeaMap } from '../../features/chart/sea-map';
+import { SeaMap } from './sea-map';
 import { i18n } from '../../locales/i18n';
 import { ServicesContext } from '../../providers/services';
-import { GoogleMap } from './google-map';
+import { GoogleMap } from '../../services/map/google-map';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));

@@ -3,4 +3,5 @@ import { availableParallelism } from 'node:os';
 // Each worker's servers open up to 32 connections, and PostgreSQL's default limit is 100.
 const MAX_WORKER_COUNT = 3;
 
-export const WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
+export const WORKER_COUNT =
+  Number(process.env.TEST_WORKER_COUNT) || Math.min(availableParallelism(), MAX_WORKER_COUNT);

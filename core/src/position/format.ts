@@ -20,3 +20,9 @@ export function formatDecimalDegrees({ lat, lng }: Coordinates): string {
   // The second pass turns "-0.00000" into "0.00000".
   return [lat, lng].map((value) => Number(value.toFixed(5)).toFixed(5)).join(', ');
 }
+
+/** Returns an https link that marks `position` in Google Maps, in its app or in any browser. */
+export function formatMapLink(position: Coordinates): string {
+  const query = encodeURIComponent(formatDecimalDegrees(position).replace(' ', ''));
+  return `https://www.google.com/maps/search/?api=1&query=${query}`;
+}

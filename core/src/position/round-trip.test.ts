@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { metresBetween } from './distance';
-import { formatDecimalDegrees, formatDegreesMinutes } from './format';
+import { formatDecimalDegrees, formatDegreesMinutes, formatMapLink } from './format';
 import { parsePosition } from './parse-position';
 
 const SEEDED = { seed: 1823, numRuns: 300 };
@@ -34,6 +34,7 @@ const SIMPLIFIED = { N: '北纬', S: '南纬', E: '东经', W: '西经' };
 const FORMATS = {
   'our decimal degrees': formatDecimalDegrees,
   'our degrees and minutes': formatDegreesMinutes,
+  'our map link': formatMapLink,
   'longitude first': (position) => formatDegreesMinutes(position).split(' ').reverse().join(' '),
   'full width': (position) => fullWidth(formatDegreesMinutes(position)),
   'decimal commas': both(({ sign, decimal }) => sign + decimal.replace('.', ',')),

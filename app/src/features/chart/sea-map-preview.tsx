@@ -4,26 +4,31 @@ import { View } from 'react-native';
 import { Icon } from '../../components/icon';
 import type { Spot } from '../../models/position/pin';
 import { FullScreenMap } from './full-screen-map';
-import { SeaMap } from './sea-map';
+import { SeaMap, type SeaMapProps } from './sea-map';
 
-interface Props {
+interface Props extends Pick<SeaMapProps, 'track'> {
   pin: Spot | null;
   /** In place of opening the map to look at. */
   onPress?: () => void;
 }
 
 /** A map for a scrolling page. A drag across it scrolls the page, and a tap opens it full screen. */
-export function SeaMapPreview({ pin, onPress }: Props) {
+export function SeaMapPreview({ pin, track, onPress }: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View className="h-52 overflow-hidden rounded-2xl border border-line">
-      <SeaMap pin={pin} onPress={onPress ?? (() => setIsOpen(true))} />
+      <SeaMap pin={pin} track={track} onPress={onPress ?? (() => setIsOpen(true))} />
       <View className="pointer-events-none absolute right-2 top-2 h-10 w-10 items-center justify-center rounded-full border border-edge bg-card">
         <Icon name="expand" size={20} />
       </View>
       {isOpen && (
-        <FullScreenMap title={t('position.title')} pin={pin} onClose={() => setIsOpen(false)} />
+        <FullScreenMap
+          title={t('position.title')}
+          pin={pin}
+          track={track}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </View>
   );

@@ -9,12 +9,16 @@ export interface MapMarker extends Coordinates {
   group: AnimalGroup;
   /** What a screen reader says. */
   label: string;
+  /** Ranks below every open report when a cluster takes the colour of its most urgent member. */
+  isClosed?: boolean;
 }
 
 export interface MapSurfaceProps {
   pin?: Spot | null;
   /** Lets the pin be placed by tap or drag. The spot's accuracy is what that zoom and map allow. */
   onPlace?: (spot: Spot) => void;
+  /** One animal's positions, oldest first. The view opens on all of them. */
+  track?: Coordinates[];
   markers?: MapMarker[];
   onMarkerPress?: (id: string) => void;
   /** A picture that follows the pin and takes no gestures. */

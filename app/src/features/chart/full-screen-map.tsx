@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { FullScreen } from '../../components/full-screen';
 import { SeaMap, type SeaMapProps } from './sea-map';
 
-interface Props extends Pick<SeaMapProps, 'pin' | 'track' | 'onPlace'> {
+interface Props extends Pick<SeaMapProps, 'pin' | 'tracks' | 'onPlace'> {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
 }
 
-export function FullScreenMap({ pin, track, onPlace, ...page }: Props) {
+export function FullScreenMap({ pin, tracks, onPlace, ...page }: Props) {
   return (
     <FullScreen {...page}>
-      <SeaMap pin={pin} track={track} onPlace={onPlace} />
+      <SeaMap pin={pin} tracks={tracks} onPlace={onPlace} />
     </FullScreen>
   );
 }

@@ -6,19 +6,19 @@ import type { Spot } from '../../models/position/pin';
 import { FullScreenMap } from './full-screen-map';
 import { SeaMap, type SeaMapProps } from './sea-map';
 
-interface Props extends Pick<SeaMapProps, 'track'> {
+interface Props extends Pick<SeaMapProps, 'tracks'> {
   pin: Spot | null;
   /** In place of opening the map to look at. */
   onPress?: () => void;
 }
 
 /** A map for a scrolling page. A drag across it scrolls the page, and a tap opens it full screen. */
-export function SeaMapPreview({ pin, track, onPress }: Props) {
+export function SeaMapPreview({ pin, tracks, onPress }: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View className="h-52 overflow-hidden rounded-2xl border border-line">
-      <SeaMap pin={pin} track={track} onPress={onPress ?? (() => setIsOpen(true))} />
+      <SeaMap pin={pin} tracks={tracks} onPress={onPress ?? (() => setIsOpen(true))} />
       <View className="pointer-events-none absolute right-2 top-2 h-10 w-10 items-center justify-center rounded-full border border-edge bg-card">
         <Icon name="expand" size={20} />
       </View>
@@ -26,7 +26,7 @@ export function SeaMapPreview({ pin, track, onPress }: Props) {
         <FullScreenMap
           title={t('position.title')}
           pin={pin}
-          track={track}
+          tracks={tracks}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -13,12 +13,20 @@ export interface MapMarker extends Coordinates {
   isClosed?: boolean;
 }
 
+/** Where one animal has been. */
+export interface MapTrack {
+  id: string;
+  status: Status;
+  /** Oldest first. */
+  points: Coordinates[];
+}
+
 export interface MapSurfaceProps {
   pin?: Spot | null;
   /** Lets the pin be placed by tap or drag. The spot's accuracy is what that zoom and map allow. */
   onPlace?: (spot: Spot) => void;
-  /** One animal's positions, oldest first. The view opens on all of them. */
-  track?: Coordinates[];
+  /** With `pin`, the view opens on the pin and all of their points. */
+  tracks?: MapTrack[];
   markers?: MapMarker[];
   onMarkerPress?: (id: string) => void;
   /** A picture that follows the pin and takes no gestures. */

@@ -4,13 +4,12 @@ import type { Database } from '../db/database';
 import { redactText, type PersonalDetails } from './redact-text';
 
 export function collectPersonalDetails(
-  user: Pick<User, 'id' | 'displayName' | 'phone' | 'email'>,
+  user: Pick<User, 'displayName' | 'phone'>,
   reports: { contactName: string; contactPhone: string }[],
 ): PersonalDetails {
   return {
     names: [...new Set([user.displayName, ...reports.map(({ contactName }) => contactName)])],
     phones: [...new Set([user.phone, ...reports.map(({ contactPhone }) => contactPhone)])],
-    identifiers: user.email ? [user.id, user.email] : [user.id],
   };
 }
 

@@ -1,27 +1,77 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { redactText } from './redact-text';
 
-const DETAILS = {
-  names: ['Ka Man To', '杜嘉敏'],
-  phones: ['+85291230001', ''],
-  identifiers: ['km@example.org'],
-};
+const DETAILS = { names: ['Chan Tai Man', '陳大文'], phones: ['+85291230001', ''] };
 
 test.each([
-  ['Called Ka Man To', 'Called […] […] […]'],
-  ['Rang +852 9123-0001 twice', 'Rang +852 […] twice'],
-  ['Rang 9123/0001', 'Rang […]'],
-  ['Rang 9123·0001', 'Rang […]'],
-  ['致電９１２３　０００１', '致電[…]'],
-  ['多謝杜嘉敏小姐', '多謝[…]小姐'],
-  ['Mailed KM@Example.org today', 'Mailed […] today'],
+  ['Called Chan Tai Man.', 'Called […].'],
+  ['CHAN Tai-man, or chan taiman', '[…], or […]'],
+  ['Chan, Tai Man is here', '[…] is here'],
+  ['多謝陳大文！（在大澳）', '多謝[…]！（在大澳）'],
+  ['我是Chan Tai Man，陳 大文', '我是[…]，[…]'],
+  ['Rang +852 9123-0001 twice', 'Rang […] twice'],
+  ['Rang (852) 9123 0001', 'Rang […]'],
+  ['Rang me (9123 0001)', 'Rang me ([…])'],
+  ['Rang 9123/0001, 9123·0001 and 91 23 00 01', 'Rang […], […] and […]'],
+  ['致電９１２３　０００１，謝謝！', '致電[…]，謝謝！'],
+  ['My brother is on 6123 4567 or 27654321', 'My brother is on […] or […]'],
+  ['Skipper 138 0013 8000', 'Skipper […]'],
+  ['Call +44 7400 123456 2 hours from now', 'Call […] 2 hours from now'],
+  ['Call 6123 4567 6234 5678', 'Call […] […]'],
+  ['Mail TM.Chan+sea@Example.org.', 'Mail […].'],
+  ['電郵ｔｍ＠ｅｘａｍｐｌｅ．ｏｒｇ。', '電郵[…]。'],
 ])('"%s" becomes "%s"', (text, expected) => {
   expect(redactText(text, DETAILS)).toBe(expected);
 });
 
-test.each(['Taken to Ocean Park, tag 17', '已送往海洋公園，編號１７'])(
-  '"%s" is unchanged',
-  (text) => {
-    expect(redactText(text, DETAILS)).toBe(text);
-  },
-);
+test.each([
+  'at Tai O, a man is guarding it',
+  'Chan Tai Mandarin',
+  '多謝大文！陳先生，編號１７',
+  '9 m long, 1.2 m fin, 3 cuts, 0 gear, seen 00:01',
+  'At 22.24710 113.84020, or 22.24712345, 113.91234567',
+  "22°15.300' 114°10.500', 2215.3000N",
+  'Seen 2027-01-09 14:30, again on 20270110 and 21012027',
+  'Watched 2130-2200 in the 2026-2027 season',
+  'About 2500-3000 mm and 2100-2345kg，重2500-2875公斤',
+  'Chip 985121012345678',
+])('"%s" is unchanged', (text) => {
+  expect(redactText(text, DETAILS)).toBe(text);
+});
+
+test('a one-word name is kept where it is an ordinary word', () => {
+  const details = { names: ['Sandy'], phones: [] };
+  expect(redactText('On a sandy spit. Ask for Sandy', details)).toBe(
+    'On a sandy spit. Ask for […]',
+  );
+});
+
+test('a one-character name is not removed from words', () => {
+  expect(redactText('海豚在海上', { names: ['海'], phones: [] })).toBe('海豚在海上');
+});
+
+test("the reporter's foreign number is removed in its national form", () => {
+  const details = { names: [], phones: ['+447400123456'] };
+  expect(redactText('Ring 07400 123456 today', details)).toBe('Ring […] today');
+});
+
+test('the text around a phone number is kept character for character', () => {
+  const context = fc.stringMatching(/^[d-z，。！（）海豚 ]{0,30}$/);
+  fc.assert(
+    fc.property(context, context, fc.integer({ min: 0, max: 999_999 }), (before, after, suffix) => {
+      const phone = 61_000_000 + suffix;
+      expect(redactText(`${before}${phone}${after}`, DETAILS)).toBe(`${before}[…]${after}`);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('any name is matched as text, never as a pattern', () => {
+  fc.assert(
+    fc.property(fc.string({ maxLength: 60 }), (name) => {
+      expect(redactText('海豚擱淺', { names: [name], phones: [] })).toBe('海豚擱淺');
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,45 +1,117 @@
+import { parsePhone } from '@tidecall/core/phone';
+
 const REDACTION_MARK = '[…]';
-// The last 8 digits identify a phone number with or without its country code.
-const LOCAL_DIGIT_COUNT = 8;
-const DIGIT_SEPARATOR = String.raw`\D*`;
-const HAN_RUN = /\p{Script=Han}+/gu;
-const NON_HAN_WORD = /[^\P{L}\p{Script=Han}]+/gu;
-const IDENTIFIER_TOKEN = /[\w.+'@-]+/g;
 
 export interface PersonalDetails {
   names: string[];
+  /** In E.164. These are removed however their digits are grouped. */
   phones: string[];
-  /** Lower-case e-mail addresses and account ids. */
-  identifiers: string[];
 }
 
-function redactNames(text: string, names: string[]): string {
-  const allNames = names.join(' ').normalize('NFKC').toLowerCase();
-  const nameWords = new Set(allNames.match(NON_HAN_WORD));
-  let redacted = text.replace(NON_HAN_WORD, (word) => {
-    // A two-letter name such as "To" is also a common word, so it counts only when capitalised.
-    const minLength = word === word.toLowerCase() ? 3 : 2;
-    return word.length >= minLength && nameWords.has(word.toLowerCase()) ? REDACTION_MARK : word;
+interface TextRange {
+  start: number;
+  end: number;
+}
+
+const EMAIL = /[a-z\d][\w.+'-]{0,63}@[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}/gi;
+
+const SEPARATOR = String.raw`[ ().\-/·・\u200B-\u2015\u2212]{0,3}`;
+// Neither end of a phone number touches another digit or the other half of a decimal.
+const NUMBER_START = String.raw`(?<!\d\.?)`;
+const NUMBER_END = String.raw`(?!\.?\d)`;
+const INTERNATIONAL_PREFIX = String.raw`(?:\+ ?|001? ?)`;
+const OPEN_BRACKET = String.raw`(?:\((?=[+\d]{1,6}\)))?`;
+const REGIONAL_PREFIX = `(?:${OPEN_BRACKET}${INTERNATIONAL_PREFIX}?(?:85[23]|86)${SEPARATOR})?`;
+
+const INTERNATIONAL_PHONE = new RegExp(
+  String.raw`${NUMBER_START}${OPEN_BRACKET}(?:\+ ?|00)[1-9](?:${SEPARATOR}\d){6,15}`,
+  'g',
+);
+/** Eight digits for Hong Kong and Macau, or a mainland mobile's eleven. */
+const REGIONAL_PHONE = new RegExp(
+  String.raw`${NUMBER_START}${REGIONAL_PREFIX}(?:1[3-9]\d${SEPARATOR}\d|[2-9])\d{3}${SEPARATOR}\d{4}${NUMBER_END}`,
+  'g',
+);
+/** Eight digits that could be dialled, but that a note means as something else. */
+const NON_PHONE_PATTERNS = {
+  date: /^(?:20\d\d[ -]?[01]\d[0-3]\d|[0-3]\d[01]\d20\d\d)/,
+  yearRange: /^20\d\d ?[-–/] ?20\d\d/,
+  timeRange: /^2[0-3][0-5]\d ?[-–] ?[0-2]\d[0-5][05]/,
+  measurement: /^\d{4} ?[-–/.] ?\d{4} ?(?:(?:[kcm]?m|k?g|hrs?|N)\b|[毫厘釐]?米|公[斤里分]|克)/,
+};
+const SUBSCRIBER_DIGIT_COUNT = 8;
+
+/** Folds full-width forms to ASCII. Every index stays valid in the original `text`. */
+function foldWidth(text: string): string {
+  return text.replace(/[\u00A0\u3000\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'));
+}
+
+function findMatches(text: string, pattern: RegExp): TextRange[] {
+  return [...text.matchAll(pattern)].map(({ index, 0: match }) => ({
+    start: index,
+    end: index + match.length,
+  }));
+}
+
+/** A match may run on into the next number of the sentence, so its longest valid prefix counts. */
+function findInternationalPhones(text: string): TextRange[] {
+  return findMatches(text, INTERNATIONAL_PHONE).flatMap(({ start, end }) => {
+    const candidate = text.slice(start, end);
+    const lastGroup = findMatches(candidate, /\d+/g).findLast(
+      (group) => parsePhone(candidate.slice(0, group.end)).ok,
+    );
+    return lastGroup ? { start, end: start + lastGroup.end } : [];
   });
-  // Chinese has no word boundaries, so these match anywhere.
-  for (const name of allNames.match(HAN_RUN) ?? []) {
-    redacted = redacted.replaceAll(name, REDACTION_MARK);
-  }
-  return redacted;
 }
 
-/** Replaces each identifier, phone number and word of a name in `text`, and keeps the rest. */
-export function redactText(text: string, { names, phones, identifiers }: PersonalDetails): string {
-  const normalised = text.normalize('NFKC');
-  let redacted = normalised.replace(IDENTIFIER_TOKEN, (token) =>
-    identifiers.some((identifier) => token.toLowerCase().includes(identifier))
-      ? REDACTION_MARK
-      : token,
+function findRegionalPhones(text: string): TextRange[] {
+  return findMatches(text, REGIONAL_PHONE).filter(
+    ({ start, end }) =>
+      parsePhone(text.slice(start, end)).ok &&
+      !Object.values(NON_PHONE_PATTERNS).some((pattern) => pattern.test(text.slice(start))),
   );
-  for (const phone of phones.filter(Boolean)) {
-    const pattern = [...phone.replace('+', '').slice(-LOCAL_DIGIT_COUNT)].join(DIGIT_SEPARATOR);
-    redacted = redacted.replace(new RegExp(pattern, 'gu'), REDACTION_MARK);
+}
+
+function findKnownPhone(text: string, phone: string): TextRange[] {
+  const digits = [...phone.replace('+', '')];
+  const subscriberDigits = digits.splice(-SUBSCRIBER_DIGIT_COUNT).join(SEPARATOR);
+  const leadingDigits = digits.map((digit) => `(?:0?${digit}${SEPARATOR})?`).join('');
+  const pattern = `(?<!\\d)${leadingDigits}${subscriberDigits}(?!\\d)`;
+  return findMatches(text, new RegExp(pattern, 'g'));
+}
+
+function findWholeName(text: string, name: string): TextRange[] {
+  const parts = foldWidth(name).match(/\p{sc=Han}|(?:(?!\p{sc=Han})[\p{L}\p{M}\d])+/gu) ?? [];
+  // One character identifies nobody, and is part of many words.
+  if (parts.join('').length < 2) return [];
+
+  const separator = String.raw`[\s,.·・'’_-]{0,2}`;
+  const latinBoundary = String.raw`(?:(?<!\p{sc=Latin})|(?!\p{sc=Latin}))`;
+  const pattern = `${latinBoundary}${parts.join(separator)}${latinBoundary}`;
+  return findMatches(text, new RegExp(pattern, 'giu')).filter(
+    // In lower case, a one-word name such as "May" or "Sandy" is an ordinary word.
+    ({ start, end }) =>
+      parts.length > 1 || /\p{Lu}/u.test(text.charAt(start)) || text.slice(start, end) === parts[0],
+  );
+}
+
+/** Replaces phone numbers, e-mail addresses and each of `names` as a whole. All else is unchanged. */
+export function redactText(text: string, { names, phones }: PersonalDetails): string {
+  if (text === '') return text;
+  const foldedText = foldWidth(text);
+  const ranges = [
+    ...findMatches(foldedText, EMAIL),
+    ...findInternationalPhones(foldedText),
+    ...findRegionalPhones(foldedText),
+    ...phones.filter(Boolean).flatMap((phone) => findKnownPhone(foldedText, phone)),
+    ...names.flatMap((name) => findWholeName(foldedText, name)),
+  ].sort((first, second) => first.start - second.start);
+
+  let redactedText = '';
+  let index = 0;
+  for (const { start, end } of ranges) {
+    if (start >= index) redactedText += text.slice(index, start) + REDACTION_MARK;
+    index = Math.max(index, end);
   }
-  redacted = redactNames(redacted, names);
-  return redacted === normalised ? text : redacted;
+  return redactedText + text.slice(index);
 }

@@ -1,10 +1,11 @@
-import type { AuthorisedSource } from '@tidecall/app/src/services/api/tidecall-api';
-
+/** Records what the app passes to other apps. */
 export function createFakeSharing() {
-  const shared: (AuthorisedSource & { fileName: string })[] = [];
+  const phone = { sharedFiles: [], sharedTexts: [], openedPositions: [] };
   return {
-    shared,
-    shareCsv: async (source: AuthorisedSource, fileName: string) =>
-      void shared.push({ ...source, fileName }),
+    phone,
+    shareFile: async (source, baseName, type) =>
+      void phone.sharedFiles.push({ ...source, fileName: `${baseName}.${type}` }),
+    shareText: async (message) => void phone.sharedTexts.push(message),
+    openMapsApp: async ({ lat, lng }) => void phone.openedPositions.push({ lat, lng }),
   };
 }

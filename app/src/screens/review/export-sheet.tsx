@@ -11,8 +11,8 @@ export function ExportSheet({ filter, onClose }: { filter: ReportFilter; onClose
   const { sharing, clock } = useDevice();
   const { mutate, isPending, isError } = useMutation({
     async mutationFn() {
-      const fileName = `tidecall-reports-${hongKongClock(clock.now()).date}.csv`;
-      await sharing.shareCsv(await api.exportSource(filter), fileName);
+      const baseName = `tidecall-reports-${hongKongClock(clock.now()).date}`;
+      await sharing.shareFile(await api.exportSource(filter), baseName, 'csv');
     },
   });
   return (

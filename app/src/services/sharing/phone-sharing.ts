@@ -1,13 +1,32 @@
 import { File, Paths } from 'expo-file-system';
+import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 import type { Sharing } from './sharing';
 
+const FILE_TYPES = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
+};
+
 export const phoneSharing: Sharing = {
-  async shareCsv({ uri, headers }, fileName) {
-    const file = await File.downloadFileAsync(uri, new File(Paths.cache, fileName), {
-      headers,
-      idempotent: true,
-    });
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  async shareFile({ uri, headers }, baseName, type) {
+    const destination = new File(Paths.cache, `${baseName}.${type}`);
+    const file = await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
+    await shareAsync(file.uri, FILE_TYPES[type]);
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async openMapsApp({ lat, lng }, label) {
+    const position = `${lat.toFixed(5)},${lng.toFixed(5)}`;
+    const name = encodeURIComponent(label);
+    await openURL(
+      Platform.OS === 'ios'
+        ? `https://maps.apple.com/?ll=${position}&q=${name}`
+        : `geo:${position}?q=${position}(${name})`,
+    );
   },
 };

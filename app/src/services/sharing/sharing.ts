@@ -1,6 +1,13 @@
+import type { Coordinates } from '@tidecall/core/position/coordinates';
 import type { AuthorisedSource } from '../api/tidecall-api';
 
+export type SharedFileType = 'csv' | 'jpg';
+
+/** Passes data to other apps. */
 export interface Sharing {
-  /** Downloads the whole file, then opens the share sheet. Throws if the download fails. */
-  shareCsv(source: AuthorisedSource, fileName: string): Promise<void>;
+  /** Downloads `source` as `<baseName>.<type>`, then opens the share sheet. Rejects if the download fails. */
+  shareFile(source: AuthorisedSource, baseName: string, type: SharedFileType): Promise<void>;
+  shareText(message: string): Promise<void>;
+  /** Rejects if no installed app shows maps. */
+  openMapsApp(position: Coordinates, label: string): Promise<void>;
 }

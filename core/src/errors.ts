@@ -5,6 +5,7 @@ export const ERROR_STATUS = {
   malformed_request: 400,
   not_signed_in: 401,
   wrong_credentials: 401,
+  account_deleted: 401,
   not_allowed: 403,
   not_found: 404,
   login_taken: 409,
@@ -43,6 +44,9 @@ export const FIELD_PROBLEMS = [
   'password_too_short',
   'taken',
   'code_wrong',
+  'too_many_updates',
+  'link_loop',
+  'lead_closed',
 ] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 export type FieldProblems = Partial<Record<string, FieldProblem>>;

@@ -6,6 +6,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   malformed_request: 'The request could not be read.',
   not_signed_in: 'The token is missing, has expired or was ended.',
   wrong_credentials: 'The login or the password is wrong.',
+  account_deleted: 'The account was deleted.',
   not_allowed: 'Only reviewers may do this.',
   not_found: 'Nothing is here for this account.',
   login_taken: 'Another account has this login.',

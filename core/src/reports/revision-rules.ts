@@ -1,6 +1,7 @@
 import type { Coordinates } from '../position/coordinates';
 import { metresBetween } from '../position/distance';
 import { checkObservedAt } from './observed-at';
+import type { Submission } from './request-schemas';
 import { isAcknowledged } from './state-machine';
 import {
   STORED_LEVELS,
@@ -15,6 +16,7 @@ const REALERT_DISTANCE_M = 500;
 
 export interface StoredRevision {
   revision: number;
+  submissionId: string | null;
   state: State;
   observedAt: string;
   /** Before a fast clock was corrected, so that an edit can tell whether the time changed. */
@@ -22,27 +24,37 @@ export interface StoredRevision {
 }
 
 export type SubmissionPlan =
-  | { action: 'create' | 'revise'; observedAt: string }
+  | { action: 'create' | 'revise'; revision: number; observedAt: string }
   | { action: 'repeat' }
   | { action: 'too_late' }
   | { action: 'bad_time'; reason: 'in_future' | 'too_old' };
 
+type SentRevision = Pick<Submission, 'revision' | 'submissionId' | 'baseRevision' | 'observedAt'>;
+
+/** False for a repeat, and for an edit that was made from any revision but the stored one. */
+function supersedes(sent: SentRevision, stored: StoredRevision): boolean {
+  if (sent.submissionId !== undefined && sent.submissionId === stored.submissionId) return false;
+  if (sent.baseRevision === undefined) return sent.revision > stored.revision;
+  return sent.baseRevision === stored.revision;
+}
+
 /** What `POST /reports` does, given the owner's stored report of that id, if there is one. */
 export function planSubmission(
   stored: StoredRevision | undefined,
-  sent: { revision: number; observedAt: string },
+  sent: SentRevision,
   now: Date,
 ): SubmissionPlan {
+  const revision = Math.max(sent.revision, (stored?.revision ?? 0) + 1);
   if (stored) {
-    if (sent.revision <= stored.revision) return { action: 'repeat' };
+    if (!supersedes(sent, stored)) return { action: 'repeat' };
     if (isAcknowledged(stored.state)) return { action: 'too_late' };
     if ([stored.observedAt, stored.observedAtAsSent].includes(sent.observedAt)) {
-      return { action: 'revise', observedAt: stored.observedAt };
+      return { action: 'revise', revision, observedAt: stored.observedAt };
     }
   }
   const time = checkObservedAt(sent.observedAt, now);
   if (!time.ok) return { action: 'bad_time', reason: time.reason };
-  return { action: stored ? 'revise' : 'create', observedAt: time.observedAt };
+  return { action: stored ? 'revise' : 'create', revision, observedAt: time.observedAt };
 }
 
 /** False for a repeat, and for a preview that arrives after the full photo. */

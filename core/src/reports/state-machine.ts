@@ -33,17 +33,39 @@ export function nextReviewerState(state: State): State | undefined {
   return REVIEWER_MOVES[state];
 }
 
-export type MovePlan =
-  { ok: true; steps: Step[] } | { ok: false; reason: 'illegal' | 'out_of_date' };
+export interface PlannedStep extends Step {
+  /** The step is recorded to keep the history in order, but did not happen. */
+  skipped: boolean;
+}
 
-/** The history entries that a reviewer's move writes, given where the report now stands. */
-export function planReviewerMove(current: State, { from, to }: Step): MovePlan {
-  if (nextReviewerState(from) !== to) return { ok: false, reason: 'illegal' };
-  const lastPhotoJustLanded = from === 'queued' && current === 'submitted';
-  if (current !== from && !lastPhotoJustLanded) return { ok: false, reason: 'out_of_date' };
-  if (current !== 'queued') return { ok: true, steps: [{ from: current, to }] };
-  return {
-    ok: true,
-    steps: [SUBMISSION_STEP, { from: 'submitted', to }],
-  };
+/** Every step from `current` to `target`. Empty if `current` has already reached `target`. */
+export function listStepsBetween(current: State, target: State): Step[] {
+  const steps: Step[] = [];
+  let from = current;
+  for (const to of STATES.slice(STATES.indexOf(current) + 1, STATES.indexOf(target) + 1)) {
+    steps.push({ from, to });
+    from = to;
+  }
+  return steps;
+}
+
+export type MovePlan =
+  { ok: true; steps: PlannedStep[] } | { ok: false; reason: 'illegal' | 'out_of_date' };
+
+/** The history entries that a reviewer's move writes. With an outcome, any state can be closed. */
+export function planReviewerMove(
+  current: State,
+  { from, to }: Step,
+  { hasOutcome } = { hasOutcome: false },
+): MovePlan {
+  const nextState = nextReviewerState(from);
+  const closesEarly = hasOutcome && to === 'closed' && nextState !== undefined;
+  if (nextState !== to && !closesEarly) return { ok: false, reason: 'illegal' };
+  const lastPhotoJustStored = from === 'queued' && current === 'submitted';
+  if (current !== from && !lastPhotoJustStored) return { ok: false, reason: 'out_of_date' };
+  const steps = listStepsBetween(current, to).map((step) => ({
+    ...step,
+    skipped: step.to !== to && step.to !== SUBMISSION_STEP.to,
+  }));
+  return { ok: true, steps };
 }

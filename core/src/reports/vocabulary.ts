@@ -15,6 +15,10 @@ export type Setting = (typeof SETTINGS)[number];
 export const GEARS = ['hook', 'net'] as const;
 export type Gear = (typeof GEARS)[number];
 
+/** What a reporter can say in place of a species: a whale of unknown species, or not in the guide. */
+export const SPECIES_HINTS = ['whale', 'unlisted'] as const;
+export type SpeciesHint = (typeof SPECIES_HINTS)[number];
+
 export const ACTIVITIES = ['fishing', 'diving', 'sailing', 'swimming', 'beach', 'other'] as const;
 export type Activity = (typeof ACTIVITIES)[number];
 
@@ -35,6 +39,20 @@ export type PhotoKind = (typeof PHOTO_KINDS)[number];
 /** The best copy of a photo that the server holds, worst first. */
 export const STORED_LEVELS = ['none', ...PHOTO_KINDS] as const;
 export type StoredLevel = (typeof STORED_LEVELS)[number];
+
+/** What an update says. A `correction` is an edit that came after acknowledgement. */
+export const UPDATE_CHANGES = [
+  'no_change',
+  'weaker',
+  'seems_dead',
+  'swam_off',
+  'moved',
+  'lost_sight',
+  'must_leave',
+  'help_arrived',
+  'correction',
+] as const;
+export type UpdateChange = (typeof UPDATE_CHANGES)[number];
 
 export function isIncident(status: Status): boolean {
   return status !== 'sighting';

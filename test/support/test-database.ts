@@ -1,6 +1,14 @@
-import { randomBytes } from 'node:crypto';
+import { migrate } from '@tidecall/api/server/db/migrate';
+import { MIGRATIONS_DIR } from '@tidecall/api/server/paths';
+import { createHash, randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Pool } from 'pg';
-import { ensureLocalDatabase, onLocalServer } from '../../dev/server/local-database';
+import {
+  ensureLocalDatabase,
+  localDatabaseUrl,
+  onLocalServer,
+} from '../../dev/server/local-database';
 
 const PREFIX = 'tidecall_test_';
 const ABANDONED_AFTER_MS = 3_600_000;
@@ -17,13 +25,42 @@ function dropAbandoned() {
   });
 }
 
+const createDatabaseName = () => `${PREFIX}${Date.now()}_${randomBytes(4).toString('hex')}`;
+
+/** Changes with the migrations, and every hour so that `dropAbandoned` removes old templates. */
+function getTemplateName() {
+  const hash = createHash('sha256');
+  for (const file of readdirSync(MIGRATIONS_DIR)) {
+    hash.update(file).update(readFileSync(join(MIGRATIONS_DIR, file)));
+  }
+  const expiresAt = Math.ceil(Date.now() / ABANDONED_AFTER_MS) * ABANDONED_AFTER_MS;
+  return `${PREFIX}${expiresAt}_${hash.digest('hex').slice(0, 8)}`;
+}
+
+function cloneMigratedTemplate(name: string) {
+  const templateName = getTemplateName();
+  return onLocalServer(async (server) => {
+    await server.query('select pg_advisory_lock(hashtext($1))', [templateName]);
+    const found = await server.query('select from pg_database where datname = $1', [templateName]);
+    if (found.rowCount === 0) {
+      await dropAbandoned();
+      // Renamed last, so that an interrupted migration leaves no partial template.
+      const temporaryName = createDatabaseName();
+      await migrate(await ensureLocalDatabase(temporaryName));
+      await server.query(`alter database ${temporaryName} rename to ${templateName}`);
+    }
+    await server.query('select pg_advisory_unlock_all()');
+    await server.query(`create database ${name} template ${templateName}`);
+    return localDatabaseUrl(name);
+  });
+}
+
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
-/** An empty throw-away database. A server migrates it when it starts. */
-export async function createTestDatabase() {
-  await dropAbandoned();
-  const name = `${PREFIX}${Date.now()}_${randomBytes(4).toString('hex')}`;
-  const url = await ensureLocalDatabase(name);
+/** Creates a throw-away database. With `isMigrated` false it has no tables. */
+export async function createTestDatabase({ isMigrated = true } = {}) {
+  const name = createDatabaseName();
+  const url = await (isMigrated ? cloneMigratedTemplate(name) : ensureLocalDatabase(name));
   const pool = new Pool({ connectionString: url, max: 1 }).on('error', () => undefined);
 
   return {

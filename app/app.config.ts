@@ -1,10 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { version } from '../package.json';
 import en from './src/locales/en/shell.json';
 import zhHans from './src/locales/zh-Hans/shell.json';
 import zhHant from './src/locales/zh-Hant/shell.json';
 
 const { env } = process;
 const APP_ID = env.TIDECALL_APP_ID ?? 'hk.tidecall.app';
+// Google Play's limit for versionCode.
+const MAX_BUILD_NUMBER = 2_100_000_000;
+const BACKGROUND_SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
 const FONT_PACKAGE = '../node_modules/@expo-google-fonts/atkinson-hyperlegible-next';
 const FONTS = ['400Regular', '400Regular_Italic', '700Bold', '800ExtraBold'].map((face) => ({
   path: `${FONT_PACKAGE}/${face}/AtkinsonHyperlegibleNext_${face}.ttf`,
@@ -24,12 +29,41 @@ function apiUrl(): string {
   );
 }
 
+/** The stores refuse a number that they have seen, so the default rises with `version`. */
+function getBuildNumber(): number {
+  const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
+  const value = env.TIDECALL_BUILD_NUMBER?.trim() || major * 1e6 + minor * 1e4 + patch * 100;
+  const buildNumber = Number(value);
+  if (Number.isInteger(buildNumber) && buildNumber >= 1 && buildNumber <= MAX_BUILD_NUMBER) {
+    return buildNumber;
+  }
+  throw new Error(
+    `TIDECALL_BUILD_NUMBER must be an integer from 1 to ${MAX_BUILD_NUMBER} (it is "${value}").`,
+  );
+}
+
+/** react-native-background-actions declares its service with no type, which Android 14 refuses. */
+const withShortServiceType: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    const attributes = {
+      'android:name': BACKGROUND_SERVICE,
+      'android:foregroundServiceType': 'shortService',
+    };
+    const otherServices = application.service?.filter(
+      ({ $ }) => $['android:name'] !== BACKGROUND_SERVICE,
+    );
+    application.service = [...(otherServices ?? []), { $: attributes }];
+    return manifestConfig;
+  });
+
 function systemTexts({ common, permissions }: typeof en) {
   return {
     ios: {
       CFBundleDisplayName: common.appName,
       NSCameraUsageDescription: permissions.camera,
       NSLocationWhenInUseUsageDescription: permissions.location,
+      NSMotionUsageDescription: permissions.motion,
       NSPhotoLibraryUsageDescription: permissions.photos,
     },
     android: { app_name: common.appName },
@@ -42,7 +76,7 @@ const config: ExpoConfig = {
   name: en.common.appName,
   slug: 'tidecall',
   scheme: 'tidecall',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -50,6 +84,7 @@ const config: ExpoConfig = {
   locales: { en: systemTexts(en), 'zh-Hant': systemTexts(zhHant), 'zh-Hans': systemTexts(zhHans) },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(getBuildNumber()),
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -58,6 +93,9 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: getBuildNumber(),
+    // React Native's headless task service takes a wake lock.
+    permissions: ['android.permission.WAKE_LOCK'],
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -75,6 +113,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
+    // Built with Xcode 27, an app with no scene manifest crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0a79d4' }],
@@ -130,10 +170,11 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: en.permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location always links Core Motion, and App Store Connect requires its text.
+        motionUsagePermission: en.permissions.motion,
       },
     ],
   ],
 };
 
-export default config;
+export default withShortServiceType(config);

@@ -10,6 +10,7 @@ let config, infoPlist, manifest;
 beforeAll(async () => {
   const { stdout } = await readConfig('introspect', {
     TIDECALL_API_URL: ' https://tidecall.example/ ',
+    TIDECALL_BUILD_NUMBER: ' 1010003 ',
     TIDECALL_APP_ID: 'org.example.tidecall',
   });
   config = JSON.parse(stdout);
@@ -32,11 +33,12 @@ test('every icon and font that it names is there', () => {
   expect(files.filter((file) => !existsSync(path.join(ROOT, 'app', file)))).toEqual([]);
 });
 
-test('iOS explains only camera, photos and location in use, in three languages', () => {
+test('iOS explains camera, photos, location in use and linked motion code, in three languages', () => {
   const permissionNames = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(permissionNames.sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of permissionNames) {
@@ -51,9 +53,44 @@ test('Android asks for no microphone, overlay, video or background location', ()
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);
   expect(permissionNames).toContain('android.permission.ACCESS_FINE_LOCATION');
+  expect(permissionNames).toContain('android.permission.WAKE_LOCK');
   expect(
     permissionNames.filter((name) => /AUDIO|VIDEO|ALERT_WINDOW|BACKGROUND|WRITE/.test(name)),
   ).toEqual([]);
+});
+
+test('both platforms take TIDECALL_BUILD_NUMBER', () => {
+  expect([infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(['1010003', 1010003]);
+});
+
+test('the default build number encodes the version', async () => {
+  const { stdout } = await readConfig('public', { TIDECALL_API_URL: 'https://tidecall.example' });
+  const { version, ios, android } = JSON.parse(stdout);
+  const expected = `${version.replace(/\.(\d+)/g, (_, part) => part.padStart(2, '0'))}00`;
+  expect([ios.buildNumber, android.versionCode]).toEqual([expected, Number(expected)]);
+});
+
+test('a build number that is not an integer is refused', () =>
+  expect(
+    readConfig('public', {
+      TIDECALL_API_URL: 'https://tidecall.example',
+      TIDECALL_BUILD_NUMBER: '1.1',
+    }),
+  ).rejects.toThrow('TIDECALL_BUILD_NUMBER must be an integer'));
+
+test('iOS has a scene manifest', () => {
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleApplication',
+  );
+});
+
+test("Android's background service is a short service", () => {
+  expect(manifest.application[0].service).toContainEqual({
+    $: {
+      'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+      'android:foregroundServiceType': 'shortService',
+    },
+  });
 });
 
 test.each(['', 'http://tidecall.example'])('a release refuses the API address "%s"', (apiUrl) =>

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { phoneCamera } from '../src/services/camera/phone-camera';
 import { systemClock } from '../src/services/clock/clock';
 import { openPhoneDatabase } from '../src/services/database/phone-database';
+import { PhoneDatePicker } from '../src/services/date-picker/phone-date-picker';
 import type { DeviceServices } from '../src/services/device-services';
 import { phoneDialer } from '../src/services/dialer/phone-dialer';
 import { phoneFiles } from '../src/services/files/phone-files';
@@ -19,6 +20,7 @@ export const phoneServices: DeviceServices = {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
   camera: phoneCamera,
   clock: systemClock,
+  DatePicker: PhoneDatePicker,
   dialer: phoneDialer,
   files: phoneFiles,
   locator: phoneLocator,

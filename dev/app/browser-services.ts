@@ -5,6 +5,7 @@ import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
 import { browserCamera } from './browser-camera';
 import { openBrowserDatabase } from './browser-database';
+import { BrowserDatePicker } from './browser-date-picker';
 import { browserDialer } from './browser-dialer';
 import { browserFiles } from './browser-files';
 import { createBrowserLocator } from './browser-locator';
@@ -20,6 +21,7 @@ export const browserServices: DeviceServices = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `${location.origin}/api`,
   camera: browserCamera,
   clock: systemClock,
+  DatePicker: BrowserDatePicker,
   dialer: browserDialer,
   files: browserFiles,
   locator: createBrowserLocator(),

@@ -18,6 +18,7 @@ export function createFakeDevice(engineParts: Parameters<typeof createNodeDevice
     locator: createFakeLocator(),
     notifications: createFakeNotifications(),
     sharing: createFakeSharing(),
+    DatePicker: () => null,
     OnlineMap: null,
   };
 }

@@ -1,6 +1,7 @@
 import type { TransportDevice } from './api/transport';
 import type { Camera } from './camera/camera';
 import type { SqlConnection } from './database/database';
+import type { DatePicker } from './date-picker/date-picker';
 import type { Dialer } from './dialer/dialer';
 import type { PhotoFiles } from './files/photo-files';
 import type { Locator } from './locator/locator';
@@ -31,6 +32,7 @@ export interface DeviceServices extends EngineDevice {
   locator: Locator;
   notifications: Notifications;
   sharing: Sharing;
+  DatePicker: DatePicker;
   /** Null in a build with no map key. */
   OnlineMap: MapSurface | null;
 }

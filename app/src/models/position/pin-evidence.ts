@@ -9,9 +9,18 @@ export interface PhotoEvidence {
   setsPin: boolean;
   /** A picked photo that doesn't say when it was taken. Its time follows "when seen". */
   isUndated?: boolean;
+  /** Its metadata marks `gps` as void, or as measured long before the shutter. */
+  isGpsUnreliable?: boolean;
+  /** The reporter answered that the animal was not at `gps`. */
+  isGpsRejected?: boolean;
+  /** A hash of the picked file, which identifies a second pick of it. */
+  contentHash?: string;
 }
 
-/** All that a draft knows about where the animal was. The pin is worked out from it. */
+/**
+ * All that a draft knows about where and when the animal was seen. The pin is derived from it.
+ * It is stored as JSON, so a new field must be optional.
+ */
 export interface PinEvidence {
   /** In milliseconds since 1970. */
   begunAt: number;
@@ -20,8 +29,12 @@ export interface PinEvidence {
   /** A sharper fix that came too late, or from too far away, to be taken on trust. */
   rivalFix: Fix | null;
   photos: PhotoEvidence[];
-  /** Keys of the proposals that the reporter turned down, or overruled with a pin. */
+  /** Keys of the candidates that the reporter turned down, or overruled with a pin. */
   declined: string[];
+  /** "When seen" as it stood when the reporter confirmed the pin, in milliseconds since 1970. */
+  pinConfirmedFor?: number;
+  /** The reporter set or submitted "When seen", so no photo moves it. */
+  isTimeConfirmed?: boolean;
 }
 
 export function newPinEvidence(begunAt: Date): PinEvidence {

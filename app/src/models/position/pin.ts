@@ -7,11 +7,16 @@ export interface Spot extends Coordinates {
 export interface Fix extends Spot {
   /** When it was measured, in milliseconds since 1970. A phone may hand over a very old one. */
   at: number;
+  /** The phone's speed in metres per second. Absent if unknown. */
+  speedMps?: number;
 }
+
+/** `place` is a named place, such as a beach, with that place's radius. */
+export const PIN_SOURCES = ['fix', 'photo', 'hand', 'typed', 'place'] as const;
 
 /** Where the animal was, and how that is known. */
 export interface Pin extends Spot {
-  source: 'fix' | 'photo' | 'hand' | 'typed';
+  source: (typeof PIN_SOURCES)[number];
   /** The report's `locationEstimated`: not measured at the animal when it was seen. */
   estimated: boolean;
   /** Placed or agreed to by the reporter, so that nothing else may move it. */
@@ -38,13 +43,9 @@ export function isVague({ accuracyM }: Spot): boolean {
 
 export function pinAt(spot: Spot, source: Pin['source']): Pin {
   const { lat, lng, accuracyM } = spot;
-  const estimated = source === 'hand' || (source === 'fix' && isRough(spot));
-  return {
-    lat,
-    lng,
-    accuracyM,
-    source,
-    estimated,
-    confirmed: source === 'hand' || source === 'typed',
-  };
+  const isMeasured = source !== 'hand' && source !== 'place';
+  // Most cameras record no accuracy, whereas a phone omits it only for a poor fix.
+  const isAccurate = accuracyM === null ? source !== 'fix' : !isRough(spot);
+  const confirmed = source !== 'fix' && source !== 'photo';
+  return { lat, lng, accuracyM, source, estimated: !(isMeasured && isAccurate), confirmed };
 }

@@ -9,6 +9,10 @@ export const browserNotifications: Notifications = {
   requestPermission: async () => 'granted',
   openSettings: async () => undefined,
   show: async ({ title }) => showToast(title),
+  openUrgentChannelSettings: async () => undefined,
+  // The preview is never suspended, so nothing that is scheduled for that case comes due.
+  schedule: async () => undefined,
+  cancel: async () => undefined,
   watchPushToken: never,
   onArrival: never,
   onTap: never,

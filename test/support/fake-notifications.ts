@@ -13,7 +13,9 @@ export function createFakeNotifications() {
     answer: 'granted' as NotificationPermission,
     prompts: 0,
     settingsOpened: 0,
+    channelSettingsOpened: 0,
     shown: [] as LocalNotification[],
+    scheduled: new Map<string, LocalNotification & { delayMs: number }>(),
     token: 'first-token',
     /** The data of the notification that launches the app. */
     launchedBy: undefined as unknown,
@@ -32,7 +34,11 @@ export function createFakeNotifications() {
       return phone.permission;
     },
     openSettings: async () => void (phone.settingsOpened += 1),
+    openUrgentChannelSettings: async () => void (phone.channelSettingsOpened += 1),
     show: async (notification) => void phone.shown.push(notification),
+    schedule: async (id, notification, delayMs) =>
+      void phone.scheduled.set(id, { ...notification, delayMs }),
+    cancel: async (id) => void phone.scheduled.delete(id),
     watchPushToken(listener) {
       listener({ platform: 'ios', token: phone.token });
       return on('token', listener);

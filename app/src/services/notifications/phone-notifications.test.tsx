@@ -34,6 +34,24 @@ test.each([
   ['Android, the app’s switch off', { ...grantedResponse, status: 'denied' }, null, 'denied'],
   ['Android, the urgent channel blocked', grantedResponse, { importance: 2 }, 'silenced'],
   ['iOS, sounds off', { ...grantedResponse, ios: { allowsSound: false } }, null, 'silenced'],
+  [
+    'Android, Do Not Disturb',
+    { ...grantedResponse, android: { interruptionFilter: 2 } },
+    { importance: 6, bypassDnd: false },
+    'do_not_disturb',
+  ],
+  [
+    'Android, Do Not Disturb overridden by the channel',
+    { ...grantedResponse, android: { interruptionFilter: 2 } },
+    { importance: 6, bypassDnd: true },
+    'granted',
+  ],
+  [
+    'Android, total silence',
+    { ...grantedResponse, android: { interruptionFilter: 3 } },
+    { importance: 6, bypassDnd: true },
+    'do_not_disturb',
+  ],
   ['Android, allowed', grantedResponse, { importance: 6 }, 'granted'],
   ['iOS, allowed', { ...grantedResponse, ios: { allowsSound: true } }, null, 'granted'],
 ])('reads the permission: %s', async (_, response, channel, permission) => {

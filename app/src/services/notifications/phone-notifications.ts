@@ -1,9 +1,14 @@
 import { pushDeviceSchema } from '@tidecall/core/accounts/schemas';
 import { ALERT_CHANNELS } from '@tidecall/core/alerts';
-import { openSettings } from 'expo-linking';
+import { SECOND_MS } from '@tidecall/core/time';
+import Constants from 'expo-constants';
+import { openSettings, sendIntent } from 'expo-linking';
 import * as System from 'expo-notifications';
 import { i18n } from '../../locales/i18n';
-import type { NotificationPermission, Notifications } from './notifications';
+import type { LocalNotification, NotificationPermission, Notifications } from './notifications';
+
+// Android's INTERRUPTION_FILTER_PRIORITY. Lower values mean off; higher ones allow no override.
+const PRIORITY_ONLY_FILTER = 2;
 
 /** Android shows no prompt until a channel exists. Calling this again only renames them. */
 function createChannels() {
@@ -25,13 +30,21 @@ async function permissionOf({
   status,
   canAskAgain,
   ios,
+  android,
 }: System.NotificationPermissionsStatus): Promise<NotificationPermission> {
   // Android's status is "denied" before it has ever asked, and when the app's switch is off.
   if (!granted) return canAskAgain ? 'unasked' : 'denied';
   if (status === System.PermissionStatus.DENIED) return 'denied';
   const urgent = await System.getNotificationChannelAsync(ALERT_CHANNELS.urgent);
   const isChannelQuiet = urgent !== null && urgent.importance < System.AndroidImportance.DEFAULT;
-  return isChannelQuiet || ios?.allowsSound === false ? 'silenced' : 'granted';
+  if (isChannelQuiet || ios?.allowsSound === false) return 'silenced';
+  const filter = android?.interruptionFilter ?? 0;
+  const isOverridden = filter === PRIORITY_ONLY_FILTER && urgent?.bypassDnd;
+  return filter >= PRIORITY_ONLY_FILTER && !isOverridden ? 'do_not_disturb' : 'granted';
+}
+
+function toContent({ title, body, path }: LocalNotification): System.NotificationContentInput {
+  return { title, body, sound: true, data: { path } };
 }
 
 export const phoneNotifications: Notifications = {
@@ -41,13 +54,38 @@ export const phoneNotifications: Notifications = {
     return permissionOf(await System.requestPermissionsAsync());
   },
   openSettings,
+  openUrgentChannelSettings: () =>
+    sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+      {
+        key: 'android.provider.extra.APP_PACKAGE',
+        value: Constants.expoConfig?.android?.package ?? '',
+      },
+      { key: 'android.provider.extra.CHANNEL_ID', value: ALERT_CHANNELS.urgent },
+    ]),
 
-  async show({ title, body, path }) {
+  async show(notification) {
     await createChannels();
     await System.scheduleNotificationAsync({
-      content: { title, body, sound: true, data: { path } },
+      content: toContent(notification),
       trigger: { channelId: ALERT_CHANNELS.ordinary },
     });
+  },
+  async schedule(id, notification, delayMs) {
+    await createChannels();
+    await System.scheduleNotificationAsync({
+      identifier: id,
+      content: toContent(notification),
+      trigger: {
+        type: System.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        // iOS throws on an interval of 0.
+        seconds: Math.max(1, Math.ceil(delayMs / SECOND_MS)),
+        channelId: ALERT_CHANNELS.ordinary,
+      },
+    });
+  },
+  async cancel(id) {
+    await System.cancelScheduledNotificationAsync(id);
+    await System.dismissNotificationAsync(id);
   },
 
   watchPushToken(listener) {

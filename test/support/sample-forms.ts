@@ -14,11 +14,13 @@ export function sampleForm(changes: Partial<ReportForm> = {}, now = Date.now()):
     group: 'cetacean',
     gear: null,
     speciesId: null,
+    speciesHint: null,
     count: '1',
     activity: 'sailing',
     pin: pinAt({ ...SPOT, accuracyM: 12 }, 'fix'),
     pinEvidence: newPinEvidence(new Date(now)),
     observedAt: new Date(now).toISOString(),
+    timeEstimated: false,
     notes: '',
     contactName: 'Mei Chan',
     contactPhone: '9123 4567',
@@ -44,5 +46,6 @@ export function keptPhoto(
   files.kept.set(previewFileName, preview ?? Buffer.from(previewFileName));
   const size = { width: 2048, height: 1536 };
   const takenAt = '2027-01-07T04:30:00.000Z';
-  return { id, fileName, previewFileName, takenAt, ...SPOT, locationEstimated: false, ...size };
+  const stamp = { takenAt, timeEstimated: false, ...SPOT, locationEstimated: false };
+  return { id, fileName, previewFileName, ...stamp, ...size };
 }

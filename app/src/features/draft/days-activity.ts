@@ -2,6 +2,7 @@ import { ACTIVITIES, type Activity } from '@tidecall/core/reports/vocabulary';
 import { hongKongClock } from '@tidecall/core/time';
 import { z } from 'zod';
 import type { Engine } from '../../engine/create-engine';
+import type { ReportForm } from '../../models/form/report-form';
 
 const DAYS_ACTIVITY = {
   key: 'days-activity',
@@ -19,11 +20,13 @@ export function recallActivity({ preferences, session }: Engine, now: Date): Act
   return !held.userId || held.userId === session.getState().user?.id ? held.activity : null;
 }
 
-export function rememberActivity(
+/** Call on Submit, when "When seen" is final. A report of an earlier day changes nothing. */
+export async function rememberActivity(
   { preferences, session }: Engine,
-  activity: Activity,
-  observedAt: string,
+  { activity, observedAt }: Pick<ReportForm, 'activity' | 'observedAt'>,
+  now: Date,
 ): Promise<void> {
-  const day = hongKongClock(observedAt).date;
-  return preferences.set(DAYS_ACTIVITY, { activity, day, userId: session.getState().user?.id });
+  const day = hongKongClock(now).date;
+  if (!activity || hongKongClock(observedAt).date !== day) return;
+  await preferences.set(DAYS_ACTIVITY, { activity, day, userId: session.getState().user?.id });
 }

@@ -1,6 +1,6 @@
 import type { Species } from '@tidecall/core/content/schemas';
 import { MAX_COUNT, MIN_COUNT } from '@tidecall/core/reports/limits';
-import type { AnimalGroup, Setting, Status } from '@tidecall/core/reports/vocabulary';
+import type { AnimalGroup, Setting, SpeciesHint, Status } from '@tidecall/core/reports/vocabulary';
 import { newPinEvidence } from '../position/pin-evidence';
 import type { ReportForm } from './report-form';
 import { readCount } from './to-submission';
@@ -19,11 +19,13 @@ export function newForm(status: Status, now: Date): ReportForm {
     group: null,
     gear: null,
     speciesId: null,
+    speciesHint: null,
     count: '1',
     activity: null,
     pin: null,
     pinEvidence: newPinEvidence(now),
     observedAt: now.toISOString(),
+    timeEstimated: false,
     notes: '',
     contactName: '',
     contactPhone: '',
@@ -31,10 +33,10 @@ export function newForm(status: Status, now: Date): ReportForm {
   };
 }
 
-/** Keeps all that was entered. Only a setting that the old status implied follows the new one. */
+/** Clears nothing. A setting that the reporter did not choose follows one that `status` implies. */
 export function withStatus(form: ReportForm, status: Status): ReportForm {
-  const setting = form.isSettingImplied ? (IMPLIED_SETTINGS[status] ?? null) : form.setting;
-  return { ...form, status, setting };
+  const impliedSetting = form.isSettingImplied ? IMPLIED_SETTINGS[status] : undefined;
+  return { ...form, status, setting: impliedSetting ?? form.setting };
 }
 
 export function withSetting(form: ReportForm, setting: Setting): ReportForm {
@@ -42,7 +44,7 @@ export function withSetting(form: ReportForm, setting: Setting): ReportForm {
 }
 
 export function withGroup(form: ReportForm, group: AnimalGroup): ReportForm {
-  return group === form.group ? form : { ...form, group, speciesId: null };
+  return group === form.group ? form : { ...form, group, speciesId: null, speciesHint: null };
 }
 
 /** Null is "Not sure", which leaves the group as it is. */
@@ -50,7 +52,13 @@ export function withSpecies(
   form: ReportForm,
   species: Pick<Species, 'id' | 'group'> | null,
 ): ReportForm {
-  return { ...form, speciesId: species?.id ?? null, group: species?.group ?? form.group };
+  const group = species?.group ?? form.group;
+  return { ...form, group, speciesId: species?.id ?? null, speciesHint: null };
+}
+
+export function withSpeciesHint(form: ReportForm, speciesHint: SpeciesHint): ReportForm {
+  const group = speciesHint === 'whale' ? 'cetacean' : form.group;
+  return { ...form, group, speciesId: null, speciesHint };
 }
 
 /** A step from anything out of range, or unreadable, lands on the nearest valid count. */

@@ -4,6 +4,7 @@ import type {
   AnimalGroup,
   Gear,
   Setting,
+  SpeciesHint,
   Status,
 } from '@tidecall/core/reports/vocabulary';
 import type { Pin } from '../position/pin';
@@ -18,11 +19,15 @@ export interface ReportForm {
   group: AnimalGroup | null;
   gear: Gear | null;
   speciesId: string | null;
+  /** Set only when `speciesId` is null. */
+  speciesHint: SpeciesHint | null;
   count: string;
   activity: Activity | null;
   pin: Pin | null;
   pinEvidence: PinEvidence;
   observedAt: string;
+  /** True when `observedAt` is a guess. */
+  timeEstimated: boolean;
   notes: string;
   contactName: string;
   contactPhone: string;
@@ -36,3 +41,8 @@ export interface DraftPhoto extends ListedPhoto {
 }
 
 export type UpdateForm = (change: (form: ReportForm) => ReportForm) => void;
+
+/** `gear` is asked, and sent, only for an entangled turtle. */
+export function isGearAsked({ status, group }: Pick<ReportForm, 'status' | 'group'>): boolean {
+  return status === 'entangled' && group === 'turtle';
+}

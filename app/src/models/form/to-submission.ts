@@ -4,7 +4,7 @@ import { checkObservedAt } from '@tidecall/core/reports/observed-at';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
 import type { Pin } from '../position/pin';
 import { proposalOf } from '../position/pin-rules';
-import type { DraftPhoto, ReportForm } from './report-form';
+import { isGearAsked, type DraftPhoto, type ReportForm } from './report-form';
 
 export type FormProblems = Partial<Record<keyof ReportForm, FieldProblem>>;
 
@@ -24,6 +24,7 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
   const parsed = submissionSchema.safeParse({
     ...form,
     ...identity,
+    gear: isGearAsked(form) ? form.gear : null,
     count: readCount(form.count),
     lat: pin?.lat,
     lng: pin?.lng,
@@ -49,15 +50,31 @@ export function toFormProblems(fields: FieldProblems): FormProblems {
   return pin ? { ...rest, pin } : rest;
 }
 
-/** A problem found in `judged` stands until its field is changed. */
-export function standingProblems(
-  problems: FormProblems,
-  judged: ReportForm,
+export interface FailedSubmit {
+  form: ReportForm;
+  /** From `toSubmission`, or from the server. */
+  problems: FormProblems;
+}
+
+/**
+ * The problems of `failed` that still apply to `form`. One clears when its field changes, or when a
+ * change to another field, such as the status, makes its field valid.
+ */
+export function getUnresolvedProblems(
+  failed: FailedSubmit,
   form: ReportForm,
+  context: Context,
 ): FormProblems {
-  const fields = Object.keys(problems) as (keyof ReportForm)[];
-  const unchanged = fields.filter((field) => isEqual(form[field], judged[field]));
-  return Object.fromEntries(unchanged.map((field) => [field, problems[field]]));
+  const fields = Object.keys(failed.problems) as (keyof ReportForm)[];
+  if (fields.length === 0) return {};
+  const before = toSubmission(failed.form, context);
+  const after = toSubmission(form, context);
+  const unresolvedFields = fields.filter((field) => {
+    const wasInvalid = !before.ok && field in before.problems;
+    const isInvalid = !after.ok && field in after.problems;
+    return isEqual(form[field], failed.form[field]) && (isInvalid || !wasInvalid);
+  });
+  return Object.fromEntries(unresolvedFields.map((field) => [field, failed.problems[field]]));
 }
 
 /** Undefined when nothing is typed, and NaN for anything but a whole number. */

@@ -14,6 +14,7 @@ import { Icon } from '../../components/icon';
 import { useDraft } from '../../features/draft/use-draft';
 import { useLanguage } from '../../hooks/use-language';
 import { withGroup, withSetting } from '../../models/form/form-changes';
+import { isGearAsked } from '../../models/form/report-form';
 
 const SETTING_ICONS = { shore: 'footsteps', sea: 'water' } as const;
 
@@ -64,11 +65,10 @@ export function GroupChoice({ error }: { error?: string }) {
   );
 }
 
-/** Asked only of an entangled turtle, whose advice depends on it. */
 export function GearChoice() {
   const { t } = useTranslation();
   const { form, updateForm } = useDraft();
-  if (form.status !== 'entangled' || form.group !== 'turtle') return null;
+  if (!isGearAsked(form)) return null;
   return (
     <ChoiceGroup
       label={t('situation.gear')}

@@ -1,11 +1,8 @@
 import { ACTIVITIES, type Activity } from '@tidecall/core/reports/vocabulary';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '../../../components/choice-group';
 import type { IconName } from '../../../components/icon';
-import { rememberActivity } from '../../../features/draft/days-activity';
 import { useDraft } from '../../../features/draft/use-draft';
-import { useEngine } from '../../../providers/services';
 
 const ICONS: Record<Activity, IconName> = {
   fishing: 'fish',
@@ -18,15 +15,7 @@ const ICONS: Record<Activity, IconName> = {
 
 export function ActivityChoice({ error }: { error?: string }) {
   const { t } = useTranslation();
-  const engine = useEngine();
-  const { form, stage, updateForm } = useDraft();
-
-  useEffect(() => {
-    if (stage !== 'draft' || !form.activity) return;
-    // A storage failure also fails the draft's own write, which reports it.
-    rememberActivity(engine, form.activity, form.observedAt).catch(() => undefined);
-  }, [engine, stage, form.activity, form.observedAt]);
-
+  const { form, updateForm } = useDraft();
   return (
     <ChoiceGroup
       tiles

@@ -10,7 +10,7 @@ import { PositionField } from '../../../features/position/position-field';
 import { useErrorWords } from '../../../hooks/use-error-words';
 import type { FormProblems } from '../../../models/form/to-submission';
 import { proposalOf } from '../../../models/position/pin-rules';
-import { GroupChoice, SettingChoice } from '../situation-choices';
+import { GearChoice, GroupChoice, SettingChoice } from '../situation-choices';
 import { ActivityChoice } from './activity-choice';
 import { CountField } from './count-field';
 import { SpeciesField } from './species-field';
@@ -53,6 +53,7 @@ export function FormFields({
           <PhotoStrip form={form} updateForm={updateForm} problem={problems.photos} />
         </View>
         {field('group', GroupChoice)}
+        <GearChoice />
         {field('speciesId', SpeciesField)}
         {field('count', CountField)}
       </Card>

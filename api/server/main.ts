@@ -5,6 +5,8 @@ import { realParts } from './real-parts';
 import { readSettings } from './settings';
 import { startServer } from './start-server';
 
+const EXIT_TIMEOUT_MS = 3000;
+
 async function main() {
   // Overrides the host's fontconfig, whose hinting settings would change the rendered stamp.
   process.env.FONTCONFIG_FILE = FONTCONFIG_FILE;
@@ -17,6 +19,8 @@ async function main() {
   await stopAsked;
   parts.logger.info('Finishing the requests in flight');
   await server.close();
+  // A thread that is stuck on a hung disk keeps the process alive, and blocks `process.exit` too.
+  setTimeout(() => process.kill(process.pid, 'SIGKILL'), EXIT_TIMEOUT_MS).unref();
 }
 
 await main().catch(exitWith);

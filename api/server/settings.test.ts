@@ -11,7 +11,9 @@ test('.env.example lacks only TOKEN_SECRET', () => {
 });
 
 test('.env.example documents the actual defaults', () => {
-  const defaults = parseEnv(exampleFile.replace(/^# (HOST|PORT|TRUST_PROXY|APNS_ENV)/gm, '$1'));
+  const defaults = parseEnv(
+    exampleFile.replace(/^# (HOST|PORT|TRUST_PROXY|DATABASE_|APNS_ENV)/gm, '$1'),
+  );
   expect(readSettings({ ...defaults, ...VALID_ENVIRONMENT })).toEqual(
     readSettings(VALID_ENVIRONMENT),
   );
@@ -31,6 +33,9 @@ test.each([
   ['PORT', 'eighty'],
   ['PORT', '65536'],
   ['TRUST_PROXY', 'true'],
+  ['DATABASE_TIMEOUT_SECONDS', '15s'],
+  ['PUBLIC_URL', 'http://tidecall.example.org'],
+  ['PUBLIC_URL', 'https://tidecall.example.org/?from=mail'],
   ['APNS_ENVIRONMENT', 'staging'],
 ])('%s=%s is refused by its name, without its value', (name, value) => {
   const readInvalidSettings = () => readSettings({ ...VALID_ENVIRONMENT, [name]: value });
@@ -39,8 +44,15 @@ test.each([
 });
 
 test.each([
+  [undefined, ['loopback']],
+  ['0', 0],
   ['2', 2],
   ['loopback, 10.0.0.0/8', ['loopback', '10.0.0.0/8']],
 ])('TRUST_PROXY=%s is read as %j', (TRUST_PROXY, expected) => {
   expect(readSettings({ ...VALID_ENVIRONMENT, TRUST_PROXY }).TRUST_PROXY).toEqual(expected);
+});
+
+test('PUBLIC_URL keeps its path and loses a trailing slash', () => {
+  const settings = readSettings({ ...VALID_ENVIRONMENT, PUBLIC_URL: 'https://Example.org/api/' });
+  expect(settings.PUBLIC_URL).toBe('https://example.org/api');
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error';
 
 const MIN_SECRET_LENGTH = 32;
+const MAX_DATABASE_TIMEOUT_SECONDS = 3600;
 
 function must(be: string) {
   return {
@@ -27,10 +28,21 @@ const trustedProxies = z
     must('the number of proxies in front of the server, or their addresses'),
   );
 
+const publicUrl = z
+  .url({ protocol: /^https$/, ...must('an address like https://tidecall.example.org') })
+  .regex(/^[^?#@]+$/)
+  .transform((url) => new URL(url).href.replace(/\/+$/, ''));
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string(must('an address like postgres://user:password@host:5432/tidecall'))
     .regex(/^postgres(ql)?:\/\//),
+  DATABASE_TIMEOUT_SECONDS: z.coerce
+    .number(must(`a whole number of seconds from 1 to ${MAX_DATABASE_TIMEOUT_SECONDS}`))
+    .int()
+    .min(1)
+    .max(MAX_DATABASE_TIMEOUT_SECONDS)
+    .default(10),
   TOKEN_SECRET: z
     .string(must(`${MIN_SECRET_LENGTH} or more random characters`))
     .min(MIN_SECRET_LENGTH),
@@ -45,7 +57,8 @@ const settingsSchema = z.object({
     .refine((text) => addressparser(text)[0]?.address?.includes('@')),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(must('a port number')).int().min(0).max(65_535).default(4000),
-  TRUST_PROXY: trustedProxies.default(0),
+  TRUST_PROXY: trustedProxies.default(['loopback']),
+  PUBLIC_URL: publicUrl.optional(),
   APNS_KEY_FILE: z.string().optional(),
   APNS_KEY_ID: z.string().optional(),
   APNS_TEAM_ID: z.string().optional(),

@@ -31,7 +31,7 @@ export async function startServer(
 
   try {
     await loadBundledContent(context.db);
-    const worker = startWorker(context);
+    const worker = await startWorker(context);
     closers.push(() => worker.stop(), warnOfAlertGaps(context));
     const listener = await listen(createApp(context, middleware), settings);
     closers.push(listener.close);

@@ -9,7 +9,7 @@ import { createTestSite } from '../support/test-site';
 import { until } from '../support/until';
 
 const builtNodeArguments = await buildServer();
-const site = await createTestSite();
+const site = await createTestSite({ isMigrated: false });
 const { query, countBlockedQueries } = site.database;
 const [PORT, unusedPort] = [String(await getPort()), await getPort()];
 const env = { ...site.environment, PORT };

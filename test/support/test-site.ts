@@ -9,8 +9,8 @@ import { until } from './until';
 export type TestSite = Awaited<ReturnType<typeof createTestSite>>;
 
 /** All that a server needs around it: a database, a photo directory and a mail server. */
-export async function createTestSite() {
-  const database = await createTestDatabase();
+export async function createTestSite({ isMigrated = true } = {}) {
+  const database = await createTestDatabase({ isMigrated });
   const photoDir = await mkdtemp(join(tmpdir(), 'tidecall-photos-'));
   const mail = await startTestMailbox();
 

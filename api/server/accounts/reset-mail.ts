@@ -1,6 +1,7 @@
 import type { Language } from '@tidecall/core/language';
 import { z } from 'zod';
 import { defineJob } from '../jobs/job';
+import { NoSuchMailbox } from '../mail/mailer';
 import { findUser } from './profile';
 import { issueResetCode, RESET_CODE_MINUTES as MINUTES } from './reset-codes';
 
@@ -31,6 +32,9 @@ export const mailResetCodeJob = defineJob(
     if (!user?.email) return;
     const { subject, before, after } = WORDS[user.language];
     const text = [before, await issueResetCode(context, userId), after].join('\n\n');
-    await context.mailer.send({ to: user.email, subject, text });
+    await context.mailer.send({ to: user.email, subject, text }).catch((error: unknown) => {
+      if (!(error instanceof NoSuchMailbox)) throw error;
+    });
   },
+  'accounts',
 );

@@ -1,7 +1,7 @@
 import { Client } from 'pg';
 import { OperatorError } from '../operator-error';
 
-export const CONNECT_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 10_000;
 
 function reasonOf(error: unknown): string {
   if (error instanceof AggregateError) return reasonOf(error.errors[0]);

@@ -1,33 +1,47 @@
+import { SECOND_MS } from '@tidecall/core/time';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
-import { CONNECT_TIMEOUT_MS } from './connect';
+import type { Settings } from '../settings';
 import { migrate } from './migrate';
+import { enforceResponseTimeout } from './response-timeout';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-const POOL_SIZE = 10;
+type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATABASE_TIMEOUT_SECONDS'>;
 
-export function openPool(databaseUrl: string, size: number, logger: Logger): Pool {
+const REQUEST_POOL_SIZE = 10;
+
+export function openPool(settings: DatabaseSettings, size: number, logger: Logger): Pool {
+  const timeoutMs = settings.DATABASE_TIMEOUT_SECONDS * SECOND_MS;
   const pool = new Pool({
-    connectionString: databaseUrl,
+    connectionString: settings.DATABASE_URL,
     max: size,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: timeoutMs,
+    // Without it, PostgreSQL keeps the locks of a transaction whose connection has gone silent.
+    idle_in_transaction_session_timeout: timeoutMs,
   });
-  // The pool replaces a cut connection. Unheard, its error event would end the process.
-  const noteCut = (err: Error) => logger.warn({ err }, 'A database connection was cut');
-  return pool.on('connect', (client) => client.on('error', noteCut)).on('error', () => undefined);
+  enforceResponseTimeout(pool, timeoutMs);
+  // The pool replaces a lost connection. Without a listener, its error event would end the process.
+  const logLoss = (err: Error) => logger.warn({ err }, 'A database connection was lost');
+  return pool.on('connect', (client) => client.on('error', logLoss)).on('error', () => undefined);
 }
 
-export async function openDatabase(databaseUrl: string, logger: Logger) {
-  await migrate(databaseUrl);
-  const pool = openPool(databaseUrl, POOL_SIZE, logger);
-  const db: Database = new Kysely({
+export function createDatabase(pool: Pool): Database {
+  return new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, pool };
+}
+
+export async function openDatabase(source: DatabaseSettings | string, logger: Logger) {
+  const settings =
+    typeof source === 'string' ? { DATABASE_URL: source, DATABASE_TIMEOUT_SECONDS: 10 } : source;
+  await migrate(settings.DATABASE_URL);
+  const pool = openPool(settings, REQUEST_POOL_SIZE, logger);
+  return { db: createDatabase(pool), pool };
 }

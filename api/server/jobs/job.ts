@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
@@ -6,8 +6,8 @@ import type { Database } from '../db/database';
 /** Payloads hold no names, addresses or tokens. One with a `userId` is dropped with that account. */
 type Payload = Record<string, unknown> & { userId?: string };
 
-/** Each lane has workers of its own, so a mail server that hangs holds up only mail. */
-export type LaneName = 'main' | 'mail' | 'push';
+/** Each lane has workers of its own, so a mail server or a disk that hangs blocks no other lane. */
+export type LaneName = 'main' | 'mail' | 'push' | 'accounts' | 'photos';
 
 export interface Job {
   name: string;
@@ -16,7 +16,7 @@ export interface Job {
 }
 
 interface JobOptions {
-  /** Replaces a waiting job that has the same key. */
+  /** Replaces a waiting job that has the same key. Must be unique within one `enqueue` call. */
   key?: string;
   delayMs?: number;
   maxAttempts?: number;
@@ -44,24 +44,20 @@ export function defineJob<Shape extends Payload>(
   };
 }
 
-/** The SQL call that adds a job, for use inside a larger statement. */
-export function addJobCall(job: JobRequest): RawBuilder<unknown> {
-  const { userId } = job.payload;
-  return sql`graphile_worker.add_job(
-    ${job.name},
-    ${JSON.stringify(job.payload)},
-    run_at => now() + ${job.delayMs ?? 0} * interval '1 millisecond',
-    job_key => ${job.key ?? null},
-    max_attempts => ${job.maxAttempts ?? null},
-    priority => ${job.priority ?? null},
-    flags => ${userId ? [userId] : null}
-  )`;
-}
-
-/** Given a transaction, the jobs exist only if that commits. */
+/** Adds `jobs` in one statement. Given a transaction, they exist only if that commits. */
 export async function enqueue(db: Database, ...jobs: JobRequest[]): Promise<void> {
   if (jobs.length === 0) return;
-  await sql`select cardinality(array[${sql.join(jobs.map(addJobCall))}])`.execute(db);
+  const specs = jobs.map((job) => ({ ...job, flags: job.payload.userId && [job.payload.userId] }));
+  await sql`select count(*) from graphile_worker.add_jobs(array(
+    select (
+      name, payload, null, clock_timestamp() + coalesce("delayMs", 0) * interval '1 millisecond',
+      "maxAttempts", key, priority, flags
+    )::graphile_worker.job_spec
+    from json_to_recordset(${JSON.stringify(specs)}) as spec (
+      name text, payload json, "delayMs" float8, "maxAttempts" smallint, key text,
+      priority smallint, flags text[]
+    )
+  ))`.execute(db);
 }
 
 export async function dropJobsOfUser(db: Database, userId: string): Promise<void> {

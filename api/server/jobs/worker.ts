@@ -1,41 +1,59 @@
 import type { ServerContext } from '../context';
-import { openPool } from '../db/database';
+import { createDatabase, openPool } from '../db/database';
 import { MAIL_CONNECTIONS } from '../mail/mailer';
 import type { LaneName } from './job';
 import { JOBS } from './job-list';
 import { startLane } from './lane';
 import { repeat } from './repeat';
-import { UPKEEP_INTERVAL_MS, freeJobsOfDeadWorkers, shortenRetryWaits } from './upkeep';
+import {
+  UPKEEP_INTERVAL_MS,
+  capRetryDelays,
+  recordHeartbeats,
+  unlockJobsOfDeadWorkers,
+} from './upkeep';
 
-const POOL_SIZE = 6;
-const LANES: { name: LaneName; concurrency: number }[] = [
-  { name: 'main', concurrency: 2 },
-  { name: 'mail', concurrency: MAIL_CONNECTIONS },
-  { name: 'push', concurrency: 16 },
-];
+const LANES: Record<LaneName, { concurrency: number; carriesAlerts: boolean }> = {
+  main: { concurrency: 2, carriesAlerts: true },
+  mail: { concurrency: MAIL_CONNECTIONS.alerts, carriesAlerts: true },
+  push: { concurrency: 16, carriesAlerts: true },
+  accounts: { concurrency: MAIL_CONNECTIONS.accounts, carriesAlerts: false },
+  photos: { concurrency: 1, carriesAlerts: false },
+};
+/** Each lane keeps one connection for LISTEN, and they share two to fetch and complete jobs. */
+const QUEUE_POOL_SIZE = Object.keys(LANES).length + 2;
+const ALERT_POOL_SIZE = 3;
 
-export function startWorker(context: ServerContext): { stop(): Promise<void> } {
-  const { db, logger, settings } = context;
-  const pool = openPool(settings.DATABASE_URL, POOL_SIZE, logger);
-  const lanes = LANES.map(({ name, concurrency }) => {
-    const jobs = JOBS.filter(({ lane }) => lane === name);
-    return startLane(context, pool, jobs, concurrency);
-  });
+export async function startWorker(context: ServerContext): Promise<{ stop(): Promise<void> }> {
+  const { logger, settings } = context;
+  const queuePool = openPool(settings, QUEUE_POOL_SIZE, logger);
+  // Alerts have their own connections, so no number of slow requests can delay one.
+  const db = createDatabase(openPool(settings, ALERT_POOL_SIZE, logger));
+  const lanes = Object.entries(LANES).map(([name, { concurrency, carriesAlerts }]) =>
+    startLane({
+      context: carriesAlerts ? { ...context, db } : context,
+      pool: queuePool,
+      jobs: JOBS.filter(({ lane }) => lane === name),
+      concurrency,
+    }),
+  );
 
-  const sendingJobs = JOBS.filter(({ lane }) => lane !== 'main').map(({ name }) => name);
+  const getWorkerIds = () => lanes.flatMap((lane) => lane.getWorkerIds());
+  const alertJobNames = JOBS.filter(({ lane }) => LANES[lane].carriesAlerts).map(
+    ({ name }) => name,
+  );
+  // The health check must find a heartbeat as soon as the server listens.
+  await recordHeartbeats(db, getWorkerIds());
   const stopUpkeep = repeat(UPKEEP_INTERVAL_MS, logger, async () => {
-    await freeJobsOfDeadWorkers(
-      db,
-      lanes.map((lane) => lane.workerId()),
-    );
-    await shortenRetryWaits(db, sendingJobs);
+    await recordHeartbeats(db, getWorkerIds());
+    await unlockJobsOfDeadWorkers(db);
+    await capRetryDelays(db, alertJobNames);
   });
 
   return {
     async stop() {
       await Promise.all(lanes.map((lane) => lane.stop()));
       await stopUpkeep();
-      await pool.end();
+      await Promise.all([queuePool.end(), db.destroy()]);
     },
   };
 }

@@ -60,13 +60,16 @@ test('each token is registered once signal allows, and again after signing out a
   await expectTokens('first-token', 'second-token', 'second-token');
 });
 
-test('a reporter’s phone gives no token', async () => {
-  const { renderPath, submitReport, getRequestBodies } = await createSignedInApp('mei');
-  submitReport();
+test('a reporter who allows notifications registers a token, and a tapped push opens their report', async () => {
+  const { renderPath, submitReport, getRequestBodies, device } = await createSignedInApp('mei');
+  const report = submitReport();
   await renderPath('/my-reports');
   await screen.findByText('Entangled or hooked');
+  await waitFor(() => expect(getRequestBodies('put /me/device')).toHaveLength(1));
   expect(screen.queryByText(BANNER)).toBeNull();
-  expect(getRequestBodies('put /me/device')).toEqual([]);
+
+  await act(async () => device.notifications.tap({ ownReportId: report.id }));
+  expect(await screen.findByText(`Report ${report.refCode}`)).toBeOnTheScreen();
 });
 
 test('Review warns while notifications are off, and leads to the prompt and then to Settings', async () => {
@@ -77,7 +80,7 @@ test('Review warns while notifications are off, and leads to the prompt and then
   });
   await renderPath('/review');
 
-  fireEvent.press(await screen.findByText('Turn on notifications'));
+  fireEvent.press(await screen.findByText('Continue'));
   fireEvent.press(await screen.findByText('Open settings'));
   await waitFor(() => expect(phone).toMatchObject({ prompts: 1, settingsOpened: 1 }));
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();

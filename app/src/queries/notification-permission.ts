@@ -8,7 +8,10 @@ export function useNotificationPermission() {
     queryKey: ['notification-permission'],
     queryFn: () => notifications.permission(),
   });
-  const request = () =>
-    permission === 'unasked' ? notifications.requestPermission() : notifications.openSettings();
+  function request() {
+    if (permission === 'unasked') return notifications.requestPermission();
+    if (permission === 'do_not_disturb') return notifications.openUrgentChannelSettings();
+    return notifications.openSettings();
+  }
   return { permission, ask: () => void request().finally(() => void refetch()) };
 }

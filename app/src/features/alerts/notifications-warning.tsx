@@ -8,7 +8,7 @@ export function NotificationsWarning() {
   const { permission, ask } = useNotificationPermission();
   if (!permission || permission === 'granted') return null;
 
-  const problem = permission === 'silenced' ? 'silenced' : 'off';
+  const problem = permission === 'unasked' || permission === 'denied' ? 'off' : permission;
   return (
     <Notice
       tone="warning"
@@ -18,7 +18,7 @@ export function NotificationsWarning() {
     >
       <Button
         variant="secondary"
-        label={permission === 'unasked' ? t('alerts.turnOn') : t('common.openSettings')}
+        label={permission === 'unasked' ? t('alerts.continue') : t('common.openSettings')}
         onPress={ask}
       />
     </Notice>

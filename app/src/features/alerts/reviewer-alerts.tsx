@@ -10,7 +10,6 @@ import {
 } from '../../queries/review';
 import { AlertBanner } from './alert-banner';
 import { forgetNoticed, markNoticed, useNoticed } from './noticed-alerts';
-import { usePushRegistration } from './use-push-registration';
 
 /** Mounted for as long as one reviewer is signed in. */
 export function ReviewerAlerts() {
@@ -19,7 +18,6 @@ export function ReviewerAlerts() {
   const unanswered = useUnanswered();
   const { isError: isPollFailing } = useQuery(unansweredQuery(useEngine()));
   const noticed = useNoticed();
-  usePushRegistration();
 
   useEffect(() => forgetNoticed, []);
   useEffect(

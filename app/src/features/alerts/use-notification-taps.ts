@@ -11,14 +11,16 @@ const tapSchema = pushDataSchema.extend({
     .optional(),
 });
 
-/** Opens a push's report, or the route of one of the app's own notifications. */
+/** Opens what a push is about, or the route of one of the app's own notifications. */
 export function useNotificationTaps() {
   const { notifications } = useDevice();
   useEffect(
     () =>
       notifications.onTap((data) => {
-        const { reportId, path } = tapSchema.safeParse(data).data ?? {};
+        const { reportId, ownReportId, tab, path } = tapSchema.safeParse(data).data ?? {};
         if (reportId) router.navigate(`/review/${reportId}`);
+        else if (ownReportId) router.navigate(`/my-reports/${ownReportId}`);
+        else if (tab) router.navigate('/review?show=unanswered');
         else if (path) router.navigate(path);
       }),
     [notifications],

@@ -1,10 +1,9 @@
-import { formatPhone } from '@tidecall/core/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
 import { Heading, Text } from '../../components/text';
 import type { ReportFacts } from './report-facts';
-import { useTimeWords } from './use-time-words';
+import { useDetailValues, type DetailName } from './use-detail-values';
 
 export function Detail({ label, value }: { label: string; value: string | null }) {
   if (!value) return null;
@@ -20,30 +19,26 @@ export function Detail({ label, value }: { label: string; value: string | null }
   );
 }
 
+const ANIMAL_ROWS: DetailName[] = ['seen', 'animal', 'howMany', 'gear', 'setting', 'activity'];
+const REPORTER_ROWS: DetailName[] = ['contactName', 'contactPhone', 'notes'];
+
 interface Props {
   facts: ReportFacts;
+  /** Adds the contact and the notes, which Review shows higher on its page. */
   withContact?: boolean;
 }
 
 export function ReportDetails({ facts, withContact }: Props) {
   const { t } = useTranslation();
-  const timeWords = useTimeWords();
-  const { setting, activity } = facts;
+  const values = useDetailValues()(facts);
+  const names = withContact ? [...ANIMAL_ROWS, ...REPORTER_ROWS] : ANIMAL_ROWS;
   return (
     <Card>
       <Heading>{t('reportView.details')}</Heading>
       <Detail label={t('reportView.refCode')} value={facts.refCode} />
-      <Detail label={t('reportView.seen')} value={timeWords(facts.observedAt)} />
-      <Detail label={t('reportView.howMany')} value={facts.count} />
-      <Detail label={t('reportView.setting')} value={setting && t(`setting.${setting}`)} />
-      <Detail label={t('reportView.activity')} value={activity && t(`activity.${activity}`)} />
-      {withContact && (
-        <>
-          <Detail label={t('reportView.contactName')} value={facts.contactName} />
-          <Detail label={t('reportView.contactPhone')} value={formatPhone(facts.contactPhone)} />
-        </>
-      )}
-      <Detail label={t('reportView.notes')} value={facts.notes} />
+      {names.map((name) => (
+        <Detail key={name} label={t(`reportView.${name}`)} value={values[name]} />
+      ))}
     </Card>
   );
 }

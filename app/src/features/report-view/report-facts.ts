@@ -1,25 +1,44 @@
-import type { Report } from '@tidecall/core/reports/answer-schemas';
+import type { Report, ReviewerReport } from '@tidecall/core/reports/answer-schemas';
+import { applyCorrections, getLatestPosition } from '@tidecall/core/reports/current-report';
+import { pickReportFields, type ReportFields } from '@tidecall/core/reports/report-fields';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
 import type { ReportForm } from '../../models/form/report-form';
 import type { Spot } from '../../models/position/pin';
 import type { StoredReport } from '../../models/report/stored-report';
 
+type DraftFields = Pick<ReportForm, 'group' | 'setting' | 'activity' | 'count'>;
+
 /** What a report says, whether it is a record or a half-filled draft. */
-export interface ReportFacts extends Omit<ReportForm, 'gear' | 'pin' | 'pinEvidence' | 'photos'> {
+export interface ReportFacts
+  extends DraftFields, Omit<ReportFields, keyof DraftFields | keyof Spot> {
   refCode: string;
   spot: Spot | null;
-  locationEstimated: boolean;
 }
 
-const spotOf = ({ lat, lng, accuracyM }: Spot) => ({ lat, lng, accuracyM });
+const pickSpot = ({ lat, lng, accuracyM }: Spot) => ({ lat, lng, accuracyM });
 
+export function getFieldFacts(fields: ReportFields, refCode: string): ReportFacts {
+  const count = String(fields.count);
+  return { ...pickReportFields(fields), refCode, count, spot: pickSpot(fields) };
+}
+
+/** What the reporter sent, with their corrections applied. */
 export function factsOfRecord(record: Report | Submission): ReportFacts {
-  return { ...record, count: String(record.count), spot: spotOf(record) };
+  return getFieldFacts('entries' in record ? applyCorrections(record) : record, record.refCode);
+}
+
+/** The team's best knowledge: corrections, then findings, at the latest position. */
+export function getReviewFacts(report: ReviewerReport): ReportFacts {
+  const corrected = applyCorrections(report);
+  const { observedAt, ...position } = getLatestPosition(report);
+  const speciesId = report.findings.speciesId ?? corrected.speciesId;
+  const count = report.findings.count ?? corrected.count;
+  return getFieldFacts({ ...corrected, ...position, speciesId, count }, report.refCode);
 }
 
 export function factsOfForm({ pin, ...form }: ReportForm, refCode: string): ReportFacts {
   const locationEstimated = pin?.estimated ?? false;
-  return { ...form, refCode, spot: pin && spotOf(pin), locationEstimated };
+  return { ...form, refCode, spot: pin && pickSpot(pin), locationEstimated };
 }
 
 /** What was submitted, whatever an edit in progress says. */

@@ -1,3 +1,5 @@
+import type { Report } from '@tidecall/core/reports/answer-schemas';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Heading, Text } from '../../components/text';
 import type { ReportFacts } from './report-facts';
@@ -6,23 +8,33 @@ import { StatusTile } from './status-tile';
 import { useReportWords } from './use-report-words';
 import { useTimeWords } from './use-time-words';
 
-export function ReportHeading({ facts, standing }: { facts: ReportFacts; standing: Standing }) {
+interface Props {
+  facts: ReportFacts;
+  standing: Standing;
+  /** The server's record, which says when the state was reached. */
+  record?: Report | null;
+}
+
+export function ReportHeading({ facts, standing, record }: Props) {
+  const { t } = useTranslation();
   const { status, animal } = useReportWords()(facts);
-  const seen = useTimeWords()(facts.observedAt);
+  const formatTime = useTimeWords();
   return (
     <View className="gap-2.5">
       <View className="flex-row items-center gap-3">
         <StatusTile status={facts.status} group={facts.group} />
         <View className="flex-1">
           <Heading className="text-xl">{status}</Heading>
-          <Text>{animal}</Text>
+          <Text>{facts.gear ? `${animal} · ${t(`reportView.gears.${facts.gear}`)}` : animal}</Text>
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         <StateBadge standing={standing} />
-        <Text variant="small" colour="muted">
-          {seen}
-        </Text>
+        {record?.state === standing && (
+          <Text variant="small" colour="muted">
+            {formatTime(record.history.at(-1)?.at ?? record.receivedAt)}
+          </Text>
+        )}
       </View>
     </View>
   );

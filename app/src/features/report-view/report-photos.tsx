@@ -18,7 +18,13 @@ function Viewer({ photos, ...viewer }: ViewerProps) {
   return <PhotoViewer photos={viewed} {...viewer} />;
 }
 
-export function ReportPhotos({ photos }: { photos: ShownPhoto[] }) {
+interface Props {
+  photos: ShownPhoto[];
+  /** Shows the first photo as a thumbnail too. */
+  isCompact?: boolean;
+}
+
+export function ReportPhotos({ photos, isCompact }: Props) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<number | null>(null);
   if (photos.length === 0) return null;
@@ -29,7 +35,7 @@ export function ReportPhotos({ photos }: { photos: ShownPhoto[] }) {
           key={photo.id}
           photo={photo}
           label={t('reportView.photo.label', { number: index + 1, of: photos.length })}
-          isLarge={index === 0}
+          isLarge={index === 0 && !isCompact}
           onOpen={() => setOpened(index)}
         />
       ))}

@@ -7,22 +7,38 @@ import { useLanguage } from '../../hooks/use-language';
 import { useContent } from '../../queries/content';
 import type { ReportFacts } from './report-facts';
 
+/** Returns a look-up of common names, which gives undefined for an id that the guide lacks. */
+export function useSpeciesName() {
+  const language = useLanguage();
+  const { species } = useContent();
+  return useCallback(
+    (speciesId: string | null) => {
+      const commonName = species.find(({ id }) => id === speciesId)?.commonName;
+      return commonName && inLanguage(commonName, language);
+    },
+    [language, species],
+  );
+}
+
 /** Words for what was seen, and where. */
 export function useReportWords() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { species } = useContent();
+  const getSpeciesName = useSpeciesName();
   return useCallback(
-    ({ status, group, speciesId, count, spot }: ReportFacts) => {
-      const groupName = group && group !== 'unknown' ? GROUP_NAMES[group] : undefined;
-      const names = species.find(({ id }) => id === speciesId)?.commonName ?? groupName;
-      const name = names ? inLanguage(names, language) : t('reportView.unknownAnimal');
+    ({ status, group, speciesId, speciesHint, count, spot }: ReportFacts) => {
+      const groupName =
+        group && group !== 'unknown'
+          ? inLanguage(GROUP_NAMES[group], language)
+          : t('reportView.unknownAnimal');
+      const hintName = speciesHint && t(`reportView.hint.${speciesHint}`, { group: groupName });
+      const name = getSpeciesName(speciesId) ?? hintName ?? groupName;
       return {
         status: inLanguage(STATUS_NAMES[status], language),
         animal: Number(count) > 1 ? `${name} ×\u00A0${count}` : name,
         place: spot ? describePosition(spot, language) : t('reportView.noPosition'),
       };
     },
-    [t, language, species],
+    [t, language, getSpeciesName],
   );
 }

@@ -5,7 +5,7 @@ import { Notice } from '../../components/notice';
 import { Spinner } from '../../components/spinner';
 import { LoadFailure } from '../../features/report-view/load-failure';
 import type { ReviewListing } from '../../queries/review';
-import type { CodeReading } from './read-ref-code';
+import type { CodeReading } from '../../models/review/read-ref-code';
 import { presetOf, type ReviewFilter } from './review-filter';
 
 const SCENES = {

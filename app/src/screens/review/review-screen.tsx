@@ -13,7 +13,7 @@ import { ExportSheet } from './export-sheet';
 import { FilterBar } from './filter-bar';
 import { FilterSheet } from './filter-sheet';
 import { NothingListed } from './nothing-listed';
-import { readRefCode, type CodeReading } from './read-ref-code';
+import { readRefCode, type CodeReading } from '../../models/review/read-ref-code';
 import { PRESETS, toReportFilter, type ReviewFilter } from './review-filter';
 import { ReviewList } from './review-list';
 import { ReviewMap } from './review-map';

@@ -9,7 +9,7 @@ import { markNoticed } from '../../features/alerts/noticed-alerts';
 import { ReportDetails } from '../../features/report-view/report-details';
 import { factsOfRecord } from '../../features/report-view/report-facts';
 import { ReportHeading } from '../../features/report-view/report-heading';
-import { ReportHistory } from '../../features/report-view/report-history';
+import { ReportTimeline } from '../../features/report-view/report-timeline';
 import { ReportPhotos } from '../../features/report-view/report-photos';
 import { ReportPlace } from '../../features/report-view/report-place';
 import { StaleNotice } from '../../features/report-view/stale-notice';
@@ -47,7 +47,7 @@ export function ReviewedReport({ report, refreshError }: Props) {
         <ReporterCard report={report} />
         <ReportPlace facts={facts} />
         <ReportDetails facts={facts} />
-        <ReportHistory report={report} />
+        <ReportTimeline reportId={report.id} report={report} />
       </ScreenScroll>
       <MoveSheet move={move} />
     </Screen>

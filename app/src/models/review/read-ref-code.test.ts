@@ -7,6 +7,18 @@ test.each(['K7M2QX9D', 'k7m2 qx9d', ' K7M2-QX9D ', 'k 7 m 2 q x 9 d', 'Ｋ７Ｍ
 );
 
 test.each([
+  'Reference: YBWNNMZP.',
+  'reference: ybwn nmzp',
+  '"YBWNNMZP"',
+  'REF YBWN-NMZP',
+  '參考編號：YBWNNMZP。',
+  'Live stranded: Green turtle near Tai O (YBWNNMZP)\nMei Chan, +852 9234 5678',
+])('finds the code in the pasted text %j', (text) => {
+  expect(readRefCode(text)).toEqual({ ok: true, refCode: 'YBWNNMZP' });
+});
+
+test.each([
+  ['YBWNNMZP and K7M2QX9D', 'several'],
   ['k7m', 'too_short'],
   ['K7M2QX9DA', 'too_long'],
   ['K7O', 'bad_character'],

@@ -5,8 +5,8 @@ import { useAppActive } from '../../hooks/use-app-active';
 import { useLanguage } from '../../hooks/use-language';
 import { useDevice, useEngine } from '../../providers/services';
 
-/** The server ties the token to this sign-in, so signing out is what removes it. */
-export function usePushRegistration() {
+/** Keeps the push token registered while mounted. The server removes it at sign-out. */
+export function PushRegistration() {
   const { notifications } = useDevice();
   const { api } = useEngine();
   const active = useAppActive();
@@ -24,4 +24,5 @@ export function usePushRegistration() {
     queryFn: device ? () => api.registerDevice(device).then(() => device) : skipToken,
     retry: true,
   });
+  return null;
 }

@@ -19,6 +19,11 @@ export const browserFiles: PhotoFiles = {
     return url;
   },
   uploadPart: read,
+  getSize: async (name) => (await read(name))?.size ?? null,
+  async readRange(name, offset, length) {
+    const blob = await read(name);
+    return blob && new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  },
   list: () => keys<string>(store),
   async remove(name) {
     await del(name, store);

@@ -1,24 +1,38 @@
 import type { AxiosResponse } from 'axios';
+import { parseUploadMetadata } from '../fake-api/fake-uploads';
 import type { ManualClock } from '../support/manual-clock';
 import { httpAnswer, routeOf, type HttpRequest } from '../support/model-adapter';
 
 export interface Passage {
-  /** `record`, `preview`, `full`, `delete`, `probe`, or else the route. */
+  /** `record`, `preview`, `full`, `delete`, `probe`, or else the route. Each tus request is `full`. */
   what: string;
   reportId: string;
   photoId?: string;
   at: number;
   request: HttpRequest;
   /** Hands the request to the server. */
-  deliver(): Promise<AxiosResponse>;
+  deliver(changes?: Partial<HttpRequest>): Promise<AxiosResponse>;
 }
 
 /** What becomes of one request. */
 export type Fate = (passage: Passage) => Promise<AxiosResponse>;
 
 export const arrives: Fate = ({ deliver }) => deliver();
-export const isLost: Fate = () => Promise.reject(new Error('Network Error'));
-export const losesAnswer: Fate = (passage) => passage.deliver().then(() => isLost(passage));
+export const isLost: Fate = () =>
+  Promise.reject(new Error('The Internet connection appears to be offline.'));
+/** Fails in a way that does not tell whether the request arrived. */
+export const isReset: Fate = () => Promise.reject(new Error('The network connection was lost.'));
+export const losesAnswer: Fate = (passage) => passage.deliver().then(() => isReset(passage));
+/** Delivers the first `fraction` of a chunk's bytes and then fails. Other requests just fail. */
+export function isCutAt(fraction: number): Fate {
+  return async (passage) => {
+    const { data } = passage.request;
+    if (passage.request.method === 'patch') {
+      await passage.deliver({ data: data.slice(0, Math.floor(data.byteLength * fraction)) });
+    }
+    return isReset(passage);
+  };
+}
 export const hangs: Fate = () => new Promise(() => undefined);
 export function isAnswered(status: number, body?: unknown, headers = {}): Fate {
   return async ({ request }) => httpAnswer(request, status, body, headers);
@@ -39,6 +53,14 @@ function describe(request: HttpRequest) {
   const { data } = request;
   if (data instanceof FormData) {
     return { what: String(data.get('kind')), reportId: id, photoId: String(data.get('id')) };
+  }
+  if (route === 'post /uploads') {
+    const { reportId, photoId } = parseUploadMetadata(String(request.headers['Upload-Metadata']));
+    return { what: 'full', reportId, photoId };
+  }
+  if (route === 'patch /uploads/:id') {
+    const [reportId, photoId] = id.split('_');
+    return { what: 'full', reportId, photoId };
   }
   const what = NAMES[route] ?? route;
   return { what, reportId: what === 'record' ? JSON.parse(data).id : id };
@@ -64,7 +86,8 @@ export function scriptedLink(
     heal: () => void (rules = []),
     adapter(request: HttpRequest) {
       // A request that is on its way arrives even if the phone has given up on it.
-      const deliver = () => clock.during(serve({ ...request, signal: undefined }));
+      const deliver: Passage['deliver'] = (changes) =>
+        clock.during(serve({ ...request, ...changes, signal: undefined }));
       const passage = { ...describe(request), at: clock.now(), request, deliver };
       log.push(passage);
       const fate = rules.find(({ applies }) => applies(passage))?.fate ?? arrives;

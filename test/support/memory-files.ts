@@ -14,6 +14,9 @@ export function memoryFiles() {
       const bytes = kept.get(name);
       return bytes ? new Blob([bytes as BlobPart], { type: 'image/jpeg' }) : null;
     },
+    getSize: async (name) => kept.get(name)?.length ?? null,
+    readRange: async (name, offset, length) =>
+      kept.get(name)?.subarray(offset, offset + length) ?? null,
     list: async () => [...kept.keys()],
     remove: async (name) => void kept.delete(name),
   };

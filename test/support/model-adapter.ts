@@ -11,7 +11,7 @@ export function httpAnswer(config: HttpRequest, status: number, body?: unknown, 
 
 /** `post /reports/:id/photos`, and the id. */
 export function routeOf({ method, url = '' }: HttpRequest) {
-  const id = /^\/reports\/([^/]+)/.exec(url)?.[1] ?? '';
+  const id = /^\/(?:reports|uploads)\/([^/]+)/.exec(url)?.[1] ?? '';
   return { route: `${method} ${id ? url.replace(id, ':id') : url}`, id };
 }
 
@@ -23,6 +23,11 @@ export function modelAdapter(model: FakeModel) {
     const body = typeof request.data === 'string' ? JSON.parse(request.data) : request.data;
     const given = Object.entries(request.params ?? {}).filter(([, value]) => value !== undefined);
     const query = Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
+    const headers = Object.fromEntries(
+      Object.entries(request.headers).map(([name, value]) => [name.toLowerCase(), value]),
+    );
+    const responseHeaders = { date: model.now?.().toUTCString() };
+    const setHeaders = (added: object) => void Object.assign(responseHeaders, added);
     const routes: Record<string, () => unknown> = {
       'get /health': () => ({ ok: true }),
       'get /content': () => model.getContent(query.since),
@@ -38,9 +43,12 @@ export function modelAdapter(model: FakeModel) {
       'put /me/device': () => model.registerDevice(token, body),
       'get /reports': () => model.listReports(token, query),
       'post /reports': () => model.submitReport(token, body).report,
-      'get /reports/:id': () => model.getReport(token, id),
+      'get /reports/:id': () => model.getReport(token, id, query),
       'delete /reports/:id': () => model.deleteReport(token, id),
       'post /reports/:id/state': () => model.moveState(token, id, body),
+      'post /uploads': () => setHeaders(model.createUpload(token, headers)),
+      'patch /uploads/:id': () =>
+        setHeaders(model.appendToUpload(token, id, headers, new Uint8Array(body))),
       async 'post /reports/:id/photos'() {
         const [[photoId], [kind], [file]] = ['id', 'kind', 'file'].map((name) => body.getAll(name));
         const bytes = new Uint8Array(await file.arrayBuffer());
@@ -49,11 +57,11 @@ export function modelAdapter(model: FakeModel) {
     };
     try {
       const answer = await routes[route]!();
-      return httpAnswer(request, answer === undefined ? 204 : 200, answer);
+      return httpAnswer(request, answer === undefined ? 204 : 200, answer, responseHeaders);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const { status, code, message, fields } = error;
-      return httpAnswer(request, status, { error: { code, message, fields } });
+      return httpAnswer(request, status, { error: { code, message, fields } }, responseHeaders);
     }
   };
 }

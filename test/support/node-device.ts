@@ -7,7 +7,7 @@ import { nodeDatabase } from './node-database';
 type Changes = Partial<Omit<EngineDevice, 'files' | 'network'>>;
 export type NodeDevice = ReturnType<typeof createNodeDevice>;
 
-const noSignal = () => Promise.reject(new Error('No signal'));
+const noSignal = () => Promise.reject(new Error('The Internet connection appears to be offline.'));
 
 /**
  * What the engine needs of a phone. Give it an `apiUrl` or an `httpAdapter`; with neither it has no
@@ -18,6 +18,7 @@ export function createNodeDevice(changes: Changes = {}) {
   let secret: string | null = null;
   return {
     apiUrl: 'http://tidecall.invalid',
+    appVersion: '1.1.0',
     httpAdapter: changes.apiUrl ? 'http' : noSignal,
     openDatabase: changes.openDatabase ?? nodeDatabase(),
     tokens: { read: async () => secret, write: async (text: string) => void (secret = text) },
@@ -30,6 +31,7 @@ export function createNodeDevice(changes: Changes = {}) {
         listeners.add(listener);
         return () => listeners.delete(listener);
       },
+      isOffline: async () => false,
       reconnect: () => listeners.forEach((listener) => listener()),
     },
   };

@@ -7,27 +7,30 @@ import type {
   Registration,
   SignIn,
 } from '@tidecall/core/accounts/schemas';
-import type { ContentChanges } from '@tidecall/core/content/schemas';
-import type { Report, ReportPage } from '@tidecall/core/reports/answer-schemas';
+import type { Report, ReviewerReport, Summary } from '@tidecall/core/reports/answer-schemas';
+import type {
+  FindingsPatch,
+  ReviewerEntryRequest,
+  UpdateRequest,
+} from '@tidecall/core/reports/entry-schemas';
 import type {
   ReportFilter,
   ReportQuery,
   StateMove,
   Submission,
+  SummaryQuery,
 } from '@tidecall/core/reports/request-schemas';
-import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
-import type { UploadPart } from '../files/photo-files';
+import type {
+  ReceivedContentChanges,
+  ReceivedPage,
+  ReceivedReport,
+  ReceivedReviewerReport,
+  ReportList,
+} from './parse-responses';
+import type { ResponseEvent } from './transport';
+import type { MultipartUpload, ResumableUpload, UploadDescription } from './upload-calls';
 
-interface PhotoUpload {
-  reportId: string;
-  photoId: string;
-  kind: PhotoKind;
-  file: UploadPart;
-  /** The share handed to the system so far, from 0 to 1. It runs ahead of what has arrived. */
-  onProgress?: (share: number) => void;
-}
-
-/** For an image or a download that fetches for itself. The headers soon run out: ask afresh. */
+/** For a request that the system makes. `headers` hold an access token, which soon expires. */
 export interface AuthorisedSource {
   uri: string;
   headers: Record<string, string>;
@@ -41,9 +44,11 @@ export interface OpenRoutes {
   logout(refreshToken: string): Promise<void>;
   requestPasswordReset(login: string): Promise<void>;
   resetPassword(reset: PasswordReset): Promise<SignIn>;
-  getContent(since?: string): Promise<ContentChanges>;
-  /** Whether the server's own answer gets through. Never throws. */
+  getContent(since?: string): Promise<ReceivedContentChanges>;
+  /** Whether the server or its proxy responds. Never throws. */
   isReachable(): Promise<boolean>;
+  /** Calls `listener` before the call that got the response settles. Returns the unsubscriber. */
+  onResponse(listener: (event: ResponseEvent) => void): () => void;
 }
 
 /** Every call throws `ApiError` and nothing else. */
@@ -52,12 +57,38 @@ export interface TidecallApi extends OpenRoutes {
   updateProfile(change: ProfileChange): Promise<Profile>;
   deleteAccount(): Promise<void>;
   registerDevice(device: PushDevice): Promise<void>;
-  submitReport(submission: Submission, signal?: AbortSignal): Promise<Report>;
-  uploadPhoto(upload: PhotoUpload, signal?: AbortSignal): Promise<{ storageKey: string }>;
-  getReport(id: string, signal?: AbortSignal): Promise<Report>;
-  listReports(query: Partial<ReportQuery>, signal?: AbortSignal): Promise<ReportPage>;
-  moveReport(id: string, move: StateMove): Promise<Report>;
+
+  submitReport(submission: Submission, signal?: AbortSignal): Promise<ReceivedReport>;
+  addUpdate(id: string, update: UpdateRequest, signal?: AbortSignal): Promise<ReceivedReport>;
+  /** One of the caller's own reports. */
+  getReport(id: string, signal?: AbortSignal): Promise<ReceivedReport>;
+  listReports(query: Partial<ReportQuery>, signal?: AbortSignal): Promise<ReceivedPage<Report>>;
   deleteReport(id: string, signal?: AbortSignal): Promise<void>;
+
+  /** Sends a whole file in one multipart request. */
+  uploadPhoto(upload: MultipartUpload, signal?: AbortSignal): Promise<{ storageKey: string }>;
+  /** Creates the full photo's resumable upload, or gives the offset of the one that exists. */
+  openUpload(description: UploadDescription, signal?: AbortSignal): Promise<ResumableUpload>;
+  /** Sends the bytes that start at `upload.offset`. */
+  sendChunk(
+    upload: ResumableUpload,
+    chunk: Uint8Array,
+    signal?: AbortSignal,
+  ): Promise<ResumableUpload>;
+  /** The address and headers, less Authorization, of a PATCH that starts at `upload.offset`. */
+  getChunkTarget(upload: ResumableUpload): { url: string; headers: Record<string, string> };
   photoSource(reportId: string, photoId: string, size?: 'thumb'): Promise<AuthorisedSource>;
+
+  getReviewerReport(id: string, signal?: AbortSignal): Promise<ReceivedReviewerReport>;
+  listReviewerReports(
+    query: Partial<ReportQuery>,
+    signal?: AbortSignal,
+  ): Promise<ReceivedPage<ReviewerReport>>;
+  listNearbyReports(id: string, signal?: AbortSignal): Promise<ReportList<ReviewerReport>>;
+  moveReport(id: string, move: StateMove): Promise<ReceivedReviewerReport>;
+  addEntry(id: string, entry: ReviewerEntryRequest): Promise<ReceivedReviewerReport>;
+  updateFindings(id: string, patch: FindingsPatch): Promise<ReceivedReviewerReport>;
+  setLead(id: string, leadId: string | null): Promise<ReceivedReviewerReport>;
+  getSummary(query: SummaryQuery, signal?: AbortSignal): Promise<Summary>;
   exportSource(filter: ReportFilter): Promise<AuthorisedSource>;
 }

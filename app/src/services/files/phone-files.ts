@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { PhotoFiles } from './photo-files';
 
 const folder = () => new Directory(Paths.document, 'report-photos');
@@ -17,6 +17,18 @@ export const phoneFiles: PhotoFiles = {
   async uploadPart(name) {
     const file = existing(name);
     return file && { uri: file.uri, name, type: 'image/jpeg' };
+  },
+  getSize: async (name) => existing(name)?.size ?? null,
+  async readRange(name, offset, length) {
+    // File.slice would read the whole file, into a kind of Blob that React Native refuses.
+    const handle = existing(name)?.open(FileMode.ReadOnly);
+    if (!handle) return null;
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
   },
   async list() {
     const entries = folder().exists ? folder().list() : [];

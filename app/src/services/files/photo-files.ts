@@ -8,6 +8,10 @@ export interface PhotoFiles {
   /** For showing the photo now, never for storing. Null when the file is missing. */
   uriOf(name: string): Promise<string | null>;
   uploadPart(name: string): Promise<UploadPart | null>;
+  /** In bytes. Null when the file is missing. */
+  getSize(name: string): Promise<number | null>;
+  /** At most `length` bytes from `offset`. Null when the file is missing. */
+  readRange(name: string, offset: number, length: number): Promise<Uint8Array | null>;
   list(): Promise<string[]>;
   /** Does nothing when the file is missing. */
   remove(name: string): Promise<void>;

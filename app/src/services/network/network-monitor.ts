@@ -2,4 +2,6 @@
 export interface NetworkMonitor {
   /** Returns the function that stops listening. */
   onReconnect(listener: () => void): () => void;
+  /** Whether the system knows that it has no connection. Never rejects. */
+  isOffline(): Promise<boolean>;
 }

@@ -1,4 +1,9 @@
-import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import {
+  NetworkStateType,
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from 'expo-network';
 import type { NetworkMonitor } from './network-monitor';
 
 // Android reports a network first and its validation later; each is worth a retry.
@@ -15,4 +20,9 @@ export const phoneNetwork: NetworkMonitor = {
     });
     return () => subscription.remove();
   },
+  isOffline: () =>
+    getNetworkStateAsync().then(
+      ({ type }) => type === NetworkStateType.NONE,
+      () => false,
+    ),
 };

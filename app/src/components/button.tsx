@@ -1,6 +1,7 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import { usePalette } from '../hooks/use-palette';
+import { guardAgainstDoubleTap } from './double-tap-guard';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -41,6 +42,7 @@ export function Button({
   busy = false,
   disabled,
   className,
+  onPress,
   ...props
 }: Props) {
   const palette = usePalette();
@@ -52,6 +54,10 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       className={classes({ look, class: className })}
+      onPress={(event) => {
+        guardAgainstDoubleTap();
+        onPress?.(event);
+      }}
       {...props}
     >
       {busy ? (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalWindow } from './modal-window';
 import { Screen } from './screen';
-import { ThemeScope } from './theme-scope';
 
 interface Props {
   title: string;
@@ -15,14 +15,7 @@ interface Props {
 export function FullScreen({ title, onClose, children, footer }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <ThemeScope>
+    <ModalWindow title={title} onClose={onClose}>
         <View
           className="flex-1 bg-page"
           style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}
@@ -31,7 +24,6 @@ export function FullScreen({ title, onClose, children, footer }: Props) {
             {children}
           </Screen>
         </View>
-      </ThemeScope>
-    </Modal>
+      </ModalWindow>
   );
 }

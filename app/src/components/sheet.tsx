@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
+import { ModalWindow } from './modal-window';
 import { Heading } from './text';
-import { ThemeScope } from './theme-scope';
 
 interface Props {
   title: string;
@@ -19,15 +19,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <ThemeScope>
+    <ModalWindow transparent title={title} onClose={onClose}>
         <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
           <Pressable
             accessible={false}
@@ -60,7 +52,6 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             {footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
           </View>
         </KeyboardAvoidingView>
-      </ThemeScope>
-    </Modal>
+      </ModalWindow>
   );
 }

@@ -1,8 +1,9 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
-import type { ReactNode, Ref } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../hooks/use-palette';
 import { Field, type FieldProps } from './field';
+import { WindowShownContext } from './modal-window';
 
 const classes = tva({
   base: 'min-h-14 min-w-0 rounded-2xl border border-edge bg-card px-4 py-3 font-sans text-[1.0625rem] text-ink focus:border-accent',
@@ -19,9 +20,18 @@ interface TextBoxProps extends TextInputProps {
 }
 
 /** The bare input, for controls that draw their own label. */
-export function TextBox({ label, invalid, multiline, className, ...props }: TextBoxProps) {
+export function TextBox({ label, invalid, multiline, autoFocus, className, ref, ...props }: TextBoxProps) {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+  // Android raises no keyboard for a focus that comes before the modal's window is shown.
+  const isWindowShown = use(WindowShownContext);
+  useEffect(() => {
+    if (autoFocus && isWindowShown) inputRef.current?.focus();
+  }, [autoFocus, isWindowShown]);
+
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
       multiline={multiline}
       textAlignVertical={multiline ? 'top' : 'center'}

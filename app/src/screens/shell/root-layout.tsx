@@ -1,10 +1,11 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard, guardAgainstDoubleTap } from '../../components/double-tap-guard';
 import { ToastHost } from '../../components/toast-host';
 import { useProfileUpkeep } from '../../features/account/use-profile-upkeep';
 import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in';
@@ -21,12 +22,15 @@ export function RootLayout() {
   const { top } = useSafeAreaInsets();
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => hideSplash(), []);
+  const pathname = usePathname();
+  useLayoutEffect(() => guardAgainstDoubleTap(), [pathname]);
   useOutboxUpkeep();
   useProfileUpkeep();
   useContentUpkeep();
   useReturnToSignIn();
 
   return (
+    <DoubleTapGuard>
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <StatusBar style="auto" />
       <View style={{ height: top }} />
@@ -37,6 +41,6 @@ export function RootLayout() {
         <AdoptQuestion />
         <ToastHost />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingView></DoubleTapGuard>
   );
 }

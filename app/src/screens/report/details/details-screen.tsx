@@ -5,13 +5,13 @@ import { Button } from '../../../components/button';
 import { goBack } from '../../../components/go-back';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { useDraft } from '../../../features/draft/use-draft';
+import { useFormScroll } from '../../../hooks/use-form-scroll';
 import { useLocalReport } from '../../../queries/own-reports';
 import { SaveFailure } from '../save-failure';
 import { EditNotices } from './edit-notices';
 import { FormFields } from './form-fields';
 import { openEmergencyPanel } from './status-field';
 import { SubmitBar } from './submit-bar';
-import { useFormScroll } from './use-form-scroll';
 import { useSubmit } from './use-submit';
 
 export function DetailsScreen() {

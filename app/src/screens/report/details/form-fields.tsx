@@ -8,6 +8,7 @@ import { useDraft } from '../../../features/draft/use-draft';
 import { PhotoStrip } from '../../../features/photos/photo-strip';
 import { PositionField } from '../../../features/position/position-field';
 import { useErrorWords } from '../../../hooks/use-error-words';
+import type { FormScroll } from '../../../hooks/use-form-scroll';
 import type { FormProblems } from '../../../models/form/to-submission';
 import { proposalOf } from '../../../models/position/pin-rules';
 import { GearChoice, GroupChoice, SettingChoice } from '../situation-choices';
@@ -17,7 +18,8 @@ import { SpeciesField } from './species-field';
 import { StatusField } from './status-field';
 import { TimeField } from './time-field';
 import { NameField, NotesField, PhoneField } from './typed-fields';
-import type { FieldName, FormScroll } from './use-form-scroll';
+
+type FieldName = keyof FormProblems;
 
 const CHOICES: FieldName[] = ['group', 'setting', 'activity'];
 

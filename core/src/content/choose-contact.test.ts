@@ -23,4 +23,25 @@ describe('chooseContact', () => {
       isFallback,
     });
   });
+
+  const officeLine = { ...line('office', 'hong-kong', ['injured']), hours: '09:00-18:00' };
+
+  it('adds the 24-hour line to a direct line with office hours', () => {
+    const chosen = chooseContact([...contacts, officeLine], {
+      region: 'hong-kong',
+      status: 'injured',
+    });
+    expect(chosen).toMatchObject({ contact: { id: 'office' }, allDayContact: { id: 'general' } });
+  });
+
+  it('adds the 24-hour line even if it does not list the status', () => {
+    const hotline = line('hotline', 'hong-kong', ['live_stranded', 'entangled', 'dead']);
+    const chosen = chooseContact([hotline, officeLine], { region: 'hong-kong', status: 'injured' });
+    expect(chosen.allDayContact).toBe(hotline);
+  });
+
+  it('adds no second line to a 24-hour line', () => {
+    const chosen = chooseContact(contacts, { region: 'hong-kong', status: 'live_stranded' });
+    expect(chosen.allDayContact).toBeUndefined();
+  });
 });

@@ -1,11 +1,14 @@
 import { DEFAULT_REGION } from '../position/regions';
 import type { Status } from '../reports/vocabulary';
 import type { ResponderContact } from './schemas';
+import { ALL_DAY } from './vocabulary';
 
 export interface ChosenContact {
   contact: ResponderContact;
   /** The place has no line of its own for this status, so this is the default region's. */
   isFallback: boolean;
+  /** A 24-hour line to offer as well. Undefined if `contact` is one, or the content has none. */
+  allDayContact: ResponderContact | undefined;
 }
 
 /**
@@ -26,5 +29,11 @@ export function chooseContact(
   // Only a sighting can lack a line of its own. It gets the most general one.
   const contact = linesOf(region).find(applies) ?? defaults.find(applies) ?? defaults.pop();
   if (!contact) throw new Error(`The content has no contact for ${DEFAULT_REGION}`);
-  return { contact, isFallback: contact.region !== region };
+
+  const allDayLines = [...linesOf(region), ...linesOf(DEFAULT_REGION)].filter(
+    ({ hours }) => hours === ALL_DAY,
+  );
+  const allDayContact =
+    contact.hours === ALL_DAY ? undefined : (allDayLines.find(applies) ?? allDayLines.at(-1));
+  return { contact, isFallback: contact.region !== region, allDayContact };
 }

@@ -11,11 +11,15 @@ import { useLanguage } from '../../hooks/use-language';
 import { CallButton } from './call-button';
 import { useHotline, type HotlineNeed } from './use-hotline';
 
-/** The line's number, hours and name. */
-export function HotlineDetails(need: HotlineNeed) {
+interface CallProps extends HotlineNeed {
+  onCall?: () => void;
+}
+
+/** The line's number, hours and name, and a button for the 24-hour line if this one closes. */
+export function HotlineDetails({ onCall, ...need }: CallProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { contact, isFallback } = useHotline(need);
+  const { contact, isFallback, allDayContact } = useHotline(need);
   const hours = contact.hours === ALL_DAY ? t('hotline.allDay') : contact.hours;
   return (
     <>
@@ -32,12 +36,20 @@ export function HotlineDetails(need: HotlineNeed) {
           {inLanguage(contact.name, language)}
         </Text>
       </View>
+      {allDayContact && (
+        <CallButton
+          variant="secondary"
+          phone={allDayContact.phone}
+          label={t('hotline.callAllDay', { phone: formatPhone(allDayContact.phone) })}
+          onCall={onCall}
+        />
+      )}
       {isFallback && <Notice tone="warning" message={t('hotline.fallback')} />}
     </>
   );
 }
 
-export function CallNowButton({ onCall, ...need }: HotlineNeed & { onCall?: () => void }) {
+export function CallNowButton({ onCall, ...need }: CallProps) {
   const { t } = useTranslation();
   const { phone } = useHotline(need).contact;
   return <CallButton phone={phone} label={t('hotline.callNow')} onCall={onCall} />;

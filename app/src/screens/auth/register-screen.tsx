@@ -5,6 +5,7 @@ import { Button } from '../../components/button';
 import { AccountField } from '../../features/account/account-field';
 import { useAccountForm } from '../../features/account/use-account-form';
 import { useLanguage } from '../../hooks/use-language';
+import { withRegisteredContact } from '../../models/form/contact-correction';
 import { useEngine } from '../../providers/services';
 import { AuthFrame } from './auth-frame';
 import { useSignInErrand, type SignInErrand } from './use-sign-in-errand';
@@ -23,7 +24,8 @@ function RegisterForm({ report, finish }: SignInErrand) {
       email: typed.email,
       password: '',
     },
-    (registration) => session.register({ ...registration, language }).then(finish),
+    (registration) =>
+      session.register({ ...registration, language }).then(() => finish(withRegisteredContact)),
   );
 
   return (

@@ -20,7 +20,7 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
   const form = useAccountForm(
     credentialsSchema,
     { login: user?.authId ?? report?.form.contactPhone ?? '', password: '' },
-    (credentials) => session.signIn(credentials).then(finish),
+    (credentials) => session.signIn(credentials).then(() => finish()),
   );
 
   // A user who submits while signed out probably has no account, and must not scroll to make one.

@@ -43,17 +43,17 @@ export function DoubleTapGuard({ children }: PropsWithChildren) {
       {children}
       {point && (
         <View style={styles.overlay}>
-        <View
-          collapsable={false}
-          onStartShouldSetResponder={() => true}
-          style={{
-            position: 'absolute',
-            left: point.x - GUARD_SIZE / 2,
-            top: point.y - GUARD_SIZE / 2,
-            width: GUARD_SIZE,
-            height: GUARD_SIZE,
-          }}
-        />
+          <View
+            collapsable={false}
+            onStartShouldSetResponder={() => true}
+            style={{
+              position: 'absolute',
+              left: point.x - GUARD_SIZE / 2,
+              top: point.y - GUARD_SIZE / 2,
+              width: GUARD_SIZE,
+              height: GUARD_SIZE,
+            }}
+          />
         </View>
       )}
     </View>

@@ -16,14 +16,14 @@ export function FullScreen({ title, onClose, children, footer }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ModalWindow title={title} onClose={onClose}>
-        <View
-          className="flex-1 bg-page"
-          style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}
-        >
-          <Screen title={title} onBack={onClose} footer={footer}>
-            {children}
-          </Screen>
-        </View>
-      </ModalWindow>
+      <View
+        className="flex-1 bg-page"
+        style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}
+      >
+        <Screen title={title} onBack={onClose} footer={footer}>
+          {children}
+        </Screen>
+      </View>
+    </ModalWindow>
   );
 }

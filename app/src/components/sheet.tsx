@@ -20,38 +20,35 @@ export function Sheet({ title, onClose, children, footer }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <ModalWindow transparent title={title} onClose={onClose}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            className="grow"
-            style={{ minHeight: insets.top + 16 }}
-            onPress={onClose}
-          />
-          <View
-            className="shrink rounded-t-3xl border-t border-line bg-card"
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="flex-row items-center pl-4 pr-1 pt-2">
-              {/* Fixed size, as in ScreenHeader: the title is outside the scrolling area. */}
-              <Heading
-                allowFontScaling={false}
-                className="min-w-0 flex-1 text-[22px] leading-[28px]"
-              >
-                {title}
-              </Heading>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
-            <ScrollView
-              className="shrink grow-0"
-              contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
-            {footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          className="grow"
+          style={{ minHeight: insets.top + 16 }}
+          onPress={onClose}
+        />
+        <View
+          className="shrink rounded-t-3xl border-t border-line bg-card"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="flex-row items-center pl-4 pr-1 pt-2">
+            {/* Fixed size, as in ScreenHeader: the title is outside the scrolling area. */}
+            <Heading allowFontScaling={false} className="min-w-0 flex-1 text-[22px] leading-[28px]">
+              {title}
+            </Heading>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-        </KeyboardAvoidingView>
-      </ModalWindow>
+          <ScrollView
+            className="shrink grow-0"
+            contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+          {footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </ModalWindow>
   );
 }

@@ -20,7 +20,15 @@ interface TextBoxProps extends TextInputProps {
 }
 
 /** The bare input, for controls that draw their own label. */
-export function TextBox({ label, invalid, multiline, autoFocus, className, ref, ...props }: TextBoxProps) {
+export function TextBox({
+  label,
+  invalid,
+  multiline,
+  autoFocus,
+  className,
+  ref,
+  ...props
+}: TextBoxProps) {
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   // Android raises no keyboard for a focus that comes before the modal's window is shown.

@@ -34,14 +34,28 @@ function holdsThroughout(tip: GuidanceTip, { status, setting, group, gear }: Sit
   );
 }
 
-/** The first three do's and don'ts that are true however the undecided choices turn out. */
+/**
+ * The three highest-ranked do's and don'ts that are true for any undecided group or gear. While the
+ * setting is undecided, they start with the first tip for each setting: see `getSoleSetting`.
+ */
 export function topTips(
   tips: readonly GuidanceTip[],
   situation: Situation,
 ): { dos: GuidanceTip[]; donts: GuidanceTip[] } {
-  const ranked = tips
-    .filter((tip) => holdsThroughout(tip, situation))
-    .sort((a, b) => a.order - b.order);
-  const top = (kind: TipKind) => ranked.filter((tip) => tip.kind === kind).slice(0, TOP);
-  return { dos: top('do'), donts: top('dont') };
+  const ranked = [...tips].sort((a, b) => a.order - b.order);
+
+  function selectTop(kind: TipKind) {
+    const listFor = (setting: Setting | null) =>
+      ranked.filter((tip) => tip.kind === kind && holdsThroughout(tip, { ...situation, setting }));
+    if (situation.setting) return listFor(situation.setting).slice(0, TOP);
+    const leading = SETTINGS.flatMap((setting) => listFor(setting).slice(0, 1));
+    return [...new Set([...leading, ...listFor(null)])].slice(0, TOP);
+  }
+
+  return { dos: selectTop('do'), donts: selectTop('dont') };
+}
+
+/** The setting to label `tip` with, if it is true in only one. */
+export function getSoleSetting({ settings }: GuidanceTip): Setting | undefined {
+  return new Set(settings).size === 1 ? settings[0] : undefined;
 }

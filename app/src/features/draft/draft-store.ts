@@ -23,10 +23,11 @@ export interface Draft extends OpenedDraft {
   save: () => Promise<void>;
   /** Null if it could not be saved. */
   submit: () => Promise<SubmitResult | null>;
+  /** Switches the flow's screens to `opened`. Saves nothing. */
+  replace: (opened: OpenedDraft) => void;
 }
 
 export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreApi<Draft> {
-  const { identity } = opened;
   return createStore<Draft>((set, get) => {
     async function written<Result>(write: Promise<Result>): Promise<Result | null> {
       try {
@@ -41,7 +42,7 @@ export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreAp
 
     // No timer, so a kill loses at most the write in flight. Fast typing shares writes instead.
     const writeLatest = coalesce(async () => {
-      await written(reports.saveDraft(identity, get().form));
+      await written(reports.saveDraft(get().identity, get().form));
     });
 
     function save() {
@@ -60,6 +61,7 @@ export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreAp
       ...opened,
       saveFailure: null,
       save,
+      replace: (next) => set({ ...next, saveFailure: null }),
       updateForm(change) {
         if (changes(change)) void save();
       },
@@ -68,7 +70,7 @@ export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreAp
       },
       async submit() {
         if (get().stage === 'untouched') set({ stage: 'draft' });
-        const result = await written(reports.submit(identity, get().form));
+        const result = await written(reports.submit(get().identity, get().form));
         if (result?.ok) set({ stage: 'submitted' });
         return result;
       },

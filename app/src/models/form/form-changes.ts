@@ -61,6 +61,14 @@ export function withSpeciesHint(form: ReportForm, speciesHint: SpeciesHint): Rep
   return { ...form, group, speciesId: null, speciesHint };
 }
 
+/** `form` with the status of `panel` and each choice that the reporter made there. */
+export function withPanelChoices(form: ReportForm, panel: ReportForm): ReportForm {
+  let merged = withStatus(form, panel.status);
+  if (panel.setting && !panel.isSettingImplied) merged = withSetting(merged, panel.setting);
+  if (panel.group) merged = withGroup(merged, panel.group);
+  return { ...merged, gear: panel.gear ?? form.gear };
+}
+
 /** A step from anything out of range, or unreadable, lands on the nearest valid count. */
 export function withCountStep(form: ReportForm, by: number): ReportForm {
   const stepped = (readCount(form.count) || 0) + by;

@@ -1,14 +1,18 @@
-import { clsx } from 'clsx';
 import { Text } from '../../components/text';
 
-/** Spaced out for the eye, and spelled out for a screen reader. */
-export function RefCode({ code, className }: { code: string; className?: string }) {
+/**
+ * Spaced out for the eye, and spelled out for a screen reader. It never wraps: large text enlarges
+ * it only as far as the line allows.
+ */
+export function RefCode({ code }: { code: string }) {
   return (
     <Text
       selectable
+      adjustsFontSizeToFit
+      numberOfLines={1}
       variant="heading"
       aria-label={[...code].join(' ')}
-      className={clsx('tracking-[2px]', className)}
+      className="max-w-full text-[26px] leading-[32px] tracking-[2px]"
     >
       {code}
     </Text>

@@ -31,16 +31,17 @@ export function RootLayout() {
 
   return (
     <DoubleTapGuard>
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-      <StatusBar style="auto" />
-      <View style={{ height: top }} />
-      <OutboxLine />
-      <AlertsHost />
-      <View className="flex-1">
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
-        <AdoptQuestion />
-        <ToastHost />
-      </View>
-    </KeyboardAvoidingView></DoubleTapGuard>
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+        <StatusBar style="auto" />
+        <View style={{ height: top }} />
+        <OutboxLine />
+        <AlertsHost />
+        <View className="flex-1">
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+          <AdoptQuestion />
+          <ToastHost />
+        </View>
+      </KeyboardAvoidingView>
+    </DoubleTapGuard>
   );
 }

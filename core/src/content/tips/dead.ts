@@ -3,11 +3,11 @@ import { ALWAYS, SEA, SHORE, SHORE_CETACEAN, rankedTips, tip } from './entry';
 export const DEAD_TIPS = rankedTips('dead', {
   do: [
     tip(
-      'call',
-      ALWAYS,
-      'Call the hotline and say where and when you found it.',
-      '致電熱線，說明發現的地點和時間。',
-      '拨打热线，说明发现的地点和时间。',
+      'children',
+      SHORE,
+      'Keep children and dogs away.',
+      '讓小童和狗隻遠離。',
+      '让儿童和狗远离。',
     ),
     tip(
       'photograph',
@@ -15,13 +15,6 @@ export const DEAD_TIPS = rankedTips('dead', {
       'Photograph the whole body, and any wounds or fishing gear.',
       '拍下整具屍體，以及任何傷口或漁具。',
       '拍下尸体全貌，以及伤口或渔具。',
-    ),
-    tip(
-      'children',
-      SHORE,
-      'Keep children and dogs away.',
-      '讓小童和狗隻遠離。',
-      '让儿童和狗远离。',
     ),
     tip(
       'drift',
@@ -36,6 +29,13 @@ export const DEAD_TIPS = rankedTips('dead', {
       'Note its size, and how responders can reach it.',
       '留意屍體的大小，以及人員可如何到達。',
       '留意尸体的大小，以及工作人员如何到达。',
+    ),
+    tip(
+      'call',
+      ALWAYS,
+      'Call the hotline and say where and when you found it.',
+      '致電熱線，說明發現的地點和時間。',
+      '拨打热线，说明发现的地点和时间。',
     ),
   ],
   dont: [

@@ -3,7 +3,6 @@ import {
   CETACEAN,
   SEA,
   SEA_CETACEAN,
-  SEA_TURTLE,
   SHORE,
   TURTLE,
   rankedTips,
@@ -25,7 +24,6 @@ const NOT_HOOKED: Scope = { gears: ['net'] };
 
 export const ENTANGLED_TIPS = rankedTips('entangled', {
   do: [
-    CALL,
     tip(
       'land',
       HOOKED,
@@ -34,18 +32,18 @@ export const ENTANGLED_TIPS = rankedTips('entangled', {
       '如果它还在水里，用抄网或托住龟壳捞起，或慢慢引到沙滩。',
     ),
     tip(
-      'leave-line',
-      HOOKED,
-      'Once it is landed, shade it and leave about 60 cm of line on the hook.',
-      '撈起後為牠遮蔭，魚鈎上留下約 60 厘米魚絲。',
-      '捞起后为它遮阳，鱼钩上留约 60 厘米鱼线。',
-    ),
-    tip(
       'cut-short',
       HOOKED,
       'If you can’t land it, cut the line as short as you safely can.',
       '如無法撈起，在安全情況下把魚絲盡量剪短。',
       '如果无法捞起，在确保安全时把鱼线尽量剪短。',
+    ),
+    tip(
+      'leave-line',
+      HOOKED,
+      'Once it is landed, shade it and leave about 60 cm of line on the hook.',
+      '撈起後為牠遮蔭，魚鈎上留下約 60 厘米魚絲。',
+      '捞起后为它遮阳，鱼钩上留约 60 厘米鱼线。',
     ),
     KEEP_SKIN_WET,
     SHELTER_TURTLE,
@@ -58,11 +56,12 @@ export const ENTANGLED_TIPS = rankedTips('entangled', {
     ),
     tip(
       'breathing',
-      SEA_TURTLE,
+      SEA,
       'Tell responders whether it can come up to breathe.',
       '告訴救援人員牠能否浮上水面呼吸。',
       '告诉救援人员它能否浮出水面呼吸。',
     ),
+    KEEP_CROWDS_AWAY,
     tip(
       'photograph',
       ALWAYS,
@@ -70,8 +69,8 @@ export const ENTANGLED_TIPS = rankedTips('entangled', {
       '拍下漁網、繩索或魚絲，以及纏住的部位。',
       '拍下渔网、绳索或鱼线，以及被缠的部位。',
     ),
-    KEEP_CROWDS_AWAY,
     KEEP_WATCH,
+    CALL,
   ],
   dont: [
     tip(
@@ -82,6 +81,7 @@ export const ENTANGLED_TIPS = rankedTips('entangled', {
       '不要拽着鱼线把它提起来。',
     ),
     tip('remove-hook', HOOKED, 'Don’t take the hook out.', '切勿自行除鈎。', '不要自行摘钩。'),
+    NO_RETURN_TO_SEA,
     tip(
       'mouth',
       HOOKED,
@@ -89,7 +89,6 @@ export const ENTANGLED_TIPS = rankedTips('entangled', {
       '切勿把手放近牠的嘴。',
       '不要把手靠近它的嘴。',
     ),
-    NO_RETURN_TO_SEA,
     tip(
       'cut-ashore',
       { ...SHORE, ...NOT_HOOKED },

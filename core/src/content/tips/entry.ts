@@ -21,8 +21,9 @@ export function tip(name: string, scope: Scope, ...text: Parameters<typeof trili
 }
 
 /**
- * Each list is ranked: a situation shows the first three that hold for it. So a general tip goes
- * below the specific ones that should displace it. Steps of ten leave the operator room between.
+ * Each list is ranked by the harm that a tip prevents, and a situation shows the first three that
+ * hold for it. "Call the hotline" ranks last, because those three are shown beside "Call now".
+ * Steps of ten leave the operator room between.
  */
 export function rankedTips(status: Status, lists: Record<TipKind, TipEntry[]>): GuidanceTip[] {
   return TIP_KINDS.flatMap((kind) =>

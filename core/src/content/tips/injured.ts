@@ -13,7 +13,6 @@ import {
 
 export const INJURED_TIPS = rankedTips('injured', {
   do: [
-    CALL,
     KEEP_SKIN_WET,
     SHELTER_TURTLE,
     tip(
@@ -23,6 +22,7 @@ export const INJURED_TIPS = rankedTips('injured', {
       '保持距離；駕船的話要盡量減速。',
       '保持距离；如果在驾船，请尽量减速。',
     ),
+    KEEP_CROWDS_AWAY,
     tip(
       'photograph',
       ALWAYS,
@@ -37,13 +37,12 @@ export const INJURED_TIPS = rankedTips('injured', {
       '留意牠游往哪個方向，以及能否下潛。',
       '留意它游向哪里，以及能否下潜。',
     ),
-    KEEP_CROWDS_AWAY,
     KEEP_WATCH,
+    CALL,
   ],
   dont: [
     NO_RETURN_TO_SEA,
     NO_COVERING_BLOWHOLE,
-    tip('chase', SEA, 'Don’t chase or herd it.', '切勿追逐或驅趕牠。', '不要追逐或驱赶它。'),
     tip(
       'enter-water',
       SEA,
@@ -51,6 +50,7 @@ export const INJURED_TIPS = rankedTips('injured', {
       '切勿下水或觸摸牠。',
       '不要下水或触摸它。',
     ),
+    tip('chase', SEA, 'Don’t chase or herd it.', '切勿追逐或驅趕牠。', '不要追逐或驱赶它。'),
     tip('feed', SEA, 'Don’t throw it food.', '切勿向牠拋擲食物。', '不要向它投喂食物。'),
     tip(
       'treat',

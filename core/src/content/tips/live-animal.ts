@@ -44,9 +44,9 @@ export const KEEP_WATCH = tip(
 export const NO_RETURN_TO_SEA = tip(
   'return',
   SHORE,
-  'Don’t put it back in the sea.',
-  '切勿把牠送回海中。',
-  '不要把它送回海里。',
+  'Don’t push it back into the sea.',
+  '切勿把牠推回海中。',
+  '不要把它推回海里。',
 );
 
 export const NO_COVERING_BLOWHOLE = tip(

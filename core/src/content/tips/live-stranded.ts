@@ -12,7 +12,6 @@ import {
 
 export const LIVE_STRANDED_TIPS = rankedTips('live_stranded', {
   do: [
-    CALL,
     KEEP_SKIN_WET,
     SHELTER_TURTLE,
     tip(
@@ -38,12 +37,13 @@ export const LIVE_STRANDED_TIPS = rankedTips('live_stranded', {
       '留意牠的大小，以及正在潮漲還是潮退。',
       '留意它的大小，以及正在涨潮还是退潮。',
     ),
+    CALL,
   ],
   dont: [
     tip(
       'refloat',
       ALWAYS,
-      'Don’t push or drag it out to sea.',
+      'Don’t push it back or drag it out to sea.',
       '切勿把牠推回或拖回大海。',
       '不要把它推回或拖回大海。',
     ),

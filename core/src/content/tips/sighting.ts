@@ -13,18 +13,18 @@ import {
 export const SIGHTING_TIPS = rankedTips('sighting', {
   do: [
     tip(
-      'dolphin-speed',
-      SEA_CETACEAN,
-      'Dolphins: run parallel, under 10 knots. Stop or make no wake if they are within 100 m ahead.',
-      '遇上海豚：平行慢駛，不超過 10 節；牠們在前方 100 米內便停船或減至不起浪。',
-      '遇到海豚：平行慢行，不超过 10 节；它们在前方 100 米内时停船或减至无尾浪。',
-    ),
-    tip(
       'whale-distance',
       SEA_CETACEAN,
       'A whale: keep at least 100 m away, slow down and leave.',
       '遇上鯨魚：保持最少 100 米距離，減速駛離。',
       '遇到鲸：保持至少 100 米距离，减速驶离。',
+    ),
+    tip(
+      'dolphin-speed',
+      SEA_CETACEAN,
+      'Dolphins: run parallel, under 10 knots. Stop or make no wake if they are within 100 m ahead.',
+      '遇上海豚：平行慢駛，不超過 10 節；牠們在前方 100 米內便停船或減至不起浪。',
+      '遇到海豚：平行慢行，不超过 10 节；它们在前方 100 米内时停船或减至无尾浪。',
     ),
     tip(
       'one-boat',
@@ -102,9 +102,9 @@ export const SIGHTING_TIPS = rankedTips('sighting', {
     tip(
       'nest',
       SHORE_TURTLE,
-      'Don’t disturb a nest, eggs or hatchlings.',
-      '切勿干擾龜巢、龜蛋或幼龜。',
-      '不要惊扰龟巢、龟卵或幼龟。',
+      'Don’t touch it, or disturb a nest, eggs or hatchlings.',
+      '切勿觸摸牠，或干擾龜巢、龜蛋或幼龜。',
+      '不要触摸它，也不要惊扰龟巢、龟卵或幼龟。',
     ),
     tip(
       'swim-out',
@@ -120,13 +120,27 @@ export const SIGHTING_TIPS = rankedTips('sighting', {
       '切勿在牠上空放航拍機。',
       '不要在它上空飞无人机。',
     ),
-    tip('touch', ALWAYS, 'Don’t touch or feed it.', '切勿觸摸或餵飼牠。', '不要触摸或投喂它。'),
     tip(
       'chase',
       ALWAYS,
-      'Don’t chase it or cut across its path.',
-      '切勿追逐牠，或攔截牠的去路。',
-      '不要追赶它，也不要挡住它的去路。',
+      'Don’t follow it, chase it or cut across its path.',
+      '切勿跟隨、追逐牠，或攔截牠的去路。',
+      '不要跟随、追赶它，也不要挡住它的去路。',
+    ),
+    tip('touch', ALWAYS, 'Don’t touch or feed it.', '切勿觸摸或餵飼牠。', '不要触摸或投喂它。'),
+    tip(
+      'cast',
+      SEA_TURTLE,
+      'Don’t cast a line near it.',
+      '切勿在牠附近拋竿垂釣。',
+      '不要在它附近抛竿钓鱼。',
+    ),
+    tip(
+      'post',
+      ALWAYS,
+      'Don’t post its live position on social media.',
+      '切勿在社交媒體公開牠的即時位置。',
+      '不要在社交媒体上公开它的实时位置。',
     ),
     tip(
       'manoeuvre',
@@ -136,25 +150,11 @@ export const SIGHTING_TIPS = rankedTips('sighting', {
       '不要倒船、急转弯或冲散群体。',
     ),
     tip(
-      'cast',
-      SEA_TURTLE,
-      'Don’t cast a line near it.',
-      '切勿在牠附近拋竿垂釣。',
-      '不要在它附近抛竿钓鱼。',
-    ),
-    tip(
       'swim-with',
       SEA,
       'Don’t get in to swim with it.',
       '切勿下水與牠同游。',
       '不要下水与它同游。',
-    ),
-    tip(
-      'post',
-      ALWAYS,
-      'Don’t post its live position on social media.',
-      '切勿在社交媒體公開牠的即時位置。',
-      '不要在社交媒体上公开它的实时位置。',
     ),
     tip(
       'seek-whale',

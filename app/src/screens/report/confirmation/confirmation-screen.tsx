@@ -6,6 +6,7 @@ import { Card } from '../../../components/card';
 import { Notice } from '../../../components/notice';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { Text } from '../../../components/text';
+import { TopTips } from '../../../features/content/top-tips';
 import { DeliveryCard } from '../../../features/delivery/delivery-card';
 import { useDraft } from '../../../features/draft/use-draft';
 import { CallFooter } from '../../../features/hotline/call-footer';
@@ -17,7 +18,6 @@ import {
   type LocalReport,
 } from '../../../models/report/stored-report';
 import { useLiveReport } from '../../../queries/own-reports';
-import { TopTips } from '../top-tips';
 import { ReportTicket } from './report-ticket';
 
 function Confirmation({ report }: { report: LocalReport }) {

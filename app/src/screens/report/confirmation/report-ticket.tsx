@@ -42,7 +42,7 @@ export function ReportTicket({ report }: { report: LocalReport }) {
           <Text variant="small" colour="muted">
             {t('reportView.refCode')}
           </Text>
-          <RefCode code={report.refCode} className="text-2xl" />
+          <RefCode code={report.refCode} />
         </View>
         <IconButton
           icon="copy-outline"

@@ -1,6 +1,7 @@
 import { inLanguage } from '@tidecall/core/language';
 import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusDrawing } from '../../../art/status-drawing';
@@ -8,22 +9,38 @@ import { Card } from '../../../components/card';
 import { goBack } from '../../../components/go-back';
 import { Screen, ScreenScroll } from '../../../components/screen';
 import { STATUS_COLOURS } from '../../../config/theme';
+import { TopTips } from '../../../features/content/top-tips';
 import { returnToDetails } from '../../../features/draft/open-report';
 import { useDraft } from '../../../features/draft/use-draft';
-import { HotlineDetails } from '../../../features/hotline/hotline-card';
-import { useLanguage } from '../../../hooks/use-language';
 import { CallFooter } from '../../../features/hotline/call-footer';
+import { HotlineDetails } from '../../../features/hotline/hotline-card';
+import { useFormScroll } from '../../../hooks/use-form-scroll';
+import { useLanguage } from '../../../hooks/use-language';
 import { SaveFailure } from '../save-failure';
 import { GearChoice, GroupChoice, SettingChoice } from '../situation-choices';
-import { TopTips } from '../top-tips';
 import { CallScript } from './call-script';
+import { MoreBelow } from './more-below';
 import { QuietLines } from './quiet-lines';
+import { ResumeOffer } from './resume-offer';
+
+const SCROLL_THRESHOLD = 24;
 
 export function EmergencyScreen() {
   const { t } = useTranslation();
   const { from } = useLocalSearchParams();
   const { form, save } = useDraft();
+  const { scrollRef, contentRef, anchor, showFirstOf } = useFormScroll();
+  const [isAtTop, setAtTop] = useState(true);
   const { status, pin } = form;
+  const call = {
+    status,
+    pin,
+    onCall() {
+      void save();
+      // The caller comes back from the dialer to read the script out.
+      showFirstOf(['script']);
+    },
+  };
   const onward = {
     label: t('emergency.continue'),
     onPress: from === 'details' ? returnToDetails : () => router.navigate('/report/capture'),
@@ -39,22 +56,33 @@ export function EmergencyScreen() {
       title={inLanguage(STATUS_NAMES[status], useLanguage())}
       onBack={goBack}
       action={emblem}
-      footer={<CallFooter status={status} pin={pin} onCall={() => void save()} onward={onward} />}
+      footer={<CallFooter {...call} onward={onward} />}
     >
-      <ScreenScroll>
-        <Card className="gap-2.5 p-2">
-          <View className="gap-2 px-3 pt-1">
-            <HotlineDetails status={status} pin={pin} />
+      <ScreenScroll
+        ref={scrollRef}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < SCROLL_THRESHOLD)}
+      >
+        <View ref={contentRef} collapsable={false} className="gap-3">
+          <Card className="gap-2 pb-3 pt-2">
+            <HotlineDetails {...call} />
+          </Card>
+          <ResumeOffer />
+          <TopTips situation={form} kinds={['dont']} />
+          <SaveFailure />
+          <View className="gap-3" {...anchor('choices')}>
+            <SettingChoice />
+            <GroupChoice />
+            <GearChoice />
           </View>
-          <CallScript />
-        </Card>
-        <SaveFailure />
-        <SettingChoice />
-        <GroupChoice />
-        <GearChoice />
-        <TopTips situation={form} />
-        <QuietLines />
+          <TopTips situation={form} kinds={['do']} />
+          <View {...anchor('script')}>
+            <CallScript />
+          </View>
+          <QuietLines />
+        </View>
       </ScreenScroll>
+      {isAtTop && <MoreBelow onPress={() => showFirstOf(['choices'])} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { version } from '../../package.json';
 import { phoneCamera } from '../src/services/camera/phone-camera';
 import { systemClock } from '../src/services/clock/clock';
 import { openPhoneDatabase } from '../src/services/database/phone-database';
@@ -18,6 +19,7 @@ import { phoneTokens } from '../src/services/tokens/phone-tokens';
 
 export const phoneServices: DeviceServices = {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
+  appVersion: version,
   camera: phoneCamera,
   clock: systemClock,
   DatePicker: PhoneDatePicker,

@@ -3,6 +3,7 @@ import { systemClock } from '@tidecall/app/src/services/clock/clock';
 import type { DeviceServices } from '@tidecall/app/src/services/device-services';
 import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
+import { version } from '../../package.json';
 import { browserCamera } from './browser-camera';
 import { openBrowserDatabase } from './browser-database';
 import { BrowserDatePicker } from './browser-date-picker';
@@ -19,6 +20,7 @@ import { browserTokens } from './browser-tokens';
 export const browserServices: DeviceServices = {
   // An exported preview is served with the API beside it.
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `${location.origin}/api`,
+  appVersion: version,
   camera: browserCamera,
   clock: systemClock,
   DatePicker: BrowserDatePicker,

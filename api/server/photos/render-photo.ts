@@ -10,6 +10,7 @@ const THUMB_QUALITY = 70;
 
 // A progressive JPEG is decoded whole, at up to 6 bytes a pixel, so the largest go one at a time.
 const HUGE_PIXELS = 5_000_000;
+const MAX_PROGRESSIVE_PIXELS = 4096 * 4096;
 const aloneIfHuge = pLimit(1);
 const thumbInTurn = pLimit(2);
 
@@ -32,9 +33,10 @@ export async function renderPhoto(upload: Buffer, longEdge: number, stamp: strin
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) refuse();
   // Whole files from real cameras raise warnings. One that is cut short is an error.
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { autoOrient: upright } = await image.metadata().catch(refuse);
+  const { autoOrient: upright, isProgressive } = await image.metadata().catch(refuse);
   const pixels = upright.width * upright.height;
-  if (pixels > MAX_PHOTO_PIXELS) throw invalid({ file: 'too_many_pixels' });
+  const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PHOTO_PIXELS;
+  if (pixels > maxPixels) throw invalid({ file: 'too_many_pixels' });
 
   const size = fitted(upright, longEdge);
   image.resize({ ...size, fit: 'fill' }).composite([await drawStamp(stamp, size)]);

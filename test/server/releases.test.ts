@@ -15,7 +15,7 @@ test.each(await readdir(RELEASES_DIRECTORY))(
     const { reporter, reports, deletedId, unsentAlert } = JSON.parse(
       `${await readFixture('facts.json')}`,
     );
-    const site = await createTestSite();
+    const site = await createTestSite({ isMigrated: false });
     onTestFinished(site.close);
     await site.database.query(`${await readFixture('dump.sql')}; reset all`);
     await cp(join(RELEASES_DIRECTORY, version, 'photos'), site.photoDir, { recursive: true });

@@ -1,15 +1,10 @@
-import type { Report } from '@tidecall/core/reports/answer-schemas';
 import type { Logger } from 'pino';
-import { findCallers } from './accounts/callers';
 import { createSigner, type Signer } from './accounts/signer';
-import { batched } from './db/batched';
 import { openDatabase, type Database } from './db/database';
 import { createRates, type Rates } from './limits/rates';
 import type { Mailer } from './mail/mailer';
-import type { Caller } from './middleware/authenticate';
 import type { PhotoStore } from './photos/photo-store';
 import type { PushGateways } from './push/gateway';
-import { storeNewReports, type Newcomer } from './reports/store-new-reports';
 import type { Settings } from './settings';
 
 /** What an entry point hands in. */
@@ -26,13 +21,11 @@ export interface ServerContext extends ServerParts {
   db: Database;
   signer: Signer;
   rates: Rates;
-  findCaller: (sessionId: string) => Promise<Caller | undefined>;
-  storeIfNew: (newcomer: Newcomer) => Promise<Report | undefined>;
 }
 
 /** Connects to the database and migrates it. End with `closeContext`. */
 export async function openContext(settings: Settings, parts: ServerParts): Promise<ServerContext> {
-  const { db, pool } = await openDatabase(settings.DATABASE_URL, parts.logger);
+  const { db, pool } = await openDatabase(settings, parts.logger);
   const signer = createSigner(settings.TOKEN_SECRET, parts.clock);
   return {
     ...parts,
@@ -40,8 +33,6 @@ export async function openContext(settings: Settings, parts: ServerParts): Promi
     db,
     signer,
     rates: createRates(pool, signer),
-    findCaller: batched((sessionIds) => findCallers(db, sessionIds)),
-    storeIfNew: batched((newcomers) => storeNewReports(db, newcomers)),
   };
 }
 

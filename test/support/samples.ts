@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { UpdateRequest } from '@tidecall/core/reports/entry-schemas';
 import { makeRefCode } from '@tidecall/core/reports/ref-code';
 import type { ListedPhoto, Submission } from '@tidecall/core/reports/request-schemas';
 import sharp from 'sharp';
@@ -12,6 +13,7 @@ export function listedPhoto(changes: Partial<ListedPhoto> = {}): ListedPhoto {
     lat: 22.17512,
     lng: 114.12534,
     locationEstimated: false,
+    timeEstimated: false,
     width: 640,
     height: 480,
     ...changes,
@@ -27,6 +29,8 @@ export function sightingBody(changes: Partial<Submission> = {}): Submission {
     status: 'sighting',
     group: 'cetacean',
     speciesId: null,
+    speciesHint: null,
+    gear: null,
     count: 1,
     setting: 'sea',
     activity: 'sailing',
@@ -35,6 +39,7 @@ export function sightingBody(changes: Partial<Submission> = {}): Submission {
     accuracyM: 12,
     locationEstimated: false,
     observedAt: aMinuteAgo(),
+    timeEstimated: false,
     notes: '',
     contactName: '',
     contactPhone: '',
@@ -53,6 +58,23 @@ export function incidentBody(changes: Partial<Submission> = {}): Submission {
     photos: [listedPhoto()],
     ...changes,
   });
+}
+
+/** A valid update with no text, position or photo. */
+export function buildUpdateBody(changes: Partial<UpdateRequest> = {}): UpdateRequest {
+  return {
+    id: randomUUID(),
+    kind: 'update',
+    observedAt: aMinuteAgo(),
+    change: changes.correctedFields ? 'correction' : 'no_change',
+    text: null,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    photos: [],
+    correctedFields: null,
+    ...changes,
+  };
 }
 
 /** `grain` adds sensor-like noise: at 2,048 × 1,536, a grain of 13 makes about 1 MB. */

@@ -11,9 +11,18 @@ const UNUSED_SESSION_LIFE_MS = 365 * DAY_MS;
 
 const expiryFrom = (now: Date) => new Date(now.getTime() + UNUSED_SESSION_LIFE_MS);
 
-function toSignIn(signer: Signer, claims: RefreshClaims, user: Profile): SignIn {
-  const accessToken = signer.accessToken(claims.sessionId);
-  return { accessToken, refreshToken: signer.refreshToken(claims), user };
+function issueTokens(
+  signer: Signer,
+  claims: RefreshClaims,
+  expiresAt: Date,
+  user: Profile,
+): SignIn {
+  return {
+    accessToken: signer.accessToken(claims.sessionId),
+    refreshToken: signer.refreshToken(claims),
+    backgroundToken: signer.signBackgroundToken(claims.sessionId, expiresAt),
+    user,
+  };
 }
 
 /** `passwordHash` is the one that was checked. If a reset has since replaced it, this refuses. */
@@ -31,7 +40,8 @@ export function startSession(
       .execute();
     const session = { id: randomUUID(), userId, generation: 0, expiresAt: expiryFrom(clock()) };
     await trx.insertInto('sessions').values(session).execute();
-    return toSignIn(signer, { sessionId: session.id, generation: 0 }, toProfile(user));
+    const claims = { sessionId: session.id, generation: 0 };
+    return issueTokens(signer, claims, session.expiresAt, toProfile(user));
   });
 }
 
@@ -43,15 +53,17 @@ export async function refreshSession(
   const claims = signer.readRefreshToken(refreshToken);
   if (!claims) throw new ApiError('not_signed_in');
   const { sessionId, generation } = claims;
+  const expiresAt = expiryFrom(clock());
   const { userId } = await db
     .updateTable('sessions')
-    .set({ generation, expiresAt: expiryFrom(clock()) })
+    .set({ generation, expiresAt })
     .where('id', '=', sessionId)
     .where('generation', '<=', generation)
     .where('expiresAt', '>', clock())
     .returning('userId')
     .executeTakeFirstOrThrow(() => new ApiError('not_signed_in'));
-  return toSignIn(signer, { sessionId, generation: generation + 1 }, await readProfile(db, userId));
+  const nextClaims = { sessionId, generation: generation + 1 };
+  return issueTokens(signer, nextClaims, expiresAt, await readProfile(db, userId));
 }
 
 /** The phone's push token goes with the session. */

@@ -6,8 +6,9 @@ import { z } from 'zod';
 
 const ACCESS_TOKEN_SECONDS = ACCESS_TOKEN_LIFE_MS / SECOND_MS;
 
-// Neither kind of token has the other's claims, so neither can pass for the other.
+// No kind of token has another's claims, so none can pass for another.
 const accessClaims = z.object({ sid: z.uuid(), exp: z.number() });
+const backgroundClaims = z.object({ bid: z.uuid(), exp: z.number() });
 const refreshClaims = z.object({ sessionId: z.uuid(), generation: z.int32() });
 export type RefreshClaims = z.infer<typeof refreshClaims>;
 
@@ -34,6 +35,11 @@ export function createSigner(secret: string, clock: () => Date) {
     accessToken: (sessionId: string) =>
       jwt.sign({ sid: sessionId, iat: seconds() }, key, { expiresIn: ACCESS_TOKEN_SECONDS }),
     readAccessToken: (token: string) => read(accessClaims, token)?.sid,
+    signBackgroundToken: (sessionId: string, expiresAt: Date) =>
+      jwt.sign({ bid: sessionId, exp: Math.floor(expiresAt.getTime() / SECOND_MS) }, key, {
+        noTimestamp: true,
+      }),
+    readBackgroundToken: (token: string) => read(backgroundClaims, token)?.bid,
     refreshToken: (claims: RefreshClaims) => jwt.sign(claims, key, { noTimestamp: true }),
     readRefreshToken: (token: string) => read(refreshClaims, token),
     /** A one-way stand-in for text that must be recognised but not kept. */

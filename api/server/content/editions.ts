@@ -31,8 +31,13 @@ export async function keepEdition(db: Database, content: Content): Promise<strin
   if (content.species.length > 0) {
     await db
       .insertInto('knownSpecies')
-      .values(content.species.map(({ id }) => ({ id })))
-      .onConflict((conflict) => conflict.doNothing())
+      .values(content.species.map(({ id, group, presence }) => ({ id, group, presence })))
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet((eb) => ({
+          group: eb.ref('excluded.group'),
+          presence: eb.ref('excluded.presence'),
+        })),
+      )
       .execute();
   }
   return cursor;

@@ -1,15 +1,23 @@
-import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
+import type { Species } from '@tidecall/core/content/schemas';
 import type { Database } from '../db/database';
+import { invalid } from '../http/api-error';
 
-const BUNDLED_IDS = new Set(BUNDLED_CONTENT.species.map(({ id }) => id));
+export type KnownSpecies = Pick<Species, 'group' | 'presence'>;
 
-/** True also for a species that has since left the guide. A bundled one costs no query. */
-export async function speciesEverExisted(db: Database, id: string): Promise<boolean> {
-  if (BUNDLED_IDS.has(id)) return true;
-  const row = await db
+/**
+ * The species `speciesId`, even if it has since left the guide, or undefined for null.
+ * Throws a 422 on `field` if no edition of the guide had it.
+ */
+export async function readKnownSpecies(
+  db: Database,
+  speciesId: string | null | undefined,
+  field = 'speciesId',
+): Promise<KnownSpecies | undefined> {
+  if (speciesId === null || speciesId === undefined) return undefined;
+  const { group, presence } = await db
     .selectFrom('knownSpecies')
-    .select('id')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row !== undefined;
+    .select(['group', 'presence'])
+    .where('id', '=', speciesId)
+    .executeTakeFirstOrThrow(() => invalid({ [field]: 'unknown_species' }, { [field]: speciesId }));
+  return { group, presence: presence ?? undefined };
 }

@@ -1,11 +1,10 @@
 import type { Profile, PushDevice } from '@tidecall/core/accounts/schemas';
-import type { Content } from '@tidecall/core/content/schemas';
-import type { Report, ReportPhoto, StateChange } from '@tidecall/core/reports/answer-schemas';
-import type { StoredLevel } from '@tidecall/core/reports/vocabulary';
-import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { Content, Species } from '@tidecall/core/content/schemas';
+import type { ColumnType, Generated, Insertable } from 'kysely';
 import type { AlertTables } from '../alerts/tables';
+import type { ReportTables } from '../reports/sql/tables';
 
-type Instant = ColumnType<Date, Date | string, Date | string>;
+export type Instant = ColumnType<Date, Date | string, Date | string>;
 
 interface UsersTable extends Omit<Profile, 'authId' | 'role' | 'createdAt'> {
   login: string | null;
@@ -14,36 +13,18 @@ interface UsersTable extends Omit<Profile, 'authId' | 'role' | 'createdAt'> {
   createdAt: Instant;
 }
 
-type ReportInstant = 'observedAt' | 'observedAtAsSent' | 'receivedAt' | 'updatedAt';
-interface ReportsTable
-  extends
-    Omit<Report, ReportInstant | 'createdAt' | 'photos' | 'history'>,
-    Record<ReportInstant, Instant> {
-  seq: GeneratedAlways<string>;
-}
-
-interface ReportPhotosTable extends Omit<ReportPhoto, 'stored' | 'takenAt'> {
-  position: number;
-  stored: Generated<StoredLevel>;
-  takenAt: Instant;
-}
-
-interface StateChangesTable extends Omit<StateChange, 'byName' | 'at'> {
-  seq: GeneratedAlways<string>;
-  at: Instant;
-}
-
 /** The tables of db/migrations, with their names in camel case. */
-export interface Tables extends AlertTables {
+export interface Tables extends AlertTables, ReportTables {
   users: UsersTable;
   sessions: { id: string; userId: string; generation: Generated<number>; expiresAt: Instant };
   devices: PushDevice & { userId: string; sessionId: string };
   resetCodes: { userId: string; codeHash: string; triesLeft: number; expiresAt: Instant };
-  reports: ReportsTable;
-  reportPhotos: ReportPhotosTable;
-  stateChanges: StateChangesTable;
   contentEditions: { cursor: string; content: ColumnType<Content, string, never> };
   contentState: { cursor: string | null; operatorIds: string[] };
-  knownSpecies: { id: string };
-  deletedReports: { reportId: string; userId: string | null };
+  knownSpecies: Pick<Species, 'id' | 'group'> & {
+    presence: NonNullable<Species['presence']> | null;
+  };
 }
+
+/** A row to insert that names every column, so that a forgotten one is not stored as its default. */
+export type CompleteRow<Table extends keyof Tables> = Required<Insertable<Tables[Table]>>;

@@ -6,8 +6,10 @@ import { answerErrors } from '../middleware/answer-errors';
 import { answerHeaders } from '../middleware/answer-headers';
 import { logRequests } from '../middleware/log-requests';
 import { rejectOversizedBody } from '../middleware/reject-oversized-body';
-import { ROUTERS } from '../routes/router-list';
+import { createDocsRouter } from '../routes/docs';
+import { OPERATIONS } from '../routes/operations';
 import { ApiError } from './api-error';
+import { createOperationsRouter } from './operation';
 
 // Compressing less than this costs more than it saves.
 const ONE_PACKET_BYTES = 1400;
@@ -23,7 +25,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
     compression({ threshold: ONE_PACKET_BYTES }),
     express.json({ limit: MAX_JSON_BYTES }),
   );
-  app.use(ROUTERS.map((router) => router(context)));
+  app.use(createOperationsRouter(context, OPERATIONS), createDocsRouter(OPERATIONS));
   app.use(() => {
     throw new ApiError('not_found');
   });

@@ -1,67 +1,42 @@
-import type { Report, ReportPhoto, StateChange } from '@tidecall/core/reports/answer-schemas';
-import { sql, type InferResult } from 'kysely';
+import type { Report, ReviewerReport } from '@tidecall/core/reports/answer-schemas';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { Caller } from '../middleware/authenticate';
+import { serialiseForReporter, serialiseForReviewer } from './serialise-report';
+import { findReport, findTombstone, type StoredReport } from './sql/reports';
 
-const photos = sql<ReportPhoto[]>`(
-  select coalesce(json_agg(json_build_object(
-    'id', id, 'reportId', report_id, 'storageKey', storage_key, 'stored', stored,
-    'takenAt', taken_at, 'lat', lat, 'lng', lng, 'locationEstimated', location_estimated,
-    'width', width, 'height', height
-  ) order by position), '[]')
-  from report_photos where report_id = reports.id
-)`.as('photos');
-
-const history = sql<StateChange[]>`(
-  select coalesce(json_agg(json_build_object(
-    'id', id, 'reportId', report_id, 'from', "from", 'to', "to", 'byUserId', by_user_id,
-    'byName', (select display_name from users where users.id = by_user_id),
-    'note', note, 'at', at
-  ) order by seq), '[]')
-  from state_changes where report_id = reports.id
-)`.as('history');
-
-/** Reports with their photos and history, read in one statement so that the three agree. */
-export function selectReports(db: Database) {
-  return db.selectFrom('reports').selectAll('reports').select([photos, history]);
-}
-export type StoredReport = InferResult<ReturnType<typeof selectReports>>[number];
-
-const iso = (instant: Date | string) => new Date(instant).toISOString();
-
-/** The wire form, as a reader in this role may see it. */
-export function toReport(stored: StoredReport, { role }: Pick<Caller, 'role'>): Report {
-  const { seq, observedAtAsSent, ...report } = stored;
-  return {
-    ...report,
-    observedAt: iso(report.observedAt),
-    receivedAt: iso(report.receivedAt),
-    createdAt: iso(report.receivedAt),
-    updatedAt: iso(report.updatedAt),
-    photos: report.photos.map((photo) => ({ ...photo, takenAt: iso(photo.takenAt) })),
-    history: report.history.map((change) => ({
-      ...change,
-      byName: role === 'reviewer' ? change.byName : null,
-      at: iso(change.at),
-    })),
-  };
+export function requireReport(reports: StoredReport[], id: string): StoredReport {
+  const report = reports.find((candidate) => candidate.id === id);
+  if (!report) throw new ApiError('not_found', { values: { id } });
+  return report;
 }
 
-export function findReport(db: Database, id: string): Promise<StoredReport | undefined> {
-  return selectReports(db).where('id', '=', id).executeTakeFirst();
-}
-
-/** For its owner and for reviewers. To anyone else it does not exist. */
-export async function readReport(db: Database, caller: Caller, id: string): Promise<Report> {
+export async function readStoredReport(db: Database, id: string): Promise<StoredReport> {
   const report = await findReport(db, id);
-  if (!report || (caller.role !== 'reviewer' && report.userId !== caller.userId)) {
-    throw new ApiError('not_found');
-  }
-  return toReport(report, caller);
+  if (!report) throw new ApiError('not_found', { values: { id } });
+  return report;
 }
 
-/** What an id is to a user who wants to write to it. Someone else's report is refused. */
+/**
+ * The report in the view of `role`. Throws `report_deleted` if `userId` deleted it, which tells a
+ * phone to erase its copy, and `not_found` if it is unknown or someone else's.
+ */
+export async function readReport(
+  db: Database,
+  { userId, role }: Pick<Caller, 'userId' | 'role'>,
+  id: string,
+): Promise<Report | ReviewerReport> {
+  const report = await findReport(db, id);
+  if (report && role === 'reviewer') return serialiseForReviewer(report);
+  if (report?.userId === userId) return serialiseForReporter(report);
+
+  const deletion = report?.userId ? undefined : (report ?? (await findTombstone(db, id, userId)));
+  // 1.0.0 did not record who deleted a report, so a null `formerUserId` matches every caller.
+  const isDeletedByCaller = deletion && (deletion.formerUserId ?? userId) === userId;
+  throw new ApiError(isDeletedByCaller ? 'report_deleted' : 'not_found', { values: { id } });
+}
+
+/** The report `id` for a write by `userId`. Throws `not_found` if it is someone else's. */
 export async function findOwnReport(
   db: Database,
   userId: string,
@@ -69,15 +44,7 @@ export async function findOwnReport(
 ): Promise<StoredReport | 'deleted' | undefined> {
   const report = await findReport(db, id);
   if (report?.userId === userId) return report;
-  if (report?.userId) throw new ApiError('not_found');
-  // An anonymised record keeps no trace of whose it was, so it counts as deleted for everyone.
-  if (report) return 'deleted';
-
-  const tombstone = await db
-    .selectFrom('deletedReports')
-    .select('reportId')
-    .where('reportId', '=', id)
-    .where((eb) => eb('userId', 'is', null).or('userId', '=', userId))
-    .executeTakeFirst();
-  return tombstone && 'deleted';
+  if (report?.userId) throw new ApiError('not_found', { values: { id } });
+  // An anonymised record counts as deleted for everyone, so that no response says whose it was.
+  return (report ?? (await findTombstone(db, id, userId))) && 'deleted';
 }

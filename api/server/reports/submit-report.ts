@@ -1,69 +1,139 @@
 import { randomBytes } from 'node:crypto';
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { makeRefCode } from '@tidecall/core/reports/ref-code';
+import { pickReportFields } from '@tidecall/core/reports/report-fields';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
-import { planSubmission } from '@tidecall/core/reports/revision-rules';
-import { speciesEverExisted } from '../content/known-species';
+import { listEditedFields, planSubmission } from '@tidecall/core/reports/revision-rules';
+import { needsResponse } from '@tidecall/core/reports/urgency';
+import { enqueueAlertCheck, suppressAlert } from '../alerts/alert-check';
+import { readKnownSpecies } from '../content/known-species';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
+import type { CompleteRow } from '../db/tables';
 import { ApiError, invalid } from '../http/api-error';
-import type { Caller } from '../middleware/authenticate';
-import { tidyPhotos } from '../photos/tidy-photos';
-import { findOwnReport, readReport } from './read-report';
-import { reviseReport } from './revise-report';
-import { storeNewReports } from './store-new-reports';
+import { cleanUpPhotos, schedulePhotoCleanup } from '../photos/photo-cleanup';
+import { submitIfComplete } from './change-state';
+import { findOwnReport, readStoredReport } from './read-report';
+import { getCurrentFields, serialiseForReporter } from './serialise-report';
+import { insertEdit } from './sql/history';
+import { deletePhotos, upsertPhotos } from './sql/photos';
+import { insertReport, updateReports, type StoredReport } from './sql/reports';
+
+/** A submission that `planSubmission` accepted, with the revision and time that it chose. */
+interface AcceptedSubmission {
+  sent: Submission;
+  revision: number;
+  observedAt: string;
+  now: Date;
+}
+
+/** The columns that both a first submission and an edit set. */
+async function buildColumns(
+  trx: Database,
+  { sent, revision, observedAt, now }: AcceptedSubmission,
+  entries: StoredReport['entries'],
+) {
+  const species = await readKnownSpecies(trx, sent.speciesId);
+  return {
+    ...pickReportFields(sent),
+    revision,
+    submissionId: sent.submissionId ?? null,
+    observedAt,
+    observedAtAsSent: sent.observedAt,
+    submittedFields: {},
+    needsResponse: needsResponse({ ...sent, entries }, species),
+    updatedAt: now,
+  };
+}
+
+async function createReport(trx: Database, userId: string, accepted: AcceptedSubmission) {
+  const { sent, now } = accepted;
+  const row: CompleteRow<'reports'> = {
+    ...(await buildColumns(trx, accepted, [])),
+    id: sent.id,
+    refCode: sent.refCode,
+    userId,
+    formerUserId: null,
+    state: 'queued',
+    lastKnownState: sent.lastKnownState ?? null,
+    leadId: null,
+    findings: {},
+    findingsBeforeLink: null,
+    confirmedGroup: null,
+    receivedAt: now,
+  };
+  while (!(await insertReport(trx, row))) row.refCode = makeRefCode(randomBytes);
+  await upsertPhotos(trx, { reportId: sent.id, entryId: null }, sent.photos, []);
+  await submitIfComplete(trx, row, now);
+  if (sent.lastKnownState === 'closed') await suppressAlert(trx, sent.id);
+  else await enqueueAlertCheck(trx, [sent.id]);
+}
+
+/** The reference code may already have been read out on the hotline, so no edit changes it. */
+async function reviseReport(trx: Database, stored: StoredReport, accepted: AcceptedSubmission) {
+  const { sent, revision, now } = accepted;
+  const reportId = stored.id;
+  const columns = await buildColumns(trx, accepted, stored.entries);
+  await updateReports(trx, [reportId], columns);
+
+  const previousPhotos = stored.photos.filter(({ entryId }) => entryId === null);
+  const removedPhotoIds = previousPhotos
+    .map(({ id }) => id)
+    .filter((id) => !sent.photos.some((photo) => photo.id === id));
+  if (removedPhotoIds.length > 0) {
+    await deletePhotos(trx, reportId, removedPhotoIds);
+    await schedulePhotoCleanup(trx, [reportId]);
+  }
+  await upsertPhotos(trx, { reportId, entryId: null }, sent.photos, stored.photos);
+
+  const changedFields = listEditedFields(
+    { ...getCurrentFields(stored), photos: previousPhotos },
+    { ...columns, photos: sent.photos },
+  );
+  if (changedFields.length > 0) {
+    const previousStatus = stored.status;
+    await insertEdit(trx, { reportId, revision, changedFields, previousStatus, at: now });
+  }
+  await submitIfComplete(trx, stored, now);
+  await enqueueAlertCheck(trx, [reportId]);
+  return removedPhotoIds;
+}
 
 async function applySubmission(trx: Database, userId: string, sent: Submission, now: Date) {
-  await lockReport(trx, sent.id);
   const stored = await findOwnReport(trx, userId, sent.id);
-  if (stored === 'deleted') throw new ApiError('report_deleted');
+  if (stored === 'deleted') throw new ApiError('report_deleted', { values: { id: sent.id } });
 
-  const revision = stored && {
+  const storedRevision = stored && {
     ...stored,
     observedAt: stored.observedAt.toISOString(),
     observedAtAsSent: stored.observedAtAsSent.toISOString(),
   };
-  const plan = planSubmission(revision, sent, now);
-  if (plan.action === 'too_late') throw new ApiError('already_acknowledged');
-  if (plan.action === 'bad_time') throw invalid({ observedAt: plan.reason });
-  if (plan.action === 'repeat') return plan.action;
-
-  if (stored) {
-    await reviseReport(trx, stored, sent, { ...plan, now });
-  } else {
-    // Under the locks, only a taken code can stop it.
-    const newcomer = { userId, sent, observedAt: plan.observedAt, now };
-    while ((await storeNewReports(trx, [newcomer])).includes(undefined)) {
-      newcomer.sent = { ...sent, refCode: makeRefCode(randomBytes) };
-    }
+  const plan = planSubmission(storedRevision, sent, now);
+  if (plan.action === 'too_late') {
+    throw new ApiError('already_acknowledged', { values: { id: sent.id, state: stored?.state } });
   }
-  return plan.action;
+  if (plan.action === 'bad_time') {
+    throw invalid({ observedAt: plan.reason }, { observedAt: sent.observedAt, serverTime: now });
+  }
+  if (plan.action === 'repeat') return { created: false, removedPhotoIds: [] };
+
+  const accepted = { sent, revision: plan.revision, observedAt: plan.observedAt, now };
+  if (stored) return { created: false, removedPhotoIds: await reviseReport(trx, stored, accepted) };
+  await createReport(trx, userId, accepted);
+  return { created: true, removedPhotoIds: [] };
 }
 
 export async function submitReport(
   context: ServerContext,
-  caller: Caller,
+  userId: string,
   sent: Submission,
 ): Promise<{ created: boolean; report: Report }> {
-  const { db } = context;
-  const { userId } = caller;
-  const now = context.clock();
-  if (sent.speciesId !== null && !(await speciesEverExisted(db, sent.speciesId))) {
-    throw invalid({ speciesId: 'unknown_species' });
-  }
-
-  // Nearly every submission is new, and its alert is waiting: try that before looking anything up.
-  const ifNew = planSubmission(undefined, sent, now);
-  if (ifNew.action === 'create') {
-    const report = await context.storeIfNew({ userId, sent, observedAt: ifNew.observedAt, now });
-    if (report) return { created: true, report };
-  }
-
-  const { action, report } = await asUser(db, userId, async (trx) => ({
-    action: await applySubmission(trx, userId, sent, now),
-    report: await readReport(trx, caller, sent.id),
-  }));
-  if (action === 'revise') await tidyPhotos(context, sent.id);
-  return { created: action === 'create', report };
+  const { created, removedPhotoIds, report } = await asUser(context.db, userId, async (trx) => {
+    await lockReport(trx, sent.id);
+    const result = await applySubmission(trx, userId, sent, context.clock());
+    return { ...result, report: await readStoredReport(trx, sent.id) };
+  });
+  if (removedPhotoIds.length > 0) await cleanUpPhotos(context, [sent.id]);
+  return { created, report: serialiseForReporter(report) };
 }

@@ -4,40 +4,86 @@ import {
   refreshTokenSchema,
   registrationSchema,
   resetRequestSchema,
+  signInSchema,
 } from '@tidecall/core/accounts/schemas';
-import { Router } from 'express';
 import { requestReset, resetPassword } from '../accounts/password-reset';
 import { endSession, refreshSession } from '../accounts/sessions';
 import { logIn, register } from '../accounts/sign-in';
-import type { ServerContext } from '../context';
-import { parse } from '../http/api-error';
 import { callerAddress } from '../http/caller-address';
+import { defineOperation } from '../http/operation';
 
-export function authRouter(context: ServerContext): Router {
-  return Router()
-    .post('/auth/register', async (request, response) => {
-      const registration = parse(registrationSchema, request.body);
-      response.status(201).json(await register(context, registration, callerAddress(request)));
-    })
-    .post('/auth/login', async (request, response) => {
-      const credentials = parse(credentialsSchema, request.body);
-      response.json(await logIn(context, credentials, callerAddress(request)));
-    })
-    .post('/auth/refresh', async (request, response) => {
-      const { refreshToken } = parse(refreshTokenSchema, request.body);
-      response.json(await refreshSession(context, refreshToken));
-    })
-    .post('/auth/logout', async (request, response) => {
-      await endSession(context, parse(refreshTokenSchema, request.body).refreshToken);
+export const AUTH_OPERATIONS = [
+  defineOperation({
+    method: 'post',
+    path: '/auth/register',
+    summary: 'Create an account, or sign in if it has this login and password',
+    access: 'anyone',
+    json: registrationSchema,
+    responses: { 201: signInSchema },
+    errors: ['login_taken', 'rate_limited'],
+    async handle({ context, body, request, response }) {
+      response.status(201).json(await register(context, body, callerAddress(request)));
+    },
+  }),
+  defineOperation({
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Sign in',
+    access: 'anyone',
+    json: credentialsSchema,
+    responses: { 200: signInSchema },
+    errors: ['wrong_credentials', 'rate_limited'],
+    async handle({ context, body, request, response }) {
+      response.json(await logIn(context, body, callerAddress(request)));
+    },
+  }),
+  defineOperation({
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Get new tokens',
+    access: 'anyone',
+    json: refreshTokenSchema,
+    responses: { 200: signInSchema },
+    errors: ['not_signed_in'],
+    async handle({ context, body, response }) {
+      response.json(await refreshSession(context, body.refreshToken));
+    },
+  }),
+  defineOperation({
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'End a session and delete its push token',
+    access: 'anyone',
+    json: refreshTokenSchema,
+    responses: { 204: null },
+    async handle({ context, body, response }) {
+      await endSession(context, body.refreshToken);
       response.status(204).end();
-    })
-    .post('/auth/forgot-password', async (request, response) => {
-      const { login } = parse(resetRequestSchema, request.body);
-      await requestReset(context, login, callerAddress(request));
+    },
+  }),
+  defineOperation({
+    method: 'post',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset code, if the login has an e-mail',
+    access: 'anyone',
+    json: resetRequestSchema,
+    responses: { 204: null },
+    errors: ['rate_limited'],
+    async handle({ context, body, request, response }) {
+      await requestReset(context, body.login, callerAddress(request));
       response.status(204).end();
-    })
-    .post('/auth/reset-password', async (request, response) => {
-      const reset = parse(passwordResetSchema, request.body);
-      response.json(await resetPassword(context, reset, callerAddress(request)));
-    });
-}
+    },
+  }),
+  defineOperation({
+    method: 'post',
+    path: '/auth/reset-password',
+    summary: 'Set a new password, and end all other sessions',
+    access: 'anyone',
+    json: passwordResetSchema,
+    responses: { 200: signInSchema },
+    errors: ['rate_limited'],
+    async handle({ context, body, request, response }) {
+      response.json(await resetPassword(context, body, callerAddress(request)));
+    },
+  }),
+];

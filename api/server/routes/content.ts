@@ -1,12 +1,17 @@
-import { contentQuerySchema } from '@tidecall/core/content/schemas';
-import { Router } from 'express';
+import { contentChangesSchema, contentQuerySchema } from '@tidecall/core/content/schemas';
 import { readChanges } from '../content/editions';
-import type { ServerContext } from '../context';
-import { parse } from '../http/api-error';
+import { defineOperation } from '../http/operation';
 
-export function contentRouter({ db }: ServerContext): Router {
-  return Router().get('/content', async (request, response) => {
-    const { since } = parse(contentQuerySchema, request.query);
-    response.json(await readChanges(db, since));
-  });
-}
+export const CONTENT_OPERATIONS = [
+  defineOperation({
+    method: 'get',
+    path: '/content',
+    summary: 'Get the species, tips and hotlines that changed since a cursor',
+    access: 'anyone',
+    query: contentQuerySchema,
+    responses: { 200: contentChangesSchema },
+    async handle({ context, query, response }) {
+      response.json(await readChanges(context.db, query.since));
+    },
+  }),
+];

@@ -1,10 +1,12 @@
 import { Router } from 'express';
 import helmet from 'helmet';
 import swaggerUi from 'swagger-ui-express';
-import { openApiDocument } from '../docs/openapi';
+import { buildOpenApiDocument } from '../http/openapi';
+import type { Operation } from '../http/operation';
 
-export function docsRouter(): Router {
-  const document = openApiDocument();
+/** Serves the OpenAPI document of `operations`, and Swagger UI's static files. */
+export function createDocsRouter(operations: Operation[]): Router {
+  const document = buildOpenApiDocument(operations);
   const pageHeaders = helmet({
     strictTransportSecurity: false,
     // Upgrading would break the page wherever the server is reached without a proxy's TLS.

@@ -1,10 +1,18 @@
-import { Router } from 'express';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
+import { z } from 'zod';
+import { defineOperation } from '../http/operation';
 
-export function healthRouter({ db }: ServerContext): Router {
-  return Router().get('/health', async (_request, response) => {
-    await sql`select 1`.execute(db);
-    response.json({ ok: true });
-  });
-}
+export const HEALTH_OPERATIONS = [
+  defineOperation({
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the database responds',
+    access: 'anyone',
+    responses: { 200: z.object({ ok: z.literal(true) }) },
+    errors: ['unavailable'],
+    async handle({ context, response }) {
+      await sql`select 1`.execute(context.db);
+      response.json({ ok: true });
+    },
+  }),
+];

@@ -1,31 +1,57 @@
-import { profileChangeSchema, pushDeviceSchema } from '@tidecall/core/accounts/schemas';
-import { Router } from 'express';
+import {
+  profileChangeSchema,
+  profileSchema,
+  pushDeviceSchema,
+} from '@tidecall/core/accounts/schemas';
 import { deleteAccount } from '../accounts/delete-account';
 import { registerDevice } from '../accounts/devices';
 import { changeProfile, readProfile } from '../accounts/profile';
-import type { ServerContext } from '../context';
-import { parse } from '../http/api-error';
-import { authenticate } from '../middleware/authenticate';
+import { defineOperation } from '../http/operation';
 
-export function meRouter(context: ServerContext): Router {
-  const { db } = context;
-  return Router()
-    .get('/me', async (request, response) => {
-      const { userId } = await authenticate(context, request);
-      response.json(await readProfile(db, userId));
-    })
-    .put('/me', async (request, response) => {
-      const { userId } = await authenticate(context, request);
-      response.json(await changeProfile(db, userId, parse(profileChangeSchema, request.body)));
-    })
-    .delete('/me', async (request, response) => {
-      const { userId } = await authenticate(context, request);
-      await deleteAccount(context, userId);
+export const ME_OPERATIONS = [
+  defineOperation({
+    method: 'get',
+    path: '/me',
+    summary: 'Read the profile',
+    access: 'signed in',
+    responses: { 200: profileSchema },
+    async handle({ context, caller, response }) {
+      response.json(await readProfile(context.db, caller.userId));
+    },
+  }),
+  defineOperation({
+    method: 'put',
+    path: '/me',
+    summary: 'Change the fields given',
+    access: 'signed in',
+    json: profileChangeSchema,
+    responses: { 200: profileSchema },
+    errors: ['login_taken'],
+    async handle({ context, caller, body, response }) {
+      response.json(await changeProfile(context.db, caller.userId, body));
+    },
+  }),
+  defineOperation({
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account and its data',
+    access: 'signed in',
+    responses: { 204: null },
+    async handle({ context, caller, response }) {
+      await deleteAccount(context, caller.userId);
       response.status(204).end();
-    })
-    .put('/me/device', async (request, response) => {
-      const caller = await authenticate(context, request);
-      await registerDevice(db, caller, parse(pushDeviceSchema, request.body));
+    },
+  }),
+  defineOperation({
+    method: 'put',
+    path: '/me/device',
+    summary: 'Register a push token',
+    access: 'signed in',
+    json: pushDeviceSchema,
+    responses: { 204: null },
+    async handle({ context, caller, body, response }) {
+      await registerDevice(context.db, caller, body);
       response.status(204).end();
-    });
-}
+    },
+  }),
+];

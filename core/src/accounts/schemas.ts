@@ -58,6 +58,10 @@ export const refreshTokenSchema = z.object({ refreshToken: storableString.min(1)
 export const signInSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  backgroundToken: z
+    .string()
+    .optional()
+    .describe('Lives as long as the session, and can only send reports, updates and photos'),
   user: profileSchema,
 });
 export type SignIn = z.infer<typeof signInSchema>;

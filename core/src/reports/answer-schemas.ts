@@ -48,7 +48,7 @@ export const stateChangeSchema = z.object({
 });
 export type StateChange = z.infer<typeof stateChangeSchema>;
 
-const reportFieldsSchema = z.object({
+export const reportFieldsSchema = z.object({
   status: z.enum(STATUSES),
   group: z.enum(ANIMAL_GROUPS),
   speciesId: z.string().nullable(),

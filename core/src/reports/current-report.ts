@@ -1,9 +1,10 @@
 import type { Coordinates } from '../position/coordinates';
-import type { Entry, ReportPhoto, UpdateEntry } from './answer-schemas';
+import type { Entry, ReportEdit, ReportPhoto, UpdateEntry } from './answer-schemas';
 import type { ReportFields } from './report-fields';
 
 interface WithEntries {
   entries: readonly Entry[];
+  edits?: readonly ReportEdit[];
 }
 
 export function listUpdates({ entries }: WithEntries): UpdateEntry[] {
@@ -17,12 +18,25 @@ export function findLatestUpdate(report: WithEntries): UpdateEntry | undefined {
     .at(-1);
 }
 
+/** An edit can follow a correction only on a report that was sent again after a restore. */
+function omitEditedFields(
+  { at, correctedFields }: UpdateEntry,
+  edits: readonly ReportEdit[] = [],
+): Partial<ReportFields> {
+  const editedNames: string[] = edits
+    .filter((edit) => edit.at > at)
+    .flatMap(({ changedFields }) => changedFields);
+  return Object.fromEntries(
+    Object.entries(correctedFields ?? {}).filter(([name]) => !editedNames.includes(name)),
+  );
+}
+
 /** `report` with its corrections applied in order. Applying them twice gives the same result. */
 export function applyCorrections<Subject extends ReportFields & WithEntries>(
   report: Subject,
 ): Subject {
   return listUpdates(report).reduce(
-    (corrected, { correctedFields }) => ({ ...corrected, ...correctedFields }),
+    (corrected, update) => ({ ...corrected, ...omitEditedFields(update, report.edits) }),
     report,
   );
 }

@@ -193,8 +193,12 @@ export const reportFilterSchema = summaryQuerySchema.extend({
 });
 export type ReportFilter = z.output<typeof reportFilterSchema>;
 
+export const viewQuerySchema = z.object({
+  mine: allowBlank(z.stringbool()).describe("Only the caller's own, in the reporter's view"),
+});
+
 export const reportQuerySchema = reportFilterSchema.extend({
-  mine: allowBlank(z.stringbool()),
+  ...viewQuerySchema.shape,
   order: allowBlank(z.enum(['newest', 'urgency'], problem('invalid'))),
   cursor: allowBlank(z.string().max(200)),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),

@@ -1,6 +1,8 @@
 import type { Coordinates } from '../position/coordinates';
 import { metresBetween } from '../position/distance';
+import type { ReportEdit } from './answer-schemas';
 import { checkObservedAt } from './observed-at';
+import { listChangedFields, type ReportFields } from './report-fields';
 import type { Submission } from './request-schemas';
 import { isAcknowledged } from './state-machine';
 import {
@@ -55,6 +57,20 @@ export function planSubmission(
   const time = checkObservedAt(sent.observedAt, now);
   if (!time.ok) return { action: 'bad_time', reason: time.reason };
   return { action: stored ? 'revise' : 'create', revision, observedAt: time.observedAt };
+}
+
+type EditableReport = ReportFields & { photos: readonly { id: string }[] };
+
+/** The `changedFields` of an edit. */
+export function listEditedFields(
+  before: EditableReport,
+  after: EditableReport,
+): ReportEdit['changedFields'] {
+  const joinPhotoIds = ({ photos }: EditableReport) => photos.map(({ id }) => id).join();
+  const changedFields = listChangedFields(before, after);
+  return joinPhotoIds(before) === joinPhotoIds(after)
+    ? changedFields
+    : [...changedFields, 'photos'];
 }
 
 /** False for a repeat, and for a preview that arrives after the full photo. */

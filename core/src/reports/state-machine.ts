@@ -49,6 +49,14 @@ export function listStepsBetween(current: State, target: State): Step[] {
   return steps;
 }
 
+/** The steps from `current` to `target`. A reviewer's step before the last one is skipped. */
+export function planStepsTo(current: State, target: State): PlannedStep[] {
+  return listStepsBetween(current, target).map((step) => ({
+    ...step,
+    skipped: step.to !== target && step.to !== SUBMISSION_STEP.to,
+  }));
+}
+
 export type MovePlan =
   { ok: true; steps: PlannedStep[] } | { ok: false; reason: 'illegal' | 'out_of_date' };
 
@@ -63,9 +71,5 @@ export function planReviewerMove(
   if (nextState !== to && !closesEarly) return { ok: false, reason: 'illegal' };
   const lastPhotoJustStored = from === 'queued' && current === 'submitted';
   if (current !== from && !lastPhotoJustStored) return { ok: false, reason: 'out_of_date' };
-  const steps = listStepsBetween(current, to).map((step) => ({
-    ...step,
-    skipped: step.to !== to && step.to !== SUBMISSION_STEP.to,
-  }));
-  return { ok: true, steps };
+  return { ok: true, steps: planStepsTo(current, to) };
 }

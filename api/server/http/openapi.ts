@@ -7,29 +7,37 @@ import {
 import { errorAnswerSchema } from '@tidecall/core/error-schema';
 import { ERROR_STATUS, type ErrorCode } from '@tidecall/core/errors';
 import type { z } from 'zod';
-import { ERROR_MESSAGES } from '../http/api-error';
-import { OPERATIONS, type Operation } from './operations';
+import { ERROR_MESSAGES } from './api-error';
+import type { Operation } from './operation';
 
-const asJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
-const ERROR_CONTENT = asJson(errorAnswerSchema.meta({ id: 'Error' }));
+const describeJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
+const ERROR_CONTENT = describeJson(errorAnswerSchema.meta({ id: 'Error' }));
 
-function refusalsOf({ access, params, query, json, form, refusals = [] }: Operation): ErrorCode[] {
-  const codes = [...refusals];
+function listErrorCodes({
+  access,
+  params,
+  query,
+  json,
+  rawBody,
+  errors = [],
+}: Operation): ErrorCode[] {
+  const codes = [...errors];
   if (access !== 'anyone') codes.push('not_signed_in');
   if (access === 'reviewer') codes.push('not_allowed');
   if (params) codes.push('not_found');
-  if (json || form) codes.push('malformed_request', 'too_large');
-  if (json || form || params || query) codes.push('validation_failed');
+  if (json || rawBody) codes.push('malformed_request', 'too_large');
+  if (json || rawBody || params || query) codes.push('validation_failed');
   return codes;
 }
 
-function responsesOf(operation: Operation): Record<string, ResponseConfig> {
+function describeResponses(operation: Operation): Record<string, ResponseConfig> {
   const responses: Record<string, ResponseConfig> = {};
-  for (const [status, body] of Object.entries(operation.answers)) {
-    const content = typeof body === 'string' ? { [body]: { schema: {} } } : body && asJson(body);
+  for (const [status, body] of Object.entries(operation.responses)) {
+    const content =
+      typeof body === 'string' ? { [body]: { schema: {} } } : body && describeJson(body);
     responses[status] = { description: STATUS_CODES[status] ?? '', ...(content && { content }) };
   }
-  for (const code of refusalsOf(operation)) {
+  for (const code of listErrorCodes(operation)) {
     const status = ERROR_STATUS[code];
     const lines = [responses[status]?.description ?? [], `\`${code}\`: ${ERROR_MESSAGES[code]}`];
     responses[status] = { description: lines.flat().join('\n\n'), content: ERROR_CONTENT };
@@ -37,20 +45,22 @@ function responsesOf(operation: Operation): Record<string, ResponseConfig> {
   return responses;
 }
 
-export function openApiDocument() {
+export function buildOpenApiDocument(operations: Operation[]) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
-  for (const operation of OPERATIONS) {
-    const { method, path, summary, access, params, query, json, form } = operation;
-    const content = json ? asJson(json) : form && { 'multipart/form-data': { schema: form } };
+  for (const operation of operations) {
+    const { method, path, summary, access, params, query, headers, json, rawBody } = operation;
+    const content = json
+      ? describeJson(json)
+      : rawBody && { [rawBody.mediaType]: { schema: rawBody.schema } };
     registry.registerPath({
       method,
       path,
       summary,
       tags: path.split('/').slice(1, 2),
       security: access === 'anyone' ? [] : [{ accessToken: [] }],
-      request: { params, query, body: content && { required: true, content } },
-      responses: responsesOf(operation),
+      request: { params, query, headers, body: content && { required: true, content } },
+      responses: describeResponses(operation),
     });
   }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({

@@ -1,0 +1,82 @@
+import type { ErrorCode } from '@tidecall/core/errors';
+import { Router, type Request, type Response } from 'express';
+import type { z } from 'zod';
+import type { ServerContext } from '../context';
+import { authenticate, requireReviewer, type Caller } from '../middleware/authenticate';
+import { parse } from './api-error';
+
+type Access = 'anyone' | 'signed in' | 'reviewer';
+
+interface Input<Level extends Access, Params, Query, Body> {
+  context: ServerContext;
+  caller: Level extends 'anyone' ? undefined : Caller;
+  params: Params;
+  query: Query;
+  body: Body;
+  request: Request;
+  response: Response;
+}
+
+/** One row of the operations table. */
+export interface Operation<
+  Level extends Access = Access,
+  Params extends z.ZodObject = z.ZodObject,
+  Query extends z.ZodObject = z.ZodObject,
+  Body extends z.ZodType = z.ZodType,
+> {
+  method: 'get' | 'head' | 'post' | 'put' | 'patch' | 'delete' | 'options';
+  /** In OpenAPI's form: `/reports/{id}`. */
+  path: string;
+  summary: string;
+  access: Level;
+  /** Also accepts the long-lived token of the system's background uploads, as a reporter. */
+  acceptsBackgroundToken?: boolean;
+  params?: Params;
+  query?: Query;
+  json?: Body;
+  /** A body that `handle` reads itself. `schema` only documents it. */
+  rawBody?: { mediaType: string; schema: z.ZodType };
+  /** Request headers that `handle` reads itself. The schema only documents them. */
+  headers?: z.ZodObject;
+  /** By status: a JSON schema, a media type, or null for no body. */
+  responses: Record<number, z.ZodType | string | null>;
+  /** Beyond those that follow from `access` and the input schemas. */
+  errors?: ErrorCode[];
+  /** Runs once access is checked and the input is parsed. It writes the response. */
+  handle(input: Input<Level, z.output<Params>, z.output<Query>, z.output<Body>>): unknown;
+}
+
+/** Infers the types that `handle` is given from the rest of the row. */
+export function defineOperation<
+  Level extends Access,
+  Params extends z.ZodObject,
+  Query extends z.ZodObject,
+  Body extends z.ZodType,
+>(operation: Operation<Level, Params, Query, Body>): Operation {
+  return operation;
+}
+
+async function authorise(context: ServerContext, operation: Operation, request: Request) {
+  if (operation.access === 'anyone') return undefined;
+  const caller = await authenticate(context, request, operation);
+  return operation.access === 'reviewer' ? requireReviewer(caller) : caller;
+}
+
+export function createOperationsRouter(context: ServerContext, operations: Operation[]): Router {
+  const router = Router();
+  for (const operation of operations) {
+    const path = operation.path.replace(/{(\w+)}/g, ':$1');
+    router[operation.method](path, async (request, response) => {
+      await operation.handle({
+        context,
+        caller: await authorise(context, operation, request),
+        params: operation.params ? parse(operation.params, request.params) : {},
+        query: operation.query ? parse(operation.query, request.query) : {},
+        body: operation.json && parse(operation.json, request.body),
+        request,
+        response,
+      });
+    });
+  }
+  return router;
+}

@@ -1,0 +1,21 @@
+import type { Operation } from '../http/operation';
+import { AUTH_OPERATIONS } from './auth';
+import { CONTENT_OPERATIONS } from './content';
+import { EXPORT_OPERATIONS } from './export';
+import { HEALTH_OPERATIONS } from './health';
+import { ME_OPERATIONS } from './me';
+import { PHOTO_OPERATIONS } from './photos';
+import { REPORT_OPERATIONS } from './reports';
+import { REVIEW_OPERATIONS } from './review';
+
+/** Every route. This table registers them, enforces their access and feeds OpenAPI. */
+export const OPERATIONS: Operation[] = [
+  ...AUTH_OPERATIONS,
+  ...ME_OPERATIONS,
+  ...REPORT_OPERATIONS,
+  ...PHOTO_OPERATIONS,
+  ...REVIEW_OPERATIONS,
+  ...EXPORT_OPERATIONS,
+  ...CONTENT_OPERATIONS,
+  ...HEALTH_OPERATIONS,
+];

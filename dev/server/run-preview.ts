@@ -1,4 +1,5 @@
 import { exitWith, OperatorError } from '@tidecall/api/server/operator-error';
+import { STORAGE_KEY_HEADER } from '@tidecall/core/uploads';
 import cors from 'cors';
 import getPort from 'get-port';
 import { startDevBackend } from './dev-backend';
@@ -14,7 +15,7 @@ async function main() {
     middleware: [
       cors({
         origin: new RegExp(`^http://(([\\w-]+\\.)?localhost|127\\.0\\.0\\.1):${port}$`),
-        exposedHeaders: 'Retry-After',
+        exposedHeaders: ['Date', 'Location', 'Retry-After', 'Upload-Offset', STORAGE_KEY_HEADER],
       }),
     ],
   });

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { fieldProblems, type FieldProblem, type FieldProblems } from '@tidecall/core/errors';
+import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { checkObservedAt } from '@tidecall/core/reports/observed-at';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
-import type { Pin } from '../position/pin';
 import { proposalOf } from '../position/pin-rules';
 import { isGearAsked, type DraftPhoto, type ReportForm } from './report-form';
 
@@ -30,7 +30,7 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
     lng: pin?.lng,
     accuracyM: pin?.accuracyM,
     locationEstimated: pin?.estimated,
-    photos: form.photos.map((photo) => placed(photo, pin)),
+    photos: form.photos.map((photo) => withFallbackPosition(photo, pin)),
   });
   const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.error));
   // An open "Was the animal here?" question means that the pin is contested.
@@ -84,8 +84,8 @@ export function readCount(text: string): number | undefined {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
-/** A photo that never got a position of its own is stamped with the pin's, as an estimate. */
-function placed(photo: DraftPhoto, pin: Pin | null): DraftPhoto {
-  if (photo.lat !== null || !pin) return photo;
-  return { ...photo, lat: pin.lat, lng: pin.lng, locationEstimated: true };
+/** A photo that never got a position of its own is stamped with `position`, as an estimate. */
+export function withFallbackPosition(photo: DraftPhoto, position: Coordinates | null): DraftPhoto {
+  if (photo.lat !== null || !position) return photo;
+  return { ...photo, lat: position.lat, lng: position.lng, locationEstimated: true };
 }

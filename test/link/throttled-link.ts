@@ -11,15 +11,19 @@ export interface LinkQuality {
 }
 
 /** One direction of the link. Its connections take turns, a segment at a time. */
-function createWire({ bitsPerSecond, roundTripMs }: LinkQuality) {
+function createWire(
+  { bitsPerSecond, roundTripMs }: LinkQuality,
+  onSegment: (byteCount: number) => void,
+) {
   let freeAt = 0;
   return async function carry(from: Socket, to: Socket) {
     for await (const chunk of from.iterator({ destroyOnReturn: false })) {
       const readyAt = performance.now();
       for (let start = 0; start < chunk.length && !to.destroyed; start += SEGMENT_BYTES) {
         const segment = chunk.subarray(start, start + SEGMENT_BYTES);
-        const bits = (segment.length + TCP_IP_HEADER_BYTES) * 8;
-        freeAt = Math.max(freeAt, readyAt) + (bits / bitsPerSecond) * 1000;
+        const byteCount = segment.length + TCP_IP_HEADER_BYTES;
+        onSegment(byteCount);
+        freeAt = Math.max(freeAt, readyAt) + ((byteCount * 8) / bitsPerSecond) * 1000;
         await sleep(Math.max(0, freeAt - performance.now()));
         setTimeout(() => to.write(segment), roundTripMs / 2);
       }
@@ -30,7 +34,9 @@ function createWire({ bitsPerSecond, roundTripMs }: LinkQuality) {
 
 /** A TCP relay to a server on loopback. A new connection costs a round trip, as a handshake does. */
 export async function startThrottledLink(serverUrl: string, quality: LinkQuality) {
-  const [uplink, downlink] = [createWire(quality), createWire(quality)];
+  let totalBytes = 0;
+  const countBytes = (byteCount: number) => (totalBytes += byteCount);
+  const [uplink, downlink] = [createWire(quality, countBytes), createWire(quality, countBytes)];
   const cuts = new Set<() => void>();
 
   const relay = createServer({ allowHalfOpen: true, noDelay: true }, (phone) => {
@@ -48,7 +54,9 @@ export async function startThrottledLink(serverUrl: string, quality: LinkQuality
 
   const drop = () => cuts.forEach((cut) => cut());
   return {
-    url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    url: `${new URL(serverUrl).protocol}//127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    /** In both directions, with TCP and IP headers. */
+    getTotalBytes: () => totalBytes,
     /** Breaks every connection, and loses what was on its way. */
     drop,
     close() {

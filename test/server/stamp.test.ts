@@ -1,7 +1,8 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { stampLines } from '@tidecall/api/server/photos/stamp';
+import { renderPhoto } from '@tidecall/api/server/photos/render-photo';
+import { buildStampLines } from '@tidecall/api/server/photos/stamp';
 import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -43,14 +44,33 @@ test.each(['UTC', 'Asia/Hong_Kong', 'America/Los_Angeles'])(
     vi.stubEnv('TZ', zone);
     onTestFinished(() => void vi.unstubAllEnvs());
     const lines = ['2027-01-07 00:30:00 +08:00', '22.25000, 113.87654'];
-    expect(stampLines(listedPhoto(PHOTO_METADATA), PIN)).toEqual(lines);
+    expect(buildStampLines(listedPhoto(PHOTO_METADATA), PIN)).toEqual(lines);
   },
 );
 
-test("an estimated position says so, and a photo with none is given the report's", () => {
-  expect(stampLines(listedPhoto({ locationEstimated: true }), PIN)).toContain('estimated');
-  const lines = stampLines(listedPhoto({ lat: null, lng: null }), PIN);
-  expect(lines.slice(1)).toEqual(['-33.50000, -171.75000', 'estimated']);
+test.each([
+  [{ locationEstimated: true }, 'position estimated'],
+  [{ timeEstimated: true }, 'time estimated'],
+  [{ locationEstimated: true, timeEstimated: true }, 'position and time estimated'],
+])('with %j, the stamp says "%s"', (flags, expected) => {
+  expect(buildStampLines(listedPhoto(flags), PIN).at(-1)).toBe(expected);
+});
+
+test("a photo with no position is given the report's, as an estimate", () => {
+  const lines = buildStampLines(listedPhoto({ lat: null, lng: null }), PIN);
+  expect(lines.slice(1)).toEqual(['-33.50000, -171.75000', 'position estimated']);
+});
+
+test('a progressive JPEG of 50 megapixels is refused by its header', async () => {
+  const jpeg = await sharp(await makeJpeg())
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const frameHeaderOffset = jpeg.indexOf('ffc2', 0, 'hex');
+  jpeg.writeUInt16BE(6144, frameHeaderOffset + 5);
+  jpeg.writeUInt16BE(8192, frameHeaderOffset + 7);
+  await expect(renderPhoto(jpeg, 2048, ['stamp'])).rejects.toMatchObject({
+    details: { fields: { file: 'too_many_pixels' } },
+  });
 });
 
 test('on white surf, the letters stand on a black plate in the lower corner', async () => {

@@ -2,6 +2,8 @@ import { PHOTO_KINDS, type StoredLevel } from '@tidecall/core/reports/vocabulary
 import { DAY_MS } from '@tidecall/core/time';
 import type { ServerContext } from '../context';
 import { lockReport } from '../db/locks';
+import { submitIfComplete } from '../reports/change-state';
+import { findReport } from '../reports/sql/reports';
 import { buildStorageKey } from './photo-cleanup';
 
 /** How long a phone keeps its full-size copy, and so can upload it again. */
@@ -29,18 +31,16 @@ export async function recordFilePresence(
 
   await db.transaction().execute(async (trx) => {
     await lockReport(trx, reportId);
-    await trx
-      .updateTable('reports')
-      .set({ updatedAt: clock() })
-      .where('id', '=', reportId)
-      .execute();
+    const report = await findReport(trx, reportId);
+    if (!report?.photos.some((photo) => photo.storageKey === storageKey)) return;
     await trx
       .updateTable('reportPhotos')
       .set({ stored: isPresent ? kind : 'none' })
-      .where((eb) => eb.and({ reportId, id, storageKey }))
+      .where((eb) => eb.and({ reportId, id }))
       .execute();
+    await submitIfComplete(trx, report, clock());
+    if (!isPresent) logger.warn({ storageKey }, 'A photo file is missing from PHOTO_DIR');
   });
-  if (!isPresent) logger.warn({ storageKey }, 'A photo file is missing from PHOTO_DIR');
 }
 
 /** Checks the file of each photo that a phone may still hold. */

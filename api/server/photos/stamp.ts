@@ -12,32 +12,38 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
 const LETTER_WIDTH_EM = 0.64;
 const PADDING_EM = 0.5;
 const LONG_EDGE_EM = 56;
-const SMALLEST_WANTED_PX = 14;
+const MIN_PREFERRED_PX = 14;
 
 export interface Size {
   width: number;
   height: number;
 }
 
+type StampedFields = Omit<ListedPhoto, 'id' | 'replacesId' | keyof Size>;
+
 /** A photo with no position of its own is given the report's, as an estimate. */
-export function stampLines(
-  { takenAt, lat, lng, locationEstimated }: Omit<ListedPhoto, 'id' | keyof Size>,
+export function buildStampLines(
+  { takenAt, lat, lng, locationEstimated, timeEstimated }: StampedFields,
   report: Coordinates,
 ): string[] {
   const { date, time } = hongKongClock(takenAt);
   const own = lat !== null && lng !== null && { lat, lng };
+  const estimates = [
+    ...(own && !locationEstimated ? [] : ['position']),
+    ...(timeEstimated ? ['time'] : []),
+  ];
   return [
     `${date} ${time} ${HONG_KONG_OFFSET}`,
     formatDecimalDegrees(own || report),
-    ...(own && !locationEstimated ? [] : ['estimated']),
+    ...(estimates.length > 0 ? [`${estimates.join(' and ')} estimated`] : []),
   ];
 }
 
 /** White on solid black, so it reads the same on surf and at night. It shrinks to fit any photo. */
 export async function drawStamp(lines: string[], { width, height }: Size): Promise<OverlayOptions> {
   const widthEm = Math.max(...lines.map((line) => line.length)) * LETTER_WIDTH_EM + 2 * PADDING_EM;
-  const wantedPx = Math.max(Math.max(width, height) / LONG_EDGE_EM, SMALLEST_WANTED_PX);
-  const fontPx = Math.max(1, Math.floor(Math.min(wantedPx, width / widthEm)));
+  const preferredPx = Math.max(Math.max(width, height) / LONG_EDGE_EM, MIN_PREFERRED_PX);
+  const fontPx = Math.max(1, Math.floor(Math.min(preferredPx, width / widthEm)));
   const padding = Math.floor(Math.min(fontPx * PADDING_EM, height / 4));
 
   const { data, info } = await sharp({

@@ -1,5 +1,4 @@
 import { useQueries } from '@tanstack/react-query';
-import { isPhotoViewable } from '@tidecall/core/reports/current-report';
 import type { StoredLevel } from '@tidecall/core/reports/vocabulary';
 import type { ImageSource } from 'expo-image';
 import type { Engine } from '../engine/create-engine';
@@ -9,17 +8,15 @@ export interface ShownPhoto {
   id: string;
   reportId: string;
   stored: StoredLevel;
-  /** Set while the server shows the file of the photo that this one replaces. */
-  replacesId?: string | null;
   /** Of the copy on this phone, if there is one. */
   fileName?: string;
 }
 
 async function findSource({ api, files }: Engine, photo: ShownPhoto, size?: 'thumb') {
-  const { id, reportId, stored, replacesId = null, fileName } = photo;
+  const { id, reportId, stored, fileName } = photo;
   const uri = fileName && (await files.uriOf(fileName));
   if (uri) return { uri };
-  if (!isPhotoViewable({ stored, replacesId })) return null;
+  if (stored === 'none') return null;
   // One address serves the preview and later the full photo.
   const cacheKey = [id, stored, size].join();
   return { ...(await api.photoSource(reportId, id, size)), cacheKey } satisfies ImageSource;

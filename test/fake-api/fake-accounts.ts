@@ -20,32 +20,67 @@ interface Account {
   resetCode?: string;
 }
 
-export function createFakeAccounts(now: () => Date, accessTokenLifeMs: number) {
-  const accounts = new Map<string, Account>();
-  const signIns = new Map<string, Account>();
-  const accessTokens = new Map<string, { refreshToken: string; expiresAt: number }>();
+export const createAccountTables = () => ({
+  accounts: new Map<string, Account>(),
+  /** `generation` is that of the oldest refresh token which still works. */
+  sessions: new Map<string, { userId: string; generation: number }>(),
+});
+
+export function createFakeAccounts(
+  { accounts, sessions }: ReturnType<typeof createAccountTables>,
+  now: () => Date,
+  accessTokenLifeMs: number,
+) {
+  // The real tokens are signed and not stored, so these are no part of a snapshot.
+  const accessTokens = new Map<string, { sessionId: string; expiresAt: number }>();
+  const refreshTokens = new Map<string, { sessionId: string; generation: number }>();
+  const backgroundTokens = new Map<string, { sessionId: string }>();
 
   const byLogin = (login: string) =>
     [...accounts.values()].find(({ profile }) => profile.authId === login);
 
-  function issueTokens(account: Account, refreshToken: string = randomUUID()): SignIn {
-    const accessToken = randomUUID();
-    signIns.set(refreshToken, account);
-    accessTokens.set(accessToken, { refreshToken, expiresAt: now().getTime() + accessTokenLifeMs });
-    return { accessToken, refreshToken, user: { ...account.profile } };
+  function getSessionProfile(sessionId = ''): Profile {
+    const session = sessions.get(sessionId);
+    if (!session) throw new Refusal('not_signed_in');
+    return accounts.get(session.userId)!.profile;
   }
 
-  function caller(token: string | undefined): Profile {
-    const access = accessTokens.get(token ?? '');
-    const account =
-      access && access.expiresAt > now().getTime() && signIns.get(access.refreshToken);
-    if (!account) throw new Refusal('not_signed_in');
-    return account.profile;
+  function issueTokens(sessionId: string, generation: number): SignIn {
+    const [accessToken, refreshToken, backgroundToken] = [randomUUID(), randomUUID(), randomUUID()];
+    accessTokens.set(accessToken, { sessionId, expiresAt: now().getTime() + accessTokenLifeMs });
+    refreshTokens.set(refreshToken, { sessionId, generation });
+    backgroundTokens.set(backgroundToken, { sessionId });
+    return {
+      accessToken,
+      refreshToken,
+      backgroundToken,
+      user: { ...getSessionProfile(sessionId) },
+    };
+  }
+
+  function startSession({ profile }: Account): SignIn {
+    const sessionId = randomUUID();
+    sessions.set(sessionId, { userId: profile.id, generation: 0 });
+    return issueTokens(sessionId, 0);
+  }
+
+  function authenticate(token = '', { acceptsBackgroundToken = false } = {}): Profile {
+    const background = acceptsBackgroundToken && backgroundTokens.get(token);
+    if (background) return { ...getSessionProfile(background.sessionId), role: 'reporter' };
+    const access = accessTokens.get(token);
+    if (!access || access.expiresAt <= now().getTime()) throw new Refusal('not_signed_in');
+    return getSessionProfile(access.sessionId);
+  }
+
+  function authenticateReviewer(token: string | undefined): Profile {
+    const user = authenticate(token);
+    if (user.role !== 'reviewer') throw new Refusal('not_allowed');
+    return user;
   }
 
   function endSignIns(userId: string) {
-    for (const [refreshToken, { profile }] of signIns) {
-      if (profile.id === userId) signIns.delete(refreshToken);
+    for (const [sessionId, session] of sessions) {
+      if (session.userId === userId) sessions.delete(sessionId);
     }
   }
 
@@ -63,25 +98,27 @@ export function createFakeAccounts(now: () => Date, accessTokenLifeMs: number) {
         password,
       };
       accounts.set(account.profile.id, account);
-      return issueTokens(account);
+      return startSession(account);
     },
 
     login(body: unknown): SignIn {
       const { login, password } = parse(credentialsSchema, body);
       const account = byLogin(login);
       if (account?.password !== password) throw new Refusal('wrong_credentials');
-      return issueTokens(account);
+      return startSession(account);
     },
 
     refresh(body: unknown): SignIn {
-      const { refreshToken } = parse(refreshTokenSchema, body);
-      const account = signIns.get(refreshToken);
-      if (!account) throw new Refusal('not_signed_in');
-      return issueTokens(account, refreshToken);
+      const claims = refreshTokens.get(parse(refreshTokenSchema, body).refreshToken);
+      const session = claims && sessions.get(claims.sessionId);
+      if (!session || claims.generation < session.generation) throw new Refusal('not_signed_in');
+      session.generation = claims.generation;
+      return issueTokens(claims.sessionId, claims.generation + 1);
     },
 
     logout(body: unknown): void {
-      signIns.delete(parse(refreshTokenSchema, body).refreshToken);
+      const claims = refreshTokens.get(parse(refreshTokenSchema, body).refreshToken);
+      if (claims) sessions.delete(claims.sessionId);
     },
 
     forgotPassword(body: unknown): void {
@@ -98,13 +135,13 @@ export function createFakeAccounts(now: () => Date, accessTokenLifeMs: number) {
       }
       Object.assign(account, { password, resetCode: undefined });
       endSignIns(account.profile.id);
-      return issueTokens(account);
+      return startSession(account);
     },
 
-    getProfile: (token: string | undefined): Profile => ({ ...caller(token) }),
+    getProfile: (token: string | undefined): Profile => ({ ...authenticate(token) }),
 
     changeProfile(token: string | undefined, body: unknown): Profile {
-      const profile = caller(token);
+      const profile = authenticate(token);
       const changed = { ...profile, ...parse(profileChangeSchema, body) };
       const authId = loginOf(changed);
       if (authId !== profile.authId && byLogin(authId)) {
@@ -114,7 +151,7 @@ export function createFakeAccounts(now: () => Date, accessTokenLifeMs: number) {
     },
 
     registerDevice(token: string | undefined, body: unknown): void {
-      caller(token);
+      authenticate(token);
       parse(pushDeviceSchema, body);
     },
   };
@@ -130,7 +167,8 @@ export function createFakeAccounts(now: () => Date, accessTokenLifeMs: number) {
   return {
     routes,
     controls,
-    caller,
+    authenticate,
+    authenticateReviewer,
     nameOf: (userId: string | null) => accounts.get(userId ?? '')?.profile.displayName ?? null,
     resetCodeOf: (login: string) => byLogin(login)?.resetCode,
     remove(userId: string) {

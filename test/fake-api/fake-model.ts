@@ -1,11 +1,20 @@
+import { ACCESS_TOKEN_LIFE_MS } from '@tidecall/core/accounts/token-life';
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { changesSince } from '@tidecall/core/content/changes-since';
 import { contentCursor } from '@tidecall/core/content/cursor';
-import type { Content, ContentChanges } from '@tidecall/core/content/schemas';
-import { MINUTE_MS } from '@tidecall/core/time';
-import { createFakeAccounts } from './fake-accounts';
+import {
+  contentQuerySchema,
+  type Content,
+  type ContentChanges,
+} from '@tidecall/core/content/schemas';
+import { createAccountTables, createFakeAccounts } from './fake-accounts';
 import { createFakeReports } from './fake-reports';
-import { createReportStore } from './report-store';
+import { createFakeReview } from './fake-review';
+import { createFakeUploads } from './fake-uploads';
+import { parse, Refusal } from './refusal';
+import { deleteReportsOfUser } from './report-deletion';
+import { createReportStore, createReportTables } from './report-store';
+import { createReportViews } from './report-views';
 
 export interface FakeModelOptions {
   now?: () => Date;
@@ -15,35 +24,64 @@ export interface FakeModelOptions {
 /** The API with no HTTP in it. A method takes the caller's access token and throws a `Refusal`. */
 export function createFakeModel({
   now = () => new Date(),
-  accessTokenLifeMs = 15 * MINUTE_MS,
+  accessTokenLifeMs = ACCESS_TOKEN_LIFE_MS,
 }: FakeModelOptions = {}) {
-  const accounts = createFakeAccounts(now, accessTokenLifeMs);
-  const store = createReportStore(now);
   const editions = [BUNDLED_CONTENT];
-  const speciesEverExisted = (speciesId: string) =>
-    editions.some(({ species }) => species.some(({ id }) => id === speciesId));
+
+  function readKnownSpecies(speciesId: string | null, field = 'speciesId') {
+    if (speciesId === null) return undefined;
+    const found = editions.flatMap(({ species }) => species).findLast(({ id }) => id === speciesId);
+    if (!found) throw new Refusal('validation_failed', { [field]: 'unknown_species' });
+    return found;
+  }
+
+  const tables = { ...createAccountTables(), ...createReportTables() };
+  const accounts = createFakeAccounts(tables, now, accessTokenLifeMs);
+  const store = createReportStore(tables, readKnownSpecies, now);
+  const views = createReportViews(store, accounts.nameOf);
+  const reports = createFakeReports(accounts, store, views, now);
 
   return {
+    now,
     ...accounts.routes,
     ...accounts.controls,
-    ...createFakeReports(accounts, store, speciesEverExisted, now),
+    ...reports,
+    ...createFakeReview(accounts, store, views),
+    ...createFakeUploads({
+      getProfile: reports.authenticateSender,
+      getReport: reports.getWritableReport,
+      uploadPhoto: reports.uploadPhoto,
+    }),
 
     deleteAccount(token: string | undefined): void {
-      const { id } = accounts.caller(token);
-      store.forgetUser(id);
-      accounts.remove(id);
+      const user = accounts.authenticate(token);
+      deleteReportsOfUser(store, user);
+      accounts.remove(user.id);
     },
 
     getContent(since?: unknown): ContentChanges {
+      parse(contentQuerySchema, { since });
       const held = editions.find((edition) => contentCursor(edition) === since);
       return changesSince(editions.at(-1)!, held);
     },
 
     publishContent: (content: Content) => void editions.push(content),
 
+    /** A backup of the accounts, sessions, reports and photos. */
+    takeSnapshot: () => structuredClone(tables),
+
+    /** Discards everything since `snapshot`. Alerts that were sent stay in `inspect.alerts()`. */
+    restoreSnapshot(snapshot: typeof tables): void {
+      for (const [name, rows] of Object.entries(structuredClone(snapshot))) {
+        tables[name].clear();
+        for (const [key, row] of rows) tables[name].set(key, row);
+      }
+    },
+
     inspect: {
-      reports: () => [...store.entries.values()].map(({ report }) => report),
-      uploads: () => [...store.entries.values()].flatMap(({ uploads }) => uploads),
+      /** In the reviewer's view, oldest first. */
+      reports: () => store.listRows().map(views.serialiseForReviewer),
+      uploads: () => store.listRows().flatMap(({ uploads }) => uploads),
       alerts: () => [...store.alerts],
       resetCodeOf: accounts.resetCodeOf,
     },

@@ -1,165 +1,181 @@
 import type { Profile } from '@tidecall/core/accounts/schemas';
 import type { Report, ReportPage } from '@tidecall/core/reports/answer-schemas';
+import { listAllPhotos } from '@tidecall/core/reports/current-report';
+import { planUpdate } from '@tidecall/core/reports/entry-rules';
+import { entryRequestSchema, type EntryRequest } from '@tidecall/core/reports/entry-schemas';
 import {
   photoUploadSchema,
-  reportFilterSchema,
   reportPathSchema,
   reportQuerySchema,
-  stateMoveSchema,
   submissionSchema,
-  type ReportFilter,
+  viewQuerySchema,
 } from '@tidecall/core/reports/request-schemas';
 import { improvesOn, planSubmission } from '@tidecall/core/reports/revision-rules';
-import { planReviewerMove } from '@tidecall/core/reports/state-machine';
+import { getUrgencyRank } from '@tidecall/core/reports/urgency';
 import { z } from 'zod';
 import type { FakeAccounts } from './fake-accounts';
 import { parse, Refusal } from './refusal';
-import type { Entry, ReportStore } from './report-store';
+import { deleteReportRow } from './report-deletion';
+import type { ReportRow, ReportStore } from './report-store';
+import type { ReportViews } from './report-views';
 
 type Token = string | undefined;
 
-const cursorSchema = z.object({ cursor: z.coerce.number().int().default(Infinity) });
+// Exceeds any `seq`, so that a rank and a `seq` make one sort key.
+const RANK_STRIDE = 1e9;
+const cursorSchema = z.object({ cursor: z.coerce.number().int().default(-Infinity) });
 
-function matches(report: Report, filter: ReportFilter): boolean {
-  return (
-    (filter.state?.includes(report.state) ?? true) &&
-    (filter.status?.includes(report.status) ?? true) &&
-    report.observedAt >= (filter.from ?? report.observedAt) &&
-    report.observedAt <= (filter.to ?? report.observedAt) &&
-    report.refCode === (filter.refCode ?? report.refCode)
-  );
-}
+export const parseReportId = (id: string) => parse(reportPathSchema, { id }).id;
 
+/** The routes that a reporter can call. */
 export function createFakeReports(
   accounts: FakeAccounts,
   store: ReportStore,
-  speciesEverExisted: (id: string) => boolean,
+  views: ReportViews,
   now: () => Date,
 ) {
-  const deleted = new Set<string>();
+  const { serialiseForReporter, serialiseForReviewer } = views;
+  const authenticateSender = (token: Token) =>
+    accounts.authenticate(token, { acceptsBackgroundToken: true });
+  const findTombstone = (user: Profile, id: string) =>
+    store.tombstones.get(id) ?? store.tombstones.get(`${user.id} ${id}`);
 
-  function reviewer(token: Token): Profile {
-    const user = accounts.caller(token);
-    if (user.role !== 'reviewer') throw new Refusal('not_allowed');
-    return user;
+  function findReadableRow(user: Profile, id: string): ReportRow {
+    const row = store.rows.get(id);
+    if (row && (user.role === 'reviewer' || row.report.userId === user.id)) return row;
+    const deletion = row?.report.userId ? undefined : (row ?? findTombstone(user, id));
+    const isDeletedByCaller = deletion && (deletion.formerUserId ?? user.id) === user.id;
+    throw new Refusal(isDeletedByCaller ? 'report_deleted' : 'not_found');
   }
 
-  function visibleTo(user: Profile, id: string): Entry {
-    const entry = store.entries.get(parse(reportPathSchema, { id }).id);
-    if (entry && (user.role === 'reviewer' || entry.report.userId === user.id)) return entry;
-    throw new Refusal('not_found');
+  function findOwnRow(user: Profile, id: string): ReportRow | 'deleted' | undefined {
+    const row = store.rows.get(id);
+    if (row?.report.userId === user.id) return row;
+    if (row?.report.userId) throw new Refusal('not_found');
+    return (row ?? findTombstone(user, id)) && 'deleted';
   }
 
-  function ownedBy(user: Profile, id: string): Entry | undefined {
-    if (deleted.has(`${user.id} ${id}`)) throw new Refusal('report_deleted');
-    const entry = store.entries.get(id);
-    if (entry && entry.report.userId !== user.id) throw new Refusal('not_found');
-    return entry;
+  function requireOwnRow(user: Profile, id: string): ReportRow {
+    const row = findOwnRow(user, id);
+    if (typeof row !== 'object') throw new Refusal(row ? 'report_deleted' : 'not_found');
+    return row;
   }
 
-  function present({ report }: Entry, user: Profile): Report {
-    const nameOf = user.role === 'reviewer' ? accounts.nameOf : () => null;
-    return {
-      ...report,
-      photos: report.photos.map((photo) => ({ ...photo })),
-      history: report.history.map((change) => ({ ...change, byName: nameOf(change.byUserId) })),
-    };
+  function findRowForEntry(user: Profile, id: string, kind: EntryRequest['kind']): ReportRow {
+    const row = store.rows.get(id);
+    if (row && user.role === 'reviewer') {
+      const { userId } = row.report;
+      if (kind === 'note' || (kind === 'message' && userId)) return row;
+      if (userId && userId !== user.id) throw new Refusal('not_allowed');
+    }
+    const ownRow = requireOwnRow(user, id);
+    if (kind !== 'update') throw new Refusal('not_allowed');
+    return ownRow;
   }
-
-  const newestFirst = (filter: ReportFilter) =>
-    [...store.entries.values()].reverse().filter(({ report }) => matches(report, filter));
 
   return {
+    authenticateSender,
+
+    /** The report as the upload routes see it. */
+    getWritableReport: (token: Token, id: string): Report =>
+      requireOwnRow(authenticateSender(token), id).report,
+
     submitReport(token: Token, body: unknown): { created: boolean; report: Report } {
-      const user = accounts.caller(token);
+      const user = authenticateSender(token);
       const sent = parse(submissionSchema, body);
-      const entry = ownedBy(user, sent.id);
-      const stored = entry && { ...entry.report, observedAtAsSent: entry.observedAtAsSent };
+      const row = findOwnRow(user, sent.id);
+      if (row === 'deleted') throw new Refusal('report_deleted');
+      const stored = row && { ...row.report, observedAtAsSent: row.observedAtAsSent };
       const plan = planSubmission(stored, sent, now());
-      if (plan.action === 'repeat') return { created: false, report: present(entry!, user) };
+      if (plan.action === 'repeat') return { created: false, report: serialiseForReporter(row!) };
       if (plan.action === 'too_late') throw new Refusal('already_acknowledged');
       if (plan.action === 'bad_time') {
         throw new Refusal('validation_failed', { observedAt: plan.reason });
       }
-      if (sent.speciesId !== null && !speciesEverExisted(sent.speciesId)) {
-        throw new Refusal('validation_failed', { speciesId: 'unknown_species' });
+      store.readKnownSpecies(sent.speciesId);
+      if (row) store.reviseReport(row, sent, plan);
+      const report = serialiseForReporter(row ?? store.createReport(user.id, sent, plan));
+      return { created: !row, report };
+    },
+
+    addEntry(token: Token, reportId: string, body: unknown): { created: boolean; report: Report } {
+      const user = authenticateSender(token);
+      const entry = parse(entryRequestSchema, body);
+      const row = findRowForEntry(user, parseReportId(reportId), entry.kind);
+      const serialise = entry.kind === 'update' ? serialiseForReporter : serialiseForReviewer;
+      const existing = row.report.entries.find(({ id }) => id === entry.id);
+      if (existing?.kind === entry.kind) return { created: false, report: serialise(row) };
+      if (existing) throw new Refusal('validation_failed', { id: 'taken' });
+
+      if (entry.kind === 'update') {
+        const plan = planUpdate(row.report, entry, now());
+        if (!plan.ok) throw new Refusal('validation_failed', plan.fields);
+        store.readKnownSpecies(entry.correctedFields?.speciesId ?? null, 'correctedFields');
+        store.addUpdate(row, plan.update);
+      } else {
+        store.appendEntry(row, entry, user.id);
       }
-      if (entry) store.revise(entry, sent, plan.observedAt);
-      const report = present(entry ?? store.create(user.id, sent, plan.observedAt), user);
-      return { created: !entry, report };
+      return { created: true, report: serialise(row) };
     },
 
     uploadPhoto(token: Token, reportId: string, fields: unknown, bytes: Uint8Array) {
-      const entry = ownedBy(accounts.caller(token), parse(reportPathSchema, { id: reportId }).id);
-      if (!entry) throw new Refusal('not_found');
+      const row = requireOwnRow(authenticateSender(token), parseReportId(reportId));
       const { id, kind } = parse(photoUploadSchema, fields);
-      const photo = entry.report.photos.find((listed) => listed.id === id);
+      const photo = listAllPhotos(row.report).find((listed) => listed.id === id);
       if (!photo) throw new Refusal('photo_not_listed');
       if (improvesOn(photo.stored, kind)) {
-        Object.assign(photo, { stored: kind, storageKey: `${reportId}/${id}-${kind}.jpg` });
-        entry.uploads.push({ reportId, photoId: id, kind, bytes });
-        store.submitIfComplete(entry);
+        const storageKey = `${reportId}/${id}-${kind}.jpg`;
+        Object.assign(photo, { stored: kind, storageKey });
+        row.uploads.push({ reportId, photoId: id, kind, storageKey, bytes });
+        store.submitIfComplete(row);
       }
       return { storageKey: photo.storageKey! };
     },
 
     getPhoto(token: Token, reportId: string, photoId: string): Uint8Array {
-      const { uploads } = visibleTo(accounts.caller(token), reportId);
-      const best = uploads.findLast((upload) => upload.photoId === photoId);
-      if (!best) throw new Refusal('not_found');
-      return best.bytes;
+      const { report, uploads } = findReadableRow(
+        accounts.authenticate(token),
+        parseReportId(reportId),
+      );
+      const photo = listAllPhotos(report).find(({ id }) => id === photoId);
+      const upload = uploads.find(({ storageKey }) => storageKey === photo?.storageKey);
+      if (!upload) throw new Refusal('not_found');
+      return upload.bytes;
     },
 
-    getReport(token: Token, id: string): Report {
-      const user = accounts.caller(token);
-      return present(visibleTo(user, id), user);
+    getReport(token: Token, id: string, query: unknown = {}): Report {
+      const user = accounts.authenticate(token);
+      const role = parse(viewQuerySchema, query).mine ? 'reporter' : user.role;
+      const row = findReadableRow({ ...user, role }, parseReportId(id));
+      return role === 'reviewer' ? serialiseForReviewer(row) : serialiseForReporter(row);
     },
 
     /** `query` is as on the wire: `{ mine: '1' }`, `{ state: 'queued,submitted' }`. */
     listReports(token: Token, query: unknown): ReportPage {
-      const user = accounts.caller(token);
-      const { mine, limit, ...filter } = parse(reportQuerySchema, query);
-      if (!mine) reviewer(token);
+      const user = accounts.authenticate(token);
+      const { mine, order, limit, ...filter } = parse(reportQuerySchema, query);
+      if (!mine) accounts.authenticateReviewer(token);
       const { cursor } = parse(cursorSchema, filter);
-      const found = newestFirst(filter).filter(
-        ({ arrival, report }) => arrival < cursor && (!mine || report.userId === user.id),
-      );
+      const getSortKey = (row: ReportRow) =>
+        order === 'urgency'
+          ? getUrgencyRank(views.getEffectiveReport(row)) * RANK_STRIDE + row.seq
+          : -row.seq;
+      const rows = views
+        .filterRows(filter)
+        .filter((row) => getSortKey(row) > cursor && (!mine || row.report.userId === user.id))
+        .sort((first, second) => getSortKey(first) - getSortKey(second));
       return {
-        items: found.slice(0, limit).map((entry) => present(entry, user)),
-        nextCursor: found.length > limit ? String(found[limit - 1]!.arrival) : null,
+        items: rows.slice(0, limit).map(mine ? serialiseForReporter : serialiseForReviewer),
+        nextCursor: rows.length > limit ? String(getSortKey(rows[limit - 1])) : null,
       };
     },
 
-    exportReports(token: Token, query: unknown): Report[] {
-      const user = reviewer(token);
-      return newestFirst(parse(reportFilterSchema, query)).map((entry) => present(entry, user));
-    },
-
-    moveState(token: Token, id: string, body: unknown): Report {
-      const user = reviewer(token);
-      const move = parse(stateMoveSchema, body);
-      const entry = visibleTo(user, id);
-      if (entry.report.history.some((change) => change.id === move.id)) return present(entry, user);
-      const plan = planReviewerMove(entry.report.state, move);
-      if (!plan.ok) {
-        throw plan.reason === 'illegal'
-          ? new Refusal('validation_failed', { to: 'invalid' })
-          : new Refusal('state_out_of_date');
-      }
-      for (const step of plan.steps) {
-        const asked = step.to === move.to && { id: move.id, note: move.note || null };
-        store.step(entry, { ...step, ...asked, byUserId: user.id });
-      }
-      return present(entry, user);
-    },
-
     deleteReport(token: Token, reportId: string): void {
-      const user = accounts.caller(token);
-      const { id } = parse(reportPathSchema, { id: reportId });
-      if (deleted.has(`${user.id} ${id}`)) return;
-      const entry = ownedBy(user, id);
-      deleted.add(`${user.id} ${id}`);
-      if (entry) store.remove(entry);
+      const user = accounts.authenticate(token);
+      const id = parseReportId(reportId);
+      const row = findOwnRow(user, id);
+      if (!row) store.tombstones.set(`${user.id} ${id}`, { formerUserId: user.id });
+      else if (row !== 'deleted') deleteReportRow(store, row, user);
     },
   };
 }

@@ -37,7 +37,19 @@ export function fakeRoutes(model: FakeModel): Router {
     'delete /me': answer((_, token) => model.deleteAccount(token)),
     'put /me/device': answer(({ body }, token) => model.registerDevice(token, body)),
     'get /reports': answer(({ query }, token) => model.listReports(token, query)),
-    'get /reports/:id': answer(({ params }, token) => model.getReport(token, params.id)),
+    'get /reports/:id': answer(({ params, query }, token) =>
+      model.getReport(token, params.id, query),
+    ),
+    'get /reports/:id/nearby': answer(({ params }, token) =>
+      model.listNearbyReports(token, params.id),
+    ),
+    'put /reports/:id/findings': answer(({ params, body }, token) =>
+      model.updateFindings(token, params.id, body),
+    ),
+    'put /reports/:id/lead': answer(({ params, body }, token) =>
+      model.setLead(token, params.id, body),
+    ),
+    'get /summary': answer(({ query }, token) => model.getSummary(token, query)),
     'delete /reports/:id': answer(({ params }, token) => model.deleteReport(token, params.id)),
     'post /reports/:id/state': answer(({ params, body }, token) =>
       model.moveState(token, params.id, body),
@@ -53,9 +65,14 @@ export function fakeRoutes(model: FakeModel): Router {
     response.status(created ? 201 : 200).json(report);
   });
 
+  router.post('/reports/:id/entries', (request, response) => {
+    const { created, report } = model.addEntry(tokenOf(request), request.params.id, request.body);
+    response.status(created ? 201 : 200).json(report);
+  });
+
   router.post('/reports/:id/photos', upload, (request: Request<{ id: string }>, response) => {
     const { params, body, file } = request;
-    model.getProfile(tokenOf(request));
+    model.authenticateSender(tokenOf(request));
     if (!file) throw new Refusal('validation_failed', { file: 'required' });
     if (!isWholeJpeg(file.buffer)) throw new Refusal('validation_failed', { file: 'not_a_jpeg' });
     response.json(model.uploadPhoto(tokenOf(request), params.id, body, file.buffer));

@@ -29,7 +29,7 @@ export const reportPhotoSchema = z.object({
     .uuid()
     .nullable()
     .default(null)
-    .describe('Set while the file of the photo that this one replaces is served in its place'),
+    .describe('The photo of which this is a re-stamped copy'),
   width: z.int(),
   height: z.int(),
 });

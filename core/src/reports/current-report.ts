@@ -83,6 +83,6 @@ export function listAllPhotos(
 }
 
 /** Whether `GET /reports/{id}/photos/{photoId}` has a file to serve for `photo`. */
-export function isPhotoViewable(photo: Pick<ReportPhoto, 'stored' | 'replacesId'>): boolean {
-  return photo.stored !== 'none' || photo.replacesId !== null;
+export function isPhotoViewable(photo: Pick<ReportPhoto, 'stored'>): boolean {
+  return photo.stored !== 'none';
 }

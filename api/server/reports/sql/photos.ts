@@ -29,7 +29,7 @@ export const PHOTOS = selectChildRows<StoredPhoto>('reportPhotos', 'position', {
 /**
  * Stores the photo list of a report or of one update. A photo that is already listed keeps the time
  * and position stamped on it. A re-stamped copy inherits the storage key of the photo that it
- * replaces, so that the file is served and kept until the copy is stored.
+ * replaces, as its preview, so that the file is served and kept until the copy is stored.
  */
 export async function upsertPhotos(
   trx: Database,
@@ -39,17 +39,10 @@ export async function upsertPhotos(
 ): Promise<void> {
   if (photos.length === 0) return;
   const rows = photos.map((photo, position): CompleteRow<'reportPhotos'> => {
-    const replaced = previousPhotos.find(
-      ({ id, storageKey }) => id === photo.replacesId && storageKey,
-    );
-    return {
-      ...photo,
-      ...parent,
-      position,
-      stored: 'none',
-      replacesId: replaced?.id ?? null,
-      storageKey: replaced?.storageKey ?? null,
-    };
+    const { replacesId = null } = photo;
+    const storageKey = previousPhotos.find(({ id }) => id === replacesId)?.storageKey ?? null;
+    const stored = storageKey ? 'preview' : 'none';
+    return { ...photo, ...parent, replacesId, position, storageKey, stored };
   });
   await trx
     .insertInto('reportPhotos')

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../providers/services';
 import { useNotificationPermission } from '../../queries/notification-permission';
 import { useCanReview } from '../../queries/review';
+import { useClearNoticedOnSignOut } from '../../queries/review-alerts';
 import { useSession } from '../../queries/session';
 import { showToast } from '../../stores/toast';
 import { PushRegistration } from './push-registration';
@@ -30,6 +31,7 @@ export function AlertsHost() {
   const { permission = 'unasked' } = useNotificationPermission();
   useNotificationTaps();
   useRevocationToast();
+  useClearNoticedOnSignOut();
   if (!user || expired) return null;
 
   const allowsNotifications = permission !== 'unasked' && permission !== 'denied';

@@ -1,36 +1,28 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { isLiveIncident } from '@tidecall/core/reports/vocabulary';
-import { useEffect } from 'react';
-import { useDevice, useEngine } from '../../providers/services';
-import {
-  ALL_REVIEW_DATA,
-  REVIEW_LISTS,
-  unansweredQuery,
-  useUnanswered,
-} from '../../queries/review';
+import { useRefreshReviewOnPush, useUnanswered } from '../../queries/review';
+import { useNoticedAlerts } from '../../queries/review-alerts';
 import { AlertBanner } from './alert-banner';
-import { forgetNoticed, markNoticed, useNoticed } from './noticed-alerts';
+import { FailureBanner } from './failure-banner';
 
 /** Mounted for as long as one reviewer is signed in. */
 export function ReviewerAlerts() {
-  const { notifications } = useDevice();
-  const client = useQueryClient();
-  const unanswered = useUnanswered();
-  const { isError: isPollFailing } = useQuery(unansweredQuery(useEngine()));
-  const noticed = useNoticed();
-
-  useEffect(() => forgetNoticed, []);
-  useEffect(
-    () => notifications.onArrival(() => void client.invalidateQueries(ALL_REVIEW_DATA)),
-    [notifications, client],
+  const { isNoticed, markNoticed } = useNoticedAlerts();
+  // A report that was closed before a restore alerts nobody when its phone sends it again.
+  const newReports = useUnanswered().filter(
+    (report) => !isNoticed(report) && report.lastKnownState !== 'closed',
   );
-  // Refetching when the poll fails makes an open list show the error, not a stale empty state.
-  useEffect(() => void client.invalidateQueries(REVIEW_LISTS), [client, unanswered, isPollFailing]);
+  useRefreshReviewOnPush();
 
-  const news = unanswered.filter(({ id, status }) => noticed[id] !== status);
-  const report = news.find(({ status }) => isLiveIncident(status)) ?? news[0];
-  if (!report) return null;
+  const [mostUrgent] = newReports;
   return (
-    <AlertBanner report={report} others={news.length - 1} onDismiss={() => markNoticed(news)} />
+    <>
+      {mostUrgent && (
+        <AlertBanner
+          report={mostUrgent}
+          others={newReports.length - 1}
+          onDismiss={() => markNoticed(newReports)}
+        />
+      )}
+      <FailureBanner />
+    </>
   );
 }

@@ -8,12 +8,18 @@ import { StatusTile } from './status-tile';
 import { useReportWords } from './use-report-words';
 import { useTimeWords } from './use-time-words';
 
-function Line({ icon, words }: { icon: IconName; words: string }) {
+interface IconLineProps {
+  icon: IconName;
+  text: string;
+  numberOfLines?: number;
+}
+
+export function IconLine({ icon, text, numberOfLines }: IconLineProps) {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={16} colour="muted" />
-      <Text variant="small" colour="muted" className="flex-1">
-        {words}
+      <Text variant="small" colour="muted" className="flex-1" numberOfLines={numberOfLines}>
+        {text}
       </Text>
     </View>
   );
@@ -22,11 +28,14 @@ function Line({ icon, words }: { icon: IconName; words: string }) {
 interface Props {
   facts: ReportFacts;
   badges: ReactNode;
+  thumbnail?: ReactNode;
+  /** Lines under the time. */
+  children?: ReactNode;
   onPress: () => void;
 }
 
 /** One row of a list of reports. */
-export function ReportCard({ facts, badges, onPress }: Props) {
+export function ReportCard({ facts, badges, thumbnail, children, onPress }: Props) {
   const { status, animal, place } = useReportWords()(facts);
   const seen = useTimeWords()(facts.observedAt);
   return (
@@ -38,10 +47,12 @@ export function ReportCard({ facts, badges, onPress }: Props) {
             <Text variant="heading">{status}</Text>
             <Text variant="small">{animal}</Text>
           </View>
+          {thumbnail}
         </View>
         <View className="gap-0.5">
-          <Line icon="location-outline" words={place} />
-          <Line icon="time-outline" words={`${seen} · ${facts.refCode}`} />
+          <IconLine icon="location-outline" text={place} />
+          <IconLine icon="time-outline" text={`${seen} · ${facts.refCode}`} />
+          {children}
         </View>
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap gap-1.5">{badges}</View>

@@ -24,17 +24,18 @@ const REPORTER_ROWS: DetailName[] = ['contactName', 'contactPhone', 'notes'];
 
 interface Props {
   facts: ReportFacts;
+  title?: string;
   /** Adds the contact and the notes, which Review shows higher on its page. */
   withContact?: boolean;
 }
 
-export function ReportDetails({ facts, withContact }: Props) {
+export function ReportDetails({ facts, title, withContact }: Props) {
   const { t } = useTranslation();
   const values = useDetailValues()(facts);
   const names = withContact ? [...ANIMAL_ROWS, ...REPORTER_ROWS] : ANIMAL_ROWS;
   return (
     <Card>
-      <Heading>{t('reportView.details')}</Heading>
+      <Heading>{title ?? t('reportView.details')}</Heading>
       <Detail label={t('reportView.refCode')} value={facts.refCode} />
       {names.map((name) => (
         <Detail key={name} label={t(`reportView.${name}`)} value={values[name]} />

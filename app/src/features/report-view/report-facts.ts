@@ -1,10 +1,11 @@
-import type { Report, ReviewerReport } from '@tidecall/core/reports/answer-schemas';
-import { applyCorrections, getLatestPosition } from '@tidecall/core/reports/current-report';
+import type { Report } from '@tidecall/core/reports/answer-schemas';
+import { applyCorrections } from '@tidecall/core/reports/current-report';
 import { pickReportFields, type ReportFields } from '@tidecall/core/reports/report-fields';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
 import type { ReportForm } from '../../models/form/report-form';
 import type { Spot } from '../../models/position/pin';
 import type { StoredReport } from '../../models/report/stored-report';
+import { getCasePosition, type AnimalCase } from '../../models/review/animal-case';
 
 type DraftFields = Pick<ReportForm, 'group' | 'setting' | 'activity' | 'count'>;
 
@@ -27,13 +28,18 @@ export function factsOfRecord(record: Report | Submission): ReportFacts {
   return getFieldFacts('entries' in record ? applyCorrections(record) : record, record.refCode);
 }
 
-/** The team's best knowledge: corrections, then findings, at the latest position. */
-export function getReviewFacts(report: ReviewerReport): ReportFacts {
-  const corrected = applyCorrections(report);
-  const { observedAt, ...position } = getLatestPosition(report);
-  const speciesId = report.findings.speciesId ?? corrected.speciesId;
-  const count = report.findings.count ?? corrected.count;
-  return getFieldFacts({ ...corrected, ...position, speciesId, count }, report.refCode);
+/** Applies corrections, then findings, and gives the case's latest position with its time. */
+export function getCaseFacts(animalCase: AnimalCase): ReportFacts {
+  const report = applyCorrections(animalCase.report);
+  const position = getCasePosition(animalCase);
+  const fields = {
+    ...report,
+    ...position,
+    timeEstimated: report.timeEstimated && position.observedAt === report.observedAt,
+    speciesId: report.findings.speciesId ?? report.speciesId,
+    count: report.findings.count ?? report.count,
+  };
+  return getFieldFacts(fields, report.refCode);
 }
 
 export function factsOfForm({ pin, ...form }: ReportForm, refCode: string): ReportFacts {

@@ -1,4 +1,5 @@
 import type { Report } from '@tidecall/core/reports/answer-schemas';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Heading, Text } from '../../components/text';
@@ -13,9 +14,11 @@ interface Props {
   standing: Standing;
   /** The server's record, which says when the state was reached. */
   record?: Report | null;
+  /** More badges. */
+  children?: ReactNode;
 }
 
-export function ReportHeading({ facts, standing, record }: Props) {
+export function ReportHeading({ facts, standing, record, children }: Props) {
   const { t } = useTranslation();
   const { status, animal } = useReportWords()(facts);
   const formatTime = useTimeWords();
@@ -35,6 +38,7 @@ export function ReportHeading({ facts, standing, record }: Props) {
             {formatTime(record.history.at(-1)?.at ?? record.receivedAt)}
           </Text>
         )}
+        {children}
       </View>
     </View>
   );

@@ -33,6 +33,9 @@ export type TimelineItem =
   | Exclude<Entry, UpdateEntry>
   | UpdateItem;
 
+export const compareByTime = (first: TimelineItem, second: TimelineItem) =>
+  Date.parse(first.at) - Date.parse(second.at);
+
 function listUpdateItems(report: Report | null, localUpdates: LocalUpdate[]): UpdateItem[] {
   const entries = report ? listUpdates(report) : [];
   const sent = entries.map((entry) => ({
@@ -72,5 +75,5 @@ export function buildTimeline(
       .map((change) => ({ ...change, kind: 'state' as const })),
     ...updates,
   ];
-  return items.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+  return items.sort(compareByTime);
 }

@@ -5,7 +5,7 @@ import { Field } from '../../components/field';
 interface Props<Value> {
   label: string;
   options: readonly Value[];
-  labelOf: (option: Value) => string;
+  getLabel: (option: Value) => string;
   value: Value[];
   onChange: (value: Value[]) => void;
 }
@@ -14,7 +14,7 @@ interface Props<Value> {
 export function ChipSet<Value extends string>({
   label,
   options,
-  labelOf,
+  getLabel,
   value,
   onChange,
 }: Props<Value>) {
@@ -27,7 +27,7 @@ export function ChipSet<Value extends string>({
           <Chip
             key={option}
             role="checkbox"
-            label={labelOf(option)}
+            label={getLabel(option)}
             icon={value.includes(option) ? 'checkmark' : 'add'}
             selected={value.includes(option)}
             onPress={() => toggle(option)}

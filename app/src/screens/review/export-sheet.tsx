@@ -1,20 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReportFilter } from '@tidecall/core/reports/request-schemas';
-import { hongKongClock } from '@tidecall/core/time';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/confirm-sheet';
-import { useDevice, useEngine } from '../../providers/services';
+import type { ListQuery } from '../../models/review/review-filter';
+import { useShareExport } from '../../queries/review';
 
-export function ExportSheet({ filter, onClose }: { filter: ReportFilter; onClose: () => void }) {
+export function ExportSheet({ query, onClose }: { query: ListQuery; onClose: () => void }) {
   const { t } = useTranslation();
-  const { api } = useEngine();
-  const { sharing, clock } = useDevice();
-  const { mutate, isPending, isError } = useMutation({
-    async mutationFn() {
-      const baseName = `tidecall-reports-${hongKongClock(clock.now()).date}`;
-      await sharing.shareFile(await api.exportSource(filter), baseName, 'csv');
-    },
-  });
+  const { mutate, isPending, isError } = useShareExport();
+  const { order, limit, ...filter } = query;
   return (
     <ConfirmSheet
       title={t('review.export.title')}
@@ -22,7 +14,7 @@ export function ExportSheet({ filter, onClose }: { filter: ReportFilter; onClose
       confirmLabel={t('review.export.confirm')}
       busy={isPending}
       error={isError ? t('review.export.failed') : undefined}
-      onConfirm={() => mutate(undefined, { onSuccess: onClose })}
+      onConfirm={() => mutate(filter, { onSuccess: onClose })}
       onClose={onClose}
     />
   );

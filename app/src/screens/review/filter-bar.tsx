@@ -1,39 +1,49 @@
 import { inLanguage } from '@tidecall/core/language';
-import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
+import { GROUP_NAMES, STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/badge';
 import { Chip } from '../../components/chip';
+import { useSpeciesName } from '../../features/report-view/use-report-words';
 import { useLanguage } from '../../hooks/use-language';
-import { PRESETS, PRESET_NAMES, presetOf, type ReviewFilter } from './review-filter';
+import {
+  PRESET_NAMES,
+  type ReviewFilter,
+  type ReviewView,
+} from '../../models/review/review-filter';
 
-function FilterWords({ filter: { state, status, from, to } }: { filter: ReviewFilter }) {
+function FilterBadges({
+  filter: { state, status, group, speciesId, days },
+}: {
+  filter: ReviewFilter;
+}) {
   const { t } = useTranslation();
   const language = useLanguage();
   const labels = [
-    ...state.map((each) => t(`reportView.state.${each}`)),
+    days && t('review.filter.since', { day: days.from }),
+    days?.to && t('review.filter.until', { day: days.to }),
     ...status.map((each) => inLanguage(STATUS_NAMES[each], language)),
-    from && t('review.filter.since', { day: from }),
-    to && t('review.filter.until', { day: to }),
+    ...group.map((each) => inLanguage(GROUP_NAMES[each], language)),
+    useSpeciesName()(speciesId),
+    ...state.map((each) => t(`reportView.state.${each}`)),
   ];
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {labels.filter(Boolean).map((label) => (
-        <Badge key={label} tone="info" icon="funnel" label={label} />
-      ))}
+      {labels.map(
+        (label) => label && <Badge key={label} tone="info" icon="funnel" label={label} />,
+      )}
     </View>
   );
 }
 
 interface Props {
-  filter: ReviewFilter;
-  onChange: (filter: ReviewFilter) => void;
+  view: ReviewView;
+  onChange: (view: ReviewView) => void;
 }
 
 /** The everyday filters as chips. Any other is spelt out beneath them. */
-export function FilterBar({ filter, onChange }: Props) {
+export function FilterBar({ view, onChange }: Props) {
   const { t } = useTranslation();
-  const preset = presetOf(filter);
   return (
     <>
       <View role="radiogroup" aria-label={t('review.show')} className="flex-row flex-wrap gap-2">
@@ -41,12 +51,12 @@ export function FilterBar({ filter, onChange }: Props) {
           <Chip
             key={name}
             label={t(`review.preset.${name}`)}
-            selected={name === preset}
-            onPress={() => onChange(PRESETS[name])}
+            selected={name === view}
+            onPress={() => onChange(name)}
           />
         ))}
       </View>
-      {!preset && <FilterWords filter={filter} />}
+      {typeof view !== 'string' && <FilterBadges filter={view} />}
     </>
   );
 }

@@ -1,36 +1,45 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { inLanguage } from '@tidecall/core/language';
-import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
-import { STATES, STATUSES } from '@tidecall/core/reports/vocabulary';
-import { Controller, useForm } from 'react-hook-form';
+import { GROUP_NAMES, STATUS_NAMES } from '@tidecall/core/reports/status-names';
+import { ANIMAL_GROUPS, STATES, STATUSES } from '@tidecall/core/reports/vocabulary';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
 import { useLanguage } from '../../hooks/use-language';
+import {
+  EMPTY_FILTER,
+  type ReviewFilter,
+  type ReviewView,
+} from '../../models/review/review-filter';
 import { ChipSet } from './chip-set';
 import { DayRangeFields } from './day-range-fields';
-import { PRESETS, reviewFilterSchema, type ReviewFilter } from './review-filter';
+import { SpeciesSelect } from './select-field';
 
 const SERVER_STATES = STATES.filter((state) => state !== 'draft');
 
 interface Props {
-  filter: ReviewFilter;
-  onApply: (filter: ReviewFilter) => void;
+  view: ReviewView;
+  onApply: (view: ReviewView) => void;
   onClose: () => void;
 }
 
-export function FilterSheet({ filter, onApply, onClose }: Props) {
+/** From a preset it opens with nothing ticked, so a tick always means "show these". */
+export function FilterSheet({ view, onApply, onClose }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control, handleSubmit, reset } = useForm({
-    defaultValues: filter,
-    resolver: zodResolver(reviewFilterSchema),
+  const [filter, setFilter] = useState(typeof view === 'string' ? EMPTY_FILTER : view);
+
+  const getValueProps = <Name extends keyof ReviewFilter>(name: Name) => ({
+    value: filter[name],
+    onChange: (value: ReviewFilter[Name]) => setFilter({ ...filter, [name]: value }),
   });
-  const apply = handleSubmit((chosen) => {
-    onApply(chosen);
+
+  function applyFilter() {
+    onApply(isEqual(filter, EMPTY_FILTER) ? 'all' : filter);
     onClose();
-  });
+  }
 
   const footer = (
     <View className="flex-row flex-wrap gap-2">
@@ -38,39 +47,36 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         variant="secondary"
         label={t('common.clear')}
         className="grow"
-        onPress={() => reset(PRESETS.all)}
+        onPress={() => setFilter(EMPTY_FILTER)}
       />
-      <Button label={t('review.filter.apply')} className="grow-[3]" onPress={() => void apply()} />
+      <Button label={t('review.filter.apply')} className="grow-[3]" onPress={applyFilter} />
     </View>
   );
   return (
     <Sheet title={t('review.filter.title')} onClose={onClose} footer={footer}>
-      <DayRangeFields control={control} />
-      <Controller
-        control={control}
-        name="state"
-        render={({ field: { value, onChange } }) => (
-          <ChipSet
-            label={t('review.filter.state')}
-            options={SERVER_STATES}
-            labelOf={(state) => t(`reportView.state.${state}`)}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+      <DayRangeFields {...getValueProps('days')} />
+      <ChipSet
+        {...getValueProps('status')}
+        label={t('review.filter.status')}
+        options={STATUSES}
+        getLabel={(status) => inLanguage(STATUS_NAMES[status], language)}
       />
-      <Controller
-        control={control}
-        name="status"
-        render={({ field: { value, onChange } }) => (
-          <ChipSet
-            label={t('review.filter.status')}
-            options={STATUSES}
-            labelOf={(status) => inLanguage(STATUS_NAMES[status], language)}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+      <ChipSet
+        {...getValueProps('group')}
+        label={t('reportView.animal')}
+        options={ANIMAL_GROUPS}
+        getLabel={(group) => inLanguage(GROUP_NAMES[group], language)}
+      />
+      <SpeciesSelect
+        {...getValueProps('speciesId')}
+        label={t('review.filter.species')}
+        emptyLabel={t('review.filter.anySpecies')}
+      />
+      <ChipSet
+        {...getValueProps('state')}
+        label={t('review.filter.state')}
+        options={SERVER_STATES}
+        getLabel={(state) => t(`reportView.state.${state}`)}
       />
     </Sheet>
   );

@@ -1,71 +1,125 @@
-import type { StateChange } from '@tidecall/core/reports/answer-schemas';
+import type { ReviewerReport, StateChange } from '@tidecall/core/reports/answer-schemas';
+import { applyCorrections } from '@tidecall/core/reports/current-report';
+import { isOccurrence } from '@tidecall/core/reports/findings';
 import { MAX_NOTE_CHARACTERS } from '@tidecall/core/reports/limits';
+import { hasReached, type Step } from '@tidecall/core/reports/state-machine';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
-import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { useTimeWords } from '../../features/report-view/use-time-words';
-import { useErrorWords } from '../../hooks/use-error-words';
-import { failedWith } from '../../services/api/api-error';
-import { stepName } from './step-name';
-import type { StateMoving } from './use-state-move';
+import { useAddEntry, useMoveReport } from '../../queries/review';
+import { ActionSheet, getRequestSubject, useFieldErrors } from './action-sheet';
+import { OutcomeSelect } from './findings-sheet';
+import { SpeciesSelect } from './select-field';
+import { hasStoredRequest, useCloseWhenStored, useTextDraft } from './use-text-draft';
 
-function ConflictNotice({ change, move }: { change: StateChange; move: StateMoving }) {
+export function getStepName({ from, to }: Step) {
+  if (to === 'responded' || to === 'closed') return to;
+  return from === 'queued' ? 'early' : 'acknowledged';
+}
+
+function ConflictNotice({ change }: { change: StateChange }) {
   const { t } = useTranslation();
   const title = t('review.overtaken.by', {
     state: t(`reportView.state.${change.to}`),
     name: change.byName ?? t('review.overtaken.someone'),
     time: useTimeWords()(change.at),
   });
-  return (
-    <>
-      <Notice icon="people" title={title} message={change.note ?? undefined} />
-      {move.note.trim() !== '' && <Text>{t('review.overtaken.noteKept')}</Text>}
-    </>
-  );
+  return <Notice icon="people" title={title} message={change.note ?? undefined} />;
+}
+
+interface Props {
+  report: ReviewerReport;
+  /** Fixed at the tap, so a refresh can't turn "Acknowledge" into the step after it. */
+  step: Step;
+  onClose: () => void;
 }
 
 /** Confirms a step, which can't be undone. If another reviewer takes it first, it says what they did. */
-export function MoveSheet({ move }: { move: StateMoving }) {
+export function MoveSheet({ report, step, onClose }: Props) {
   const { t } = useTranslation();
-  const { forError, forProblem } = useErrorWords();
-  const { step, rival, error } = move;
-  if (!step) return null;
-  // Both branches return a Sheet at the root, so its Modal stays mounted: iOS can't present one
-  // Modal while another is being dismissed.
-  if (rival) {
-    const doneButton = <Button label={t('common.done')} onPress={move.close} />;
+  const move = useMoveReport(report.id);
+  const message = useAddEntry(report.id);
+  const { text, setText, reserveRequestId } = useTextDraft(report, 'reporter');
+  const [outcome, setOutcome] = useState(report.findings.outcome);
+  const [speciesId, setSpeciesId] = useState<string | null>();
+
+  const isMoveStored = hasStoredRequest(report, move.variables?.id);
+  useCloseWhenStored(isMoveStored || hasStoredRequest(report, message.variables?.id), onClose);
+  const conflict = isMoveStored
+    ? undefined
+    : report.history.find(({ to, skipped }) => !skipped && hasReached(to, step.to));
+  const mutation = conflict ? message : move;
+  const getFieldError = useFieldErrors(mutation.error);
+
+  const sheet = { subject: getRequestSubject(report), mutation, onClose };
+  const noteField = (
+    <TextField
+      multiline
+      label={t('review.note')}
+      hint={t('review.noteHint', { most: MAX_NOTE_CHARACTERS })}
+      error={getFieldError('note') ?? getFieldError('text')}
+      value={text}
+      onChangeText={setText}
+    />
+  );
+
+  // Both branches return an ActionSheet at the root, so its Modal stays mounted: iOS can't present
+  // one Modal while another is being dismissed.
+  if (conflict) {
+    const hasNote = text.trim() !== '';
     return (
-      <Sheet title={t('review.overtaken.title')} onClose={move.close} footer={doneButton}>
-        <ConflictNotice change={rival} move={move} />
-      </Sheet>
+      <ActionSheet
+        {...sheet}
+        title={t('review.overtaken.title')}
+        submitLabel={hasNote ? t('review.overtaken.sendNote') : t('common.done')}
+        onSubmit={async () =>
+          hasNote && message.mutateAsync({ id: reserveRequestId('message'), kind: 'message', text })
+        }
+      >
+        <ConflictNotice change={conflict} />
+        {noteField}
+      </ActionSheet>
     );
   }
 
-  const name = stepName(step);
-  const noteProblem = failedWith(error, 'validation_failed') ? error.fields.note : undefined;
-  const footer = (
-    <Button
-      label={t('review.confirm')}
-      icon="checkmark"
-      busy={move.isPending}
-      onPress={move.send}
-    />
-  );
+  const name = getStepName(step);
+  const isClosing = step.to === 'closed';
+  const findings = { outcome, speciesId: isOccurrence(outcome) ? speciesId : null };
   return (
-    <Sheet title={t(`review.move.${name}`)} onClose={move.close} footer={footer}>
-      {error && !noteProblem && <Notice tone="danger" message={forError(error)} />}
+    <ActionSheet
+      {...sheet}
+      title={t(`review.move.${name}`)}
+      submitLabel={t('review.confirm')}
+      onSubmit={() =>
+        move.mutateAsync({ ...step, id: reserveRequestId(step.to), note: text, findings })
+      }
+    >
       <Text>{t(`review.moveMeaning.${name}`)}</Text>
-      <TextField
-        multiline
-        label={t('review.note')}
-        hint={t('review.noteHint', { most: MAX_NOTE_CHARACTERS })}
-        error={forProblem(noteProblem)}
-        value={move.note}
-        onChangeText={move.setNote}
-      />
-    </Sheet>
+      {report.linkedCount > 0 && (
+        <Notice icon="link" message={t('review.movesLinked', { number: report.linkedCount + 1 })} />
+      )}
+      {isClosing && (
+        <OutcomeSelect
+          report={report}
+          error={getFieldError('outcome')}
+          value={outcome}
+          onChange={setOutcome}
+        />
+      )}
+      {isClosing && outcome && isOccurrence(outcome) && (
+        <SpeciesSelect
+          label={t('findings.fields.speciesId')}
+          emptyLabel={t('findings.notConfirmed')}
+          error={getFieldError('speciesId')}
+          reported={applyCorrections(report)}
+          value={speciesId === undefined ? report.findings.speciesId : speciesId}
+          onChange={setSpeciesId}
+        />
+      )}
+      {noteField}
+    </ActionSheet>
   );
 }

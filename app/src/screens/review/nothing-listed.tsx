@@ -6,7 +6,7 @@ import { Spinner } from '../../components/spinner';
 import { LoadFailure } from '../../features/report-view/load-failure';
 import type { ReviewListing } from '../../queries/review';
 import type { CodeReading } from '../../models/review/read-ref-code';
-import { presetOf, type ReviewFilter } from './review-filter';
+import type { ReviewView } from '../../models/review/review-filter';
 
 const SCENES = {
   unanswered: 'all-clear',
@@ -18,13 +18,13 @@ const SCENES = {
 
 interface Props {
   listing: ReviewListing;
-  filter: ReviewFilter;
+  view: ReviewView;
   code: CodeReading | null;
   onShowAll: () => void;
 }
 
 /** Why the list has no rows. */
-export function NothingListed({ listing, filter, code, onShowAll }: Props) {
+export function NothingListed({ listing, view, code, onShowAll }: Props) {
   const { t } = useTranslation();
   if (code && !code.ok) {
     const tone = code.problem === 'too_short' ? 'info' : 'warning';
@@ -33,7 +33,8 @@ export function NothingListed({ listing, filter, code, onShowAll }: Props) {
   if (listing.error) return <LoadFailure error={listing.error} retry={listing.refetch} />;
   if (listing.isPending) return <Spinner />;
 
-  const reason = code ? 'code' : (presetOf(filter) ?? 'filtered');
+  const viewName = typeof view === 'string' ? view : 'filtered';
+  const reason = code ? 'code' : viewName;
   return (
     <EmptyState
       scene={SCENES[reason]}

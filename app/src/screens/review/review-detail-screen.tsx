@@ -1,23 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Spinner } from '../../components/spinner';
 import { BlankReportPage } from '../../features/report-view/blank-report-page';
 import { LoadFailure } from '../../features/report-view/load-failure';
-import { useEngine } from '../../providers/services';
-import { reviewedReportQuery, useCanReview } from '../../queries/review';
+import { useCanReview, useReviewedReport } from '../../queries/review';
 import { failedWith } from '../../services/api/api-error';
 import { ReviewedReport } from './reviewed-report';
 import { ReviewersOnly } from './reviewers-only';
 
 function ReportLoader({ id }: { id: string }) {
   const { t } = useTranslation();
-  const { data, error, refetch } = useQuery({
-    ...reviewedReportQuery(useEngine(), id),
-    enabled: useIsFocused(),
-  });
+  const { data, error, refetch } = useReviewedReport(id);
   // A link that a mail program has cut short fails validation.
   const isGone = failedWith(error, 'not_found', 'report_deleted', 'validation_failed');
   if (isGone) {

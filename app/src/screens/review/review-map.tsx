@@ -1,3 +1,5 @@
+import { applyCorrections } from '@tidecall/core/reports/current-report';
+import { getUrgencyRank } from '@tidecall/core/reports/urgency';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,18 +7,19 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { SeaMap } from '../../features/chart/sea-map';
-import { factsOfRecord } from '../../features/report-view/report-facts';
+import { getCaseFacts } from '../../features/report-view/report-facts';
 import { useReportWords } from '../../features/report-view/use-report-words';
 import { useErrorWords } from '../../hooks/use-error-words';
+import { getCasePosition, groupIntoCases, listTracks } from '../../models/review/animal-case';
 import type { ReviewListing } from '../../queries/review';
 
 function MapCaption({ listing }: { listing: ReviewListing }) {
   const { t } = useTranslation();
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = listing;
   const failure = useErrorWords().forError(error);
-  const extent = hasNextPage ? 'newest' : 'all';
+  const extent = hasNextPage ? 'partial' : 'all';
   const tally = data
-    ? t(`review.mapTally.${extent}`, { number: data.length })
+    ? t(`review.mapTally.${extent}`, { number: data.items.length })
     : t('common.loading');
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-line bg-card px-4">
@@ -32,8 +35,8 @@ function MapCaption({ listing }: { listing: ReviewListing }) {
         <Button
           variant="quiet"
           className="px-0"
-          label={error ? t('common.tryAgain') : t('review.older')}
-          busy={isFetching}
+          label={error ? t('common.tryAgain') : t('review.loadMore')}
+          busy={error ? isFetching : listing.isFetchingNextPage}
           onPress={() => void (error ? refetch() : fetchNextPage())}
         />
       )}
@@ -42,19 +45,28 @@ function MapCaption({ listing }: { listing: ReviewListing }) {
 }
 
 export function ReviewMap({ listing }: { listing: ReviewListing }) {
-  const wordsOf = useReportWords();
+  const formatReport = useReportWords();
+  const reports = listing.data?.items;
+  const cases = useMemo(() => groupIntoCases(reports ?? []), [reports]);
+  const tracks = useMemo(() => listTracks(cases), [cases]);
   const markers = useMemo(
     () =>
-      listing.data?.map((report) => {
-        const { id, lat, lng, status, group } = report;
-        const label = Object.values(wordsOf(factsOfRecord(report))).join(', ');
-        return { id, lat, lng, status, group, label };
+      cases.map((animalCase) => {
+        const report = applyCorrections(animalCase.report);
+        const { id, status, group } = report;
+        const { lat, lng } = getCasePosition(animalCase);
+        const label = Object.values(formatReport(getCaseFacts(animalCase))).join(', ');
+        return { id, lat, lng, status, group, label, urgencyRank: getUrgencyRank(report) };
       }),
-    [listing.data, wordsOf],
+    [cases, formatReport],
   );
   return (
     <View className="flex-1 border-t border-line">
-      <SeaMap markers={markers} onMarkerPress={(id) => router.navigate(`/review/${id}`)} />
+      <SeaMap
+        markers={markers}
+        tracks={tracks}
+        onMarkerPress={(id) => router.navigate(`/review/${id}`)}
+      />
       <MapCaption listing={listing} />
     </View>
   );

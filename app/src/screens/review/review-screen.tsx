@@ -1,56 +1,88 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { SearchBox } from '../../components/search-box';
-import { markNoticed } from '../../features/alerts/noticed-alerts';
 import { NotificationsWarning } from '../../features/alerts/notifications-warning';
-import { StaleNotice } from '../../features/report-view/stale-notice';
-import { useUnanswered, useReviewList } from '../../queries/review';
+import { readRefCode, type CodeReading } from '../../models/review/read-ref-code';
+import { buildListQuery, type ReviewView } from '../../models/review/review-filter';
+import { useReviewList, useUnanswered } from '../../queries/review';
+import { useNoticedAlerts } from '../../queries/review-alerts';
 import { ExportSheet } from './export-sheet';
 import { FilterBar } from './filter-bar';
 import { FilterSheet } from './filter-sheet';
 import { NothingListed } from './nothing-listed';
-import { readRefCode, type CodeReading } from '../../models/review/read-ref-code';
-import { PRESETS, toReportFilter, type ReviewFilter } from './review-filter';
-import { ReviewList } from './review-list';
+import { CaseCard, ReviewList } from './review-list';
 import { ReviewMap } from './review-map';
 
-/** A code is looked up whatever the filter says. Half a code asks for nothing. */
-function requestOf(filter: ReviewFilter, code: CodeReading | null) {
-  if (!code) return toReportFilter(filter);
+/** A code is looked up whatever the view is. An incomplete code gives no query. */
+function chooseQuery(view: ReviewView, code: CodeReading | null) {
+  if (!code) return buildListQuery(view);
   return code.ok ? { refCode: code.refCode } : null;
 }
 
 /** Coming to Review answers the banner. What arrives afterwards raises it again. */
-function useNoticeOnEntry() {
+function useNoticeOnFocus() {
   const unanswered = useUnanswered();
+  const { markNoticed } = useNoticedAlerts();
   const isFocused = useIsFocused();
-  const notice = useEffectEvent(() => markNoticed(unanswered));
+  const markAllNoticed = useEffectEvent(() => markNoticed(unanswered));
   useEffect(() => {
-    if (isFocused) notice();
+    if (isFocused) markAllNoticed();
   }, [isFocused]);
+}
+
+function ResearchLinks() {
+  const { t } = useTranslation();
+  return (
+    <View className="-my-2 flex-row flex-wrap gap-x-5">
+      <Button
+        variant="quiet"
+        icon="images-outline"
+        className="min-h-11 px-1"
+        label={t('review.sightings.open')}
+        onPress={() => router.navigate('/review/sightings')}
+      />
+      <Button
+        variant="quiet"
+        icon="bar-chart-outline"
+        className="min-h-11 px-1"
+        label={t('review.summary.title')}
+        onPress={() => router.navigate('/review/summary')}
+      />
+    </View>
+  );
 }
 
 export function ReviewScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(PRESETS.unanswered);
-  const [typed, setTyped] = useState('');
+  const [view, setView] = useState<ReviewView>('unanswered');
+  const [searchText, setSearchText] = useState('');
   const [isMap, setIsMap] = useState(false);
   const [sheet, setSheet] = useState<'filter' | 'export' | null>(null);
-  const code = isMap ? null : readRefCode(typed);
-  const request = requestOf(filter, code);
-  const listing = useReviewList(request);
-  const hasRows = Boolean(listing.data?.length);
-  useNoticeOnEntry();
+  const code = isMap ? null : readRefCode(searchText);
+  const query = chooseQuery(view, code);
+  const listing = useReviewList(query);
+  useNoticeOnFocus();
 
-  function show(chosen: ReviewFilter) {
-    setFilter(chosen);
-    setTyped('');
-  }
+  const showView = useCallback((chosen: ReviewView) => {
+    setView(chosen);
+    setSearchText('');
+  }, []);
   const closeSheet = () => setSheet(null);
+
+  // A push for several alerts opens `/review?show=unanswered`.
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  useFocusEffect(
+    useCallback(() => {
+      if (show !== 'unanswered') return;
+      showView(show);
+      router.setParams({ show: undefined });
+    }, [show, showView]),
+  );
 
   const actions = (
     <View className="flex-row">
@@ -70,23 +102,23 @@ export function ReviewScreen() {
         className="max-w-12"
         icon="share-outline"
         label={t('review.export.title')}
-        disabled={!hasRows}
+        disabled={!listing.data?.items.length}
         onPress={() => setSheet('export')}
       />
     </View>
   );
   const listHeader = (
-    <View className="gap-2.5 px-4 pb-3 pt-1">
+    <>
+      <ResearchLinks />
       <NotificationsWarning />
       <SearchBox
         label={t('review.lookUp')}
         autoCapitalize="characters"
-        value={typed}
-        onChangeText={setTyped}
+        value={searchText}
+        onChangeText={setSearchText}
       />
-      {!code && <FilterBar filter={filter} onChange={show} />}
-      {hasRows && <StaleNotice error={listing.error} />}
-    </View>
+      {!code && <FilterBar view={view} onChange={showView} />}
+    </>
   );
 
   return (
@@ -97,26 +129,27 @@ export function ReviewScreen() {
             className="max-h-[35%] grow-0"
             contentContainerClassName="gap-2.5 px-4 pb-3 pt-1"
           >
-            <FilterBar filter={filter} onChange={show} />
+            <FilterBar view={view} onChange={showView} />
           </ScrollView>
           <ReviewMap listing={listing} />
         </>
       ) : (
         <ReviewList
           listing={listing}
+          renderCase={(animalCase) => <CaseCard animalCase={animalCase} />}
           header={listHeader}
           empty={
             <NothingListed
               listing={listing}
-              filter={filter}
+              view={view}
               code={code}
-              onShowAll={() => show(PRESETS.all)}
+              onShowAll={() => showView('all')}
             />
           }
         />
       )}
-      {sheet === 'filter' && <FilterSheet filter={filter} onApply={show} onClose={closeSheet} />}
-      {sheet === 'export' && request && <ExportSheet filter={request} onClose={closeSheet} />}
+      {sheet === 'filter' && <FilterSheet view={view} onApply={showView} onClose={closeSheet} />}
+      {sheet === 'export' && query && <ExportSheet query={query} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { SightingsScreen as default } from '../../src/screens/review/sightings-screen';

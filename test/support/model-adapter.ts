@@ -26,7 +26,7 @@ export function modelAdapter(model: FakeModel) {
     const headers = Object.fromEntries(
       Object.entries(request.headers).map(([name, value]) => [name.toLowerCase(), value]),
     );
-    const responseHeaders = { date: model.now?.().toUTCString() };
+    const responseHeaders = { date: model.now().toUTCString() };
     const setHeaders = (added: object) => void Object.assign(responseHeaders, added);
     const routes: Record<string, () => unknown> = {
       'get /health': () => ({ ok: true }),

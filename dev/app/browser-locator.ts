@@ -1,4 +1,5 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import type { Locator } from '@tidecall/app/src/services/locator/locator';
 import { showToast } from '@tidecall/app/src/stores/toast';
 
@@ -6,6 +7,18 @@ type Source = Pick<Locator, 'permission' | 'requestPermission' | 'watch'>;
 
 const PERMISSIONS = { granted: 'precise', denied: 'denied', prompt: 'unasked' } as const;
 const activeWatchIds = new Set<number>();
+const TAB_OPENED_AT_KEY = 'tidecall.tab-opened-at';
+
+/** Kept across reloads. A new File has the system's time, as positions do, even if Date is faked. */
+function loadTabOpenedAt(): number {
+  const now = Math.min(Date.now(), new File([], '').lastModified);
+  const openedAt = sessionStorage.getItem(TAB_OPENED_AT_KEY) ?? String(now);
+  sessionStorage.setItem(TAB_OPENED_AT_KEY, openedAt);
+  return Number(openedAt);
+}
+
+// A browser reports only a change, so a position measured since the tab opened still holds.
+const cachedBefore = loadTabOpenedAt() - MINUTE_MS;
 
 // A browser that was refused once, or can show no prompt, still says that it has not asked.
 let wasRefused = false;
@@ -26,21 +39,32 @@ const browserSource: Source = {
     return browserSource.permission();
   },
   watch(onFix, onFailure) {
+    let repeatTimer: ReturnType<typeof setInterval> | undefined;
     const id = navigator.geolocation.watchPosition(
-      // A position set in the developer tools keeps the time at which it was set.
-      ({ coords }) =>
-        onFix({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          accuracyM: coords.accuracy || null,
-          at: Date.now(),
-        }),
-      onFailure,
+      ({ coords, timestamp }) => {
+        const reportFix = () =>
+          onFix({
+            lat: coords.latitude,
+            lng: coords.longitude,
+            accuracyM: coords.accuracy || null,
+            speedMps: coords.speed ?? undefined,
+            at: timestamp < cachedBefore ? timestamp : Date.now(),
+          });
+        // A phone reports every second, even at rest.
+        clearInterval(repeatTimer);
+        repeatTimer = setInterval(reportFix, SECOND_MS);
+        reportFix();
+      },
+      () => {
+        clearInterval(repeatTimer);
+        onFailure();
+      },
       // While another watch is active the cached position is current, and no new one is sent.
       { enableHighAccuracy: true, maximumAge: activeWatchIds.size > 0 ? Infinity : 0 },
     );
     activeWatchIds.add(id);
     return () => {
+      clearInterval(repeatTimer);
       activeWatchIds.delete(id);
       navigator.geolocation.clearWatch(id);
     };
@@ -53,7 +77,10 @@ function pretendSource(position: Coordinates): Source {
     permission: allowed,
     requestPermission: allowed,
     watch(onFix) {
-      const timer = setInterval(() => onFix({ ...position, accuracyM: 8, at: Date.now() }), 500);
+      const timer = setInterval(
+        () => onFix({ ...position, accuracyM: 8, speedMps: 0, at: Date.now() }),
+        500,
+      );
       return () => clearInterval(timer);
     },
   };
@@ -66,26 +93,6 @@ export function pretendPosition(position: Coordinates | undefined): void {
   source = position ? pretendSource(position) : browserSource;
 }
 
-/** A phone reports every second, even at rest. A browser reports only a change. */
-const watchSteadily: Locator['watch'] = (onFix, onFailure) => {
-  let repeat: ReturnType<typeof setInterval> | undefined;
-  const stop = source.watch(
-    (fix) => {
-      clearInterval(repeat);
-      repeat = setInterval(() => onFix({ ...fix, at: Date.now() }), 1000);
-      onFix(fix);
-    },
-    () => {
-      clearInterval(repeat);
-      onFailure();
-    },
-  );
-  return () => {
-    clearInterval(repeat);
-    stop();
-  };
-};
-
 export function createBrowserLocator(): Locator {
   return {
     permission: () => source.permission(),
@@ -93,6 +100,6 @@ export function createBrowserLocator(): Locator {
     isSwitchedOn: () => Promise.resolve(true),
     openSettings: () =>
       Promise.resolve(showToast('Preview: allow location in the browser’s site settings.')),
-    watch: watchSteadily,
+    watch: (onFix, onFailure) => source.watch(onFix, onFailure),
   };
 }

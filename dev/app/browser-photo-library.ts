@@ -1,13 +1,19 @@
 import { openPicker } from '@tidecall/app/src/services/photo-library/open-picker';
-import type { PhotoLibrary } from '@tidecall/app/src/services/photo-library/photo-library';
-import { exifOfBytes } from './exif-of-bytes';
+import type {
+  PhotoLibrary,
+  PickedPhoto,
+} from '@tidecall/app/src/services/photo-library/photo-library';
+import { readPickerExif } from './picker-exif';
 
-async function withExif({ uri }: { uri: string }) {
-  return { uri, exif: exifOfBytes(await (await fetch(uri)).arrayBuffer()) };
+async function toPickedPhoto({ uri }: { uri: string }): Promise<PickedPhoto> {
+  const bytes = await (await fetch(uri)).arrayBuffer();
+  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  return { uri, exif: readPickerExif(bytes), contentHash: btoa(String.fromCharCode(...digest)) };
 }
 
 /** The real picker, which in a browser leaves the metadata in the file. */
 export const browserPhotoLibrary: PhotoLibrary = {
-  pick: async (limit) => Promise.all((await openPicker(limit)).map(withExif)),
+  pick: async (limit) =>
+    Promise.all((await openPicker({ selectionLimit: limit })).map(toPickedPhoto)),
   recoverPicked: async () => [],
 };

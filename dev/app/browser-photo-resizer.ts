@@ -2,6 +2,6 @@ import { createPhotoResizer } from '@tidecall/app/src/services/photo-resizer/cre
 
 /** The phone's resizer, with blobs for temporary files. */
 export const browserPhotoResizer = createPhotoResizer({
-  sizeOf: async (uri) => (await (await fetch(uri)).blob()).size,
+  readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   discard: (uri) => URL.revokeObjectURL(uri),
 });

@@ -36,7 +36,7 @@ it('watches again after a failure, but not once stopped', () => {
   const { locator, current, onFailure, stop } = follow();
   const watch = vi.spyOn(locator, 'watch');
   locator.fail();
-  vi.runAllTimers();
+  vi.advanceTimersByTime(5000);
   locator.send();
   expect(onFailure).toHaveBeenCalledOnce();
   expect(watch).toHaveBeenCalledOnce();
@@ -46,4 +46,18 @@ it('watches again after a failure, but not once stopped', () => {
   stop();
   vi.runAllTimers();
   expect(locator.isWatching()).toBe(false);
+});
+
+it('reports a failure after a minute with no fix, and goes on watching', () => {
+  const { locator, onFailure } = follow();
+  vi.advanceTimersByTime(60_000);
+  expect(onFailure).toHaveBeenCalledOnce();
+  expect(locator.isWatching()).toBe(true);
+});
+
+it('reports no timeout once a fix has arrived', () => {
+  const { locator, onFailure } = follow();
+  locator.send();
+  vi.runAllTimers();
+  expect(onFailure).not.toHaveBeenCalled();
 });

@@ -1,23 +1,20 @@
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { usePalette } from '../../hooks/use-palette';
-import type { DraftPhoto } from '../../models/form/report-form';
-import { usePhotoUri } from './use-photo-uri';
 
 const TILE = 'h-15 w-14 max-w-15 grow items-center justify-center overflow-hidden rounded-xl';
 
 interface Props {
-  photo: DraftPhoto;
+  source: ImageSource | null | undefined;
   number: number;
   onPress: () => void;
 }
 
-export function PhotoTile({ photo, number, onPress }: Props) {
+export function PhotoTile({ source, number, onPress }: Props) {
   const { t } = useTranslation();
-  const uri = usePhotoUri(photo.previewFileName);
   return (
     <Pressable
       role="button"
@@ -26,10 +23,10 @@ export function PhotoTile({ photo, number, onPress }: Props) {
       onPress={onPress}
     >
       <Icon name="image-outline" colour="muted" />
-      {uri && (
+      {source && (
         <Image
           accessibilityLabel=""
-          source={{ uri }}
+          source={source}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
@@ -38,7 +35,7 @@ export function PhotoTile({ photo, number, onPress }: Props) {
   );
 }
 
-export function ArrivingTile() {
+export function SavingTile() {
   const { t } = useTranslation();
   return (
     <View className={clsx(TILE, 'bg-line')}>

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { readGps, readTakenAt } from './read-exif';
+import { readPhotoMetadata } from './read-exif';
+
+const NOW = Date.UTC(2027, 0, 9);
+const readGps = (exif) => readPhotoMetadata(exif, NOW).gps;
+const readTakenAt = (exif) => readPhotoMetadata(exif, NOW).takenAt;
 
 const gps = (GPSLatitude, GPSLatitudeRef, GPSLongitude, GPSLongitudeRef) => ({
   GPSLatitude,

@@ -1,96 +1,137 @@
-import { FAST_CLOCK_ALLOWANCE_MS, MAX_PHOTOS } from '@tidecall/core/reports/limits';
+import { MAX_PHOTOS } from '@tidecall/core/reports/limits';
 import { Mutex } from 'async-mutex';
 import { useState } from 'react';
-import type { ReportForm, UpdateForm } from '../../models/form/report-form';
-import type { PhotoEvidence } from '../../models/position/pin-evidence';
+import type { NewPhoto } from '../../models/position/photo-stamps';
 import { useDevice, useEngine } from '../../providers/services';
 import { isStorageFull } from '../../services/files/storage-full';
 import type { PickedPhoto } from '../../services/photo-library/photo-library';
-import { usePhotoPlacing } from '../position/use-photo-placing';
-import { readGps, readTakenAt } from './read-exif';
+import { useFixAtShutter } from '../position/use-fixes';
+import { isLocationAllowed } from '../position/use-location-access';
+import type { PhotoList } from './photo-list';
+import { readPhotoMetadata } from './read-exif';
 import { storePhoto } from './store-photo';
 import type { WithheldGps } from './withheld-gps-notice';
 
-type IntakeProblem = 'storage_full' | 'unreadable' | 'shot_failed' | 'too_many';
+type IntakeProblem = 'storage_full' | 'unreadable' | 'shot_failed' | 'too_many' | 'duplicate';
 
-interface Arrival
-  extends Omit<PickedPhoto, 'exif'>, Pick<PhotoEvidence, 'origin' | 'gps' | 'isUndated'> {
+/** A shot or a pick, still in its temporary file. */
+interface IncomingPhoto extends Pick<PickedPhoto, 'uri' | 'readWithheldGps'> {
   takenAt: number;
+  evidence: NewPhoto['evidence'];
 }
 
-// One at a time keeps the photos in order, and only one full-size bitmap in memory.
-const resizing = new Mutex();
+interface PendingSave {
+  contentHash?: string;
+  isSaved: Promise<boolean>;
+}
 
-function arrivalOf({ exif, ...file }: PickedPhoto): Arrival {
+// One at a time keeps the photos in order, and only one large bitmap in memory.
+const resizeMutex = new Mutex();
+
+function toIncomingPick({ exif, contentHash, ...file }: PickedPhoto): IncomingPhoto {
   const now = Date.now();
-  const takenAt = readTakenAt(exif) ?? Infinity;
-  const isUndated = takenAt > now + FAST_CLOCK_ALLOWANCE_MS;
-  return {
-    ...file,
+  const { takenAt, ...position } = readPhotoMetadata(exif, now);
+  const evidence = {
+    ...position,
     origin: 'library',
-    gps: readGps(exif),
-    takenAt: Math.min(takenAt, now),
-    isUndated,
-  };
+    // With location denied, the reporter must confirm the pin.
+    setsPin: isLocationAllowed(),
+    isUndated: takenAt === null,
+    contentHash,
+  } as const;
+  return { ...file, takenAt: takenAt ?? now, evidence };
 }
 
-/** Brings shots and picked photos into a draft, in the background. */
-export function usePhotoIntake(form: ReportForm, updateForm: UpdateForm, cameraIsOn: boolean) {
+function omitDuplicates(picked: PickedPhoto[], existing: { contentHash?: string }[]) {
+  return picked.filter(
+    ({ contentHash }, index) =>
+      !contentHash ||
+      [...existing, ...picked.slice(0, index)].every((other) => other.contentHash !== contentHash),
+  );
+}
+
+/** Saves shots and picked photos in the background, and adds them to `list`. */
+export function usePhotoIntake(list: PhotoList, isCameraOn: boolean) {
   const { photoResizer, random } = useDevice();
   const { files } = useEngine();
-  const place = usePhotoPlacing(cameraIsOn);
-  const [arriving, setArriving] = useState<Promise<boolean>[]>([]);
+  const findFixAtShutter = useFixAtShutter(isCameraOn);
+  const [pendingSaves, setPendingSaves] = useState<PendingSave[]>([]);
   const [problem, setProblem] = useState<IntakeProblem>();
+  const [retryable, setRetryable] = useState<IncomingPhoto[]>([]);
   const [withheld, setWithheld] = useState<WithheldGps[]>([]);
-  const room = Math.max(0, MAX_PHOTOS - form.photos.length - arriving.length);
+  const freeSlotCount = Math.max(0, MAX_PHOTOS - list.photos.length - pendingSaves.length);
 
-  async function keep({ uri, takenAt, readWithheldGps, ...evidence }: Arrival) {
-    const stored = await storePhoto(uri, { photoResizer, files, random });
+  async function savePhoto(incoming: IncomingPhoto) {
+    const { uri, takenAt, evidence, readWithheldGps } = incoming;
+    const stored = await storePhoto(uri, { photoResizer, files, random }).catch((error) => {
+      if (isStorageFull(error)) setRetryable((all) => [...all, incoming]);
+      else photoResizer.discard(uri);
+      throw error;
+    });
     const photo = { ...stored, takenAt: new Date(takenAt).toISOString() };
-    updateForm((current) => place(current, { kind: 'added', photo, ...evidence }));
-    if (readWithheldGps && !evidence.gps)
+    const gps = evidence.origin === 'camera' ? findFixAtShutter(takenAt) : evidence.gps;
+    list.dispatch({ kind: 'photo_added', photo, evidence: { ...evidence, gps } });
+    if (readWithheldGps && !gps)
       setWithheld((all) => [...all, { fileName: photo.fileName, read: readWithheldGps }]);
   }
 
-  function fail(error: unknown, otherwise: IntakeProblem) {
-    setProblem(isStorageFull(error) ? 'storage_full' : otherwise);
+  function reportError(error: unknown, fallback: IntakeProblem): false {
+    setProblem(isStorageFull(error) ? 'storage_full' : fallback);
+    return false;
   }
 
-  function admit(arrival: Promise<Arrival>, failure: IntakeProblem) {
-    const wasKept: Promise<boolean> = arrival
-      .then((arrived) => resizing.runExclusive(() => keep(arrived)))
+  function enqueueSave(
+    incoming: Promise<IncomingPhoto>,
+    fallback: IntakeProblem,
+    contentHash?: string,
+  ) {
+    const isSaved: Promise<boolean> = incoming
+      .then((photo) => resizeMutex.runExclusive(() => savePhoto(photo)))
       .then(() => true)
-      .catch((error) => {
-        fail(error, failure);
-        return false;
-      })
-      .finally(() => setArriving((all) => all.filter((other) => other !== wasKept)));
-    setArriving((all) => [...all, wasKept]);
+      .catch((error) => reportError(error, fallback))
+      .finally(() => setPendingSaves((all) => all.filter((save) => save.isSaved !== isSaved)));
+    setPendingSaves((all) => [...all, { isSaved, contentHash }]);
+  }
+
+  function enqueueFiles(photos: IncomingPhoto[]) {
+    if (photos.length > freeSlotCount) setProblem('too_many');
+    for (const photo of photos.slice(0, freeSlotCount))
+      enqueueSave(Promise.resolve(photo), 'unreadable', photo.evidence.contentHash);
   }
 
   return {
-    room,
+    freeSlotCount,
+    pendingCount: pendingSaves.length,
     problem,
     withheld,
+    canRetry: retryable.length > 0,
     addShot(shot: Promise<string>) {
       const takenAt = Date.now();
+      const evidence = { origin: 'camera', gps: null, setsPin: false } as const;
       setProblem(undefined);
-      admit(
-        shot.then((uri) => ({ uri, takenAt, origin: 'camera', gps: null })),
+      enqueueSave(
+        shot.then((uri) => ({ uri, takenAt, evidence })),
         'shot_failed',
       );
     },
     async addPicked(picking: Promise<PickedPhoto[]>) {
       try {
         const picked = await picking;
-        if (picked.length > 0) setProblem(picked.length > room ? 'too_many' : undefined);
-        for (const photo of picked.slice(0, room))
-          admit(Promise.resolve(arrivalOf(photo)), 'unreadable');
+        const unique = omitDuplicates(picked, [...list.evidence, ...pendingSaves]);
+        if (picked.length > 0) setProblem(unique.length < picked.length ? 'duplicate' : undefined);
+        enqueueFiles(unique.map(toIncomingPick));
       } catch (error) {
-        fail(error, 'unreadable');
+        reportError(error, 'unreadable');
       }
     },
-    /** Waits for the photos on their way in, and says whether every one was kept. */
-    finish: async () => (await Promise.all(arriving)).every(Boolean),
+    /** Saves again the photos that met a full disk. */
+    retrySaves() {
+      setProblem(undefined);
+      setRetryable([]);
+      enqueueFiles(retryable);
+    },
+    /** Resolves to whether every pending photo was saved. */
+    waitForSaves: async () =>
+      (await Promise.all(pendingSaves.map(({ isSaved }) => isSaved))).every(Boolean),
   };
 }

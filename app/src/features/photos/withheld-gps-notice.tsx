@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
-import type { ReportForm, UpdateForm } from '../../models/form/report-form';
 import { isRealPlace } from '../../models/position/pin';
 import { showToast } from '../../stores/toast';
-import { usePhotoPlacing } from '../position/use-photo-placing';
+import type { PhotoList } from './photo-list';
 
 export interface WithheldGps {
   fileName: string;
@@ -15,18 +14,16 @@ export interface WithheldGps {
 
 interface Props {
   withheld: WithheldGps[];
-  form: ReportForm;
-  updateForm: UpdateForm;
+  list: PhotoList;
 }
 
 /** Explains Android's prompt for the photo library, and offers it once for each photo that it could place. */
-export function WithheldGpsNotice({ withheld, form, updateForm }: Props) {
+export function WithheldGpsNotice({ withheld, list }: Props) {
   const { t } = useTranslation();
-  const place = usePhotoPlacing(false);
   const [triedCount, setTriedCount] = useState(0);
   const untried = withheld
     .slice(triedCount)
-    .filter(({ fileName }) => form.photos.some((photo) => photo.fileName === fileName));
+    .filter(({ fileName }) => list.photos.some((photo) => photo.fileName === fileName));
   if (untried.length === 0) return null;
 
   async function readAll() {
@@ -36,7 +33,7 @@ export function WithheldGpsNotice({ withheld, form, updateForm }: Props) {
       if (!position || !isRealPlace(position))
         return showToast(t('photos.withheld.failed'), 'danger');
       const gps = { ...position, accuracyM: null };
-      updateForm((current) => place(current, { kind: 'located', fileName, gps }));
+      list.dispatch({ kind: 'photo_located', fileName, gps });
     }
     showToast(t('photos.withheld.found'));
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/text';
 import type { ReportForm } from '../../models/form/report-form';
-import { proposalOf } from '../../models/position/pin-rules';
+import { getPlaceQuestion } from '../../models/position/questions';
 import { PositionReadout } from './position-readout';
 import { SearchNotice } from './search-notice';
 
@@ -11,13 +11,13 @@ export function DraftPosition({ form }: { form: ReportForm }) {
   const { t } = useTranslation();
   if (form.pin) return <PositionReadout position={form.pin} estimated={form.pin.estimated} />;
 
-  const proposal = proposalOf(form);
-  if (!proposal) return <SearchNotice otherwise={t('position.nameAPlace')} />;
+  const question = getPlaceQuestion(form);
+  if (!question) return <SearchNotice otherwise={t('position.nameAPlace')} />;
   return (
     <View className="gap-1">
-      <PositionReadout position={proposal.pin} />
+      <PositionReadout position={question.pin} />
       <Text variant="label" colour="warning">
-        {t(`position.doubt.${proposal.doubt}`)}
+        {t(`position.doubt.${question.doubt}`)}
       </Text>
     </View>
   );

@@ -3,6 +3,8 @@ import type { Fix } from '../../models/position/pin';
 import type { Locator } from '../../services/locator/locator';
 
 const RETRY_MS = 5 * SECOND_MS;
+// Without Google Play services, expo-location reports neither a fix nor an error.
+const FIRST_FIX_TIMEOUT_MS = 60 * SECOND_MS;
 const IN_STEP_MS = 400;
 
 /**
@@ -23,7 +25,10 @@ function createRetimer(): (fix: Fix) => Fix {
   };
 }
 
-/** Watches until the returned function is called, and starts again whenever the phone gives up. */
+/**
+ * Watches until the returned function is called, and starts again whenever the phone gives up.
+ * `onFailure` is also called if the first fix times out, and the watch then continues.
+ */
 export function followFixes(
   locator: Locator,
   onFix: (fix: Fix) => void,
@@ -31,11 +36,15 @@ export function followFixes(
 ): () => void {
   const retimed = createRetimer();
   let retry: ReturnType<typeof setTimeout> | undefined;
+  const firstFixTimer = setTimeout(onFailure, FIRST_FIX_TIMEOUT_MS);
   let stopWatching = watch();
 
   function watch() {
     return locator.watch(
-      (fix) => onFix(retimed(fix)),
+      (fix) => {
+        clearTimeout(firstFixTimer);
+        onFix(retimed(fix));
+      },
       () => {
         onFailure();
         clearTimeout(retry);
@@ -48,6 +57,7 @@ export function followFixes(
   }
 
   return () => {
+    clearTimeout(firstFixTimer);
     clearTimeout(retry);
     stopWatching();
   };

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
-import { pinAt, type Pin } from '../../models/position/pin';
+import type { Pin } from '../../models/position/pin';
 import { PinEcho } from './pin-echo';
 import { SearchNotice } from './search-notice';
-import { useFixes } from './use-fixes';
+import { useCurrentPosition } from './use-fixes';
 
 interface Props {
   onPlace: (pin: Pin) => void;
@@ -15,8 +14,7 @@ interface Props {
 /** Moves the pin to where the phone is now, for someone who has stayed with a drifting animal. */
 export function HereNowSheet({ onPlace, onClose }: Props) {
   const { t } = useTranslation();
-  const [pin, setPin] = useState<Pin>();
-  useFixes(true, (fix) => setPin(pinAt(fix, 'fix')));
+  const pin = useCurrentPosition(true);
   return (
     <Sheet
       title={t('position.hereNowTitle')}

@@ -6,13 +6,9 @@ import { Card } from '../../components/card';
 import { Notice } from '../../components/notice';
 import { Heading } from '../../components/text';
 import type { ReportForm, UpdateForm } from '../../models/form/report-form';
+import { applyEvidenceEvent } from '../../models/position/evidence-events';
 import type { Pin } from '../../models/position/pin';
-import {
-  candidatesOf,
-  isSamePlace,
-  proposalOf,
-  type Proposal,
-} from '../../models/position/pin-rules';
+import { getPlaceQuestion, type PlaceQuestion } from '../../models/position/questions';
 import { SeaMapPreview } from '../chart/sea-map-preview';
 import { HereNowSheet } from './here-now-sheet';
 import { PinPicker } from './pin-picker';
@@ -21,93 +17,123 @@ import { PositionReadout } from './position-readout';
 import { SearchNotice } from './search-notice';
 import { TypedPositionSheet } from './typed-position-sheet';
 import { useLocationAccess } from './use-location-access';
-import { usePinEvents } from './use-pin-events';
+
+interface QuestionProps {
+  question: PlaceQuestion;
+  hasPin: boolean;
+  onAgree: (pin: Pin) => void;
+  onDecline: (pin: Pin) => void;
+}
+
+function PlaceQuestionNotice({ question, hasPin, onAgree, onDecline }: QuestionProps) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon="help-circle"
+      title={t('position.wasItHere')}
+      message={t(`position.doubt.${question.doubt}`)}
+    >
+      <PositionReadout position={question.pin} />
+      <View className="gap-2">
+        <Button
+          variant="secondary"
+          icon="checkmark"
+          label={t('position.yesHere')}
+          onPress={() => onAgree(question.pin)}
+        />
+        <Button
+          variant="secondary"
+          icon="close"
+          label={t(hasPin ? 'position.keepPin' : 'position.elsewhere')}
+          onPress={() => onDecline(question.pin)}
+        />
+      </View>
+    </Notice>
+  );
+}
 
 /** The Details form's card for where the animal was. */
 export function PositionField({ form, updateForm }: { form: ReportForm; updateForm: UpdateForm }) {
   const { t } = useTranslation();
-  const send = usePinEvents(updateForm);
   const { isAllowed } = useLocationAccess();
-  const [open, setOpen] = useState<'picker' | 'typing' | 'here'>();
-  const [typed, setTyped] = useState('');
+  const [openDialog, setOpenDialog] = useState<'picker' | 'typing' | 'here'>();
+  const [typedText, setTypedText] = useState('');
   const { pin } = form;
-  const proposal = proposalOf(form);
-  const shown = pin ?? proposal?.pin ?? null;
-  const isSearching = !shown && !form.pinEvidence.fix;
-  const close = () => setOpen(undefined);
+  const question = getPlaceQuestion(form);
+  const shownPin = pin ?? question?.pin ?? null;
+  const isSearching = !shownPin && !form.pinEvidence.fix;
+  const openPicker = () => setOpenDialog('picker');
+  const closeDialog = () => setOpenDialog(undefined);
 
-  function place(chosen: Pin) {
-    send({ kind: 'placed', pin: chosen });
-    close();
+  function placePin(chosen: Pin) {
+    updateForm((current) => applyEvidenceEvent(current, { kind: 'pin_placed', pin: chosen }));
+    closeDialog();
   }
 
-  function decline(declined: Proposal) {
-    send({ kind: 'declined', proposal: declined });
-    const hasOtherCandidate = candidatesOf(form).some(
-      (candidate) => !isSamePlace(candidate.pin, declined.pin),
-    );
-    if (!pin && !hasOtherCandidate) setOpen('picker');
+  function declinePlace(position: Pin) {
+    const event = { kind: 'place_declined', position } as const;
+    updateForm((current) => applyEvidenceEvent(current, event));
+    const declined = applyEvidenceEvent(form, event);
+    if (!declined.pin && !getPlaceQuestion(declined)) openPicker();
   }
+
+  const typeButton = (
+    <Button
+      className="max-w-full grow px-2"
+      variant={shownPin ? 'secondary' : 'primary'}
+      icon={shownPin ? undefined : 'search'}
+      label={t('position.type')}
+      onPress={() => setOpenDialog('typing')}
+    />
+  );
 
   return (
     <Card>
       <Heading>{t('position.title')}</Heading>
       {isSearching && <SearchNotice otherwise={t('position.placeOrType')} />}
       {pin && <PositionReadout position={pin} estimated={pin.estimated} />}
-      {proposal && (
-        <Notice
-          tone="warning"
-          icon="help-circle"
-          title={t('position.wasItHere')}
-          message={t(`position.doubt.${proposal.doubt}`)}
-        >
-          <PositionReadout position={proposal.pin} />
-          <View className="gap-2">
-            <Button
-              variant="secondary"
-              icon="checkmark"
-              label={t('position.yesHere')}
-              onPress={() => place(proposal.pin)}
-            />
-            <Button
-              variant="secondary"
-              icon="close"
-              label={t(pin ? 'position.keepPin' : 'position.elsewhere')}
-              onPress={() => decline(proposal)}
-            />
-          </View>
-        </Notice>
+      {question && (
+        <PlaceQuestionNotice
+          question={question}
+          hasPin={pin !== null}
+          onAgree={placePin}
+          onDecline={declinePlace}
+        />
       )}
-      {pin && !proposal && <PinWarnings pin={pin} />}
-      <SeaMapPreview pin={shown} onPress={() => setOpen('picker')} />
+      {pin && !question && <PinWarnings pin={pin} onOpenPicker={openPicker} />}
+      {!shownPin && typeButton}
+      <SeaMapPreview pin={shownPin} onPress={openPicker} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           className="max-w-full grow px-2"
-          variant={shown ? 'secondary' : 'primary'}
-          label={t(shown ? 'position.move' : 'position.place')}
-          onPress={() => setOpen('picker')}
-        />
-        <Button
-          className="max-w-full grow px-2"
           variant="secondary"
-          label={t('position.typed.title')}
-          onPress={() => setOpen('typing')}
+          label={t(shownPin ? 'position.move' : 'position.place')}
+          onPress={openPicker}
         />
-        {isAllowed && !isSearching && !proposal && (
+        {shownPin && typeButton}
+        {isAllowed && !isSearching && !question && (
           <Button
             className="max-w-full grow"
             variant="quiet"
             icon="locate"
             label={t('position.hereNow')}
-            onPress={() => setOpen('here')}
+            onPress={() => setOpenDialog('here')}
           />
         )}
       </View>
-      {open === 'picker' && <PinPicker start={shown} onPlace={place} onClose={close} />}
-      {open === 'typing' && (
-        <TypedPositionSheet text={typed} onChangeText={setTyped} onPlace={place} onClose={close} />
+      {openDialog === 'picker' && (
+        <PinPicker start={shownPin} onPlace={placePin} onClose={closeDialog} />
       )}
-      {open === 'here' && <HereNowSheet onPlace={place} onClose={close} />}
+      {openDialog === 'typing' && (
+        <TypedPositionSheet
+          text={typedText}
+          onChangeText={setTypedText}
+          onPlace={placePin}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'here' && <HereNowSheet onPlace={placePin} onClose={closeDialog} />}
     </Card>
   );
 }

@@ -41,7 +41,7 @@ export function SearchNotice({ otherwise }: { otherwise: string }) {
       {state === 'unasked' && (
         <Button
           variant="secondary"
-          label={t('position.allow')}
+          label={t('position.findPosition')}
           onPress={() => void access.request()}
         />
       )}

@@ -1,115 +1,120 @@
+/*
+ * The rule: a position is exact only if it was measured where and when the animal was seen.
+ * Each measured position is a candidate for the pin. One that may be from another place or time
+ * has a doubt, and becomes the pin only if the reporter agrees. One from another time, or with a
+ * wide radius, is an estimate even then.
+ */
 import { metresBetween } from '@tidecall/core/position/distance';
-import { MINUTE_MS } from '@tidecall/core/time';
 import type { ReportForm } from '../form/report-form';
-import { isApartInTime } from './fix-rules';
-import { isRough, pinAt, type Pin, type Spot } from './pin';
+import { isApartInTime, widenForDrift } from './fix-rules';
+import { getMeasuredPosition } from './photo-stamps';
+import { markEstimated, pinAt, type Fix, type Pin } from './pin';
+import {
+  hasUsableDate,
+  isSameSighting,
+  listPhotosWithEvidence,
+  type PhotoWithEvidence,
+} from './when-seen';
 
-export type Doubt = 'late_fix' | 'seen_earlier' | 'seen_later' | 'sharper_fix' | 'photo_gps';
+export type Doubt =
+  | 'late_fix'
+  | 'seen_earlier'
+  | 'seen_later'
+  | 'sharper_fix'
+  | 'photo_gps'
+  | 'unreliable_gps'
+  | 'unlocated_photo';
 
-/** A position that the reporter is asked about. */
-export interface Proposal {
+export interface Candidate {
+  /** `fix`, `rivalFix` or a photo's file name. */
   key: string;
   pin: Pin;
-  doubt: Doubt;
+  doubt: Doubt | null;
 }
 
-interface Candidate extends Proposal {
-  /** It may become the pin with no question. */
-  isTrusted: boolean;
-}
+const SAME_SPOT_M = 100;
 
-// Long enough to take a photo and then find the app.
-const SEEN_EARLIER_MS = 2 * MINUTE_MS;
-// Long enough for a call to the hotline before the first photo.
-const SEEN_LATER_MS = 20 * MINUTE_MS;
-const MAX_PHOTO_TIME_GAP_MS = 20 * MINUTE_MS;
-const SAME_PLACE_M = 500;
-
-export function isSamePlace(a: Spot, b: Spot): boolean {
-  return metresBetween(a, b) <= SAME_PLACE_M;
-}
-
-/** The diver who reports from home. */
-function wasSeenEarlier({ observedAt, photos, pinEvidence }: ReportForm): boolean {
-  const isEarlier = (time: string) => pinEvidence.begunAt - Date.parse(time) > SEEN_EARLIER_MS;
-  if (isEarlier(observedAt)) return true;
-  // A photo from the app's own camera shows that the animal is at hand, however old the others are.
-  if (pinEvidence.photos.some(({ origin }) => origin === 'camera')) return false;
-  return (
-    pinEvidence.photos.some(({ isUndated }) => isUndated) ||
-    photos.some(({ takenAt }) => isEarlier(takenAt))
+/** A picked photo with no reliable GPS may be from anywhere, which puts every candidate in doubt. */
+function hasUnlocatedPhoto({ pinEvidence }: ReportForm): boolean {
+  return pinEvidence.photos.some(
+    ({ origin, gps, isGpsUnreliable, isGpsRejected }) =>
+      origin === 'library' && (!gps || isGpsUnreliable || isGpsRejected),
   );
 }
 
-/** An old draft, taken up again for a new animal. A shot from the same place settles the matter. */
-function wasSeenLater({ observedAt, pinEvidence }: ReportForm): boolean {
-  const { photos, fix, begunAt } = pinEvidence;
-  const hasStayed = photos.some(
-    ({ origin, gps }) => origin === 'camera' && gps && fix && isSamePlace(gps, fix),
-  );
-  return !hasStayed && Date.parse(observedAt) - begunAt > SEEN_LATER_MS;
+/** When the phone was first with the animal. A report made on the spot begins then. */
+function getSightingStart({ observedAt, pinEvidence: { begunAt } }: ReportForm): number {
+  const seenAt = Date.parse(observedAt);
+  return isSameSighting(seenAt, begunAt) ? Math.min(seenAt, begunAt) : seenAt;
 }
 
-function timeDoubtOf(form: ReportForm): Doubt | null {
-  if (wasSeenEarlier(form)) return 'seen_earlier';
-  return wasSeenLater(form) ? 'seen_later' : null;
+function getFixDoubt(fix: Fix, isRival: boolean, form: ReportForm): Doubt | null {
+  const seenAt = getSightingStart(form);
+  const isApart = isApartInTime(fix, seenAt);
+  if (isApart && seenAt < form.pinEvidence.begunAt) return 'seen_earlier';
+  if (isApart && seenAt > fix.at) return 'seen_later';
+  if (hasUnlocatedPhoto(form)) return 'unlocated_photo';
+  if (isRival) return 'sharper_fix';
+  return isApart ? 'late_fix' : null;
 }
 
-function fixCandidates(form: ReportForm): Candidate[] {
-  const { begunAt, ...fixes } = form.pinEvidence;
-  const timeDoubt = timeDoubtOf(form);
-  return (['fix', 'rivalFix'] as const).flatMap((key) => {
-    const fix = fixes[key];
-    if (!fix) return [];
-    const isTimely = !timeDoubt && !isApartInTime(fix, begunAt);
-    const ownDoubt = key === 'fix' ? 'late_fix' : 'sharper_fix';
-    return {
-      key,
-      pin: { ...pinAt(fix, 'fix'), estimated: !isTimely || isRough(fix) },
-      doubt: timeDoubt ?? ownDoubt,
-      isTrusted: key === 'fix' && isTimely,
-    };
-  });
-}
-
-/** A photo's GPS locates the animal only if its `takenAt` is close to `observedAt`. */
-function isTakenWhenSeen({ photos, observedAt }: ReportForm, fileName: string): boolean {
-  return photos.some(
-    (photo) =>
-      photo.fileName === fileName &&
-      Math.abs(Date.parse(photo.takenAt) - Date.parse(observedAt)) <= MAX_PHOTO_TIME_GAP_MS,
+function hasShotAt(fix: Fix, { pinEvidence }: ReportForm): boolean {
+  return pinEvidence.photos.some(
+    ({ origin, gps }) => origin === 'camera' && gps && metresBetween(gps, fix) <= SAME_SPOT_M,
   );
 }
 
-function listPhotoCandidates(form: ReportForm): Candidate[] {
-  return form.pinEvidence.photos.flatMap(({ fileName, gps, setsPin }) => {
-    if (!gps) return [];
-    const isTrusted = setsPin && isTakenWhenSeen(form, fileName);
-    return { key: fileName, pin: pinAt(gps, 'photo'), doubt: 'photo_gps', isTrusted };
-  });
+function toFixCandidate(key: 'fix' | 'rivalFix', form: ReportForm): Candidate | null {
+  const fix = form.pinEvidence[key];
+  if (!fix) return null;
+  const seenAt = getSightingStart(form);
+  const doubt = getFixDoubt(fix, key === 'rivalFix', form);
+  // An unknown speed counts as a fast boat's, unless a "yes" or a shot puts the animal at the fix.
+  const isCorroborated = doubt !== null || hasShotAt(fix, form);
+  const pin = pinAt(widenForDrift(fix, seenAt, isCorroborated ? 0 : undefined), 'fix');
+  return { key, doubt, pin: isApartInTime(fix, seenAt) ? markEstimated(pin) : pin };
 }
 
-/** Every position still in the running, the most telling first. */
-export function candidatesOf(form: ReportForm): Candidate[] {
-  const { photos, fix, declined } = form.pinEvidence;
-  const isWithTheAnimal = photos[0]?.origin === 'camera' && fix !== null && !isRough(fix);
-  const groups = [listPhotoCandidates(form), fixCandidates(form)];
-  return (isWithTheAnimal ? groups.reverse() : groups)
-    .flat()
-    .filter(({ key }) => !declined.includes(key));
+function isTakenWhenSeen(photo: PhotoWithEvidence, form: ReportForm): boolean {
+  return isSameSighting(Date.parse(photo.takenAt), Date.parse(form.observedAt));
 }
 
-export function pinOf(form: ReportForm): Pin | null {
-  if (form.pin?.confirmed) return form.pin;
-  return candidatesOf(form).find(({ isTrusted }) => isTrusted)?.pin ?? null;
+function getPhotoDoubt(photo: PhotoWithEvidence, form: ReportForm): Doubt | null {
+  if (photo.isGpsUnreliable) return 'unreliable_gps';
+  if (hasUnlocatedPhoto(form)) return 'unlocated_photo';
+  const isTrusted = photo.setsPin && hasUsableDate(photo, form) && isTakenWhenSeen(photo, form);
+  return isTrusted ? null : 'photo_gps';
 }
 
-function contests({ key, pin: other }: Candidate, pin: Pin): boolean {
-  if (other.source === 'photo') return !isSamePlace(other, pin);
-  return key === 'rivalFix' && pin.source === 'fix';
+function toPhotoCandidate(photo: PhotoWithEvidence, form: ReportForm): Candidate | null {
+  const position = getMeasuredPosition(photo, form);
+  if (!position) return null;
+  const pin = pinAt(position, 'photo');
+  const isMeasuredWhenSeen = isTakenWhenSeen(photo, form) && !photo.isGpsUnreliable;
+  const doubt = getPhotoDoubt(photo, form);
+  return { key: photo.fileName, doubt, pin: isMeasuredWhenSeen ? pin : markEstimated(pin) };
 }
 
-/** The one question to put to the reporter, if there is any. */
-export function proposalOf(form: ReportForm): Proposal | null {
-  return candidatesOf(form).find((candidate) => !form.pin || contests(candidate, form.pin)) ?? null;
+/** The candidates that the reporter has not turned down. Photos come first: they show the animal. */
+export function listCandidates(form: ReportForm): Candidate[] {
+  const photos = listPhotosWithEvidence(form).map((photo) => toPhotoCandidate(photo, form));
+  return [...photos, toFixCandidate('fix', form), toFixCandidate('rivalFix', form)]
+    .filter((candidate) => candidate !== null)
+    .filter(({ key }) => !form.pinEvidence.declined.includes(key));
 }
+
+/** Whether "When seen" has moved to another sighting since a measured pin was confirmed. */
+function isConfirmedForOtherTime(pin: Pin, { observedAt, pinEvidence }: ReportForm): boolean {
+  const seenAt = Date.parse(observedAt);
+  const isMeasured = pin.source === 'fix' || pin.source === 'photo';
+  return isMeasured && !isSameSighting(seenAt, pinEvidence.pinConfirmedFor ?? seenAt);
+}
+
+/** The pin that the reporter confirmed, or else the first candidate with no doubt. */
+export function derivePin(form: ReportForm): Pin | null {
+  const { pin } = form;
+  if (pin?.confirmed) return isConfirmedForOtherTime(pin, form) ? markEstimated(pin) : pin;
+  return listCandidates(form).find(({ doubt }) => doubt === null)?.pin ?? null;
+}
+
+export { getPlaceQuestion as proposalOf } from './questions';

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { metresBetween } from '@tidecall/core/position/distance';
 
 export interface Spot extends Coordinates {
   accuracyM: number | null;
@@ -26,6 +27,7 @@ export interface Pin extends Spot {
 // Satellites do better than this, so a wider fix came from masts, Wi-Fi or an approximate permission.
 const ROUGH_FIX_M = 100;
 const VAGUE_M = 1000;
+const SAME_PLACE_M = 500;
 
 /** False for the 0,0 that a receiver with no fix gives, and for a photo whose GPS was wiped. */
 export function isRealPlace({ lat, lng }: Coordinates): boolean {
@@ -41,6 +43,10 @@ export function isVague({ accuracyM }: Spot): boolean {
   return accuracyM !== null && accuracyM > VAGUE_M;
 }
 
+export function isSamePlace(first: Coordinates, second: Coordinates): boolean {
+  return metresBetween(first, second) <= SAME_PLACE_M;
+}
+
 export function pinAt(spot: Spot, source: Pin['source']): Pin {
   const { lat, lng, accuracyM } = spot;
   const isMeasured = source !== 'hand' && source !== 'place';
@@ -48,4 +54,10 @@ export function pinAt(spot: Spot, source: Pin['source']): Pin {
   const isAccurate = accuracyM === null ? source !== 'fix' : !isRough(spot);
   const confirmed = source !== 'fix' && source !== 'photo';
   return { lat, lng, accuracyM, source, estimated: !(isMeasured && isAccurate), confirmed };
+}
+
+/** A measurement from another time locates the animal no better than a rough fix does. */
+export function markEstimated(pin: Pin): Pin {
+  const accuracyM = pin.accuracyM === null ? null : Math.max(pin.accuracyM, ROUGH_FIX_M);
+  return { ...pin, accuracyM, estimated: true };
 }

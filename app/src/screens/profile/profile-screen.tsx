@@ -11,6 +11,7 @@ import { useSession } from '../../queries/session';
 import { AccountId } from './account-id';
 import { IdentityCard } from './identity-card';
 import { DeleteAccountRow, SignOutRow } from './leaving-rows';
+import { ReadyRow } from './ready-row';
 
 function SignInCard({ expired }: { expired: boolean }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function ProfileScreen() {
           {user && <AccountId id={user.id} />}
         </Card>
         <Card className="gap-0 py-1">
+          <ReadyRow />
           <ListRow
             icon="lock-closed-outline"
             label={t('privacy.title')}

@@ -20,11 +20,14 @@ function permissionOf(answer: Location.LocationPermissionResponse): LocationPerm
   return isApproximate ? 'approximate' : 'precise';
 }
 
-function fixOf({ coords, timestamp }: Location.LocationObject): Fix | null {
+function toFix({ coords, timestamp }: Location.LocationObject): Fix | null {
   // iOS marks an invalid position with a negative accuracy, and Android an unknown accuracy with 0.
   if (coords.accuracy !== null && coords.accuracy < 0) return null;
   const accuracyM = coords.accuracy ? Math.ceil(coords.accuracy) : null;
-  return { lat: coords.latitude, lng: coords.longitude, accuracyM, at: Math.round(timestamp) };
+  // iOS marks an unknown speed with -1.
+  const speedMps = coords.speed !== null && coords.speed >= 0 ? coords.speed : undefined;
+  const { latitude: lat, longitude: lng } = coords;
+  return { lat, lng, accuracyM, speedMps, at: Math.round(timestamp) };
 }
 
 export const phoneLocator: Locator = {
@@ -42,7 +45,7 @@ export const phoneLocator: Locator = {
       if (!isStopped) onFailure();
     };
     const report = (location: Location.LocationObject) => {
-      const fix = fixOf(location);
+      const fix = toFix(location);
       if (fix && !isStopped) onFix(fix);
     };
     const starting = Location.watchPositionAsync(WATCH_OPTIONS, report, fail).catch(fail);

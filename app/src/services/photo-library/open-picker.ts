@@ -1,10 +1,16 @@
-import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
 
-export async function openPicker(limit: number): Promise<ImagePickerAsset[]> {
+export async function openPicker(
+  options: Pick<ImagePickerOptions, 'selectionLimit' | 'legacy'>,
+): Promise<ImagePickerAsset[]> {
   const { assets } = await launchImageLibraryAsync({
+    ...options,
     mediaTypes: 'images',
     allowsMultipleSelection: true,
-    selectionLimit: limit,
     orderedSelection: true,
     exif: true,
     // The resizer encodes every photo anyway, so the picker only copies it.

@@ -7,6 +7,8 @@ export interface PickedPhoto {
   /** A temporary copy, in any format that the phone can show. */
   uri: string;
   exif: Exif;
+  /** The same for every pick of one photo, unlike `uri`. Absent if the file can't be read. */
+  contentHash?: string;
   /** Set when the phone may be holding GPS back from the copy. It prompts for access to the library. */
   readWithheldGps?: () => Promise<Coordinates | null>;
 }

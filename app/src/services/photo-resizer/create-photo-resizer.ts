@@ -1,16 +1,20 @@
+import { Image, type ImageRef as DecodedImage } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { Jpeg, PhotoResizer } from './photo-resizer';
 
 interface TemporaryFiles extends Pick<PhotoResizer, 'discard'> {
-  sizeOf(uri: string): Promise<number>;
+  readBytes(uri: string): Promise<Uint8Array>;
 }
 
 const QUALITIES = [0.8, 0.65, 0.5, 0.35];
 const SHRINK_STEP = 0.85;
 
-const longEdgeOf = ({ width, height }: ImageRef) => Math.max(width, height);
+const getLongEdge = ({ width, height }: ImageRef) => Math.max(width, height);
 
-async function render(source: string | ImageRef, size?: { width: number } | { height: number }) {
+async function renderImage(
+  source: DecodedImage | ImageRef,
+  size?: { width: number } | { height: number },
+) {
   const context = ImageManipulator.manipulate(source);
   try {
     return await (size ? context.resize(size) : context).renderAsync();
@@ -20,16 +24,36 @@ async function render(source: string | ImageRef, size?: { width: number } | { he
 }
 
 /** The manipulator stretches when given both sides. */
-function shrunk(image: ImageRef, edgePx: number) {
-  return render(image, image.width >= image.height ? { width: edgePx } : { height: edgePx });
+function shrinkImage(image: ImageRef, edgePx: number) {
+  return renderImage(image, image.width >= image.height ? { width: edgePx } : { height: edgePx });
 }
 
-export function createPhotoResizer({ sizeOf, discard }: TemporaryFiles): PhotoResizer {
+/** Downsamples while decoding. The manipulator would decode at full size: 200 MB for 50 MP. */
+async function loadUpright(uri: string, maxEdgePx: number): Promise<ImageRef> {
+  const decoded = await Image.loadAsync(uri, { maxWidth: maxEdgePx, maxHeight: maxEdgePx });
+  try {
+    // loadAsync always caches on disk, where a copy would outlive the report's deletion.
+    await Image.clearDiskCache();
+    return await renderImage(decoded);
+  } finally {
+    decoded.release();
+  }
+}
+
+function hasEndOfImageMarker(jpeg: Uint8Array): boolean {
+  return jpeg[jpeg.length - 2] === 0xff && jpeg[jpeg.length - 1] === 0xd9;
+}
+
+export function createPhotoResizer({ readBytes, discard }: TemporaryFiles): PhotoResizer {
   async function encodeWithin(image: ImageRef, maxBytes: number): Promise<Jpeg | null> {
     for (const compress of QUALITIES) {
       const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-      if ((await sizeOf(uri)) <= maxBytes) return { uri, width, height };
+      const bytes = await readBytes(uri);
+      const isComplete = hasEndOfImageMarker(bytes);
+      if (isComplete && bytes.length <= maxBytes) return { uri, width, height };
       discard(uri);
+      // On Android, saveAsync ignores a failed write.
+      if (!isComplete) throw new Error(`JPEG truncated at ${bytes.length} bytes: the disk is full`);
     }
     return null;
   }
@@ -38,12 +62,14 @@ export function createPhotoResizer({ sizeOf, discard }: TemporaryFiles): PhotoRe
     discard,
     async fit(uri, { longEdgePx, maxBytes }) {
       // Cameras and pickers may report a sideways size, so it is read from the upright pixels.
-      const upright = await render(uri);
+      const upright = await loadUpright(uri, longEdgePx);
       try {
         // Glittering water can be too detailed for any quality, and then gives up pixels.
-        for (let edgePx = Math.min(longEdgePx, longEdgeOf(upright)); ; edgePx *= SHRINK_STEP) {
+        for (let edgePx = Math.min(longEdgePx, getLongEdge(upright)); ; edgePx *= SHRINK_STEP) {
           const image =
-            edgePx < longEdgeOf(upright) ? await shrunk(upright, Math.round(edgePx)) : upright;
+            edgePx < getLongEdge(upright)
+              ? await shrinkImage(upright, Math.round(edgePx))
+              : upright;
           const jpeg = await encodeWithin(image, maxBytes).finally(() => {
             if (image !== upright) image.release();
           });

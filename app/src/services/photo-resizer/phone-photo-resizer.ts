@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { createPhotoResizer } from './create-photo-resizer';
 
 export const phonePhotoResizer = createPhotoResizer({
-  sizeOf: async (uri) => new File(uri).size,
+  readBytes: (uri) => new File(uri).bytes(),
   discard(uri) {
     try {
       new File(uri).delete();

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { Button } from '../../../components/button';
 import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
-import { useDraft } from '../../../features/draft/use-draft';
+import { useTimeWords } from '../../../features/report-view/use-time-words';
 import { useAnnouncement } from '../../../hooks/use-announcement';
-import { withTimeSeen } from '../../../models/form/form-changes';
 import { useDevice } from '../../../providers/services';
 import { Stepper } from './stepper';
 
@@ -18,31 +17,48 @@ const STEPS = [
   { unit: 'minutes', ms: 5 * MINUTE_MS },
 ] as const;
 
-export function TimeSheet({ seen, onClose }: { seen: string; onClose: () => void }) {
+interface Props {
+  initialTime: number;
+  /** Whether Done sets the time even if it is unchanged. */
+  needsAnswer: boolean;
+  onSetTime: (time: number, now: number) => void;
+  onClose: () => void;
+}
+
+/** The time is set once, on closing, so that the steps in between leave the pin alone. */
+export function TimeSheet({ initialTime, needsAnswer, onSetTime, onClose }: Props) {
   const { t } = useTranslation();
   const { clock } = useDevice();
-  const { form, updateForm } = useDraft();
   const [now] = useState(() => clock.now());
-  useAnnouncement(seen);
-  const time = Date.parse(form.observedAt);
-  const setTo = (next: number) => () => updateForm((held) => withTimeSeen(held, next, now));
+  const [chosenTime, setChosenTime] = useState<number>();
+  const minTime = now - MAX_REPORT_AGE_MS;
+  // A reset camera clock can be thousands of steps away.
+  const time = chosenTime ?? (needsAnswer && initialTime < minTime ? now : initialTime);
+  const timeLabel = useTimeWords()(new Date(time).toISOString());
+  useAnnouncement(timeLabel);
+
+  function closeSheet(isAnswered: boolean) {
+    if (chosenTime !== undefined || isAnswered) onSetTime(time, now);
+    onClose();
+  }
+
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
         className="grow"
         label={t('details.when.now')}
-        onPress={setTo(now)}
+        onPress={() => setChosenTime(now)}
       />
-      <Button className="grow" label={t('common.done')} onPress={onClose} />
+      <Button className="grow" label={t('common.done')} onPress={() => closeSheet(needsAnswer)} />
     </View>
   );
 
   return (
-    <Sheet title={t('details.when.label')} onClose={onClose} footer={footer}>
+    <Sheet title={t('details.when.label')} onClose={() => closeSheet(false)} footer={footer}>
       <View role="status" className="rounded-2xl bg-sunken p-3">
         <Text variant="title" className="text-center">
-          {seen}
+          {timeLabel}
         </Text>
         <Text variant="small" colour="muted" className="text-center">
           {t('details.when.zone')}
@@ -56,13 +72,13 @@ export function TimeSheet({ seen, onClose }: { seen: string; onClose: () => void
               key={unit}
               down={{
                 label: t('details.when.earlier', { step }),
-                disabled: time - ms <= now - MAX_REPORT_AGE_MS,
-                onPress: setTo(time - ms),
+                disabled: time - ms <= minTime,
+                onPress: () => setChosenTime(time - ms),
               }}
               up={{
                 label: t('details.when.later', { step }),
                 disabled: time >= now,
-                onPress: setTo(time + ms),
+                onPress: () => setChosenTime(Math.min(time + ms, now)),
               }}
             >
               <Text variant="strong" className="text-center">

@@ -1,42 +1,50 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { IconButton } from '../../../components/icon-button';
+import { ReadySheet } from '../../../features/readiness/ready-sheet';
+import { READY_CARD_DISMISSED, useReadiness } from '../../../features/readiness/use-readiness';
 import { useEngine } from '../../../providers/services';
 import { OfferCard } from './offer-card';
-import { ReadySheet } from './ready-sheet';
-import { useReadiness } from './use-readiness';
-
-const DISMISSED = { key: 'ready-card-dismissed', schema: z.boolean() };
 
 export function ReadyCard() {
   const { t } = useTranslation();
   const { preferences } = useEngine();
-  const steps = useReadiness();
-  const [isDismissed, setDismissed] = useState(preferences.get(DISMISSED));
+  const { steps } = useReadiness();
+  const [isDismissed, setDismissed] = useState(preferences.get(READY_CARD_DISMISSED));
   const [isOpen, setOpen] = useState(false);
-  const settled = steps.filter(({ state }) => state !== 'open').length;
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
 
-  function dismiss() {
+  // Profile can bring the card back.
+  useFocusEffect(
+    useCallback(() => setDismissed(preferences.get(READY_CARD_DISMISSED)), [preferences]),
+  );
+
+  function dismissCard() {
     setDismissed(true);
     // On a full disk the card merely comes back at the next launch.
-    preferences.set(DISMISSED, true).catch(() => undefined);
+    preferences.set(READY_CARD_DISMISSED, true).catch(() => undefined);
   }
 
   return (
     <>
-      {!isDismissed && settled < steps.length && (
+      {!isDismissed && doneCount < steps.length && (
         <OfferCard
           icon="boat"
-          tone="info"
+          tone={steps.some(({ problem }) => problem) ? 'warning' : 'info'}
           title={t('ready.title')}
-          message={t('ready.progress', { done: settled, total: steps.length })}
+          message={t('ready.progress', { done: doneCount, total: steps.length })}
           onPress={() => setOpen(true)}
         >
-          <IconButton icon="close" colour="muted" label={t('ready.dismiss')} onPress={dismiss} />
+          <IconButton
+            icon="close"
+            colour="muted"
+            label={t('ready.dismiss')}
+            onPress={dismissCard}
+          />
         </OfferCard>
       )}
-      {isOpen && <ReadySheet steps={steps} onClose={() => setOpen(false)} />}
+      {isOpen && <ReadySheet onClose={() => setOpen(false)} />}
     </>
   );
 }

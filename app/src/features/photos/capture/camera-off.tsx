@@ -6,8 +6,8 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Icon, type IconName } from '../../../components/icon';
 import { Heading, Text } from '../../../components/text';
-import { useCameraAccess } from '../../../features/photos/use-camera-access';
-import { useLocationAccess } from '../../../features/position/use-location-access';
+import { useCameraAccess } from '../use-camera-access';
+import { useLocationAccess } from '../../position/use-location-access';
 import { useDevice } from '../../../providers/services';
 
 export type OffReason = 'unasked' | 'denied' | 'failed' | 'full';

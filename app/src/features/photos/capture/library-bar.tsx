@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/button';
-import { useCameraAccess } from '../../../features/photos/use-camera-access';
-import { useLocationAccess } from '../../../features/position/use-location-access';
+import { useCameraAccess } from '../use-camera-access';
+import { useLocationAccess } from '../../position/use-location-access';
 import type { OffReason } from './camera-off';
 import type { OnwardButton } from './shutter-bar';
 
@@ -28,7 +28,7 @@ export function LibraryBar({ reason, canPick, onPick, onward }: Props) {
   return (
     <>
       {reason === 'unasked' && (
-        <Button variant={firstStep} label={t('capture.allow')} onPress={() => void ask()} />
+        <Button variant={firstStep} label={t('capture.next')} onPress={() => void ask()} />
       )}
       <View className="flex-row flex-wrap gap-2">
         {reason !== 'full' && (

@@ -46,6 +46,11 @@ export function modelAdapter(model: FakeModel) {
       'get /reports/:id': () => model.getReport(token, id, query),
       'delete /reports/:id': () => model.deleteReport(token, id),
       'post /reports/:id/state': () => model.moveState(token, id, body),
+      'post /reports/:id/entries': () => model.addEntry(token, id, body).report,
+      'put /reports/:id/findings': () => model.updateFindings(token, id, body),
+      'put /reports/:id/lead': () => model.setLead(token, id, body),
+      'get /reports/:id/nearby': () => model.listNearbyReports(token, id),
+      'get /summary': () => model.getSummary(token, query),
       'post /uploads': () => setHeaders(model.createUpload(token, headers)),
       'patch /uploads/:id': () =>
         setHeaders(model.appendToUpload(token, id, headers, new Uint8Array(body))),

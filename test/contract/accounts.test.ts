@@ -1,5 +1,6 @@
 import { profileSchema, signInSchema } from '@tidecall/core/accounts/schemas';
 import { expect, test } from 'vitest';
+import { sightingBody } from '../support/samples';
 import { aRegistration, clientOf, refusal } from './client';
 import { describeContract } from './describe-contract';
 
@@ -50,6 +51,22 @@ describeContract('accounts', (api) => {
     await auth('refresh', { refreshToken });
     const { accessToken } = signInSchema.parse((await auth('refresh', { refreshToken })).body);
     expect((await clientOf(api.url, accessToken).get('/me')).status).toBe(200);
+  });
+
+  test('a refresh token is refused once its successor has been used', async () => {
+    const { refreshToken } = await api.signUp();
+    const { body: successor } = await auth('refresh', { refreshToken });
+    expect((await auth('refresh', { refreshToken: successor.refreshToken })).status).toBe(200);
+    expect(await auth('refresh', { refreshToken })).toMatchObject(refusal(401, 'not_signed_in'));
+  });
+
+  test('a background token sends reports until its session ends, and reads nothing', async () => {
+    const { backgroundToken, refreshToken } = (await auth('register', aRegistration())).body;
+    const background = clientOf(api.url, backgroundToken);
+    expect((await background.submit(sightingBody())).status).toBe(201);
+    expect((await background.get('/reports?mine=1')).status).toBe(401);
+    await auth('logout', { refreshToken });
+    expect((await background.submit(sightingBody())).status).toBe(401);
   });
 
   test('signing out takes effect at once, and can be repeated', async () => {

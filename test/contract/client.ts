@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 import { apiClient } from '../support/api-client';
-import { makeJpeg } from '../support/samples';
+import { buildUpdateBody, makeJpeg } from '../support/samples';
 
 export const SMALL_JPEG = await makeJpeg();
 
@@ -20,6 +20,8 @@ export const refusal = (status: number, code: string, fields?: object) => ({
   body: { error: { code, ...(fields && { fields }) } },
 });
 
+export const buildValidationError = (fields: object) => refusal(422, 'validation_failed', fields);
+
 interface Identified {
   id: string;
 }
@@ -33,6 +35,14 @@ export function clientOf(url: string, accessToken?: string) {
     remove: ({ id }: Identified) => http.delete(`/reports/${id}`),
     move: ({ id }: Identified, from: string, to: string, more: object = {}) =>
       http.post(`/reports/${id}/state`, { id: randomUUID(), from, to, ...more }),
+    sendUpdate: ({ id }: Identified, changes: object = {}) =>
+      http.post(`/reports/${id}/entries`, buildUpdateBody(changes)),
+    sendText: ({ id }: Identified, kind: 'message' | 'note', text: string) =>
+      http.post(`/reports/${id}/entries`, { id: randomUUID(), kind, text }),
+    setFindings: ({ id }: Identified, findings: object) =>
+      http.put(`/reports/${id}/findings`, findings),
+    setLead: ({ id }: Identified, lead: Identified | null) =>
+      http.put(`/reports/${id}/lead`, { leadId: lead && lead.id }),
     upload: (report: Identified, photo: Identified, kind?: PhotoKind, bytes = SMALL_JPEG) =>
       http.upload(report.id, photo.id, bytes, kind),
   };

@@ -1,6 +1,6 @@
 import { contentChangesSchema } from '@tidecall/core/content/schemas';
 import { expect, test } from 'vitest';
-import { refusal } from './client';
+import { buildValidationError, refusal } from './client';
 import { describeContract } from './describe-contract';
 
 describeContract('routes that need no sign-in', (api) => {
@@ -20,6 +20,11 @@ describeContract('routes that need no sign-in', (api) => {
     const changes = await content(cursor);
     expect(changes).toMatchObject({ tips: [], removed: [id] });
     expect(await content(changes.cursor)).toMatchObject(nothing);
+  });
+
+  test('a malformed `since` is 422', async () => {
+    const response = await api.nobody.get('/content?since=yesterday');
+    expect(response).toMatchObject(buildValidationError({ since: 'invalid' }));
   });
 
   test('GET /health is 200, and an unknown route is a 404 in the usual shape', async () => {

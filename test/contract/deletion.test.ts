@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
-import { incidentBody, sightingBody } from '../support/samples';
-import { refusal } from './client';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { incidentBody, listedPhoto, sightingBody } from '../support/samples';
+import { refusal, type Client } from './client';
 import { describeContract } from './describe-contract';
 
 const GONE = refusal(410, 'report_deleted');
@@ -8,6 +8,117 @@ const GONE = refusal(410, 'report_deleted');
 describeContract('deletion', (api) => {
   const lookUp = async ({ id }: { id: string }) =>
     (await api.reviewer.get(`/reports/${id}`)).status;
+
+  /** An acknowledged report with the reporter's details in every kind of text. */
+  async function createDiscussedReport(reporter: Client) {
+    const report = incidentBody({ notes: 'Ask for Mei Chan at Tai O' });
+    const photo = listedPhoto();
+    await reporter.submit(report);
+    await api.reviewer.move(report, 'queued', 'acknowledged', { note: 'Calling 9123 4567' });
+    await reporter.sendUpdate(report, {
+      text: 'Write to mei@example.org',
+      photos: [photo],
+      correctedFields: {
+        count: 2,
+        contactName: '陳美玲',
+        contactPhone: '+85268421357',
+        notes: '陳美玲在碼頭',
+      },
+    });
+    await reporter.upload(report, photo);
+    await api.reviewer.sendText(report, 'message', 'Thank you, Mei Chan');
+    await api.reviewer.sendText(report, 'note', '陳美玲 waits, on 6842 1357');
+    await api.reviewer.setFindings(report, { caseNumber: 'SC27-01' });
+    return { ...report, photoPath: `/reports/${report.id}/photos/${photo.id}` };
+  }
+
+  describe.each(['erased', 'anonymised'])('a report that was %s', (outcome) => {
+    const report = sightingBody();
+    beforeAll(async () => {
+      await api.reporter.submit(report);
+      if (outcome === 'anonymised') await api.reviewer.move(report, 'submitted', 'acknowledged');
+      await api.reporter.remove(report);
+    });
+
+    test('is 410 to its reporter, and 404 to another', async () => {
+      expect(await api.reporter.get(`/reports/${report.id}`)).toMatchObject(GONE);
+      expect((await api.stranger.get(`/reports/${report.id}`)).status).toBe(404);
+    });
+
+    test('takes no update or message', async () => {
+      expect(await api.reporter.sendUpdate(report)).toMatchObject(GONE);
+      expect(await api.reviewer.sendText(report, 'message', 'Are you there?')).toMatchObject(GONE);
+    });
+
+    test('counts as deleted for a write by any account', async () => {
+      expect(await api.stranger.submit(report)).toMatchObject(GONE);
+      expect((await api.stranger.remove(report)).status).toBe(204);
+    });
+  });
+
+  test('anonymising redacts every text, and removes the contact from corrections', async () => {
+    const report = await createDiscussedReport(api.reporter);
+    await api.reporter.remove(report);
+    const kept = await api.reviewer.read(report);
+    expect(kept).toMatchObject({
+      notes: 'Ask for […] at Tai O',
+      contactName: '',
+      contactPhone: '',
+      history: [{}, { note: 'Calling […]' }],
+      entries: [
+        { text: 'Write to […]', byName: null, photos: [{ stored: 'full' }] },
+        { text: 'Thank you, […]' },
+        { text: '[…] waits, on […]' },
+        { kind: 'findings' },
+      ],
+    });
+    expect(kept.entries[0].correctedFields).toEqual({ count: 2, notes: '[…]在碼頭' });
+    expect((await api.reviewer.get(report.photoPath)).status).toBe(200);
+  });
+
+  test.each([
+    ['a report', false],
+    ['a report that was deleted earlier', true],
+  ])(
+    'deleting an account erases the photos and personal texts of %s',
+    async (_, isDeletedEarlier) => {
+      const leaver = await api.signUp();
+      const report = await createDiscussedReport(leaver);
+      if (isDeletedEarlier) await leaver.remove(report);
+      await leaver.delete('/me');
+
+      const kept = await api.reviewer.read(report);
+      expect(kept).toMatchObject({
+        notes: '',
+        contactName: '',
+        contactPhone: '',
+        findings: { caseNumber: 'SC27-01' },
+        history: [{ byUserId: null }, { note: null }],
+        entries: [
+          { text: null, byName: null, photos: [] },
+          { text: null },
+          { text: '[…] waits, on […]' },
+          { kind: 'findings' },
+        ],
+      });
+      expect(kept.entries[0].correctedFields).toEqual({ count: 2 });
+      expect((await api.reviewer.get(report.photoPath)).status).toBe(404);
+    },
+  );
+
+  test("a reviewer's deleted account takes their messages and leaves their team notes", async () => {
+    const leaver = await api.signUp();
+    await api.grantReviewer(leaver.id);
+    const { body: report } = await api.reporter.submit(sightingBody());
+    await leaver.move(report, 'submitted', 'acknowledged', { note: 'On my way' });
+    await leaver.sendText(report, 'message', 'Ten minutes');
+    await leaver.sendText(report, 'note', 'Boat booked');
+    await leaver.delete('/me');
+    expect(await api.reviewer.read(report)).toMatchObject({
+      history: [{}, { note: null, byName: null }],
+      entries: [{ text: null }, { text: 'Boat booked', byName: null }],
+    });
+  });
 
   test('a deleted report is erased, and no late retry brings it back', async () => {
     const report = incidentBody();
@@ -42,7 +153,6 @@ describeContract('deletion', (api) => {
       lat: report.lat,
     });
     expect(JSON.stringify(kept)).not.toContain(api.reporter.id);
-    expect((await api.reporter.get(`/reports/${report.id}`)).status).toBe(404);
     expect(await api.reporter.submit(report)).toMatchObject(GONE);
   });
 

@@ -1,6 +1,6 @@
 import { reportPageSchema } from '@tidecall/core/reports/answer-schemas';
 import { DAY_MS, hongKongClock } from '@tidecall/core/time';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { incidentBody, sightingBody } from '../support/samples';
 import { refusal, type Client } from './client';
 import { describeContract } from './describe-contract';
@@ -63,5 +63,61 @@ describeContract('GET /reports', (api) => {
       expect.stringContaining('occurrenceID'),
       expect.stringContaining(dead.id),
     ]);
+  });
+
+  describe('with corrections, findings and urgent sightings', () => {
+    const whale = sightingBody({ speciesHint: 'whale' });
+    const takenLive = incidentBody();
+    const rare = sightingBody({ speciesId: 'sperm-whale' });
+    const correctedToLive = sightingBody();
+    const foundToBeTurtle = sightingBody({ speciesId: 'chinese-white-dolphin' });
+
+    beforeAll(async () => {
+      for (const report of [whale, takenLive, rare, correctedToLive, foundToBeTurtle]) {
+        await api.reporter.submit(report);
+      }
+      await api.reviewer.move(takenLive, 'queued', 'acknowledged');
+      await api.reporter.sendUpdate(correctedToLive, {
+        correctedFields: { status: 'injured', group: 'turtle' },
+      });
+      await api.reviewer.setFindings(foundToBeTurtle, { speciesId: 'green-turtle' });
+    });
+
+    test.each([
+      ['status=injured', [correctedToLive]],
+      ['group=turtle', [foundToBeTurtle, correctedToLive]],
+      ['group=unknown', []],
+      ['speciesId=green-turtle', [foundToBeTurtle]],
+      ['speciesId=chinese-white-dolphin', []],
+      ['speciesId=sperm-whale&group=cetacean,unknown', [rare]],
+      ['needsResponse=0', [foundToBeTurtle, afterMidnight]],
+      ['needsResponse=1&status=sighting', [rare, whale]],
+    ])('%s follows them', async (query, expected) => {
+      expect(idsOf((await page(api.reviewer, query)).items)).toEqual(idsOf(expected));
+    });
+
+    test("a reporter's own filter does not reveal the findings", async () => {
+      expect((await page(api.reporter, 'mine=1&speciesId=green-turtle')).items).toEqual([]);
+      expect(idsOf((await page(api.reporter, 'mine=1&group=turtle')).items)).toEqual([
+        correctedToLive.id,
+      ]);
+    });
+
+    test.each([1, 4])(
+      'urgency puts live animals first, then the longest wait, in pages of %i',
+      async (limit) => {
+        const ids = [];
+        let cursor = '';
+        do {
+          const { items, nextCursor } = await page(
+            api.reviewer,
+            `needsResponse=1&order=urgency&limit=${limit}&cursor=${cursor}`,
+          );
+          ids.push(...idsOf(items));
+          cursor = nextCursor;
+        } while (cursor);
+        expect(ids).toEqual(idsOf([beforeMidnight, correctedToLive, takenLive, dead, whale, rare]));
+      },
+    );
   });
 });

@@ -1,12 +1,35 @@
+import { randomUUID } from 'node:crypto';
 import { reportSchema } from '@tidecall/core/reports/answer-schemas';
 import { REF_CODE_PATTERN } from '@tidecall/core/reports/ref-code';
+import type { ReportFields } from '@tidecall/core/reports/report-fields';
 import { DAY_MS, MINUTE_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
-import { incidentBody, sightingBody } from '../support/samples';
-import { refusal } from './client';
+import { incidentBody, listedPhoto, sightingBody } from '../support/samples';
+import { buildValidationError, refusal } from './client';
 import { describeContract } from './describe-contract';
 
 const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
+
+/** Every value differs from that of `sightingBody`. */
+const CHANGED_FIELDS: ReportFields = {
+  status: 'entangled',
+  group: 'turtle',
+  speciesId: 'green-turtle',
+  speciesHint: 'unlisted',
+  gear: 'hook',
+  count: 2,
+  setting: 'shore',
+  activity: 'fishing',
+  lat: 22.3,
+  lng: 114.3,
+  accuracyM: 80,
+  locationEstimated: true,
+  observedAt: fromNow(-DAY_MS),
+  timeEstimated: true,
+  notes: 'Hook in the left flipper',
+  contactName: '黃志傑',
+  contactPhone: '+85261234567',
+};
 
 describeContract('POST /reports', (api) => {
   test('an incident is received at once, and queued until its photos come', async () => {
@@ -112,5 +135,86 @@ describeContract('POST /reports', (api) => {
       );
     }
     expect(await api.reporter.read(sent)).toEqual(body);
+  });
+
+  test('a new report stores every field', async () => {
+    const sent = sightingBody({
+      ...CHANGED_FIELDS,
+      submissionId: randomUUID(),
+      photos: [listedPhoto({ timeEstimated: true })],
+    });
+    await api.reporter.submit(sent);
+    expect(await api.reviewer.read(sent)).toMatchObject(sent);
+  });
+
+  test('an edit stores every field, and records which ones it changed', async () => {
+    const sent = sightingBody();
+    await api.reporter.submit(sent);
+    await api.reporter.submit({ ...sent, ...CHANGED_FIELDS, revision: 2, photos: [listedPhoto()] });
+    const changedFields = [...Object.keys(CHANGED_FIELDS), 'photos'];
+    expect(await api.reviewer.read(sent)).toMatchObject({
+      ...CHANGED_FIELDS,
+      edits: [{ revision: 2, previousStatus: 'sighting', changedFields }],
+    });
+  });
+
+  test('a body in the format of 1.0.0 gets defaults for the newer fields', async () => {
+    const { gear, speciesHint, timeEstimated, ...sent } = sightingBody();
+    expect((await api.reporter.submit(sent)).body).toMatchObject({
+      gear: null,
+      speciesHint: null,
+      timeEstimated: false,
+      submissionId: null,
+    });
+  });
+
+  test('of two edits made from one revision, the second applies only once it is rebased', async () => {
+    const sent = sightingBody();
+    await api.reporter.submit(sent);
+    const first = { ...sent, revision: 2, baseRevision: 1, submissionId: randomUUID(), count: 4 };
+    const second = { ...first, revision: 3, submissionId: randomUUID(), count: 7 };
+    await api.reporter.submit(first);
+    expect(await api.reporter.submit(second)).toMatchObject({
+      status: 200,
+      body: { revision: 2, submissionId: first.submissionId, count: 4 },
+    });
+    expect((await api.reporter.submit({ ...second, baseRevision: 2 })).body).toMatchObject({
+      revision: 3,
+      submissionId: second.submissionId,
+      count: 7,
+    });
+  });
+
+  test('a re-stamped photo is served from the old file until its own is stored', async () => {
+    const sent = incidentBody();
+    const [original] = sent.photos;
+    await api.reporter.submit(sent);
+    await api.reporter.upload(sent, original);
+    const readPhoto = ({ id }: { id: string }) =>
+      api.reviewer.get(`/reports/${sent.id}/photos/${id}`);
+    const { body: originalJpeg } = await readPhoto(original);
+
+    const copy = listedPhoto({ replacesId: original.id, lat: 22.2 });
+    const { body } = await api.reporter.submit({ ...sent, revision: 2, photos: [copy] });
+    expect(body.photos).toMatchObject([{ ...copy, stored: 'preview' }]);
+    expect(originalJpeg.equals((await readPhoto(copy)).body)).toBe(true);
+    await api.reporter.upload(sent, copy);
+    expect((await api.reporter.read(sent)).photos).toMatchObject([{ id: copy.id, stored: 'full' }]);
+  });
+
+  test('`lastKnownState` is shown to reviewers, and does not become the state', async () => {
+    const sent = incidentBody({ lastKnownState: 'closed' });
+    expect((await api.reporter.submit(sent)).status).toBe(201);
+    expect(await api.reviewer.read(sent)).toMatchObject({
+      state: 'queued',
+      lastKnownState: 'closed',
+    });
+  });
+
+  test('`lastKnownState` does not lift the 30-day rule', async () => {
+    const sent = sightingBody({ lastKnownState: 'closed', observedAt: fromNow(-31 * DAY_MS) });
+    expect(await api.reporter.submit(sent)).toMatchObject(
+      buildValidationError({ observedAt: 'too_old' }),
+    );
   });
 });

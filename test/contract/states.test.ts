@@ -31,6 +31,30 @@ describeContract('POST /reports/{id}/state', (api) => {
     expect([body.state, statesIn(body)]).toEqual(['acknowledged', ['submitted', 'acknowledged']]);
   });
 
+  test('an early acknowledgement records the reporter as the submitter', async () => {
+    const { body } = await api.reviewer.move(
+      await stored(incidentBody()),
+      'queued',
+      'acknowledged',
+    );
+    expect(body.history).toMatchObject([
+      { byUserId: api.reporter.id },
+      { byUserId: api.reviewer.id },
+    ]);
+  });
+
+  test('with an outcome, closing marks the steps that did not happen as skipped', async () => {
+    const report = await stored(incidentBody());
+    await api.reviewer.setFindings(report, { outcome: 'false_alarm' });
+    const { body } = await api.reviewer.move(report, 'queued', 'closed', { note: 'A plastic bag' });
+    expect(body.history).toMatchObject([
+      { to: 'submitted', skipped: false, note: null },
+      { to: 'acknowledged', skipped: true, note: null },
+      { to: 'responded', skipped: true, note: null },
+      { to: 'closed', skipped: false, note: 'A plastic bag' },
+    ]);
+  });
+
   test('a repeated change is 200 and writes one entry', async () => {
     const report = await stored(sightingBody());
     const id = randomUUID();

@@ -161,7 +161,7 @@ export function createFakeReports(
           ? getUrgencyRank(views.getEffectiveReport(row)) * RANK_STRIDE + row.seq
           : -row.seq;
       const rows = views
-        .filterRows(filter)
+        .filterRows(filter, { followsFindings: !mine })
         .filter((row) => getSortKey(row) > cursor && (!mine || row.report.userId === user.id))
         .sort((first, second) => getSortKey(first) - getSortKey(second));
       return {

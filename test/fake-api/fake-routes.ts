@@ -1,6 +1,14 @@
 import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from '@tidecall/api/server/limits/sizes';
+import { CHUNK_CONTENT_TYPE } from '@tidecall/core/uploads';
 import { stringify } from 'csv-stringify/sync';
-import { json, Router, type ErrorRequestHandler, type Request, type RequestHandler } from 'express';
+import {
+  json,
+  raw,
+  Router,
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+} from 'express';
 import multer from 'multer';
 import type { FakeModel } from './fake-model';
 import { Refusal } from './refusal';
@@ -9,6 +17,10 @@ const tokenOf = (request: Request) => request.headers.authorization?.replace(/^B
 
 const isWholeJpeg = (bytes: Buffer) =>
   bytes.subarray(0, 2).toString('hex') === 'ffd8' && bytes.includes('ffd9', -1024, 'hex');
+
+function validateJpeg(bytes: Buffer) {
+  if (!isWholeJpeg(bytes)) throw new Refusal('validation_failed', { file: 'not_a_jpeg' });
+}
 
 /** Answers with what `call` returns, or with 204 if it returns nothing. */
 function answer(call: (request: Request<any>, token?: string) => unknown, status = 200) {
@@ -74,8 +86,24 @@ export function fakeRoutes(model: FakeModel): Router {
     const { params, body, file } = request;
     model.authenticateSender(tokenOf(request));
     if (!file) throw new Refusal('validation_failed', { file: 'required' });
-    if (!isWholeJpeg(file.buffer)) throw new Refusal('validation_failed', { file: 'not_a_jpeg' });
+    validateJpeg(file.buffer);
     response.json(model.uploadPhoto(tokenOf(request), params.id, body, file.buffer));
+  });
+
+  router.post('/uploads', (request, response) => {
+    response.set(model.createUpload(tokenOf(request), request.headers));
+    response.status(201).end();
+  });
+
+  router.head('/uploads/:id', (request, response) => {
+    response.set(model.describeUpload(tokenOf(request), request.params.id, request.headers)).end();
+  });
+
+  const readChunk = raw({ type: CHUNK_CONTENT_TYPE, limit: MAX_PHOTO_BYTES });
+  router.patch('/uploads/:id', readChunk, (request: Request<{ id: string }>, response) => {
+    const { params, headers, body } = request;
+    response.set(model.appendToUpload(tokenOf(request), params.id, headers, body, validateJpeg));
+    response.status(204).end();
   });
 
   router.get('/reports/:id/photos/:photoId', (request, response) => {

@@ -146,11 +146,12 @@ export function createReportStore(
     sent: Submission,
     { revision, observedAt }: AcceptedSubmission,
   ) {
+    const updatePhotos = listUpdates(row.report).flatMap(({ photos }) => photos);
     Object.assign(row.report, pickReportFields(sent), {
       revision,
       observedAt,
       submissionId: sent.submissionId ?? null,
-      photos: buildPhotos(row, sent.photos),
+      photos: buildPhotos(row, sent.photos).filter((photo) => !updatePhotos.includes(photo)),
     });
     row.observedAtAsSent = sent.observedAt;
     deleteUnusedUploads(row);

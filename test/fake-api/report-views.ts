@@ -48,12 +48,15 @@ export function createReportViews(
   }
 
   /** Newest first. */
-  function filterRows(filter: ReportFilter): ReportRow[] {
+  function filterRows(filter: ReportFilter, { followsFindings = true } = {}): ReportRow[] {
     return store
       .listRows()
       .reverse()
       .filter((row) => {
-        const report = getEffectiveReport(row);
+        const report = {
+          ...getEffectiveReport(row),
+          ...(!followsFindings && applyCorrections(row.report)),
+        };
         return (
           ['state', 'status', 'group'].every(
             (name) => filter[name]?.includes(report[name]) ?? true,

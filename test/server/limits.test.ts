@@ -3,7 +3,13 @@ import { request } from 'node:http';
 import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from '@tidecall/api/server/limits/sizes';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
-import { clientOf, refusal, SMALL_JPEG } from '../contract/client';
+import {
+  aRegistration,
+  buildValidationError,
+  clientOf,
+  refusal,
+  SMALL_JPEG,
+} from '../contract/client';
 import { incidentBody, makeJpeg, sightingBody } from '../support/samples';
 import { startTestServer } from '../support/test-server';
 import { until } from '../support/until';
@@ -12,7 +18,6 @@ const server = await startTestServer();
 afterAll(server.close);
 const { accessToken } = await server.signUp('rosa');
 const rosa = clientOf(server.url, accessToken);
-const buildValidationError = (fields: object) => refusal(422, 'validation_failed', fields);
 const submitIncident = async () => (await rosa.submit(incidentBody())).body;
 const padJpeg = (bytes: number) => Buffer.concat([SMALL_JPEG], bytes);
 
@@ -71,6 +76,19 @@ describe('text', () => {
   });
 });
 
+describe('an error message', () => {
+  test('names the field and its value', async () => {
+    expect((await rosa.submit(sightingBody({ count: 1000 }))).body.error.message).toBe(
+      'Validation failed. `count` must be an integer from 1 to 999. Got count = 1000.',
+    );
+  });
+
+  test('never repeats a password', async () => {
+    const { body } = await rosa.post('/auth/register', aRegistration({ password: 'tide' }));
+    expect(body.error.message).toBe('Validation failed. `password` is below the minimum length.');
+  });
+});
+
 describe('bodies', () => {
   test('JSON is read up to 128 KB', async () => {
     const post = (bytes: number) =>
@@ -100,8 +118,7 @@ describe('uploads', () => {
     return jpeg;
   }
   const NOT_A_JPEG = buildValidationError({ file: 'not_a_jpeg' });
-  const makeProgressiveJpeg = () =>
-    sharp(SMALL_JPEG).jpeg({ makeProgressiveJpeg: true }).toBuffer();
+  const makeProgressiveJpeg = () => sharp(SMALL_JPEG).jpeg({ progressive: true }).toBuffer();
 
   test.each<[string, () => any, object]>([
     ['an empty file', () => Buffer.alloc(0), NOT_A_JPEG],

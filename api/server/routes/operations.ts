@@ -7,6 +7,7 @@ import { ME_OPERATIONS } from './me';
 import { PHOTO_OPERATIONS } from './photos';
 import { REPORT_OPERATIONS } from './reports';
 import { REVIEW_OPERATIONS } from './review';
+import { UPLOAD_OPERATIONS } from './uploads';
 
 /** Every route. This table registers them, enforces their access and feeds OpenAPI. */
 export const OPERATIONS: Operation[] = [
@@ -14,6 +15,7 @@ export const OPERATIONS: Operation[] = [
   ...ME_OPERATIONS,
   ...REPORT_OPERATIONS,
   ...PHOTO_OPERATIONS,
+  ...UPLOAD_OPERATIONS,
   ...REVIEW_OPERATIONS,
   ...EXPORT_OPERATIONS,
   ...CONTENT_OPERATIONS,

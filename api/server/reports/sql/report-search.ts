@@ -74,12 +74,15 @@ function buildCursorCondition({ receivedAt, seq, rank = 0 }: SortKey, order: Pag
 function selectPageIds(request: PageRequest): RawBuilder<string> {
   const { from, to, refCode, group, speciesId, needsResponse, ownerId, after, order, limit } =
     request;
+  // An owner's filter must not reveal the findings.
+  const groupColumn = sql.ref(ownerId ? 'reports.group' : 'effectiveGroup');
+  const speciesColumn = sql.ref(ownerId ? 'speciesId' : 'effectiveSpeciesId');
   const conditions = [
     sql`reports.state = part.state and reports.status = part.status`,
-    (group || speciesId) && sql`effective_group = part."group"`,
+    (group || speciesId) && sql`${groupColumn} = part."group"`,
     (needsResponse !== undefined || order === 'urgency') &&
       sql`needs_response = part."needsResponse"`,
-    speciesId && sql`effective_species_id = ${speciesId}`,
+    speciesId && sql`${speciesColumn} = ${speciesId}`,
     from && sql`observed_at >= ${from} and received_at >= ${estimateArrival(from, 'min')}`,
     to && sql`observed_at <= ${to} and received_at <= ${estimateArrival(to, 'max')}`,
     refCode && sql`ref_code = ${refCode}`,

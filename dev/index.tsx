@@ -6,8 +6,11 @@ import { registerRootComponent } from 'expo';
 import { addFonts } from './app/add-fonts';
 import { addPositionControl } from './app/add-position-control';
 import { browserServices } from './app/browser-services';
+import { seedSignIn } from './app/seed-sign-in';
 
 addFonts();
 addPositionControl(browserServices.locator);
 
-registerRootComponent(() => <Tidecall device={browserServices} />);
+void seedSignIn(browserServices).then(() =>
+  registerRootComponent(() => <Tidecall device={browserServices} />),
+);

@@ -27,6 +27,12 @@ export async function signIn(page: Page, { authId, password }) {
   await expect(passwordBox).toBeHidden();
 }
 
+/** Read by dev/app/seed-sign-in.ts before the first screen. */
+function createSignInSeed(origin: string, { authId, password }) {
+  const seed = { name: 'seeded-credentials', value: JSON.stringify({ login: authId, password }) };
+  return { cookies: [], origins: [{ origin, localStorage: [seed] }] };
+}
+
 /** A fresh install of the app in Chromium. Location and camera are allowed unless `permissions` says otherwise. */
 export async function openPhone(browser: Browser, apiUrl: string, options: PhoneOptions = {}) {
   const { position = OFF_TAI_O, signedInAs, path: firstPath, ...contextOptions } = options;
@@ -39,16 +45,13 @@ export async function openPhone(browser: Browser, apiUrl: string, options: Phone
     timezoneId: 'Asia/Hong_Kong',
     permissions: ['geolocation', 'camera'],
     geolocation: asFix(position),
+    storageState: signedInAs && createSignInSeed(site.url, signedInAs),
     ...contextOptions,
   });
   const page = await context.newPage();
   const crashes: string[] = [];
   page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
 
-  if (signedInAs) {
-    await page.goto('/sign-in');
-    await signIn(page, signedInAs);
-  }
   // A phone holds the app's own files, so they load with no network too.
   await context.route(new RegExp(`^${site.url}/(?!api/)`), (route) => {
     const file = path.join(folder, decodeURIComponent(new URL(route.request().url()).pathname));
@@ -56,7 +59,8 @@ export async function openPhone(browser: Browser, apiUrl: string, options: Phone
       path: path.extname(file) && existsSync(file) ? file : path.join(folder, 'index.html'),
     });
   });
-  if (firstPath || !signedInAs) await page.goto(firstPath ?? '/');
+  await page.goto(firstPath ?? '/');
+  if (signedInAs) await page.getByRole('heading').first().waitFor();
 
   return {
     page,

@@ -14,7 +14,7 @@ const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
 const CHANGED_FIELDS: ReportFields = {
   status: 'entangled',
   group: 'turtle',
-  speciesId: 'green-turtle',
+  speciesId: 'chelonia-mydas',
   speciesHint: 'unlisted',
   gear: 'hook',
   count: 2,

@@ -24,7 +24,7 @@ describeContract('review', (api) => {
       const report = await createReport();
       const findings = {
         outcome: 'died',
-        speciesId: 'green-turtle',
+        speciesId: 'chelonia-mydas',
         count: 2,
         condition: 'fresh',
         humanInteraction: 'fishing_gear',
@@ -53,7 +53,7 @@ describeContract('review', (api) => {
 
     test('a reporter sees none of them while the report is open', async () => {
       const report = await createReport();
-      await api.reviewer.setFindings(report, { outcome: 'died', speciesId: 'green-turtle' });
+      await api.reviewer.setFindings(report, { outcome: 'died', speciesId: 'chelonia-mydas' });
       expect(await api.reporter.read(report)).toEqual({ ...report, updatedAt: expect.any(String) });
     });
 
@@ -61,11 +61,11 @@ describeContract('review', (api) => {
       const report = await createReport();
       await closeReport(report, {
         outcome: 'released',
-        speciesId: 'green-turtle',
+        speciesId: 'chelonia-mydas',
         caseNumber: 'CM27-01',
       });
       const closed = await api.reporter.read(report);
-      expect(closed).toMatchObject({ outcome: 'released', confirmedSpeciesId: 'green-turtle' });
+      expect(closed).toMatchObject({ outcome: 'released', confirmedSpeciesId: 'chelonia-mydas' });
       expect(JSON.stringify(closed)).not.toContain('CM27-01');
     });
 

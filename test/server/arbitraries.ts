@@ -43,6 +43,7 @@ export function buildArbitrary(schema: any): Arbitrary<unknown> {
         Object.fromEntries(
           Object.keys(properties).map((key) => [key, buildArbitrary(properties[key])]),
         ),
+        { requiredKeys: schema.required ?? [] },
       );
     case 'array':
       return fc.array(buildArbitrary(schema.items), { maxLength: schema.maxItems });

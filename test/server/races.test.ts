@@ -95,6 +95,7 @@ async function createReportWithPreview() {
     'an acknowledgement': () => reviewer.move(report, 'queued', 'acknowledged'),
     'a new report': () => owner.submit(incidentBody({ notes: owner.id })),
     'an edit': () => owner.submit({ ...report, revision: 2, notes: owner.id }),
+    'an update': () => owner.sendUpdate(report, { photos: [listedPhoto()] }),
     'an upload': () => owner.upload(report, report.photos[0]),
   };
   return { owner, report, calls };
@@ -128,6 +129,8 @@ test.each([
   ['a new report', 'DELETE /me', [201, 204]],
   ['an edit', 'DELETE /me', [200, 204]],
   ['an upload', 'DELETE /me', [200, 204]],
+  ['an update', 'DELETE /me', [201, 204]],
+  ['DELETE /me', 'an update', [204, 401]],
   ['DELETE /me', 'a new report', [204, 401]],
   ['DELETE /me', 'an edit', [204, 401]],
   ['DELETE /me', 'an upload', [204, 401]],
@@ -139,4 +142,31 @@ test.each([
     owner.id,
   ]);
   expect([remainingRows, await listReportFiles(report)]).toEqual([[], []]);
+});
+
+test('a message just behind DELETE /me is refused, so no text outlives the account', async () => {
+  const { report, calls } = await createReportWithPreview();
+  await calls['an acknowledgement']();
+  const sendMessage = () => reviewer.sendText(report, 'message', 'Thank you, Mei Chan');
+  expect(await runOverlapping('report_photos', calls['DELETE /me'], sendMessage)).toEqual([
+    204, 410,
+  ]);
+});
+
+test('concurrent links and findings leave one level of links, and shared findings', async () => {
+  const reports = (await runConcurrently(6, () => mei.submit(sightingBody()))).map(
+    ({ body }) => body,
+  );
+  const responses = await Promise.all(
+    reports.flatMap((report, index) => [
+      reviewer.setLead(report, reports[(index + 1) % reports.length]),
+      reviewer.setFindings(report, { count: index + 1 }),
+    ]),
+  );
+  const stored = await Promise.all(reports.map(reviewer.read));
+  const lead = stored.find(({ leadId }) => leadId === null);
+  expect(getStatuses(responses).sort()).toEqual([...Array(11).fill(200), 422]);
+  expect(stored.filter((report) => report !== lead)).toMatchObject(
+    Array(5).fill({ leadId: lead.id, findings: lead.findings }),
+  );
 });

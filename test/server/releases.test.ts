@@ -1,8 +1,10 @@
 import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { migrate } from '@tidecall/api/server/db/migrate';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { clientOf } from '../contract/client';
 import { sightingBody } from '../support/samples';
+import { createTestDatabase, type TestDatabase } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
 import { createTestSite } from '../support/test-site';
 
@@ -34,7 +36,43 @@ test.each(await readdir(RELEASES_DIRECTORY))(
     await kit.upload(queued, queued.photos[0]);
     expect((await kit.read(queued)).state).toBe('submitted');
     expect((await kit.submit(sightingBody({ id: deletedId }))).status).toBe(410);
+    expect((await kit.get(`/reports/${deletedId}`)).status).toBe(410);
     expect((await kit.submit(sightingBody())).status).toBe(201);
     await site.mail.waitFor(({ subject }) => subject.includes(unsentAlert));
   },
 );
+
+describe('migrating the rows of 1.0.0', () => {
+  let database: TestDatabase;
+  beforeAll(async () => {
+    database = await createTestDatabase({ isMigrated: false });
+    await database.query(
+      `${await readFile(join(RELEASES_DIRECTORY, '1.0.0/dump.sql'))}; reset all`,
+    );
+    await database.query(`
+      update reports set species_id = 'physeter-macrocephalus' where status = 'sighting';
+      update reports set status = 'sighting' where status = 'entangled';
+      update state_changes set by_user_id = (select id from users where role = 'reviewer');
+    `);
+    await migrate(database.url);
+    return database.drop;
+  });
+
+  test('marks an incident and a rare sighting as needing a response', async () => {
+    const query = 'select status, species_id, needs_response from reports order by seq';
+    expect((await database.query(query)).map(Object.values)).toEqual([
+      ['sighting', 'sousa-chinensis', false],
+      ['sighting', 'physeter-macrocephalus', true],
+      ['dead', null, true],
+    ]);
+  });
+
+  test('makes the reporter the submitter of a report that was acknowledged early', async () => {
+    const query =
+      'select distinct "to", role from state_changes join users on users.id = by_user_id order by 1';
+    expect(await database.query(query)).toEqual([
+      { to: 'acknowledged', role: 'reviewer' },
+      { to: 'submitted', role: 'reporter' },
+    ]);
+  });
+});

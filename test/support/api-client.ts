@@ -17,7 +17,7 @@ export function apiClient(url: string, accessToken?: string) {
       body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
-    const isJson = response.headers.get('content-type')?.includes('json');
+    const isJson = bytes.length > 0 && response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,

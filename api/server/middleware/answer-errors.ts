@@ -28,9 +28,9 @@ async function hearOut(request: Request): Promise<void> {
 export function answerErrors(logger: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
   return async (error: unknown, request, response, _next) => {
-    const { code, message, details } = asApiError(error);
+    const { code, message, details, cause = error } = asApiError(error);
     const status = ERROR_STATUS[code];
-    if (status >= ERROR_STATUS.server_error) logger.error({ err: error }, 'A request failed');
+    if (status >= ERROR_STATUS.server_error) logger.error({ err: cause }, 'A request failed');
     if (response.headersSent) {
       response.destroy();
       return;

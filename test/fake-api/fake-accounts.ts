@@ -162,6 +162,10 @@ export function createFakeAccounts(
     grantReviewer(userId: string) {
       accounts.get(userId)!.profile.role = 'reviewer';
     },
+
+    revokeReviewer(userId: string) {
+      accounts.get(userId)!.profile.role = 'reporter';
+    },
   };
 
   return {

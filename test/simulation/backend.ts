@@ -1,6 +1,6 @@
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import type { AxiosResponse } from 'axios';
-import { createWorld } from '../outbox/world';
+import { createWorld } from '../queue/world';
 import type { ManualClock } from '../support/manual-clock';
 import { modelAdapter, type HttpRequest } from '../support/model-adapter';
 

@@ -29,7 +29,11 @@ export function mortalDevice(device: EngineDevice, clock: ManualClock, dice: Dic
     tokens: allMortal(device.tokens),
     files: allMortal(device.files),
     httpAdapter: mortal(device.httpAdapter as () => Promise<unknown>),
-    clock: { now: clock.now, after: (ms, task) => clock.after(ms, () => isDead() || task()) },
+    clock: {
+      now: clock.now,
+      getUptime: clock.getUptime,
+      after: (ms, task) => clock.after(ms, () => isDead() || task()),
+    },
   };
   return {
     device: launch,

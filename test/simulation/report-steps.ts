@@ -85,7 +85,7 @@ export async function deleteReport(voyage: Voyage) {
 }
 
 export async function adoptReports({ ask, attempt, senderId, wishes }: Voyage) {
-  const ids = (await ask(({ reports }) => reports.awaitingOwner())).map(({ id }) => id);
+  const ids = (await ask(({ reports }) => reports.listAwaitingOwner())).map(({ id }) => id);
   const adopterId = senderId();
   await attempt(({ reports }) => reports.adopt(ids));
   for (const id of ids) {

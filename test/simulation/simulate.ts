@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { arrives, hangs, isLost } from '../link/scripted-link';
-import { registrationOf } from '../outbox/world';
+import { registrationOf } from '../queue/world';
 import type { Backend } from './backend';
 import { checkAccount, checkAtSea, checkFiles, checkServer } from './checks';
 import { adoptReports, beginReport, deleteReport, editReport } from './report-steps';
@@ -61,8 +61,8 @@ async function comeAshore(voyage: Voyage) {
   // Nothing tells the phone that the link is back.
   link.heal();
   await clock.advance(HOUR_MS / 4);
-  const { unsent, needSignIn, photosLeft, deletions } = await ask(async ({ outbox }) =>
-    outbox.getState(),
+  const { unsent, needSignIn, photosLeft, deletions } = await ask(async ({ queue }) =>
+    queue.getState(),
   );
   const left = unsent - needSignIn + photosLeft + deletions;
   assert.ok(left === 0 || !voyage.senderId(), 'stuck: the queue did not drain by itself');
@@ -73,7 +73,7 @@ async function comeAshore(voyage: Voyage) {
     await clock.advance(MINUTE_MS);
     await ask(({ reports }) => reports.refresh('all'));
     // A refresh can reveal an earlier revision that arrived after a refusal, and start its uploads.
-    const { refused: refusedCount } = await ask(async ({ outbox }) => outbox.getState());
+    const { refused: refusedCount } = await ask(async ({ queue }) => queue.getState());
     if (refusedCount > 0) await clock.advance(MINUTE_MS);
     await checkAtSea(voyage);
     await checkAccount(voyage);

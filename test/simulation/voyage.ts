@@ -50,7 +50,7 @@ export async function beginVoyage(seed: number, backend: Backend, sabotage?: Sab
     life = next;
     launches += 1;
     engine = (await attempt(() => openEngine(next.device)))!.value;
-    engine.outbox.start();
+    engine.queue.start();
   }
 
   await relaunch();

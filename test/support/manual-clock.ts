@@ -23,6 +23,7 @@ export function manualClock(start = Date.UTC(2027, 0, 7, 5)) {
 
   return {
     now: () => now,
+    getUptime: () => now - start,
     after,
     sleep: (ms: number) => new Promise<void>((resolve) => after(ms, resolve)),
     /** Holds the clock still while real I/O is under way. */

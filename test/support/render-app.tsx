@@ -6,7 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { createFakeDevice } from './fake-device';
 
 const engines: Awaited<ReturnType<typeof openEngine>>[] = [];
-afterEach(() => Promise.all(engines.splice(0).map((engine) => engine.outbox.stop())));
+afterEach(() => Promise.all(engines.splice(0).map((engine) => engine.queue.stop())));
 
 /** The real routes and engine, on real SQLite, under a phone's preset. */
 export async function renderApp(path = '/', device = createFakeDevice()) {

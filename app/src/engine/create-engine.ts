@@ -6,17 +6,19 @@ import { prepareDatabase, type Database } from '../services/database/database';
 import { loadPreferences, type Preferences } from '../services/database/preferences';
 import type { EngineDevice } from '../services/device-services';
 import type { PhotoFiles } from '../services/files/photo-files';
-import { createAccountDebts } from './auth/account-debts';
-import { loadAccountState } from './auth/account-state';
-import { authoriseCurrent } from './auth/authorise-current';
-import { createKeyring } from './auth/keyring';
+import { createCurrentUserAuthoriser, loadAccountState } from './auth/account-state';
+import { createCredentialStore } from './auth/credential-store';
+import { createPendingRevocations } from './auth/pending-revocations';
 import { createSession, type Session } from './auth/session';
-import { createOutbox, type Outbox } from './queue/outbox';
-import { EMPTY_SUMMARY } from './queue/outbox-summary';
+import { createQueue, type Queue } from './queue/queue';
+import { EMPTY_SUMMARY } from './queue/queue-summary';
 import { createFileSweeper } from './reports/file-sweeper';
+import { createReportOwnership } from './reports/report-ownership';
 import { createReportStore } from './reports/report-store';
-import { wipeOwned, wipeOwnerless } from './reports/report-wipe';
+import { reindexReports } from './reports/report-table';
 import { createReports, type Reports } from './reports/reports';
+import { createServerClock } from './server-clock';
+import { createPhotoUploader } from './uploads/photo-uploader';
 
 /** All that the app does without a screen. Nothing in it imports React or React Native. */
 export interface Engine {
@@ -27,59 +29,68 @@ export interface Engine {
   api: TidecallApi;
   session: Session;
   reports: Reports;
-  outbox: Outbox;
+  queue: Queue;
 }
 
 const engines = new WeakMap<EngineDevice, Promise<Engine>>();
 
 /**
- * Waits for the database alone, and sends nothing until the outbox is started. One device has one
+ * Waits only for the database, and sends nothing until the queue is started. One device has one
  * engine, since the screens and the background task may be running in the same process.
  */
 export function openEngine(device: EngineDevice): Promise<Engine> {
-  const engine = engines.get(device) ?? assemble(device);
+  const engine = engines.get(device) ?? createEngine(device);
   engines.set(device, engine);
   engine.catch(() => engines.delete(device));
   return engine;
 }
 
-async function assemble(device: EngineDevice): Promise<Engine> {
+async function createEngine(device: EngineDevice): Promise<Engine> {
   const { clock, network, random } = device;
   // The database opens on another thread, so the HTTP client's modules load in the meantime.
   const pendingConnection = device.openDatabase();
   const transport = createTransport(device);
-  const database = await prepareDatabase(await pendingConnection);
+  const database = await prepareDatabase(await pendingConnection, reindexReports);
   const preferences = await loadPreferences(database);
+  const serverClock = createServerClock(device, transport, preferences);
 
   const summary = createStore(() => EMPTY_SUMMARY);
   const sweeper = createFileSweeper(database, device.files);
+  const { files } = sweeper;
   const store = createReportStore({
+    clock,
     database,
+    random,
+    serverClock,
     sweeper,
-    onStorage(storageFull) {
+    onStorageFull(storageFull) {
       if (storageFull !== summary.getState().storageFull) summary.setState({ storageFull });
     },
   });
-  const storage = { database, preferences, store, sweeper, files: sweeper.files };
+  const ownership = createReportOwnership(database, store, sweeper);
 
   const account = loadAccountState(preferences);
-  const keyring = createKeyring(device.tokens, createOpenRoutes(transport), clock);
-  const api = createHttpApi(transport, authoriseCurrent(account, keyring));
-  const debts = createAccountDebts({
+  const credentials = createCredentialStore(device.tokens, createOpenRoutes(transport), clock);
+  const api = createHttpApi(transport, createCurrentUserAuthoriser(account, credentials));
+  const revocations = createPendingRevocations({
     account,
-    keyring,
-    apiAs: (keyId) => createHttpApi(transport, keyring.authoriser(keyId)),
-    wipe: (userId) => wipeOwned(storage, userId),
+    credentials,
+    createApi: (id) => createHttpApi(transport, credentials.createAuthoriser(id)),
+    wipeReports: ownership.wipeOwned,
   });
-  const parts = { ...storage, account, api, clock, debts, keyring, network, random, summary };
 
-  return {
-    database,
-    preferences,
-    files: sweeper.files,
-    api,
-    session: createSession({ ...parts, wipeOwnerless: (userId) => wipeOwnerless(storage, userId) }),
-    reports: createReports(parts),
-    outbox: createOutbox(parts),
-  };
+  const shared = { account, api, clock, database, preferences, random, serverClock, store };
+  const session = createSession({ ...shared, credentials, ownership, revocations });
+  const reports = createReports(shared);
+  const uploader = createPhotoUploader({ api, clock, files });
+  const queue = createQueue({
+    ...shared,
+    network,
+    reports,
+    revocations,
+    summary,
+    sweeper,
+    uploader,
+  });
+  return { database, preferences, files, api, session, reports, queue };
 }

@@ -2,10 +2,10 @@ import { Mutex } from 'async-mutex';
 
 /** Runs `task` one at a time. All the calls made during one run share the next. */
 export function coalesce(task: () => Promise<void>): () => Promise<void> {
-  const turn = new Mutex();
+  const mutex = new Mutex();
   let next: Promise<void> | undefined;
   return () =>
-    (next ??= turn.runExclusive(() => {
+    (next ??= mutex.runExclusive(() => {
       next = undefined;
       return task();
     }));

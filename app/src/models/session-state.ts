@@ -7,6 +7,8 @@ export interface SessionState {
    * in view, but nothing is sent until someone signs in.
    */
   expired: boolean;
+  /** The session expired because the account was deleted elsewhere. */
+  accountDeleted: boolean;
 }
 
 /** The account that requests can be sent as, if any. */

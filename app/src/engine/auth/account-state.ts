@@ -1,14 +1,23 @@
 import isEqual from 'fast-deep-equal';
-import { profileSchema, type Profile } from '@tidecall/core/accounts/schemas';
+import { profileSchema } from '@tidecall/core/accounts/schemas';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SessionState } from '../../models/session-state';
+import { ApiError, failedWith } from '../../services/api/api-error';
+import type { Authorise } from '../../services/api/http-api';
 import type { Preferences } from '../../services/database/preferences';
+import type { CredentialStore } from './credential-store';
 
+const signInSchema = z.object({
+  credentialId: z.string(),
+  user: profileSchema,
+  expired: z.boolean(),
+  accountDeleted: z.boolean().optional(),
+});
 const accountSchema = z.object({
-  current: z.object({ keyId: z.string(), user: profileSchema, expired: z.boolean() }).nullable(),
-  /** Keys whose account is to be deleted, until the server confirms it. */
-  deletionsOwed: z.array(z.string()),
+  current: signInSchema.nullable(),
+  /** Ids of the credentials whose account is to be deleted, until the server confirms it. */
+  pendingDeletions: z.array(z.string()),
 });
 type Account = z.infer<typeof accountSchema>;
 const ACCOUNT = { key: 'account', schema: accountSchema };
@@ -21,22 +30,26 @@ export interface AccountState {
   session: StoreApi<SessionState>;
   get(): Account;
   update(change: Partial<Account>): Promise<void>;
-  /** Does nothing if someone else has signed in meanwhile. */
-  amend(keyId: string | undefined, change: { user: Profile } | { expired: true }): Promise<void>;
+  /** Does nothing unless `credentialId` is still the current one. */
+  updateCurrent(
+    credentialId: string | undefined,
+    change: Partial<z.infer<typeof signInSchema>>,
+  ): Promise<void>;
 }
 
 export function loadAccountState(preferences: Preferences): AccountState {
-  let account = preferences.get(ACCOUNT) ?? { current: null, deletionsOwed: [] };
-  const view = (): SessionState => ({
+  let account = preferences.get(ACCOUNT) ?? { current: null, pendingDeletions: [] };
+  const getSessionState = (): SessionState => ({
     user: account.current?.user ?? null,
     expired: account.current?.expired ?? false,
+    accountDeleted: account.current?.accountDeleted ?? false,
   });
-  const session = createStore(view);
+  const session = createStore(getSessionState);
 
   function update(change: Partial<Account>) {
     account = { ...account, ...change };
     const saved = preferences.set(ACCOUNT, account);
-    if (!isEqual(view(), session.getState())) session.setState(view());
+    if (!isEqual(getSessionState(), session.getState())) session.setState(getSessionState());
     return saved;
   }
 
@@ -44,9 +57,31 @@ export function loadAccountState(preferences: Preferences): AccountState {
     session,
     get: () => account,
     update,
-    async amend(keyId, change) {
+    async updateCurrent(credentialId, change) {
       const { current } = account;
-      if (current && current.keyId === keyId) await update({ current: { ...current, ...change } });
+      if (!current || current.credentialId !== credentialId) return;
+      await update({ current: { ...current, ...change } });
     },
+  };
+}
+
+/** A call belongs to whoever is signed in when it is made, even if it is retried after a switch. */
+export function createCurrentUserAuthoriser(
+  account: AccountState,
+  credentials: CredentialStore,
+): Authorise {
+  return async (request) => {
+    const { current } = account.get();
+    if (!current || current.expired) throw new ApiError('not_signed_in');
+    try {
+      return await credentials.createAuthoriser(current.credentialId)(request);
+    } catch (error) {
+      if (failedWith(error, 'not_signed_in', 'account_deleted')) {
+        const expiry = { expired: true, accountDeleted: error.code === 'account_deleted' };
+        // If this is not saved, the next launch gets the same refusal.
+        await account.updateCurrent(current.credentialId, expiry).catch(() => undefined);
+      }
+      throw error;
+    }
   };
 }

@@ -10,15 +10,16 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { SessionState } from '../../models/session-state';
 import type { TidecallApi } from '../../services/api/tidecall-api';
 import type { Random } from '../../services/random/random';
-import type { AccountDebts } from './account-debts';
+import type { ReportOwnership } from '../reports/report-ownership';
 import type { AccountState } from './account-state';
-import type { Keyring } from './keyring';
+import type { CredentialStore } from './credential-store';
+import type { PendingRevocations } from './pending-revocations';
 
 /** A zustand store, so `useStore(session)` reads it. Its calls throw `ApiError`. */
 export interface Session extends Omit<StoreApi<SessionState>, 'setState'> {
   signIn(credentials: Credentials): Promise<Profile>;
   register(registration: Registration): Promise<Profile>;
-  /** Works with no signal. Drafts and the queue are kept, out of sight, for this person. */
+  /** Works offline. Drafts and the queue are kept for this user, hidden from the next. */
   signOut(): Promise<void>;
   updateProfile(change: ProfileChange): Promise<Profile>;
   refreshProfile(): Promise<Profile>;
@@ -26,54 +27,63 @@ export interface Session extends Omit<StoreApi<SessionState>, 'setState'> {
   /** Signs in too. */
   resetPassword(reset: PasswordReset): Promise<Profile>;
   /**
-   * Throws, with nothing changed, when the server can't be reached to begin with. Otherwise the
-   * phone is wiped; `unconfirmed` means that the request is repeated until the server answers.
+   * Throws, with nothing changed, if the server is unreachable. Otherwise the phone is wiped, and
+   * `unconfirmed` means that the request is retried until the server responds.
    */
   deleteAccount(): Promise<'deleted' | 'unconfirmed'>;
+  /** Removes the user's data from this phone and signs out. Does nothing unless `accountDeleted`. */
+  wipeDeletedAccount(): Promise<void>;
+  /** The bearer token for requests that the system sends later. Null if nobody can send. */
+  getBackgroundToken(): Promise<string | null>;
 }
 
-interface Parts {
+interface Dependencies {
   account: AccountState;
-  keyring: Keyring;
-  debts: AccountDebts;
   api: TidecallApi;
+  credentials: CredentialStore;
+  ownership: ReportOwnership;
   random: Random;
-  wipeOwnerless: (userId: string) => Promise<void>;
+  revocations: PendingRevocations;
 }
 
-export function createSession({
-  account,
-  keyring,
-  debts,
-  api,
-  random,
-  wipeOwnerless,
-}: Parts): Session {
+const getLogin = ({ email, phone }: Profile) => email ?? phone;
+
+export function createSession(dependencies: Dependencies): Session {
+  const { account, api, credentials, ownership, random, revocations } = dependencies;
   const { getState, getInitialState, subscribe } = account.session;
 
-  async function begin(signIn: () => Promise<SignIn>): Promise<Profile> {
-    // Otherwise registering afresh could sign in to the very account that is being deleted.
-    if (account.get().deletionsOwed.length > 0) await debts.settle();
-    const answer = await signIn();
-    const keyId = random.uuid();
-    await debts.sparing(keyId, async () => {
-      await keyring.add(keyId, answer);
-      const others = (await keyring.list()).filter(({ userId }) => userId !== answer.user.id);
-      await account.update({
-        current: { keyId, user: answer.user, expired: false },
-        // Someone who is back inside their account must not have it vanish under them.
-        deletionsOwed: account
-          .get()
-          .deletionsOwed.filter((key) => others.some(({ id }) => id === key)),
-      });
-    });
-    return answer.user;
+  /** A restore can lose an account. Its reports then follow the login to the new account. */
+  async function transferOrphanedReports(user: Profile) {
+    const { accountDeleted, expired, user: previous } = getState();
+    if (!previous || !expired || accountDeleted || previous.id === user.id) return;
+    if (getLogin(previous) === getLogin(user)) await ownership.transfer(previous.id, user.id);
   }
 
-  async function keepProfile(request: Promise<Profile>): Promise<Profile> {
-    const keyId = account.get().current?.keyId;
+  async function startSession(requestSignIn: () => Promise<SignIn>): Promise<Profile> {
+    // Otherwise registering again could sign in to the account that is being deleted.
+    if (account.get().pendingDeletions.length > 0) await revocations.flush();
+    const signIn = await requestSignIn();
+    const { user } = signIn;
+    await transferOrphanedReports(user);
+    const credentialId = random.uuid();
+    await revocations.excludeDuring(credentialId, async () => {
+      await credentials.add(credentialId, signIn);
+      const others = (await credentials.list()).filter(({ userId }) => userId !== user.id);
+      await account.update({
+        current: { credentialId, user, expired: false },
+        // Signing in again cancels an unconfirmed deletion of the same account.
+        pendingDeletions: account
+          .get()
+          .pendingDeletions.filter((id) => others.some((other) => other.id === id)),
+      });
+    });
+    return user;
+  }
+
+  async function storeProfile(request: Promise<Profile>): Promise<Profile> {
+    const credentialId = account.get().current?.credentialId;
     const user = await request;
-    await account.amend(keyId, { user });
+    await account.updateCurrent(credentialId, { user });
     return user;
   }
 
@@ -81,24 +91,39 @@ export function createSession({
     getState,
     getInitialState,
     subscribe,
-    signIn: (credentials) => begin(() => api.login(credentials)),
-    register: (registration) => begin(() => api.register(registration)),
-    resetPassword: (reset) => begin(() => api.resetPassword(reset)),
+    signIn: (login) => startSession(() => api.login(login)),
+    register: (registration) => startSession(() => api.register(registration)),
+    resetPassword: (reset) => startSession(() => api.resetPassword(reset)),
     requestPasswordReset: (login) => api.requestPasswordReset(login),
     signOut: () => account.update({ current: null }),
-    updateProfile: (change) => keepProfile(api.updateProfile(change)),
-    refreshProfile: () => keepProfile(api.getProfile()),
+    updateProfile: (change) => storeProfile(api.updateProfile(change)),
+    refreshProfile: () => storeProfile(api.getProfile()),
+
     async deleteAccount() {
-      const keyId = account.get().current?.keyId ?? '';
-      // Proves that link and sign-in work, so that a later 401 can be read as "already deleted".
+      const credentialId = account.get().current?.credentialId ?? '';
+      // Proves that link and session work, so that a later 401 can be read as "already deleted".
       const user = await api.getProfile();
-      await wipeOwnerless(user.id);
+      await ownership.wipeOwnerless(user.id);
       await account.update({
         current: null,
-        deletionsOwed: [...account.get().deletionsOwed, keyId],
+        pendingDeletions: [...account.get().pendingDeletions, credentialId],
       });
-      await debts.settle();
-      return account.get().deletionsOwed.includes(keyId) ? 'unconfirmed' : 'deleted';
+      await revocations.flush();
+      return account.get().pendingDeletions.includes(credentialId) ? 'unconfirmed' : 'deleted';
+    },
+
+    async wipeDeletedAccount() {
+      const { accountDeleted, user } = getState();
+      if (!user || !accountDeleted) return;
+      await ownership.wipeOwned(user.id);
+      await account.update({ current: null });
+    },
+
+    async getBackgroundToken() {
+      const { current } = account.get();
+      if (!current || current.expired) return null;
+      const credential = (await credentials.list()).find(({ id }) => id === current.credentialId);
+      return credential?.backgroundToken ?? credential?.accessToken ?? null;
     },
   };
 }

@@ -2,133 +2,149 @@ import { MAX_PHOTOS } from '@tidecall/core/reports/limits';
 import { PHOTO_KINDS } from '@tidecall/core/reports/vocabulary';
 import { HOUR_MS } from '@tidecall/core/time';
 import { coalesce } from '../../lib/coalesce';
-import type { Job } from '../../models/report/job';
-import { STORAGE_RETRY_MS, launch, type Flight, type FlightParts } from './flight';
-import { dueJobs, nextRetry, survivingJobIds } from './job-table';
-import type { Transfer } from './outbox-summary';
-import { isUpload, mayStart } from './right-of-way';
+import { isUpload } from '../../models/report/job';
+import {
+  UNSTORED_RETRY_DELAY_MS,
+  classifyError,
+  startAttempt,
+  type AttemptDependencies,
+  type JobAttempt,
+} from './job-attempt';
+import { selectDueJobs, selectExistingJobIds, selectNextRetry, type StoredJob } from './job-table';
+import type { Transfer } from './queue-summary';
+import { canStartJob } from './scheduling';
 
-const MOST_JOBS_PER_REPORT = 1 + MAX_PHOTOS * PHOTO_KINDS.length;
-const tryKey = ({ id, failures }: Job) => `${id} ${failures}`;
+/** How many due jobs to read for each running attempt, to see past those that it blocks. */
+const LOOKAHEAD_PER_ATTEMPT = 1 + MAX_PHOTOS * PHOTO_KINDS.length;
 
-/** Starts each job when it is due and has the right of way. */
+/** Starts each job when it is due and `canStartJob` allows it. */
 export interface Dispatcher {
-  /** Whose jobs to send, or null for nobody's. A change cancels whatever is in flight. */
-  sendAs(ownerId: string | null): void;
-  /** Looks at the jobs again. Never rejects. */
+  /** Whose jobs to send, or null for nobody's. A change cancels every attempt. */
+  setSender(ownerId: string | null): void;
+  /** Reads the jobs again. Never rejects. */
   dispatch(): Promise<void>;
-  hurryFlights(): void;
-  /** Resolves when nothing is in flight and nothing is due. */
-  idle(): Promise<void>;
+  /** Restarts the running attempts if they stall, and retries them at once if they fail. */
+  expediteAttempts(): void;
+  /** Resolves when nothing is running and nothing is due. */
+  waitUntilIdle(): Promise<void>;
+}
+
+interface DispatcherListeners {
+  onTransfersChange: (transfers: Transfer[]) => void;
+  /** The server, or its proxy, has failed a record. */
+  onServerFailure: () => void;
 }
 
 export function createDispatcher(
-  parts: FlightParts,
-  onTransfers: (transfers: Transfer[]) => void,
+  dependencies: AttemptDependencies,
+  { onServerFailure, onTransfersChange }: DispatcherListeners,
 ): Dispatcher {
-  const { clock, database } = parts;
-  const flights = new Set<Flight>();
-  const restarts = new Set<string>();
+  const { clock, database, store } = dependencies;
+  const attempts = new Set<JobAttempt>();
+  const restartedJobIds = new Set<number>();
   let senderId: string | null = null;
-  let stopTimer: (() => void) | undefined;
+  let cancelTimer: (() => void) | undefined;
   /** Counts the events that make a list of due jobs stale while it is being read. */
   let generation = 0;
 
-  function publish() {
-    onTransfers(
-      [...flights].map(({ job: { reportId, kind, subject }, share }) => ({
+  function publishTransfers() {
+    onTransfersChange(
+      [...attempts].map(({ job: { reportId, kind, subject }, progress, isStalled }) => ({
         reportId,
         kind,
         subject,
-        share,
+        progress,
+        isStalled,
       })),
     );
   }
 
-  /**
-   * A record costs little to start again, while an upload may be nearly there. Only once, or
-   * impatient taps would keep a slow record from ever arriving.
-   */
-  function restartStale() {
-    for (const { job, isHurried, isQuiet, cancel } of flights) {
-      if (!isHurried || !isQuiet || isUpload(job) || restarts.has(tryKey(job))) continue;
-      restarts.add(tryKey(job));
+  /** Only once for each failure, or repeated taps would keep a slow request from ever finishing. */
+  function restartStalledAttempts() {
+    for (const { job, isExpedited, isStalled, cancel } of attempts) {
+      if (!isExpedited || !isStalled || restartedJobIds.has(job.id)) continue;
+      restartedJobIds.add(job.id);
       cancel();
     }
   }
 
-  function start(job: Job) {
-    const flight = launch(job, parts, ({ isQuiet }) => (isQuiet ? void dispatch() : publish()));
-    flights.add(flight);
-    publish();
-    void flight.landed.then(() => {
+  function startJob(job: StoredJob) {
+    const attempt = startAttempt(job, dependencies, ({ isStalled }) => {
+      publishTransfers();
+      // Other jobs can now start, and screens read that a record may have arrived.
+      if (isStalled) store.notifyListeners([job.reportId]);
+    });
+    attempts.add(attempt);
+    publishTransfers();
+    void attempt.settled.then((retryReason) => {
       generation += 1;
-      flights.delete(flight);
-      publish();
+      attempts.delete(attempt);
+      if (retryReason) restartedJobIds.delete(job.id);
+      if (retryReason === 'server' && !isUpload(job)) onServerFailure();
+      publishTransfers();
       return dispatch();
     });
   }
 
-  /** An edit or a deletion has made these pointless, and they are using the link. */
-  async function cancelObsolete() {
-    const checked = [...flights];
-    const surviving = await survivingJobIds(
-      database,
-      checked.map(({ job }) => job.id),
-    );
-    checked.filter(({ job }) => !surviving.includes(job.id)).forEach((flight) => flight.cancel());
+  /** An edit or a deletion has removed these jobs, and their attempts are using the link. */
+  async function cancelObsoleteAttempts() {
+    const checkedAttempts = [...attempts];
+    const jobIds = checkedAttempts.map(({ job }) => job.id);
+    const existingIds = await selectExistingJobIds(database, jobIds);
+    for (const { job, cancel } of checkedAttempts) if (!existingIds.includes(job.id)) cancel();
   }
 
-  async function startDue(now: number) {
+  async function startDueJobs(now: number) {
     while (senderId) {
-      const readAt = generation;
-      // Enough to see past every job of the reports in flight, however long the queue is.
-      const due = await dueJobs(database, senderId, now, flights.size * MOST_JOBS_PER_REPORT + 1);
-      if (readAt !== generation) continue;
-      const next = due.find((job) => mayStart(job, [...flights]));
-      if (!next) return;
-      start(next);
+      const readGeneration = generation;
+      const limit = attempts.size * LOOKAHEAD_PER_ATTEMPT + 1;
+      const dueJobs = await selectDueJobs(database, senderId, now, limit);
+      if (readGeneration !== generation) continue;
+      const nextJob = dueJobs.find((job) => canStartJob(job, [...attempts]));
+      if (!nextJob) return;
+      startJob(nextJob);
     }
   }
 
-  function dispatchIn(delayMs: number | null) {
-    stopTimer?.();
+  function scheduleDispatch(delayMs: number | null) {
+    cancelTimer?.();
     if (!senderId || delayMs === null) return;
-    // A clock put back by weeks would overflow the timer, which then fires at once.
-    stopTimer = clock.after(Math.min(delayMs, HOUR_MS), () => void dispatch());
+    // A clock set back by weeks would overflow the timer, which then fires at once.
+    cancelTimer = clock.after(Math.min(delayMs, HOUR_MS), () => void dispatch());
   }
 
   const dispatch = coalesce(async () => {
     if (!senderId) return;
     try {
       const now = clock.now();
-      restartStale();
-      await cancelObsolete();
-      await startDue(now);
-      const retry = await nextRetry(database, senderId, now);
-      dispatchIn(retry && retry.dueAt - clock.now());
-    } catch {
-      dispatchIn(STORAGE_RETRY_MS);
+      restartStalledAttempts();
+      await cancelObsoleteAttempts();
+      await startDueJobs(now);
+      const retry = await selectNextRetry(database, senderId, now);
+      scheduleDispatch(retry && retry.dueAt - clock.now());
+    } catch (error) {
+      classifyError(error, 'dispatch');
+      scheduleDispatch(UNSTORED_RETRY_DELAY_MS);
     }
   });
 
   return {
     dispatch,
-    sendAs(ownerId) {
+    setSender(ownerId) {
       if (ownerId === senderId) return;
       senderId = ownerId;
       generation += 1;
-      stopTimer?.();
-      flights.forEach((flight) => flight.cancel());
+      cancelTimer?.();
+      attempts.forEach((attempt) => attempt.cancel());
     },
-    hurryFlights: () => flights.forEach((flight) => (flight.isHurried = true)),
-    async idle() {
-      let settledAt;
+    expediteAttempts: () => attempts.forEach((attempt) => (attempt.isExpedited = true)),
+    async waitUntilIdle() {
+      let idleGeneration;
       do {
-        await Promise.all([...flights].map(({ landed }) => landed));
-        settledAt = generation;
+        await Promise.all([...attempts].map(({ settled }) => settled));
+        idleGeneration = generation;
         await dispatch();
-      } while (flights.size > 0 || settledAt !== generation);
+      } while (attempts.size > 0 || idleGeneration !== generation);
     },
   };
 }

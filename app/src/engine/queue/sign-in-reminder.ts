@@ -3,31 +3,31 @@ import { getSenderId } from '../../models/session-state';
 import type { Database } from '../../services/database/database';
 import type { Preferences } from '../../services/database/preferences';
 import type { AccountState } from '../auth/account-state';
-import { VISIBLE, selectIds } from '../reports/report-table';
+import { selectVisibleReports } from '../reports/report-table';
 
-const REMINDED_OF = { key: 'outbox.remindedOf', schema: z.array(z.string()) };
+const REMINDED_REPORT_IDS = { key: 'queue.remindedReportIds', schema: z.array(z.string()) };
 
-/** Tells the person that there is signal, and that a report is waiting for them to sign in. */
+/** Tells the user that there is signal, and that a report is waiting for them to sign in. */
 export type SignInReminder = () => Promise<void> | void;
 
-interface Parts {
+interface Dependencies {
   account: AccountState;
   database: Database;
   preferences: Preferences;
 }
 
-/** Reminds once for each report, however often the signal comes and goes. */
+/** Reminds once for each report, however often the signal returns. */
 export async function remindOnce(
-  { account, database, preferences }: Parts,
+  { account, database, preferences }: Dependencies,
   remind: SignInReminder,
 ) {
   const session = account.session.getState();
   if (getSenderId(session)) return;
-  const waiting = await selectIds(database, `backlog = 'record' AND ${VISIBLE}`, [
-    session.user?.id ?? null,
-  ]);
-  const reminded = preferences.get(REMINDED_OF) ?? [];
-  if (waiting.every((id) => reminded.includes(id))) return;
+  const viewerId = session.user?.id ?? null;
+  const reports = await selectVisibleReports(database, viewerId, { filter: 'queued' });
+  const queuedIds = reports.map(({ id }) => id);
+  const remindedIds = preferences.get(REMINDED_REPORT_IDS) ?? [];
+  if (queuedIds.every((id) => remindedIds.includes(id))) return;
   await remind();
-  await preferences.set(REMINDED_OF, waiting);
+  await preferences.set(REMINDED_REPORT_IDS, queuedIds);
 }

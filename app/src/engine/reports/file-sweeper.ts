@@ -1,6 +1,6 @@
 import type { Database } from '../../services/database/database';
 import type { PhotoFiles } from '../../services/files/photo-files';
-import { referencedFileNames } from './report-table';
+import { selectReferencedFileNames } from './report-table';
 
 /** Removes photo files that no report refers to. A failure is left for the next launch's sweep. */
 export interface FileSweeper {
@@ -9,7 +9,7 @@ export interface FileSweeper {
   release(names: string[]): Promise<void>;
   /** Removes what earlier launches left: abandoned captures and photos taken off a report. */
   sweep(): Promise<void>;
-  /** Removes this launch's leavings too. Only for when no capture can be in progress. */
+  /** Also removes those kept in this launch. Call it only when no capture can be in progress. */
   purge(): Promise<void>;
 }
 
@@ -18,7 +18,7 @@ export function createFileSweeper(database: Database, files: PhotoFiles): FileSw
 
   async function removeUnreferenced(names: string[]) {
     if (names.length === 0) return;
-    const referenced = await referencedFileNames(database);
+    const referenced = await selectReferencedFileNames(database);
     for (const name of names) if (!referenced.has(name)) await files.remove(name);
   }
 

@@ -1,98 +1,106 @@
-import type { Report, ReportPage } from '@tidecall/core/reports/answer-schemas';
 import { MAX_PAGE_SIZE } from '@tidecall/core/reports/limits';
 import { z } from 'zod';
-import { reportFromServer, withServerCopy } from '../../models/report/server-changes';
-import type { StoredReport } from '../../models/report/stored-report';
+import { FULL_SIZE_RETENTION_MS } from '../../models/report/local-photos';
+import type { SyncResult } from '../../models/report/sync-result';
 import { getSenderId } from '../../models/session-state';
-import { failedWith } from '../../services/api/api-error';
 import type { TidecallApi } from '../../services/api/tidecall-api';
 import type { Database } from '../../services/database/database';
 import type { Preferences } from '../../services/database/preferences';
 import type { AccountState } from '../auth/account-state';
+import { fetchReport } from '../queue/handlers/handler';
+import type { ServerClock } from '../server-clock';
 import type { ReportStore } from './report-store';
-import { readReport, selectIds } from './report-table';
+import { readReport, selectIdsReceivedAfter, selectIdsWithPhotosStoredBy } from './report-table';
 
-const RECENT_REPORTS = 30;
-/** The key of the sign-in whose reports have all been fetched once. */
-const RESTORED_FOR = { key: 'reports.restoredFor', schema: z.string() };
+const RECENT_REPORT_COUNT = 30;
+/** The id of the credential for which every report has been fetched once. */
+const FULLY_FETCHED_FOR = { key: 'reports.fullyFetchedFor', schema: z.string() };
 
-/** Both only read from the server, do nothing when signed out, and throw `ApiError`. */
+/** These only read from the server, do nothing when signed out, and throw `ApiError`. */
 export interface ReportRefresh {
-  /** `recent` is one small page, unless this sign-in has yet to fetch everything. */
-  refresh(extent: 'recent' | 'all'): Promise<void>;
+  /**
+   * `recent` is one small page, unless this session has yet to fetch everything.
+   * `unreadableCount` is the number of listed reports that need a newer app.
+   */
+  refresh(extent: 'recent' | 'all'): Promise<{ unreadableCount: number }>;
   refreshOne(id: string): Promise<void>;
+  /** Deletes the full-size files past `FULL_SIZE_RETENTION_MS` that the server still has. */
+  releaseExpiredFiles(): Promise<void>;
 }
 
-export interface RefreshParts {
+export interface RefreshDependencies {
   account: AccountState;
   api: TidecallApi;
   database: Database;
   preferences: Preferences;
+  serverClock: ServerClock;
   store: ReportStore;
 }
 
-/** Null when the server has no such report of this person's. */
-export function fetchServerCopy(api: TidecallApi, id: string, signal?: AbortSignal) {
-  return api.getReport(id, signal).catch((error: unknown) => {
-    if (failedWith(error, 'not_found', 'report_deleted')) return null;
-    throw error;
-  });
-}
+export function createReportRefresh(dependencies: RefreshDependencies): ReportRefresh {
+  const { account, api, database, preferences, serverClock, store } = dependencies;
+  const getCurrentSenderId = () => getSenderId(account.session.getState());
 
-/** A report that the server once held was deleted elsewhere. One with a record to send asks again. */
-export function withFetched(report: StoredReport, copy: Report | null): StoredReport | undefined {
-  if (copy) return withServerCopy(report, copy);
-  return report.outgoing ? report : undefined;
-}
+  async function fetchReports(ids: string[], ownerId: string) {
+    for (const id of ids) {
+      if (getCurrentSenderId() !== ownerId) return;
+      const applyResults = store.beginRequest();
+      const result = await fetchReport(api, id);
+      if (getCurrentSenderId() === ownerId) await applyResults(new Map([[id, result]]), ownerId);
+    }
+  }
 
-export function createReportRefresh(parts: RefreshParts): ReportRefresh {
-  const { account, api, database, preferences, store } = parts;
-  const sender = () => getSenderId(account.session.getState());
-
-  function take(ownerId: string, copies: Map<string, Report | null>) {
-    return store.change([...copies.keys()], (held, id) => {
-      if (sender() !== ownerId || held?.deleted) return held;
-      const copy = copies.get(id) ?? null;
-      if (held) return held.ownerId === ownerId ? withFetched(held, copy) : held;
-      const isNew = copy?.userId === ownerId && !store.wasDeleted(id);
-      return isNew ? reportFromServer(copy, ownerId) : undefined;
-    });
+  async function fetchPage(ownerId: string, limit: number, cursor: string | undefined) {
+    const applyResults = store.beginRequest();
+    const page = await api.listReports({ mine: true, limit, cursor });
+    const results = new Map<string, SyncResult>(
+      page.items.map((copy) => [copy.id, { action: 'store_copy', copy }]),
+    );
+    if (getCurrentSenderId() === ownerId) await applyResults(results, ownerId);
+    return page;
   }
 
   return {
     async refresh(extent) {
-      const ownerId = sender();
-      const keyId = account.get().current?.keyId;
-      if (!ownerId) return;
-      const wantsAll = extent === 'all' || preferences.get(RESTORED_FOR) !== keyId;
-      const limit = wantsAll ? MAX_PAGE_SIZE : RECENT_REPORTS;
-      const receivedAfter = (instant: string) =>
-        selectIds(database, 'owner_id = ? AND received_at > ?', [ownerId, instant]);
-      // Only a report that had arrived before the listing began can be missed by it.
-      const unlisted = new Set(await receivedAfter(''));
+      const ownerId = getCurrentSenderId();
+      const credentialId = account.get().current?.credentialId;
+      if (!ownerId) return { unreadableCount: 0 };
+      const fetchesAll = extent === 'all' || preferences.get(FULLY_FETCHED_FOR) !== credentialId;
+      const limit = fetchesAll ? MAX_PAGE_SIZE : RECENT_REPORT_COUNT;
+      // Only a report that had arrived before the listing began is expected in it.
+      const unlistedIds = new Set(await selectIdsReceivedAfter(database, ownerId, ''));
 
-      let page: ReportPage | undefined;
+      let unreadableCount = 0;
+      let page;
       do {
-        if (sender() !== ownerId) return;
-        page = await api.listReports({ mine: true, limit, cursor: page?.nextCursor ?? undefined });
-        await take(ownerId, new Map(page.items.map((copy) => [copy.id, copy])));
-        page.items.forEach(({ id }) => unlisted.delete(id));
-      } while (wantsAll && page.nextCursor);
+        if (getCurrentSenderId() !== ownerId) return { unreadableCount: 0 };
+        page = await fetchPage(ownerId, limit, page?.nextCursor ?? undefined);
+        [...page.items, ...page.unreadable].forEach(({ id }) => unlistedIds.delete(id));
+        unreadableCount += page.unreadable.length;
+      } while (fetchesAll && page.nextCursor);
 
-      const covered = await receivedAfter((page.nextCursor && page.items.at(-1)?.receivedAt) ?? '');
-      await take(
-        ownerId,
-        new Map(covered.filter((id) => unlisted.has(id)).map((id) => [id, null])),
-      );
-      if (wantsAll) await preferences.set(RESTORED_FOR, keyId);
+      // A list does not say whether a missing report was deleted or lost, so each is fetched.
+      const listedSince = (page.nextCursor && page.items.at(-1)?.receivedAt) ?? '';
+      const expectedIds = await selectIdsReceivedAfter(database, ownerId, listedSince);
+      const missingIds = expectedIds.filter((id) => unlistedIds.has(id));
+      await fetchReports(missingIds, ownerId);
+      if (fetchesAll) await preferences.set(FULLY_FETCHED_FOR, credentialId);
+      return { unreadableCount };
     },
 
     async refreshOne(id) {
-      const held = await readReport(database, id);
-      const ownerId = sender();
-      // Until the record is confirmed, the outbox is the one asking.
-      if (!ownerId || (held && (held.ownerId !== ownerId || !held.server))) return;
-      await take(ownerId, new Map([[id, await fetchServerCopy(api, id)]]));
+      const report = await readReport(database, id);
+      const ownerId = getCurrentSenderId();
+      // Until the record is confirmed, the queue's own request fetches it.
+      if (!ownerId || (report && (report.ownerId !== ownerId || !report.server))) return;
+      await fetchReports([id], ownerId);
+    },
+
+    async releaseExpiredFiles() {
+      const ownerId = getCurrentSenderId();
+      if (!ownerId) return;
+      const storedBy = serverClock.getTime() - FULL_SIZE_RETENTION_MS;
+      await fetchReports(await selectIdsWithPhotosStoredBy(database, ownerId, storedBy), ownerId);
     },
   };
 }

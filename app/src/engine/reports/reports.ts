@@ -1,160 +1,214 @@
+import type { FieldProblems } from '@tidecall/core/errors';
+import { MAX_UPDATES } from '@tidecall/core/reports/limits';
 import { makeRefCode } from '@tidecall/core/reports/ref-code';
 import type { ReportForm } from '../../models/form/report-form';
+import { reportFormSchema } from '../../models/form/report-form-schema';
 import type { FormProblems } from '../../models/form/to-submission';
-import { withDeletion, withSubmitted, withoutEdits } from '../../models/report/reporter-changes';
+import { toUpdateRequest, type UpdateDraft } from '../../models/form/update-form';
+import { getCurrentRecord } from '../../models/report/current-record';
+import { mergeForms } from '../../models/report/merge';
+import { deleteReport, discardEdits, submitForm } from '../../models/report/reporter-changes';
 import {
-  newReport,
+  createReport,
   type LocalReport,
   type ReportIdentity,
   type StoredReport,
 } from '../../models/report/stored-report';
+import { addClockReadings } from '../../models/report/time-correction';
+import { discardUpdate, listAcceptedUpdates, queueUpdate } from '../../models/report/updates';
 import { getSenderId } from '../../models/session-state';
-import type { Clock } from '../../services/clock/clock';
-import type { SqlValue } from '../../services/database/database';
 import type { Random } from '../../services/random/random';
-import { createReportRefresh, type RefreshParts, type ReportRefresh } from './report-refresh';
+import {
+  createReportRefresh,
+  type RefreshDependencies,
+  type ReportRefresh,
+} from './report-refresh';
 import type { ReportListener } from './report-store';
-import { VISIBLE, selectIds, selectReports } from './report-table';
+import {
+  selectUnseenIds,
+  selectVisibleReport,
+  selectVisibleReports,
+  type ReportListQuery,
+} from './report-table';
 
 export type SubmitResult =
   { ok: true; needsSignIn: boolean } | { ok: false; problems: FormProblems };
 
+export type SendUpdateResult = { ok: true } | { ok: false; problems: FieldProblems };
+
 /**
- * The reports of whoever is signed in, and the ownerless ones made while signed out. Only the two
- * refreshes use the network. A write throws when the disk is full: see `isStorageFull`.
+ * The reports of whoever is signed in, and the ownerless ones made while signed out. Only the
+ * methods of `ReportRefresh` use the network. A write throws on a full disk: see `isStorageFull`.
  */
 export interface Reports extends ReportRefresh {
   /** Saves nothing. */
   newIdentity(): ReportIdentity;
   get(id: string): Promise<LocalReport | null>;
-  /** Newest first. `after` is the last report of the page before. */
-  list(page: {
-    limit: number;
-    after?: Pick<LocalReport, 'id' | 'createdAt'>;
-  }): Promise<LocalReport[]>;
-  /** The newest report that was never submitted, or that came back refused. */
-  latestDraft(): Promise<LocalReport | null>;
-  /** Sends nothing. On a submitted report it is an edit in progress. */
-  saveDraft(identity: ReportIdentity, form: ReportForm): Promise<void>;
-  /** Saves the form either way, and queues it if it is valid. A second tap changes nothing. */
-  submit(identity: ReportIdentity, form: ReportForm): Promise<SubmitResult>;
-  /** Puts the form back to what was last submitted. */
+  /** Newest first. */
+  list(query: ReportListQuery): Promise<LocalReport[]>;
+  /**
+   * Sends nothing. `previousForm` is the form as the caller last loaded or saved it: only the
+   * changes since are applied, so an open form does not undo what has arrived from another phone.
+   */
+  saveDraft(identity: ReportIdentity, form: ReportForm, previousForm?: ReportForm): Promise<void>;
+  /** Saves as `saveDraft` does, and queues the form if it is valid. A repeat changes nothing. */
+  submit(
+    identity: ReportIdentity,
+    form: ReportForm,
+    previousForm?: ReportForm,
+  ): Promise<SubmitResult>;
   discardEdits(id: string): Promise<void>;
-  /** Reports submitted while signed out, which the person now signed in has not been asked about. */
-  awaitingOwner(): Promise<LocalReport[]>;
-  /** Sends ownerless reports as the person signed in. */
+  saveUpdateDraft(id: string, draft: UpdateDraft | null): Promise<void>;
+  /** Queues `draft` and clears the stored one. A repeat of `draft.id` changes nothing. */
+  sendUpdate(id: string, draft: UpdateDraft): Promise<SendUpdateResult>;
+  /** Drops an update that the server refused. */
+  discardUpdate(id: string, updateId: string): Promise<void>;
+  /** Reports submitted while signed out, which the signed-in user has not declined. */
+  listAwaitingOwner(): Promise<LocalReport[]>;
+  /** Sends ownerless reports as the signed-in user. */
   adopt(ids: string[]): Promise<void>;
   decline(ids: string[]): Promise<void>;
-  /** Gone from the phone at once. The server erases or anonymises it when it hears. */
+  /** Hides the report at once. The server erases or anonymises it when the job arrives. */
   remove(id: string): Promise<void>;
-  /** How many reports a reviewer has moved on since the reporter last looked. */
+  /** How many reports have a state change or a message that the reporter has not seen. */
   countUnseen(): Promise<number>;
   markSeen(id: string): Promise<void>;
   subscribe(listener: ReportListener): () => void;
 }
 
-export function createReports(parts: RefreshParts & { clock: Clock; random: Random }): Reports {
-  const { account, database, store, clock, random } = parts;
-  const viewer = () => account.session.getState().user?.id ?? null;
-  const sender = () => getSenderId(account.session.getState());
+/** A copy as it will read back, which the caller can no longer change in place. */
+const cloneForm = (form: ReportForm) => reportFormSchema.parse(JSON.parse(JSON.stringify(form)));
+
+function hasUpdate({ pendingUpdates, server }: StoredReport, updateId: string): boolean {
+  const updates = [...(server?.entries ?? []), ...pendingUpdates.map(({ request }) => request)];
+  return updates.some(({ id }) => id === updateId);
+}
+
+export function createReports(dependencies: RefreshDependencies & { random: Random }): Reports {
+  const { account, database, random, serverClock, store } = dependencies;
+  const getViewerId = () => account.session.getState().user?.id ?? null;
+  const getCurrentSenderId = () => getSenderId(account.session.getState());
   const isVisible = ({ deleted, ownerId }: StoredReport, viewerId: string | null) =>
     !deleted && (ownerId === null || ownerId === viewerId);
 
-  const newest = (condition: string, values: SqlValue[], limit = -1) =>
-    selectReports(
-      database,
-      `${VISIBLE} AND ${condition} ORDER BY created_at DESC, id DESC LIMIT ?`,
-      [viewer(), ...values, limit],
-    );
-
-  function amendVisible(ids: string[], edit: (report: StoredReport) => StoredReport | undefined) {
-    const viewerId = viewer();
-    return store.change(ids, (held) => (held && isVisible(held, viewerId) ? edit(held) : held));
-  }
-
-  /** Makes the report if need be. Leaves alone one that is deleted or is someone else's. */
-  function write(
-    identity: ReportIdentity,
-    form: ReportForm,
-    edit: (report: StoredReport) => StoredReport,
+  /** Applies `edit` to each visible report. `initialReport` stands in for one not yet stored. */
+  function editReports(
+    ids: string[],
+    edit: (report: StoredReport, now: Date) => StoredReport,
+    initialReport?: StoredReport,
   ) {
-    const viewerId = viewer();
-    return store.change([identity.id], (held, id) => {
-      if (held ? !isVisible(held, viewerId) : store.wasDeleted(id)) return held;
-      return edit(held ?? newReport(identity, form, new Date(clock.now()).toISOString()));
+    const viewerId = getViewerId();
+    const reading = serverClock.takeReading();
+    return store.change(ids, (stored, id) => {
+      const report = stored ?? (store.wasDeleted(id) ? undefined : initialReport);
+      if (!report || !isVisible(report, viewerId)) return { action: 'none' };
+      const edited = edit(report, new Date(reading.deviceTime));
+      return { action: 'save', report: addClockReadings(stored, edited, reading) };
     });
   }
 
-  /** Typing in a draft makes it yours. A queued report takes a Submit or a yes, as it then goes. */
-  const drafted = (report: StoredReport, form: ReportForm, senderId: string | null) => ({
-    ...report,
-    form,
-    ownerId: report.ownerId ?? (report.outgoing ? null : senderId),
-  });
+  function saveForm(
+    [identity, typedForm, previousForm]: Parameters<Reports['saveDraft']>,
+    edit: (report: StoredReport, now: Date) => StoredReport,
+  ) {
+    const [edited, base] = [cloneForm(typedForm), previousForm && cloneForm(previousForm)];
+    const senderId = getCurrentSenderId();
+    const createdAt = new Date(serverClock.getTime()).toISOString();
+    return editReports(
+      [identity.id],
+      (report, now) => {
+        const form = base ? mergeForms({ base, edited, target: report.form }) : edited;
+        // Editing a draft adopts it. A queued report would then be sent, so it needs a Submit.
+        const ownerId = report.ownerId ?? (report.pending ? null : senderId);
+        return edit({ ...report, form, ownerId }, now);
+      },
+      createReport(identity, edited, createdAt),
+    );
+  }
+
+  function requireResult<Result>(result: Result | undefined, id: string): Result {
+    if (!result) throw new Error(`Report ${id} is deleted, or belongs to another account`);
+    return result;
+  }
 
   return {
-    ...createReportRefresh(parts),
+    ...createReportRefresh(dependencies),
     newIdentity: () => ({ id: random.uuid(), refCode: makeRefCode(random.bytes) }),
-    get: async (id) => (await newest('id = ?', [id]))[0] ?? null,
-    list: ({ limit, after }) =>
-      after
-        ? newest('(created_at, id) < (?, ?)', [after.createdAt, after.id], limit)
-        : newest('TRUE', [], limit),
-    latestDraft: async () =>
-      (await newest("received_at IS NULL AND backlog IS NOT 'record'", [], 1))[0] ?? null,
+    get: (id) => selectVisibleReport(database, getViewerId(), id),
+    list: (query) => selectVisibleReports(database, getViewerId(), query),
 
-    saveDraft(identity, typed) {
-      const [form, senderId] = [asStored(typed), sender()];
-      return write(identity, form, (report) => drafted(report, form, senderId));
-    },
+    saveDraft: (...formArguments) => saveForm(formArguments, (report) => report),
 
-    async submit(identity, typed) {
-      const [form, senderId] = [asStored(typed), sender()];
+    async submit(identity, form, previousForm) {
+      const senderId = getCurrentSenderId();
       let result: SubmitResult | undefined;
-      await write(identity, form, (report) => {
-        const now = new Date(clock.now());
-        const submitted = withSubmitted(report, form, { now, newId: random.uuid });
-        result = submitted.ok ? { ok: true, needsSignIn: senderId === null } : submitted;
-        if (!submitted.ok) return drafted(report, form, senderId);
-        return { ...submitted.report, ownerId: report.ownerId ?? senderId };
+      await saveForm([identity, form, previousForm], (report, now) => {
+        const outcome = submitForm(report, { now, createId: random.uuid });
+        result = outcome.ok ? { ok: true, needsSignIn: senderId === null } : outcome;
+        return outcome.ok ? { ...outcome.report, ownerId: report.ownerId ?? senderId } : report;
       });
-      if (!result) throw new Error('This report was deleted, or belongs to another account.');
-      return result;
+      return requireResult(result, identity.id);
     },
 
-    discardEdits: (id) => amendVisible([id], withoutEdits),
+    discardEdits: (id) => editReports([id], discardEdits),
 
-    async awaitingOwner() {
-      const senderId = sender();
+    // A late autosave must not bring back a draft that has been sent.
+    saveUpdateDraft: (id, updateDraft) =>
+      editReports([id], (report) =>
+        updateDraft && hasUpdate(report, updateDraft.id) ? report : { ...report, updateDraft },
+      ),
+
+    async sendUpdate(id, draft) {
+      let result: SendUpdateResult | undefined;
+      await editReports([id], (report, now) => {
+        result = { ok: true };
+        if (hasUpdate(report, draft.id)) return report;
+        const parsed = toUpdateRequest(draft, { now, reportPosition: getCurrentRecord(report) });
+        const isFull = listAcceptedUpdates(report).length >= MAX_UPDATES;
+        if (parsed.ok && !isFull) return queueUpdate(report, parsed.request, draft.photos);
+        result = parsed.ok ? { ok: false, problems: { id: 'too_many_updates' } } : parsed;
+        return { ...report, updateDraft: draft };
+      });
+      return requireResult(result, id);
+    },
+
+    discardUpdate: (id, updateId) => editReports([id], (report) => discardUpdate(report, updateId)),
+
+    async listAwaitingOwner() {
+      const senderId = getCurrentSenderId();
       if (!senderId) return [];
-      const ownerless = await newest("backlog = 'record' AND owner_id IS NULL", []);
+      const ownerless = await selectVisibleReports(database, null, { filter: 'queued' });
       return ownerless.filter(({ declinedBy }) => !declinedBy.includes(senderId));
     },
     adopt(ids) {
-      const senderId = sender();
-      return amendVisible(ids, (report) => ({ ...report, ownerId: report.ownerId ?? senderId }));
+      const senderId = getCurrentSenderId();
+      return editReports(ids, (report) => ({ ...report, ownerId: report.ownerId ?? senderId }));
     },
     async decline(ids) {
-      const senderId = sender();
+      const senderId = getCurrentSenderId();
       if (!senderId) return;
-      await amendVisible(ids, (report) => ({
+      await editReports(ids, (report) => ({
         ...report,
         declinedBy: [...report.declinedBy, senderId],
       }));
     },
 
-    remove: (id) => amendVisible([id], withDeletion),
-    countUnseen: async () =>
-      (await selectIds(database, `unseen_change AND ${VISIBLE}`, [viewer()])).length,
+    remove(id) {
+      const viewerId = getViewerId();
+      return store.change([id], (report) =>
+        report && isVisible(report, viewerId) ? deleteReport(report) : { action: 'none' },
+      );
+    },
+    countUnseen: async () => (await selectUnseenIds(database, getViewerId())).length,
     markSeen: (id) =>
-      amendVisible([id], (report) => ({ ...report, unseenChange: false, unseenNotice: false })),
+      editReports([id], (report) => ({ ...report, unseenChange: false, unseenNotice: false })),
 
     subscribe(listener) {
-      const stops = [store.subscribe(listener), account.session.subscribe(() => listener())];
-      return () => stops.forEach((stop) => stop());
+      const unsubscribers = [
+        store.subscribe(listener),
+        account.session.subscribe(() => listener()),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
 }
-
-/** A copy as it will read back, which the form library can no longer change in place. */
-const asStored = (form: ReportForm): ReportForm => JSON.parse(JSON.stringify(form));

@@ -1,62 +1,48 @@
-import { improvesOn } from '@tidecall/core/reports/revision-rules';
-import { PHOTO_KINDS, isIncident, type PhotoKind } from '@tidecall/core/reports/vocabulary';
-import type { StoredReport } from './stored-report';
+import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 
-/** The order of sending, most urgent first. */
-export const RANK = {
-  incidentRecord: 0,
-  otherRecord: 1,
-  preview: 2,
-  incidentPhoto: 3,
-  sightingPhoto: 4,
+/** A lower value is sent first. Updates and deletions count as records. */
+export const PRIORITY = {
+  urgentRecord: 0,
+  record: 1,
+  urgentPreview: 2,
+  preview: 3,
+  urgentPhoto: 4,
+  photo: 5,
 } as const;
 
-/** Why a request failed and is worth repeating. */
-export type Trouble = 'no_link' | 'server' | 'busy';
+export type JobKind = 'record' | 'update' | 'delete' | PhotoKind;
+
+export const LINK_RETRY_REASONS = ['no_link', 'no_response', 'wrong_date'] as const;
+
+/** Why an attempt failed. `storage` is the phone's disk, and `fault` an unexpected exception. */
+export type RetryReason =
+  (typeof LINK_RETRY_REASONS)[number] | 'server' | 'busy' | 'storage' | 'fault';
 
 export interface PlannedJob {
-  kind: 'record' | 'delete' | PhotoKind;
-  /** A record's revision or a photo's id. A new subject is a new job, with no wait behind it. */
+  kind: JobKind;
+  /** The id of a submission, an update or a photo. A new subject is a new job, with no backoff. */
   subject: string;
-  rank: number;
+  priority: number;
 }
 
 export interface Job extends PlannedJob {
   id: number;
   reportId: string;
-  failures: number;
 }
 
 export interface Retry extends Pick<PlannedJob, 'kind' | 'subject'> {
-  trouble: Trouble;
+  reason: RetryReason;
   dueAt: number;
 }
 
-/** Every request that a report still owes the server. */
-export function planJobs(report: StoredReport): PlannedJob[] {
-  const { ownerId, deleted, outgoing } = report;
-  if (ownerId === null) return [];
-  if (deleted) return [{ kind: 'delete', subject: '', rank: RANK.otherRecord }];
-  if (!outgoing) return planUploads(report);
-  const rank = isIncident(outgoing.status) ? RANK.incidentRecord : RANK.otherRecord;
-  return [{ kind: 'record', subject: String(outgoing.revision), rank }, ...planUploads(report)];
+export function isUpload({ priority }: PlannedJob): boolean {
+  return priority > PRIORITY.record;
 }
 
-function planUploads({ server, outgoing, submittedPhotos, photoFaults }: StoredReport) {
-  if (!server) return [];
-  const ranks: Partial<Record<PhotoKind, number>> = isIncident(server.status)
-    ? { preview: RANK.preview, full: RANK.incidentPhoto }
-    : { full: RANK.sightingPhoto };
-  const isAmong = (photos: { id: string }[], id: string) => photos.some((photo) => photo.id === id);
+export function isLinkReason(reason: RetryReason): boolean {
+  return LINK_RETRY_REASONS.some((linkReason) => linkReason === reason);
+}
 
-  return server.photos
-    .filter(({ id }) => isAmong(submittedPhotos, id) && isAmong((outgoing ?? server).photos, id))
-    .flatMap(({ id, stored }) =>
-      PHOTO_KINDS.flatMap((kind): PlannedJob[] => {
-        const rank = ranks[kind];
-        const hasFault = photoFaults.some((fault) => fault.photoId === id && fault.kind === kind);
-        if (rank === undefined || hasFault || !improvesOn(stored, kind)) return [];
-        return [{ kind, subject: id, rank }];
-      }),
-    );
+export function findNextRetry(retries: Retry[]): Retry | null {
+  return [...retries].sort((first, second) => first.dueAt - second.dueAt)[0] ?? null;
 }

@@ -1,64 +1,107 @@
 import isEqual from 'fast-deep-equal';
-import type { ListedPhoto } from '@tidecall/core/reports/request-schemas';
-import type { ReportForm, DraftPhoto } from '../form/report-form';
+import { pickReportFields } from '@tidecall/core/reports/report-fields';
+import type { ReportForm } from '../form/report-form';
 import { toSubmission, type FormProblems } from '../form/to-submission';
-import { newReport, saysTheSame, type StoredReport } from './stored-report';
+import { getSubmittedRecord, rebaseForms } from './current-record';
+import { addLocalPhotos, toDraftPhoto } from './local-photos';
+import { diffFields, subtractPhotos } from './merge';
+import {
+  createPendingSubmission,
+  createReport,
+  isEditACorrection,
+  isSameForm,
+  type PendingSubmission,
+  type ReportChange,
+  type ReportRecord,
+  type StoredReport,
+} from './stored-report';
+import { convertToCorrection } from './updates';
 
-type Submitted = { ok: true; report: StoredReport } | { ok: false; problems: FormProblems };
+export interface ChangeContext {
+  /** Device time. */
+  now: Date;
+  createId: () => string;
+}
 
-/** The report once Submit is pressed. Submitting the same form again makes no new revision. */
-export function withSubmitted(
+type SubmitOutcome = { ok: true; report: StoredReport } | { ok: false; problems: FormProblems };
+
+/** `pending` extended by the changes from `base` to `edited`. */
+export function addChanges(
+  pending: PendingSubmission,
+  base: ReportRecord,
+  edited: ReportRecord,
+): PendingSubmission {
+  const added = subtractPhotos(edited.photos, base.photos).map(({ fileName }) => fileName);
+  const removed = subtractPhotos(base.photos, edited.photos).map(({ fileName }) => fileName);
+  const isUnaffected = (fileName: string) => ![...added, ...removed].includes(fileName);
+  return {
+    ...pending,
+    changedFields: { ...pending.changedFields, ...diffFields(base, edited) },
+    addedFileNames: [...pending.addedFileNames.filter(isUnaffected), ...added],
+    removedFileNames: [...pending.removedFileNames.filter(isUnaffected), ...removed],
+  };
+}
+
+/** Queues the changes that turn the submitted record into `record`, if there are any. */
+export function queueRecord(
   report: StoredReport,
-  form: ReportForm,
-  { now, newId }: { now: Date; newId: () => string },
-): Submitted {
-  const { id, refCode, server, snapshot } = report;
-  const retried = { ...report, form, refusal: null, photoFaults: [] };
-  if (snapshot && saysTheSame(form, snapshot)) return { ok: true, report: retried };
+  record: ReportRecord,
+  { now, createId }: ChangeContext,
+): StoredReport {
+  const base = getSubmittedRecord(report);
+  const withPhotos = addLocalPhotos(report, record.photos, createId);
+  const submission = createPendingSubmission(createId(), now.toISOString());
+  if (!base) return { ...withPhotos, pending: { ...submission, initialRecord: record } };
 
-  const revision = report.revision + 1;
-  const acceptedObservedAt = server ? snapshot?.observedAt : undefined;
-  const reading = toSubmission(form, { id, refCode, revision, now, acceptedObservedAt });
-  if (!reading.ok) return reading;
-
-  const submittedPhotos = [...report.submittedPhotos];
-  const photos = reading.submission.photos.map((listed, index) => {
-    const draft = form.photos[index];
-    const isOnlyOnServer =
-      server?.photos.some((photo) => photo.id === listed.id) &&
-      !submittedPhotos.some((photo) => photo.id === listed.id);
-    if (!draft || isOnlyOnServer) return listed;
-    const photo = identified({ ...draft, ...listed }, submittedPhotos, newId);
-    if (!submittedPhotos.includes(photo)) submittedPhotos.push(photo);
-    return { ...listed, id: photo.id };
-  });
-  const outgoing = { ...reading.submission, photos };
-  return { ok: true, report: { ...retried, snapshot: form, revision, outgoing, submittedPhotos } };
+  const hasNewPhotoCopy = withPhotos.localPhotos.length > report.localPhotos.length;
+  if (!hasNewPhotoCopy && isEqual(addChanges(submission, base, record), submission)) return report;
+  const pending = {
+    ...addChanges(report.pending ?? submission, base, record),
+    submissionId: submission.submissionId,
+    submittedAt: submission.submittedAt,
+    precedingUpdateIds: report.pendingUpdates.map(({ request }) => request.id),
+  };
+  return { ...withPhotos, pending };
 }
 
-const stampOf = ({ takenAt, lat, lng, locationEstimated }: ListedPhoto) => [
-  takenAt,
-  lat,
-  lng,
-  locationEstimated,
-];
+/** Validates and queues `report.form`. Submitting the same form again queues nothing new. */
+export function submitForm(report: StoredReport, context: ChangeContext): SubmitOutcome {
+  const { id, refCode, baseForm, form, refusal } = report;
+  const accepted = { ...report, baseForm: form, refusal: null, photoFaults: [] };
+  if (baseForm && !refusal && isSameForm(form, baseForm)) return { ok: true, report: accepted };
 
-/** The server stamps a photo once, so one whose time or position has changed needs a new id. */
-function identified(photo: DraftPhoto, submitted: DraftPhoto[], newId: () => string): DraftPhoto {
-  const earlier = submitted.filter(({ fileName }) => fileName === photo.fileName);
-  if (earlier.length === 0) return photo;
-  const unchanged = earlier.find((other) => isEqual(stampOf(other), stampOf(photo)));
-  return unchanged ?? { ...photo, id: newId() };
+  const acceptedObservedAt = refusal?.observedAt ? undefined : baseForm?.observedAt;
+  const { now } = context;
+  const validation = toSubmission(form, { id, refCode, revision: 1, now, acceptedObservedAt });
+  if (!validation.ok) return validation;
+
+  const { submission } = validation;
+  const photos = submission.photos.map((photo) => toDraftPhoto(photo, form.photos));
+  const queued = queueRecord(accepted, { ...pickReportFields(submission), photos }, context);
+  return { ok: true, report: isEditACorrection(queued) ? convertToCorrection(queued) : queued };
 }
 
-export function withoutEdits(report: StoredReport): StoredReport {
-  return report.snapshot ? { ...report, form: report.snapshot, refusal: null } : report;
+/** Drops the unsubmitted edits, and a submitted edit that the server refused. */
+export function discardEdits(report: StoredReport): StoredReport {
+  const { baseForm, refusal, server } = report;
+  if (!baseForm) return report;
+  const reverted = { ...report, form: baseForm };
+  if (!refusal || !server) return reverted;
+  return rebaseForms(reverted, { ...reverted, pending: null, refusal: null });
 }
 
-/** Whatever was ever queued may have reached the server, so the server is told of its deletion. */
-export function withDeletion(report: StoredReport): StoredReport | undefined {
-  const { ownerId, revision, form, createdAt } = report;
-  if (ownerId === null || revision === 0) return undefined;
-  const emptied = { ...form, pin: null, notes: '', contactName: '', contactPhone: '', photos: [] };
-  return { ...newReport(report, emptied, createdAt), ownerId, revision, deleted: true };
+/** A report that was ever queued may have reached the server, so it leaves a tombstone. */
+export function deleteReport(report: StoredReport): ReportChange {
+  const { baseForm, createdAt, form, ownerId, refusal } = report;
+  if (ownerId === null || !(baseForm ?? refusal)) return { action: 'delete' };
+  const emptyForm = {
+    ...form,
+    pin: null,
+    notes: '',
+    contactName: '',
+    contactPhone: '',
+    photos: [],
+  };
+  const tombstone = { ...createReport(report, emptyForm, createdAt), ownerId, deleted: true };
+  return { action: 'save', report: tombstone };
 }

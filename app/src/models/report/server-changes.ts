@@ -1,123 +1,133 @@
 import isEqual from 'fast-deep-equal';
-import type { Report } from '@tidecall/core/reports/answer-schemas';
-import type { Submission } from '@tidecall/core/reports/request-schemas';
-import { becomesSubmitted, improvesOn } from '@tidecall/core/reports/revision-rules';
+import { listAllPhotos } from '@tidecall/core/reports/current-report';
 import { hasReached, isAcknowledged } from '@tidecall/core/reports/state-machine';
-import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
-import type { FormProblems } from '../form/to-submission';
-import { formOfRecord } from './form-of-record';
+import { STORED_LEVELS } from '@tidecall/core/reports/vocabulary';
+import { getCorrectedRecord, getSubmittedRecord, rebaseForms, toForm } from './current-record';
+import { applyRetention, pruneLocalPhotos } from './local-photos';
+import { findByFileName } from './merge';
+import { queueRecord, type ChangeContext } from './reporter-changes';
+import { reconcileUpdates, requeueRevisions } from './restore';
 import {
-  hasUnsubmittedEdits,
-  newReport,
-  type PhotoFault,
+  createReport,
+  isEditACorrection,
+  isQueued,
+  type ServerCopy,
   type StoredReport,
 } from './stored-report';
+import {
+  CLOCK_TOLERANCE_MS,
+  createTimeCorrector,
+  pruneClockReadings,
+  type ClockSample,
+} from './time-correction';
+import { convertToCorrection } from './updates';
 
-/** A report that this phone first hears of from the server. */
-export function reportFromServer(server: Report, ownerId: string): StoredReport {
-  const form = formOfRecord(server, []);
-  const { revision, receivedAt } = server;
-  return { ...newReport(server, form, receivedAt), ownerId, snapshot: form, revision, server };
+export interface SyncContext extends ChangeContext {
+  clockSample: ClockSample | null;
+  /** The request began after the stored server copy was written, so it cannot be the older one. */
+  isFresh: boolean;
 }
 
-/** Takes in the server's copy. Answers overtake each other, so an older one undoes nothing. */
-export function withServerCopy(report: StoredReport, answer: Report): StoredReport {
-  const server = latestOf(report.server, answer);
-  const movedByReviewer = isAcknowledged(server.state) && server.state !== report.server?.state;
-  const merged = {
-    ...report,
-    server,
-    refCode: server.refCode,
-    revision: Math.max(report.revision, server.revision),
-    unseenChange: report.unseenChange || movedByReviewer,
-  };
-  const snapshotIsBehind = server.revision !== report.server?.revision;
-  if (report.outgoing || report.lateEdit || !snapshotIsBehind) return merged;
-  const snapshot = formOfRecord(server, report.submittedPhotos);
-  const keepsForm = report.refusal !== null || hasUnsubmittedEdits(report);
-  return { ...merged, snapshot, form: keepsForm ? report.form : snapshot };
+/** A report that this phone first learns of from the server. */
+export function createReportFromServer(server: ServerCopy, ownerId: string): StoredReport {
+  const noLocalData = { localPhotos: [], pendingUpdates: [], withdrawnPhotoIds: [] };
+  const form = toForm(getCorrectedRecord(server, noLocalData));
+  return { ...createReport(server, form, server.receivedAt), ownerId, baseForm: form, server };
 }
 
-function latestOf(held: Report | null, answer: Report): Report {
-  if (!held || answer.revision > held.revision) return answer;
-  if (answer.revision < held.revision || !hasReached(answer.state, held.state)) return held;
-  return held.photos.reduce(
-    (record, { id, stored, storageKey }) =>
-      stored === 'none' ? record : withStored(record, { photoId: id, kind: stored, storageKey }),
-    answer,
+/** Whether `copy` lacks anything that `other` has. */
+function isBehind(copy: ServerCopy, other: ServerCopy): boolean {
+  const otherPhotos = listAllPhotos(other);
+  const lacksFile = listAllPhotos(copy).some(({ id, stored }) => {
+    const otherLevel = otherPhotos.find((photo) => photo.id === id)?.stored ?? 'none';
+    return STORED_LEVELS.indexOf(stored) < STORED_LEVELS.indexOf(otherLevel);
+  });
+  return (
+    lacksFile ||
+    copy.revision < other.revision ||
+    copy.entries.length < other.entries.length ||
+    !hasReached(copy.state, other.state)
   );
 }
 
-// observedAt is left out, since the server corrects a fast clock.
-const gistOf = (record: Submission | Report) => [
-  [record.status, record.group, record.speciesId, record.count, record.setting, record.activity],
-  [record.lat.toFixed(5), record.lng.toFixed(5), record.notes],
-  [record.contactName, record.contactPhone, record.photos.map(({ id }) => id).sort()],
-];
+function hasReviewerActivity(copy: ServerCopy, previous: ServerCopy | null): boolean {
+  const hasNewMessage = copy.entries.some(
+    ({ id, kind }) => kind === 'message' && !previous?.entries.some((entry) => entry.id === id),
+  );
+  return hasNewMessage || (isAcknowledged(copy.state) && copy.state !== previous?.state);
+}
 
-/** The server has answered `sent` with its copy of the report. */
-export function withRecordAnswered(
-  report: StoredReport,
-  sent: Submission,
-  answer: Report,
-): StoredReport {
-  const merged = withServerCopy(report, answer);
-  if (report.outgoing?.revision !== sent.revision) return merged;
-  if (isEqual(gistOf(sent), gistOf(answer)) || report.outbid === sent.revision) {
-    return confirmed(merged, sent);
+/** False if `report.pending` is a first submission, or a resend, that was not edited afterwards. */
+function hasPendingEdits(report: StoredReport): boolean {
+  if (!report.pending) return false;
+  const { addedFileNames, changedFields, removedFileNames } = report.pending;
+  const changes = [...Object.keys(changedFields), ...addedFileNames, ...removedFileNames];
+  const confirmedRecord = getSubmittedRecord({ ...report, pending: null });
+  const listPhotoIds = (record: typeof confirmedRecord) => record?.photos.map(({ id }) => id);
+  return (
+    changes.length > 0 ||
+    !isEqual(listPhotoIds(getSubmittedRecord(report)), listPhotoIds(confirmedRecord))
+  );
+}
+
+/** Queues an edit if the record was sent before the phone knew that its clock is wrong. */
+function queueTimeCorrection(sent: StoredReport, confirmed: StoredReport, context: SyncContext) {
+  const [sentRecord, storedRecord] = [getSubmittedRecord(sent), getSubmittedRecord(confirmed)];
+  if (!sentRecord || !storedRecord) return confirmed;
+  const { correctTime } = createTimeCorrector(sent, context.clockSample);
+
+  function chooseTime(deviceTime: string, stored: { time: string; timeEstimated: boolean }) {
+    if (!sent.clockReadings[deviceTime]) return stored;
+    const corrected = correctTime(deviceTime, stored.timeEstimated);
+    const errorMs = Math.abs(Date.parse(corrected.time) - Date.parse(stored.time));
+    return errorMs > 2 * CLOCK_TOLERANCE_MS ? corrected : stored;
   }
-  // The same person's other phone had used this revision number, so the edit changed nothing.
-  const revision = merged.revision + 1;
-  return { ...merged, revision, outbid: revision, outgoing: { ...sent, revision } };
+
+  const photos = storedRecord.photos.map((photo) => {
+    const deviceTime = (findByFileName(sentRecord.photos, photo.fileName) ?? photo).takenAt;
+    const { time, timeEstimated } = chooseTime(deviceTime, { ...photo, time: photo.takenAt });
+    return { ...photo, takenAt: time, timeEstimated };
+  });
+  const stored = { ...storedRecord, time: storedRecord.observedAt };
+  const { time: observedAt, timeEstimated } = chooseTime(sentRecord.observedAt, stored);
+  return queueRecord(confirmed, { ...storedRecord, observedAt, timeEstimated, photos }, context);
 }
 
-function confirmed(report: StoredReport, sent: Submission): StoredReport {
-  const listed = [...sent.photos, ...(report.server?.photos ?? [])].map(({ id }) => id);
-  return {
+/** Stores `copy`, and decides what is left to send. */
+function reconcile(report: StoredReport, copy: ServerCopy, context: SyncContext): StoredReport {
+  const { pending, server } = report;
+  const isConfirmation = pending?.submissionId === copy.submissionId;
+  const knownRevision = (pending?.lostCopy ?? server)?.revision ?? 0;
+  if (!isConfirmation && copy.revision < knownRevision) {
+    return requeueRevisions(report, copy, context);
+  }
+
+  const rebased = {
     ...report,
-    outgoing: null,
-    lateEdit: null,
-    submittedPhotos: report.submittedPhotos.filter(({ id }) => listed.includes(id)),
+    server: copy,
+    pending: pending && { ...pending, initialRecord: null },
+    pendingUpdates: reconcileUpdates(report, copy),
   };
+  if (!pending) return pruneLocalPhotos(rebased);
+  if (!isConfirmation && hasPendingEdits(rebased)) return rebased;
+  const confirmed = pruneLocalPhotos({ ...rebased, pending: null, refusal: null });
+  return isConfirmation ? queueTimeCorrection(report, confirmed, context) : confirmed;
 }
 
-/** Back to the form. An earlier revision that the server holds stands, and its photos go on. */
-export function withRecordRefused(
+/** Merges the server's copy into `report`. A response that another has overtaken is ignored. */
+export function applyServerCopy(
   report: StoredReport,
-  sent: Submission,
-  refusal: FormProblems,
+  copy: ServerCopy,
+  context: SyncContext,
 ): StoredReport {
-  if (report.outgoing?.revision !== sent.revision) return report;
-  const snapshot = report.server && formOfRecord(report.server, report.submittedPhotos);
-  return { ...report, outgoing: null, snapshot, refusal };
-}
+  const { clockSample, isFresh } = context;
+  if (!isFresh && (!report.server || isBehind(copy, report.server))) return report;
 
-export function withEditTooLate(report: StoredReport, sent: Submission): StoredReport {
-  if (report.outgoing?.revision !== sent.revision) return report;
-  return { ...report, outgoing: null, lateEdit: sent, unseenNotice: true };
-}
-
-interface StoredPhoto {
-  photoId: string;
-  kind: PhotoKind;
-  storageKey: string | null;
-}
-
-/** What the server's copy becomes when an upload lands, which spares a request to ask. */
-export function withStored(record: Report, { photoId, kind, storageKey }: StoredPhoto): Report {
-  const photos = record.photos.map((photo) =>
-    photo.id === photoId && improvesOn(photo.stored, kind)
-      ? { ...photo, stored: kind, storageKey }
-      : photo,
-  );
-  const state = becomesSubmitted(record.state, photos) ? 'submitted' : record.state;
-  return { ...record, photos, state };
-}
-
-export function withPhotoFault(report: StoredReport, fault: PhotoFault): StoredReport {
-  return {
-    ...report,
-    photoFaults: [...report.photoFaults, fault],
-    unseenNotice: report.unseenNotice || fault.kind === 'full',
-  };
+  let next = reconcile(report, copy, context);
+  if (isQueued(next) && isEditACorrection(next)) next = convertToCorrection(next);
+  next = rebaseForms(report, next);
+  if (!next.pending) next = pruneClockReadings(next);
+  if (clockSample) next = applyRetention(report, next, clockSample.serverTime);
+  const unseenChange = report.unseenChange || hasReviewerActivity(copy, report.server);
+  return { ...next, refCode: copy.refCode, unseenChange };
 }

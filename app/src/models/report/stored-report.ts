@@ -1,65 +1,28 @@
 import isEqual from 'fast-deep-equal';
-import type { Report } from '@tidecall/core/reports/answer-schemas';
-import type { Submission } from '@tidecall/core/reports/request-schemas';
+import { listUpdates } from '@tidecall/core/reports/current-report';
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
-import type { PhotoKind, Status } from '@tidecall/core/reports/vocabulary';
-import type { ReportForm, DraftPhoto } from '../form/report-form';
-import type { FormProblems } from '../form/to-submission';
+import type { ReportForm } from '../form/report-form';
 import type { Retry } from './job';
+import type { PendingSubmission, StoredReport } from './stored-report-schema';
 
-export interface ReportIdentity {
-  id: string;
-  /** Made on the phone. The server's answer replaces it, should it be taken. */
-  refCode: string;
-}
+export type * from './stored-report-schema';
 
-/** An upload that repeating would not help. */
-export interface PhotoFault {
-  photoId: string;
-  kind: PhotoKind;
-  reason: 'missing' | 'refused';
-}
+export type ReportIdentity = Pick<StoredReport, 'id' | 'refCode'>;
 
-/** Stored as JSON. A later release may add optional fields; any other change takes a migration. */
-export interface StoredReport extends ReportIdentity {
-  /** Null on a report made while signed out, until someone sends it as theirs. */
-  ownerId: string | null;
-  createdAt: string;
-  /** What the form shows. Changing it sends nothing. */
-  form: ReportForm;
-  /** The form as it was last submitted. Null on a draft. */
-  snapshot: ReportForm | null;
-  /** The highest revision submitted or seen; 0 until the first Submit. */
-  revision: number;
-  /** The record that the server has yet to confirm. */
-  outgoing: Submission | null;
-  /** The revision last made to outbid another phone's edit. It is not outbid in turn. */
-  outbid?: number;
-  /** The server's last answer. */
-  server: Report | null;
-  /** The files behind the photos that `outgoing` lists or that the server may list. */
-  submittedPhotos: DraftPhoto[];
-  photoFaults: PhotoFault[];
-  /** Why the server refused the last Submit. Empty if it named no field. */
-  refusal: FormProblems | null;
-  /** An edit that arrived after a responder had acknowledged the report. */
-  lateEdit: Submission | null;
-  /** A reviewer has moved the report on since the reporter last looked. */
-  unseenChange: boolean;
-  /** The reporter has yet to see that an edit came too late or that a photo could not go. */
-  unseenNotice: boolean;
-  /** Accounts that were asked about this ownerless report and said that it is not theirs. */
-  declinedBy: string[];
-  /** Deleted here, and kept out of sight until the server has been told. */
-  deleted: boolean;
-}
-
+/** A stored report with the queue's state for it. */
 export interface LocalReport extends StoredReport {
-  /** The requests that have failed and will be repeated. */
+  /** The jobs that have failed and will be retried. */
   retries: Retry[];
+  /** A request with `pending` has left the phone, and its response has not come. */
+  mayHaveArrived: boolean;
+  /** The device time at which `server` was last known to be current. */
+  serverCheckedAt: number | null;
 }
 
-export function newReport(
+export type ReportChange =
+  { action: 'save'; report: StoredReport } | { action: 'delete' } | { action: 'none' };
+
+export function createReport(
   { id, refCode }: ReportIdentity,
   form: ReportForm,
   createdAt: string,
@@ -70,14 +33,18 @@ export function newReport(
     ownerId: null,
     createdAt,
     form,
-    snapshot: null,
-    revision: 0,
-    outgoing: null,
+    baseForm: null,
     server: null,
-    submittedPhotos: [],
-    photoFaults: [],
+    pending: null,
     refusal: null,
-    lateEdit: null,
+    updateDraft: null,
+    pendingUpdates: [],
+    localPhotos: [],
+    photoFaults: [],
+    withdrawnPhotoIds: [],
+    photosStoredAt: null,
+    releasedFileNames: [],
+    clockReadings: {},
     unseenChange: false,
     unseenNotice: false,
     declinedBy: [],
@@ -85,25 +52,58 @@ export function newReport(
   };
 }
 
-/** The status that was submitted, whatever an edit in progress says. */
-export function statusOf({ outgoing, server, form }: StoredReport): Status {
-  return (outgoing ?? server ?? form).status;
+export function createPendingSubmission(
+  submissionId: string,
+  submittedAt: string,
+): PendingSubmission {
+  return {
+    submissionId,
+    submittedAt,
+    initialRecord: null,
+    changedFields: {},
+    addedFileNames: [],
+    removedFileNames: [],
+    precedingUpdateIds: [],
+    lostCopy: null,
+  };
 }
 
-/** Evidence gathers by itself while the form is open, and is no edit unless it moves the pin. */
-export function saysTheSame(form: ReportForm, other: ReportForm): boolean {
+/** The submission that the queue has to send, if any. */
+export function getQueuedSubmission({ pending, refusal }: StoredReport): PendingSubmission | null {
+  return refusal ? null : pending;
+}
+
+export function isQueued(report: StoredReport): boolean {
+  return getQueuedSubmission(report) !== null;
+}
+
+/** The updates that the queue has to send, in order. */
+export function listQueuedUpdates({ pendingUpdates }: StoredReport) {
+  return pendingUpdates.flatMap(({ request, refusal }) => (refusal ? [] : request));
+}
+
+/** Ignores `pinEvidence`, which changes by itself while the form is open. */
+export function isSameForm(form: ReportForm, other: ReportForm): boolean {
   return isEqual(form, { ...other, pinEvidence: form.pinEvidence });
 }
 
-export function hasUnsubmittedEdits({ form, snapshot }: StoredReport): boolean {
-  return snapshot !== null && !saysTheSame(form, snapshot);
+/** Whether a queued or sent report has edits that will not be sent, a refused one included. */
+export function hasUnsubmittedEdits({ baseForm, form, refusal, server }: StoredReport): boolean {
+  if (refusal) return server !== null;
+  return baseForm !== null && !isSameForm(form, baseForm);
 }
 
-export function isEditable({ server }: StoredReport): boolean {
-  return !server || !isAcknowledged(server.state);
+export function isClosed({ pending, server }: StoredReport): boolean {
+  return (pending?.lostCopy ?? server)?.state === 'closed';
 }
 
-export function fileNamesOf({ form, snapshot, submittedPhotos }: StoredReport): string[] {
-  const photos = [...form.photos, ...(snapshot?.photos ?? []), ...submittedPhotos];
-  return [...new Set(photos.flatMap((photo) => [photo.fileName, photo.previewFileName]))];
+export function isEditable(report: StoredReport): boolean {
+  return report.refusal !== null || !isClosed(report);
+}
+
+/** Corrections override the record's fields, so every edit after the first one must be one too. */
+export function isEditACorrection({ server }: StoredReport): boolean {
+  if (!server) return false;
+  const hasCorrection = listUpdates(server).some(({ change }) => change === 'correction');
+  return hasCorrection || isAcknowledged(server.state);
 }

@@ -26,9 +26,12 @@ const PRAGMAS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
 
 /**
  * Migrates the connection and puts it behind a queue. expo-sqlite's own transactions either take
- * in unrelated queries or lock them out.
+ * in unrelated queries or lock them out. `afterMigration` runs in the migrations' transaction.
  */
-export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
+export async function prepareDatabase(
+  connection: SqlConnection,
+  afterMigration?: (sql: Sql) => Promise<void>,
+): Promise<Database> {
   const queue = new Mutex();
   const database: Database = {
     run: (statement, values) => queue.runExclusive(() => connection.run(statement, values)),
@@ -36,8 +39,14 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
     transaction: (work) => queue.runExclusive(() => inTransaction(connection, work)),
     close: () => queue.runExclusive(() => connection.close()),
   };
-  await connection.exec(PRAGMAS);
-  await migrate(connection);
+  try {
+    await connection.exec(PRAGMAS);
+    await runMigrations(connection, afterMigration);
+  } catch (error) {
+    // The next attempt opens a connection of its own.
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
   return database;
 }
 
@@ -57,11 +66,19 @@ async function inTransaction<Result>(
   }
 }
 
-async function migrate(connection: SqlConnection) {
+async function runMigrations(
+  connection: SqlConnection,
+  afterMigration?: (sql: Sql) => Promise<void>,
+) {
   const [header] = await connection.all<{ user_version: number }>('PRAGMA user_version');
-  const pending = MIGRATIONS.slice(header?.user_version);
-  if (pending.length === 0) return;
-  await inTransaction(connection, () =>
-    connection.exec(`${pending.join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
-  );
+  const pendingMigrations = MIGRATIONS.slice(header?.user_version);
+  if (pendingMigrations.length === 0) return;
+  await inTransaction(connection, async () => {
+    for (const { script, migrateRows } of pendingMigrations) {
+      await connection.exec(script);
+      await migrateRows?.(connection);
+    }
+    await afterMigration?.(connection);
+    await connection.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
 }

@@ -1,6 +1,7 @@
-/** A migration's number is its place in this list, from 1. Once released, it never changes. */
-export const MIGRATIONS = [
-  `
+import type { Sql } from './database';
+import { migrateReportsToPatches } from './migrate-reports-to-patches';
+
+const CREATE_TABLES = `
   CREATE TABLE preferences (key TEXT PRIMARY KEY, json TEXT NOT NULL) WITHOUT ROWID;
 
   CREATE TABLE content_cache (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL);
@@ -42,5 +43,46 @@ export const MIGRATIONS = [
   );
   CREATE INDEX jobs_in_order ON jobs (owner_id, rank, id);
   CREATE INDEX jobs_waiting ON jobs (owner_id, due_at) WHERE trouble IS NOT NULL;
-  `,
+  `;
+
+const ADD_UPDATES_AND_PATCHES = `
+  ALTER TABLE reports ADD COLUMN is_open INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD COLUMN unfinished INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD COLUMN updates_left INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD COLUMN photos_stored_at INTEGER;
+  CREATE INDEX reports_unfinished ON reports (created_at, id) WHERE unfinished;
+  CREATE INDEX reports_by_photo_age ON reports (owner_id, photos_stored_at)
+    WHERE photos_stored_at IS NOT NULL;
+
+  -- These two are not derived from json: they change with each request.
+  ALTER TABLE reports ADD COLUMN may_have_arrived INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD COLUMN checked_at INTEGER;
+  UPDATE reports SET may_have_arrived = 1 WHERE backlog = 'record' AND owner_id IS NOT NULL;
+
+  ALTER TABLE jobs RENAME COLUMN rank TO priority;
+  ALTER TABLE jobs RENAME COLUMN trouble TO retry_reason;
+  ALTER TABLE jobs ADD COLUMN scheduled_at INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE jobs ADD COLUMN best_progress REAL NOT NULL DEFAULT 0;
+  UPDATE jobs SET scheduled_at = due_at, subject = iif(kind = 'record', report_id, subject);
+
+  UPDATE preferences SET key = 'queue.remindedReportIds' WHERE key = 'outbox.remindedOf';
+  UPDATE preferences SET key = 'reports.fullyFetchedFor' WHERE key = 'reports.restoredFor';
+  UPDATE preferences SET json = json_remove(
+    json_set(json,
+      '$.pendingDeletions', json -> '$.deletionsOwed',
+      '$.current.credentialId', json ->> '$.current.keyId'),
+    '$.deletionsOwed', '$.current.keyId')
+  WHERE key = 'account';
+  `;
+
+interface Migration {
+  script: string;
+  /** Runs after `script`, for changes to JSON that SQL would make unreadable. */
+  migrateRows?: (sql: Sql) => Promise<void>;
+}
+
+/** A migration's number is its index plus 1. Once released, it never changes. */
+export const MIGRATIONS: Migration[] = [
+  { script: CREATE_TABLES },
+  { script: ADD_UPDATES_AND_PATCHES, migrateRows: migrateReportsToPatches },
 ];

@@ -1,4 +1,4 @@
-// Writes a phone's database as this release leaves it: npx tsx test/outbox/write-fixture.ts
+// Writes a phone's database as this release leaves it: npx tsx test/queue/write-fixture.ts
 // Run it for each new migration, and keep the earlier files. upgrade.test.ts opens them all.
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -21,13 +21,13 @@ const device = createNodeDevice({
   httpAdapter: link.adapter,
   openDatabase: nodeDatabase(file),
 });
-const { database, outbox, reports, session } = await openEngine(device);
+const { database, queue, reports, session } = await openEngine(device);
 
 async function enter(how: 'submit' | 'saveDraft', notes: string, changes = {}) {
   const identity = reports.newIdentity();
   const incident = { status: 'injured' as const, photos: [keptPhoto(device)] };
   await reports[how](identity, sampleForm({ ...incident, notes, ...changes }, clock.now()));
-  await outbox.drainOnce();
+  await queue.drainOnce();
   return identity.id;
 }
 

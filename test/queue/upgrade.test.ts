@@ -1,7 +1,7 @@
 import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { deliveryOf } from '@tidecall/app/src/models/report/sync-status';
+import { getSyncStatus } from '@tidecall/app/src/models/report/sync-status';
 import { prepareDatabase } from '@tidecall/app/src/services/database/database';
 import { MIGRATIONS } from '@tidecall/app/src/services/database/migrations';
 import { openEngine } from '@tidecall/app/src/engine/create-engine';
@@ -33,14 +33,14 @@ test('there is a fixture of the current schema', () => {
 test.each(readdirSync(FIXTURES))(
   '%s opens with nothing lost, and its queue goes',
   async (fixture) => {
-    const { database, device, model, outbox, reports, session } = await openCopyOf(fixture);
+    const { database, device, model, queue, reports, session } = await openCopyOf(fixture);
     const fresh = await prepareDatabase(await nodeDatabase()());
     expect(await database.all(SCHEMA)).toEqual(await fresh.all(SCHEMA));
 
     const held = await reports.list({ limit: 100 });
     const stages = held.map((report) => [
       report.form.notes,
-      deliveryOf(report, session.getState()).stage,
+      getSyncStatus(report, session.getState()).stage,
     ]);
     expect(Object.fromEntries(stages)).toEqual({
       'made while signed out': 'needs_sign_in',
@@ -63,11 +63,11 @@ test.each(readdirSync(FIXTURES))(
 
     const draft = held.find(({ revision }) => revision === 0)!;
     await reports.submit(draft, draft.form);
-    await outbox.drainOnce();
+    await queue.drainOnce();
     expect(model.inspect.reports()).toMatchObject([
       { notes: 'queued', state: 'submitted' },
       { notes: '未寫完 🐬', state: 'submitted' },
     ]);
-    expect(outbox.getState()).toMatchObject({ deletions: 0, unsent: 1, needSignIn: 1 });
+    expect(queue.getState()).toMatchObject({ deletions: 0, unsent: 1, needSignIn: 1 });
   },
 );

@@ -1,5 +1,5 @@
 import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
-import { deliveryOf } from '@tidecall/app/src/models/report/sync-status';
+import { getSyncStatus } from '@tidecall/app/src/models/report/sync-status';
 import type { ReportIdentity } from '@tidecall/app/src/models/report/stored-report';
 import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { expect, vi } from 'vitest';
@@ -16,7 +16,11 @@ export async function startPhone({ world = createWorld(), signedIn = true } = {}
   const { clock, model } = world;
   const link = scriptedLink(clock, modelAdapter(model));
   let aheadMs = 0;
-  const ownClock = { after: clock.after, now: () => clock.now() + aheadMs };
+  const ownClock = {
+    after: clock.after,
+    getUptime: clock.getUptime,
+    now: () => clock.now() + aheadMs,
+  };
   const device = createNodeDevice({ clock: ownClock, httpAdapter: link.adapter });
   const remind = vi.fn();
 
@@ -51,23 +55,23 @@ export async function startPhone({ world = createWorld(), signedIn = true } = {}
       phone.submit({ ...report.form, ...changes }, report),
     local: async ({ id }: { id: string }) => (await phone.engine.reports.get(id))!,
     delivery: async (report: { id: string }) =>
-      deliveryOf(await phone.local(report), phone.engine.session.getState()),
+      getSyncStatus(await phone.local(report), phone.engine.session.getState()),
     stage: async (report: { id: string }) => (await phone.delivery(report)).stage,
     listed: async () => (await phone.engine.reports.list({ limit: 500 })).map(({ id }) => id),
-    summary: () => phone.engine.outbox.getState(),
+    summary: () => phone.engine.queue.getState(),
     async sendNow() {
       link.heal();
-      phone.engine.outbox.wake();
+      phone.engine.queue.sendNow();
       await clock.advance();
     },
     async relaunch({ inBackground = false } = {}) {
-      await phone.engine.outbox.stop();
+      await phone.engine.queue.stop();
       phone.engine = await openEngine({ ...device });
-      if (!inBackground) phone.engine.outbox.start(remind);
+      if (!inBackground) phone.engine.queue.start(remind);
       await clock.advance();
     },
   };
-  phone.engine.outbox.start(remind);
+  phone.engine.queue.start(remind);
   await clock.advance();
   if (signedIn) await phone.signIn('mei');
   link.log.length = 0;

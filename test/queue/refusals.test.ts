@@ -1,4 +1,4 @@
-import { stateOf } from '@tidecall/app/src/models/report/sync-status';
+import { getState } from '@tidecall/app/src/models/report/sync-status';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { isLost, isRefused } from '../link/scripted-link';
@@ -10,7 +10,7 @@ test('a refused report is a draft again, with the error on its field, until it i
   await phone.clock.advance(HOUR_MS);
 
   const refused = await phone.local(report);
-  expect(stateOf(refused)).toBe('draft');
+  expect(getState(refused)).toBe('draft');
   expect(refused).toMatchObject({ form: report.form, refusal: { speciesId: 'unknown_species' } });
   expect(await phone.engine.reports.latestDraft()).toEqual(refused);
   expect(phone.summary()).toMatchObject({ refused: 1, unsent: 0 });

@@ -1,4 +1,4 @@
-import { photoDeliveriesOf } from '@tidecall/app/src/models/report/sync-status';
+import { listPhotoStatuses } from '@tidecall/app/src/models/report/sync-status';
 import { isStorageFull } from '@tidecall/app/src/services/files/storage-full';
 import { HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
 import { expect, test, vi } from 'vitest';
@@ -16,7 +16,7 @@ test('a save on a full disk fails plainly, and what was saved before is kept', a
     isStorageFull,
   );
   expect(phone.summary().storageFull).toBe(true);
-  expect(await phone.local(draft)).toMatchObject({ form, outgoing: null });
+  expect(await phone.local(draft)).toMatchObject({ form, pending: null });
 
   await database.all('PRAGMA max_page_count = 10000');
   await phone.submit(form, draft);
@@ -46,7 +46,7 @@ test('a missing photo file is flagged, the rest goes, and removing it completes 
   phone.device.files.kept.delete(form.photos[0]!.fileName);
   const report = await phone.submit(form);
 
-  expect(photoDeliveriesOf(await phone.local(report))).toMatchObject([
+  expect(listPhotoStatuses(await phone.local(report))).toMatchObject([
     { uploadState: 'failed', fault: 'missing', stored: 'preview' },
     { uploadState: 'uploaded' },
   ]);
@@ -68,7 +68,7 @@ test('a photo that the server refuses is flagged, and not sent again', async () 
   phone.link.set(isRefused(422, 'validation_failed', { file: 'not_a_jpeg' }), 'full');
   const report = await phone.submit(phone.incident());
   await phone.clock.advance(HOUR_MS);
-  expect(photoDeliveriesOf(await phone.local(report))).toMatchObject([{ fault: 'refused' }]);
+  expect(listPhotoStatuses(await phone.local(report))).toMatchObject([{ fault: 'refused' }]);
   expect(phone.link.sent('full')).toHaveLength(1);
 });
 
@@ -77,7 +77,7 @@ test('a launch removes abandoned files, but not a photo that is being taken', as
   await phone.engine.files.keep('file:///cache/1.jpg', 'abandoned.jpg');
   await phone.relaunch({ inBackground: true });
   await phone.engine.files.keep('file:///cache/2.jpg', 'new.jpg');
-  phone.engine.outbox.start();
+  phone.engine.queue.start();
   await phone.clock.advance();
   expect(await phone.engine.files.list()).toEqual(['new.jpg']);
 });

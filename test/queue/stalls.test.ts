@@ -90,7 +90,7 @@ test('pressing "Send now" again and again does not keep a slow record from arriv
   const report = await phone.submit(phone.incident());
   for (let tap = 0; tap < 20; tap += 1) {
     await phone.clock.advance(SECOND_MS);
-    phone.engine.outbox.wake();
+    phone.engine.queue.sendNow();
   }
   expect(await phone.stage(report)).toBe('submitted');
 });

@@ -1,4 +1,4 @@
-import { photoDeliveriesOf } from '@tidecall/app/src/models/report/sync-status';
+import { listPhotoStatuses } from '@tidecall/app/src/models/report/sync-status';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { hangs, isAnswered, isLost, meetsLoginPage, type Passage } from '../link/scripted-link';
@@ -36,7 +36,7 @@ test('each photo has a schedule and a state of its own', async () => {
   const triesOf = ({ id }) => phone.link.log.filter(({ photoId }) => photoId === id);
   expect(secondsBetween(triesOf(bad))).toEqual([5, 30, 120]);
   expect(triesOf(good)).toHaveLength(1);
-  expect(photoDeliveriesOf(await phone.local(report))).toMatchObject([
+  expect(listPhotoStatuses(await phone.local(report))).toMatchObject([
     { uploadState: 'uploaded', retry: null },
     { uploadState: 'failed', retry: { dueAt: triesOf(bad)[3]!.at + 10 * MINUTE_MS } },
   ]);
@@ -55,7 +55,7 @@ test('a restart tries at once, and keeps its place in the schedule', async () =>
 test.each<[string, (phone: TestPhone) => unknown]>([
   ['a reconnection', ({ device }) => device.network.reconnect()],
   ['a launch', (phone) => phone.relaunch()],
-  ['"Send now" or the foreground', ({ engine }) => engine.outbox.wake()],
+  ['"Send now" or the foreground', ({ engine }) => engine.queue.sendNow()],
   ['a sign-in', (phone) => phone.engine.session.signOut().then(() => phone.signIn('mei'))],
 ])('%s ends the wait at once', async (_, trigger) => {
   const { phone, report } = await inTheLongWait();
@@ -87,12 +87,12 @@ test('the background task sends everything with the app closed, and ends if it c
   await phone.relaunch({ inBackground: true });
 
   phone.link.set(isLost);
-  await phone.engine.outbox.drainOnce();
+  await phone.engine.queue.drainOnce();
   phone.link.heal();
   await phone.clock.advance(HOUR_MS);
   expect(await phone.stage(report)).toBe('not_sent');
 
-  await phone.engine.outbox.drainOnce();
+  await phone.engine.queue.drainOnce();
   expect(await phone.stage(report)).toBe('submitted');
 });
 
@@ -113,7 +113,7 @@ const FALSE_ANSWERS = [
 
 test.each(FALSE_ANSWERS)(
   'after %s a record, a photo and a deletion are all still owed',
-  async (_, fate, trouble) => {
+  async (_, fate, reason) => {
     const phone = await startPhone();
     const deleted = await phone.submit(phone.sighting());
     phone.link.set(fate, 'full');
@@ -122,7 +122,7 @@ test.each(FALSE_ANSWERS)(
     await phone.engine.reports.remove(deleted.id);
     const unsent = await phone.submit(phone.sighting());
 
-    expect(await phone.delivery(unsent)).toMatchObject({ stage: 'not_sent', retry: { trouble } });
+    expect(await phone.delivery(unsent)).toMatchObject({ stage: 'not_sent', retry: { reason } });
     expect(phone.summary()).toMatchObject({
       unsent: 1,
       photosLeft: 1,

@@ -54,14 +54,14 @@ test('a report made while signed out goes only as someone who says yes; each is 
   expect(await phone.stage(report)).toBe('needs_sign_in');
 
   await phone.signIn('kit');
-  expect(await phone.engine.reports.awaitingOwner()).toMatchObject([{ id: report.id }]);
+  expect(await phone.engine.reports.listAwaitingOwner()).toMatchObject([{ id: report.id }]);
   await phone.engine.reports.decline([report.id]);
   await phone.relaunch();
-  expect(await phone.engine.reports.awaitingOwner()).toEqual([]);
+  expect(await phone.engine.reports.listAwaitingOwner()).toEqual([]);
   expect([phone.summary().unsent, phone.model.inspect.reports()]).toEqual([0, []]);
 
   const mei = await phone.signIn('mei');
-  expect(await phone.engine.reports.awaitingOwner()).toMatchObject([{ id: report.id }]);
+  expect(await phone.engine.reports.listAwaitingOwner()).toMatchObject([{ id: report.id }]);
   await phone.engine.reports.adopt([report.id]);
   await phone.clock.advance();
   expect(phone.model.inspect.reports()).toMatchObject([
@@ -93,10 +93,10 @@ test('the background task reminds too, but only with signal', async () => {
   const { phone } = await submittedWhileSignedOut();
   await phone.relaunch({ inBackground: true });
   phone.link.set(isLost);
-  await phone.engine.outbox.drainOnce(phone.remind);
+  await phone.engine.queue.drainOnce(phone.remind);
   expect(phone.remind).not.toHaveBeenCalled();
 
   phone.link.heal();
-  await phone.engine.outbox.drainOnce(phone.remind);
+  await phone.engine.queue.drainOnce(phone.remind);
   expect(phone.remind).toHaveBeenCalledOnce();
 });

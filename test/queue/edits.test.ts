@@ -98,7 +98,7 @@ test('an edit that arrived in time is not called late because its answer was los
   await phone.sendNow();
   expect(await phone.local(report)).toMatchObject({
     lateEdit: null,
-    outgoing: null,
+    pending: null,
     server: { count: 2 },
   });
 });

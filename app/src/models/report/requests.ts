@@ -1,0 +1,68 @@
+import type { UpdateRequest } from '@tidecall/core/reports/entry-schemas';
+import type { ListedPhoto, Submission } from '@tidecall/core/reports/request-schemas';
+import type { DraftPhoto } from '../form/report-form';
+import { getSubmittedRecord } from './current-record';
+import { findLocalPhoto, toListedPhoto } from './local-photos';
+import {
+  getQueuedSubmission,
+  isQueued,
+  listQueuedUpdates,
+  type StoredReport,
+} from './stored-report';
+import { createTimeCorrector, type ClockSample } from './time-correction';
+
+/** Sets `replacesId` if the server lists the same file under another id. */
+function toSubmittedPhoto(report: StoredReport, photo: DraftPhoto): ListedPhoto {
+  const replaced = report.server?.photos.find(
+    ({ id }) => id !== photo.id && findLocalPhoto(report, id)?.fileName === photo.fileName,
+  );
+  return { ...toListedPhoto(photo), replacesId: replaced?.id };
+}
+
+/** The body of `POST /reports`: the queued changes on top of the server's latest revision. */
+export function buildSubmission(
+  report: StoredReport,
+  clockSample: ClockSample | null,
+): Submission | null {
+  const [pending, submitted] = [getQueuedSubmission(report), getSubmittedRecord(report)];
+  if (!pending || !submitted) return null;
+  const { changedFields, lostCopy, submissionId } = pending;
+  const record = createTimeCorrector(report, clockSample).correctRecord(submitted);
+  const unknownValues = Object.entries((lostCopy ?? report.server)?.unknownValues ?? {});
+  const baseRevision = report.server?.revision ?? 0;
+  return {
+    ...record,
+    ...Object.fromEntries(unknownValues.filter(([name]) => !(name in changedFields))),
+    id: report.id,
+    refCode: report.refCode,
+    submissionId,
+    baseRevision,
+    // A resend keeps its revision, so that another phone can tell whether it knows a later one.
+    revision: Math.max(baseRevision + 1, lostCopy?.revision ?? 0),
+    lastKnownState: lostCopy?.state,
+    photos: record.photos.map((photo) => toSubmittedPhoto(report, photo)),
+  };
+}
+
+/** The one update that may be sent now: updates go in order, after the record and its edits. */
+export function findNextUpdate(report: StoredReport): UpdateRequest | undefined {
+  return report.server && !isQueued(report) ? listQueuedUpdates(report)[0] : undefined;
+}
+
+/** The body of `POST /reports/{id}/entries` for the next update. */
+export function buildUpdateRequest(
+  report: StoredReport,
+  clockSample: ClockSample | null,
+): UpdateRequest | null {
+  const update = findNextUpdate(report);
+  if (!update) return null;
+  const { correctFields, correctPhoto, correctTime } = createTimeCorrector(report, clockSample);
+  return {
+    ...update,
+    observedAt: correctTime(update.observedAt).time,
+    correctedFields: update.correctedFields && correctFields(update.correctedFields),
+    photos: update.photos
+      .filter(({ id }) => !report.withdrawnPhotoIds.includes(id))
+      .map(correctPhoto),
+  };
+}

@@ -103,8 +103,8 @@ export function redactText(text: string, { names, phones }: PersonalDetails): st
     ...findMatches(foldedText, EMAIL),
     ...findInternationalPhones(foldedText),
     ...findRegionalPhones(foldedText),
-    ...phones.filter(Boolean).flatMap((phone) => findKnownPhone(foldedText, phone)),
-    ...names.flatMap((name) => findWholeName(foldedText, name)),
+    ...[...new Set(phones)].filter(Boolean).flatMap((phone) => findKnownPhone(foldedText, phone)),
+    ...[...new Set(names)].flatMap((name) => findWholeName(foldedText, name)),
   ].sort((first, second) => first.start - second.start);
 
   let redactedText = '';

@@ -6,7 +6,7 @@ import type { DeviceServices } from '../src/services/device-services';
 /** The background task's work. No screen may be mounted, so it opens what it needs. */
 export async function sendUnattended(device: DeviceServices): Promise<void> {
   const engine = await openEngine(device);
-  await engine.outbox.drainOnce(async () => {
+  await engine.queue.drainOnce(async () => {
     await restoreLanguage(engine);
     await notifyOfSignal(device);
   });

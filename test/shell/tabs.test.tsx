@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { registrationOf } from '../outbox/world';
+import { registrationOf } from '../queue/world';
 import { createFakeModel } from '../fake-api/fake-model';
 import { createFakeDevice } from '../support/fake-device';
 import { modelAdapter } from '../support/model-adapter';

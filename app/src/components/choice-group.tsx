@@ -7,6 +7,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 const TILE_MIN_WIDTH = 88;
+const COLUMN_MIN_WIDTH = 136;
 
 export interface Choice<Value> {
   value: Value;
@@ -21,6 +22,8 @@ interface Props<Value> extends FieldProps {
   onChange: (value: Value) => void;
   /** Puts the picture above the words, three to a row. */
   tiles?: boolean;
+  /** Gives the choices equal widths, two to a row. */
+  twoColumns?: boolean;
 }
 
 /** One-tap choices, big enough for a wet thumb. They wrap as the text grows. */
@@ -29,6 +32,7 @@ export function ChoiceGroup<Value extends string>({
   value,
   onChange,
   tiles,
+  twoColumns,
   ...field
 }: Props<Value>) {
   const palette = usePalette();
@@ -45,10 +49,17 @@ export function ChoiceGroup<Value extends string>({
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(choice.value)}
-              style={tiles && { minWidth: TILE_MIN_WIDTH * fontScale }}
+              style={[
+                tiles && { minWidth: TILE_MIN_WIDTH * fontScale },
+                twoColumns && {
+                  minWidth: COLUMN_MIN_WIDTH * Math.min(fontScale, 2),
+                  minHeight: 64,
+                },
+              ]}
               className={clsx(
                 'min-h-14 max-w-full grow items-center justify-center rounded-2xl border py-2 active:opacity-70',
                 tiles ? 'basis-[5.5rem] gap-0.5 px-1' : 'min-w-14 flex-row gap-2 px-3',
+                twoColumns && 'basis-[8.5rem]',
                 chosen ? 'border-accent bg-accent' : 'border-edge bg-card',
               )}
             >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useErrorWords } from '../hooks/use-error-words';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Sheet } from './sheet';
@@ -42,5 +43,24 @@ export function ConfirmSheet({
       <Text>{message}</Text>
       {error !== undefined && <Notice tone="danger" message={error} />}
     </Sheet>
+  );
+}
+
+interface DiscardProps extends Pick<Props, 'title' | 'message' | 'onConfirm' | 'onClose'> {
+  /** Why the last attempt to discard failed. */
+  error: unknown;
+}
+
+/** Asks before something that exists only on this phone is erased. */
+export function DiscardSheet({ error, ...sheet }: DiscardProps) {
+  const { t } = useTranslation();
+  const { forError } = useErrorWords();
+  return (
+    <ConfirmSheet
+      destructive
+      confirmLabel={t('draft.discard')}
+      error={forError(error)}
+      {...sheet}
+    />
   );
 }

@@ -1,23 +1,66 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
+import { Text } from '../../components/text';
 import { useErrorWords } from '../../hooks/use-error-words';
-import { isEditable, type LocalReport } from '../../models/report/stored-report';
-import type { PhotoDelivery } from '../../models/report/sync-status';
-import { useEngine } from '../../providers/services';
+import { isClosed, type LocalReport } from '../../models/report/stored-report';
+import { hasUnsentEdit, listUpdateStatuses } from '../../models/report/sync-status';
+import { useDiscardUpdate } from '../../queries/own-reports';
+import { useQueueSummary } from '../../queries/queue';
+import { useTimeWords } from '../report-view/use-time-words';
 
-/** Whatever the headline leaves unsaid: the fate of an edit, a lost photo, a full disk. */
-export function DeliveryNotices({
-  report,
-  photos,
-}: {
-  report: LocalReport;
-  photos: PhotoDelivery[];
-}) {
+/** Each update that the server refused, and whether the latest of the others has been sent. */
+function UpdateNotices({ report }: { report: LocalReport }) {
   const { t } = useTranslation();
   const { forProblem } = useErrorWords();
-  const storageFull = useStore(useEngine().outbox, (summary) => summary.storageFull);
-  const { server, outgoing, refusal, lateEdit } = report;
+  const formatTime = useTimeWords();
+  const discard = useDiscardUpdate(report.id);
+  const statuses = listUpdateStatuses(report);
+  const refused = statuses.filter(({ stage }) => stage === 'refused');
+  const latest = statuses
+    .filter(({ stage, update }) => stage !== 'refused' && update.change !== 'correction')
+    .at(-1);
+  const isSent = latest?.stage === 'sent';
+  return (
+    <>
+      {refused.map(({ update, refusal }) => (
+        <Notice
+          key={update.id}
+          tone="danger"
+          title={t('delivery.update.refused', { change: t(`reportView.change.${update.change}`) })}
+          message={
+            Object.values(refusal ?? {})
+              .map(forProblem)
+              .join('\n') || undefined
+          }
+        >
+          {update.text !== null && <Text selectable>{update.text}</Text>}
+          <Button
+            variant="secondary"
+            label={t('unfinished.update.discard')}
+            onPress={() => discard.mutate(update.id)}
+          />
+        </Notice>
+      ))}
+      {latest && !(isSent && isClosed(report)) && (
+        <Notice
+          tone={isSent ? 'neutral' : 'warning'}
+          icon={isSent ? 'checkmark-done' : 'cloud-upload'}
+          title={t(isSent ? 'delivery.update.sent' : 'delivery.update.queued')}
+          message={`${t(`reportView.change.${latest.update.change}`)} · ${formatTime(latest.update.observedAt)}`}
+        />
+      )}
+    </>
+  );
+}
+
+/** What the headline leaves out: the status of an edit or an update, a full disk, an old app. */
+export function DeliveryNotices({ report }: { report: LocalReport }) {
+  const { t } = useTranslation();
+  const { forProblem } = useErrorWords();
+  const storageFull = useQueueSummary((summary) => summary.storageFull);
+  const { server, refusal, mayHaveArrived } = report;
+  const editKey = mayHaveArrived ? 'editUnconfirmed' : 'editUnsent';
   return (
     <>
       {refusal && (
@@ -27,31 +70,14 @@ export function DeliveryNotices({
           message={Object.values(refusal).map(forProblem).join('\n') || undefined}
         />
       )}
-      {server && outgoing && (
+      {hasUnsentEdit(report) && (
         <Notice
           tone="warning"
-          title={t('delivery.editUnsent')}
-          message={t('delivery.editUnsentNote')}
+          title={t(`delivery.${editKey}`)}
+          message={t(`delivery.${editKey}Note`)}
         />
       )}
-      {lateEdit && (
-        <Notice
-          tone="danger"
-          title={t('delivery.editTooLate')}
-          message={t('delivery.editTooLateNote')}
-        />
-      )}
-      {photos.map(
-        ({ id, fault }, index) =>
-          fault && (
-            <Notice
-              key={id}
-              tone="warning"
-              title={t(`delivery.photoFault.${fault}`, { number: index + 1 })}
-              message={t(isEditable(report) ? 'delivery.restKeptEditable' : 'delivery.restKept')}
-            />
-          ),
-      )}
+      <UpdateNotices report={report} />
       {storageFull && (
         <Notice
           tone="danger"
@@ -59,6 +85,7 @@ export function DeliveryNotices({
           message={t('delivery.storageFullNote')}
         />
       )}
+      {server?.isPartial && <Notice icon="arrow-up-circle" message={t('delivery.partial')} />}
     </>
   );
 }

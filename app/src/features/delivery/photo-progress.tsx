@@ -1,52 +1,78 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
-import type { PhotoDelivery } from '../../models/report/sync-status';
-import { useEngine } from '../../providers/services';
+import { isEditable, type LocalReport } from '../../models/report/stored-report';
+import {
+  listPhotoStatuses,
+  listUpdateStatuses,
+  type PhotoStatus,
+} from '../../models/report/sync-status';
+import { useQueueSummary } from '../../queries/queue';
 
-// Progress counts what the system has taken, which runs ahead of what has arrived.
-const MOST_BEFORE_ANSWER = 0.9;
-const PREVIEW_SHARE = 0.1;
+const STORED_PROGRESS = { none: 0, preview: 0.1, full: 1 };
 
-function stepOf({ stored, fault, retry }: PhotoDelivery, isSending: boolean) {
+function getUploadStep({ stored, retry }: PhotoStatus, isSending: boolean) {
   if (stored === 'full') return 'sent';
-  if (fault) return fault;
   if (isSending) return 'sending';
   if (stored === 'preview') return 'previewSent';
   return retry ? 'willRetry' : 'waiting';
 }
 
-interface Props {
-  photo: PhotoDelivery;
-  /** From 1. */
-  number: number;
-}
-
-export function PhotoProgress({ photo, number }: Props) {
+function PhotoProgress({ photo, number }: { photo: PhotoStatus; number: number }) {
   const { t } = useTranslation();
-  const share = useStore(useEngine().outbox, ({ transfers }) => {
-    const transfer = transfers.find(({ subject }) => subject === photo.id);
-    return transfer && (transfer.kind === 'full' ? transfer.share : 0);
+  const progress = useQueueSummary(({ transfers }) => {
+    const transfer = transfers.find(({ subject, isStalled }) => subject === photo.id && !isStalled);
+    return transfer && (transfer.kind === 'full' ? transfer.progress : 0);
   });
-  const step = stepOf(photo, share !== undefined);
-  const arrived = { none: 0, preview: PREVIEW_SHARE, full: 1 }[photo.stored];
-  const filled = Math.max(arrived, (share ?? 0) * MOST_BEFORE_ANSWER);
+  const step = getUploadStep(photo, progress !== undefined);
+  const percent = Math.round(100 * Math.max(STORED_PROGRESS[photo.stored], progress ?? 0));
   return (
     <View accessible className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label">{t('delivery.photoNumber', { number })}</Text>
-        <Text variant="small" colour={photo.fault ? 'danger' : 'muted'}>
+        <Text variant="small" colour="muted">
           {t(`delivery.photo.${step}`)}
         </Text>
       </View>
       <View className="h-1.5 overflow-hidden rounded-full bg-line">
         <View
           className={clsx('h-full rounded-full', step === 'sent' ? 'bg-success' : 'bg-accent')}
-          style={{ width: `${Math.round(filled * 100)}%` }}
+          style={{ width: `${percent}%` }}
         />
       </View>
     </View>
   );
+}
+
+/** The photos of the record, and of each update, until all of that set are sent. */
+export function PhotoProgressList({ report }: { report: LocalReport }) {
+  const { t } = useTranslation();
+  if (!report.server) return null;
+
+  const recordPhotos = listPhotoStatuses(report);
+  // A correction's photos are among the record's.
+  const updatePhotoSets = listUpdateStatuses(report)
+    .filter(({ stage, update }) => stage === 'sent' && update.change !== 'correction')
+    .map(({ photos }) => photos);
+  const photoSets = [recordPhotos, ...updatePhotoSets];
+  const allPhotos = photoSets.flat();
+
+  return photoSets
+    .filter((photos) => photos.some(({ stored }) => stored !== 'full'))
+    .flat()
+    .map((photo) => {
+      const number = allPhotos.indexOf(photo) + 1;
+      if (!photo.fault) return <PhotoProgress key={photo.id} photo={photo} number={number} />;
+      const canReplace = isEditable(report) && recordPhotos.includes(photo);
+      return (
+        <Notice
+          key={photo.id}
+          tone="warning"
+          title={t(`delivery.photoFault.${photo.fault}`, { number })}
+          message={t(canReplace ? 'delivery.restKeptEditable' : 'delivery.restKept')}
+        />
+      );
+    });
 }

@@ -8,6 +8,8 @@ import { isStorageFull } from '../../services/files/storage-full';
 export interface OpenedDraft {
   identity: ReportIdentity;
   form: ReportForm;
+  /** As last read or written. A write applies only what differs from it. */
+  storedForm: ReportForm | undefined;
   /** `untouched` is a report that has only been looked at. It is not on disk. */
   stage: 'untouched' | 'draft' | 'submitted';
 }
@@ -29,20 +31,32 @@ export interface Draft extends OpenedDraft {
 
 export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreApi<Draft> {
   return createStore<Draft>((set, get) => {
-    async function written<Result>(write: Promise<Result>): Promise<Result | null> {
+    async function writeForm<Result>(
+      write: (
+        identity: ReportIdentity,
+        form: ReportForm,
+        storedForm?: ReportForm,
+      ) => Promise<Result>,
+    ): Promise<Result | null> {
+      const { identity, form, storedForm } = get();
+      set({ storedForm: form });
       try {
-        const result = await write;
+        const result = await write(identity, form, storedForm);
         if (get().saveFailure) set({ saveFailure: null });
         return result;
       } catch (error) {
-        set({ saveFailure: isStorageFull(error) ? 'storageFull' : 'unknown' });
+        // What is on disk is now unknown, so the next write replaces the whole form.
+        set({
+          storedForm: undefined,
+          saveFailure: isStorageFull(error) ? 'storageFull' : 'unknown',
+        });
         return null;
       }
     }
 
     // No timer, so a kill loses at most the write in flight. Fast typing shares writes instead.
     const writeLatest = coalesce(async () => {
-      await written(reports.saveDraft(get().identity, get().form));
+      await writeForm(reports.saveDraft);
     });
 
     function save() {
@@ -70,7 +84,7 @@ export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreAp
       },
       async submit() {
         if (get().stage === 'untouched') set({ stage: 'draft' });
-        const result = await written(reports.submit(get().identity, get().form));
+        const result = await writeForm(reports.submit);
         if (result?.ok) set({ stage: 'submitted' });
         return result;
       },

@@ -3,6 +3,7 @@ import type { Status } from '@tidecall/core/reports/vocabulary';
 import type { Engine } from '../../engine/create-engine';
 import { newForm, withSpecies } from '../../models/form/form-changes';
 import type { ReportForm } from '../../models/form/report-form';
+import type { StoredReport } from '../../models/report/stored-report';
 import { recallActivity } from './days-activity';
 import type { OpenedDraft } from './draft-store';
 
@@ -25,16 +26,26 @@ export function beginDraft(
   return {
     identity: engine.reports.newIdentity(),
     form: withProfileContact(withSpecies(form, species ?? null), engine),
+    storedForm: undefined,
     stage: 'untouched',
   };
 }
 
-/** Null if this person has no such report. */
-export async function loadDraft(engine: Engine, id: string): Promise<OpenedDraft | null> {
-  const report = await engine.reports.get(id);
-  if (!report) return null;
-  const { refCode, form, ownerId, revision } = report;
+/** A new sighting of the same kind of animal, in the same setting and activity as `previous`. */
+export function beginNextSighting(
+  engine: Engine,
+  previous: Pick<ReportForm, 'group' | 'speciesId' | 'speciesHint' | 'setting' | 'activity'>,
+  now: Date,
+): OpenedDraft {
+  const { group, speciesId, speciesHint, setting, activity } = previous;
+  const draft = beginDraft(engine, { status: 'sighting', now });
+  return { ...draft, form: { ...draft.form, group, speciesId, speciesHint, setting, activity } };
+}
+
+export function openStoredDraft(engine: Engine, report: StoredReport): OpenedDraft {
+  const { id, refCode, form, ownerId, baseForm, refusal } = report;
   const identity = { id, refCode };
-  if (revision > 0) return { identity, form, stage: 'submitted' };
-  return { identity, form: ownerId ? form : withProfileContact(form, engine), stage: 'draft' };
+  if (baseForm ?? refusal) return { identity, form, storedForm: form, stage: 'submitted' };
+  const prefilled = ownerId ? form : withProfileContact(form, engine);
+  return { identity, form: prefilled, storedForm: form, stage: 'draft' };
 }

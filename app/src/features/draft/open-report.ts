@@ -19,9 +19,13 @@ export function reportSpecies({ id }: Pick<Species, 'id'>): void {
   open('details', { status: 'sighting', species: id });
 }
 
-/** Opens a draft, or a submitted report that no responder has taken yet. */
+/** Opens a draft, or a submitted report that is not closed. */
 export function editReport(id: string, step: DraftStep = 'details'): void {
   open(step, { report: id });
+}
+
+export function startUpdate(reportId: string): void {
+  router.navigate(`/update/${reportId}`);
 }
 
 /** Pops to Details, or replaces the current screen with it if it is not in the stack. */

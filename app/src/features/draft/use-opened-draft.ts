@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice, useEngine } from '../../providers/services';
 import { useContent } from '../../queries/content';
 import { createDraftStore } from './draft-store';
-import { beginDraft, loadDraft } from './load-draft';
+import { beginDraft, openStoredDraft } from './load-draft';
 import type { ReportParams } from './open-report';
 
 /** The report that the stack was opened for. Undefined while it is read, and null if there is none. */
@@ -27,9 +27,11 @@ export function useOpenedDraft() {
 
   const [store, setStore] = useState(() => (params.report ? undefined : begin()));
   const load = useEffectEvent((id: string) =>
-    loadDraft(engine, id).then((saved) =>
-      saved ? createDraftStore(engine.reports, saved) : begin(),
-    ),
+    engine.reports
+      .get(id)
+      .then((report) =>
+        report ? createDraftStore(engine.reports, openStoredDraft(engine, report)) : begin(),
+      ),
   );
   useEffect(() => {
     if (params.report) load(params.report).then(setStore, () => setStore(null));

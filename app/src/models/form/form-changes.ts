@@ -74,8 +74,3 @@ export function withCountStep(form: ReportForm, by: number): ReportForm {
   const stepped = (readCount(form.count) || 0) + by;
   return { ...form, count: String(Math.min(MAX_COUNT, Math.max(MIN_COUNT, stepped))) };
 }
-
-/** Moves "When seen", but never into the future. */
-export function withTimeSeen(form: ReportForm, time: number, now: number): ReportForm {
-  return { ...form, observedAt: new Date(Math.min(time, now)).toISOString() };
-}

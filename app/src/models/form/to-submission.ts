@@ -3,7 +3,7 @@ import { fieldProblems, type FieldProblem, type FieldProblems } from '@tidecall/
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { checkObservedAt } from '@tidecall/core/reports/observed-at';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
-import { proposalOf } from '../position/pin-rules';
+import { getPlaceQuestion, getTimeQuestion } from '../position/questions';
 import { isGearAsked, type DraftPhoto, type ReportForm } from './report-form';
 
 export type FormProblems = Partial<Record<keyof ReportForm, FieldProblem>>;
@@ -33,13 +33,13 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
     photos: form.photos.map((photo) => withFallbackPosition(photo, pin)),
   });
   const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.error));
-  // An open "Was the animal here?" question means that the pin is contested.
-  if (proposalOf(form)) problems.pin ??= 'required';
+  if (getPlaceQuestion(form)) problems.pin ??= 'required';
+  if (getTimeQuestion(form)) problems.observedAt = 'required';
   const time = checkObservedAt(form.observedAt, now);
   if (!time.ok && form.observedAt !== acceptedObservedAt) {
     return { ok: false, problems: { observedAt: time.reason, ...problems } };
   }
-  if (!parsed.success || problems.pin) return { ok: false, problems };
+  if (!parsed.success || problems.pin || problems.observedAt) return { ok: false, problems };
   return { ok: true, submission: parsed.data };
 }
 

@@ -23,8 +23,9 @@ export function createUpdateDraft(id: string): UpdateDraft {
   return { id, change: null, text: '', photos: [], position: null };
 }
 
-export function isUpdateDraftEmpty({ change, text, photos, position }: UpdateDraft): boolean {
-  return !change && !text.trim() && photos.length === 0 && !position;
+/** A choice alone is not worth storing: it takes one tap, and would be stale when reopened. */
+export function hasUpdateContent({ text, photos, position }: UpdateDraft): boolean {
+  return text.trim() !== '' || photos.length > 0 || position !== null;
 }
 
 interface UpdateContext {

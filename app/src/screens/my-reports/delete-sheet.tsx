@@ -1,19 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
-import { deletionOutcome } from '@tidecall/core/reports/state-machine';
-import { isIncident } from '@tidecall/core/reports/vocabulary';
-import type { TFunction } from 'i18next';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/confirm-sheet';
+import { useResponseReason } from '../../features/delivery/use-response-reason';
 import { useErrorWords } from '../../hooks/use-error-words';
 import type { LocalReport } from '../../models/report/stored-report';
-import { useEngine } from '../../providers/services';
+import { getDeletionEffect } from '../../models/report/sync-status';
+import { useDeleteReport, useRefreshReport } from '../../queries/own-reports';
 
-function outcomeWords({ server, outgoing }: LocalReport, t: TFunction) {
-  if (!server) return outgoing ? t('myReports.delete.unsent') : t('myReports.delete.draft');
-  if (deletionOutcome(server.state) === 'anonymised') return t('myReports.delete.anonymised');
-  const erased = isIncident(server.status) ? 'erasedIncident' : 'erased';
-  return `${t(`myReports.delete.${erased}`)}\n\n${t('myReports.delete.unlessAcknowledged')}`;
+function useDeletionParagraphs(report: LocalReport): string[] {
+  const { t } = useTranslation();
+  const hasAlerted = useResponseReason(report) !== undefined;
+  const { outcome, unsentPhotoCount, unsentUpdateCount } = getDeletionEffect(report);
+  const describeUnsent = (subject: 'unsentPhotos' | 'unsentUpdates', number: number) =>
+    number === 0
+      ? []
+      : [t(`myReports.delete.${subject}.${number === 1 ? 'one' : 'many'}`, { number })];
+
+  switch (outcome) {
+    case 'draft':
+    case 'unsent':
+      return [t(`myReports.delete.${outcome}`)];
+    case 'erased':
+      return [
+        t(hasAlerted ? 'myReports.delete.erasedIncident' : 'myReports.delete.erased'),
+        t('myReports.delete.unlessAcknowledged'),
+      ];
+    case 'anonymised':
+      return [
+        ...describeUnsent('unsentPhotos', unsentPhotoCount),
+        ...describeUnsent('unsentUpdates', unsentUpdateCount),
+        t('myReports.delete.anonymised'),
+      ];
+  }
 }
 
 interface Props {
@@ -24,23 +41,20 @@ interface Props {
 
 export function DeleteSheet({ report, onDeleted, onClose }: Props) {
   const { t } = useTranslation();
-  const { reports } = useEngine();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => reports.remove(report.id),
-    onSuccess: onDeleted,
-  });
-  // The outcome turns on the state. With no signal the last known one stands, and the words allow for it.
-  useEffect(() => void reports.refreshOne(report.id).catch(() => undefined), [reports, report.id]);
+  const { mutateAsync, isPending, error } = useDeleteReport(report.id);
+  // The outcome depends on the state. With no signal the last known one applies, and the text allows for it.
+  useRefreshReport(report.id);
 
   return (
     <ConfirmSheet
       destructive
       title={t('myReports.delete.title')}
-      message={outcomeWords(report, t)}
+      message={useDeletionParagraphs(report).join('\n\n')}
       confirmLabel={t('myReports.delete.confirm')}
       busy={isPending}
       error={useErrorWords().forError(error)}
-      onConfirm={() => mutate()}
+      // The sheet unmounts with its report, and `mutate` would then skip its callback.
+      onConfirm={() => void mutateAsync().then(onDeleted, () => undefined)}
       onClose={onClose}
     />
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import { Spinner } from '../../components/spinner';
-import { LoadFailure } from '../../features/report-view/load-failure';
 import { ReportList } from '../../features/report-view/report-list';
 import { StaleNotice } from '../../features/report-view/stale-notice';
 import type { LocalReport } from '../../models/report/stored-report';
@@ -19,8 +19,8 @@ const renderCard = ({ item }: { item: LocalReport }) => <OwnReportCard report={i
 function NoReports({ refresh }: { refresh: ReturnType<typeof useListRefresh> }) {
   const { t } = useTranslation();
   const isSignedIn = getSenderId(useSession()) !== null;
-  if (refresh.error) return <LoadFailure error={refresh.error} retry={refresh.refreshAll} />;
   if (refresh.isLoading) return <Spinner />;
+  if (refresh.unreadableCount > 0) return null;
   return (
     <EmptyState
       scene="no-reports"
@@ -43,7 +43,7 @@ export function MyReportsScreen() {
   const { t } = useTranslation();
   const { reports, loadMore } = useReportList();
   const refresh = useListRefresh();
-  const isStale = refresh.error !== null && reports?.some(({ server }) => server);
+  const { error, unreadableCount } = refresh;
   return (
     <Screen title={t('tabs.my-reports')}>
       <ReportList
@@ -52,8 +52,16 @@ export function MyReportsScreen() {
         onEndReached={loadMore}
         onRefresh={refresh.refreshAll}
         ListHeaderComponent={
-          <View className={isStale ? 'px-4 pb-3 pt-1' : 'pt-1'}>
-            {isStale && <StaleNotice error={refresh.error} />}
+          <View className={error || unreadableCount > 0 ? 'gap-2 px-4 pb-3 pt-1' : 'pt-1'}>
+            <StaleNotice error={error} />
+            {unreadableCount > 0 && (
+              <Notice
+                icon="arrow-up-circle"
+                message={t(`myReports.unreadable.${unreadableCount === 1 ? 'one' : 'many'}`, {
+                  number: unreadableCount,
+                })}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={

@@ -5,20 +5,25 @@ import { ReportCard } from '../../features/report-view/report-card';
 import { factsOfLocal } from '../../features/report-view/report-facts';
 import { StateBadge } from '../../features/report-view/state-badge';
 import { hasUnsubmittedEdits, type LocalReport } from '../../models/report/stored-report';
+import { getBadgeState, hasUnsentEdit } from '../../models/report/sync-status';
 import { useSession } from '../../queries/session';
-import { standingOf } from './standing-of';
 
 export function OwnReportCard({ report }: { report: LocalReport }) {
   const { t } = useTranslation();
-  const { server, outgoing, lateEdit, unseenChange, unseenNotice } = report;
-  const hasUnsentEdit = Boolean(server && (outgoing ?? lateEdit)) || hasUnsubmittedEdits(report);
+  const { pendingUpdates, updateDraft, unseenChange, unseenNotice } = report;
+  const isEditUnsent = hasUnsentEdit(report) || hasUnsubmittedEdits(report);
+  const isUpdateUnsent =
+    updateDraft !== null || pendingUpdates.some(({ request }) => request.change !== 'correction');
   const badges = (
     <>
-      <StateBadge standing={standingOf(report, useSession())} />
+      <StateBadge standing={getBadgeState(report, useSession())} />
       {(unseenChange || unseenNotice) && (
         <Badge tone="danger" icon="notifications" label={t('myReports.unseen')} />
       )}
-      {hasUnsentEdit && <Badge tone="warning" icon="create" label={t('myReports.editNotSent')} />}
+      {isEditUnsent && <Badge tone="warning" icon="create" label={t('myReports.editNotSent')} />}
+      {isUpdateUnsent && (
+        <Badge tone="warning" icon="megaphone" label={t('myReports.updateNotSent')} />
+      )}
     </>
   );
   return (

@@ -12,7 +12,7 @@ import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in'
 import { AlertsHost } from '../../features/alerts/alerts-host';
 import { useOutboxUpkeep } from '../../features/background/use-outbox-upkeep';
 import { AdoptQuestion } from '../../features/delivery/adopt-question';
-import { OutboxLine } from '../../features/delivery/outbox-line';
+import { QueueBanner } from '../../features/delivery/queue-banner';
 import { usePalette } from '../../hooks/use-palette';
 import { useContentUpkeep } from '../../queries/content';
 
@@ -34,7 +34,7 @@ export function RootLayout() {
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
         <StatusBar style="auto" />
         <View style={{ height: top }} />
-        <OutboxLine />
+        <QueueBanner />
         <AlertsHost />
         <View className="flex-1">
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />

@@ -1,3 +1,4 @@
+import { formatPhone } from '@tidecall/core/phone';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { Card } from '../../../components/card';
 import { IconButton } from '../../../components/icon-button';
 import { Heading, Text } from '../../../components/text';
 import { PositionReadout } from '../../../features/position/position-readout';
+import { Detail } from '../../../features/report-view/report-details';
 import { factsOfLocal } from '../../../features/report-view/report-facts';
 import { useReportWords } from '../../../features/report-view/use-report-words';
 import type { LocalReport } from '../../../models/report/stored-report';
@@ -53,6 +55,11 @@ export function ReportTicket({ report }: { report: LocalReport }) {
       {facts.spot && (
         <View className="mx-2 border-t border-line py-2">
           <PositionReadout position={facts.spot} estimated={facts.locationEstimated} />
+        </View>
+      )}
+      {facts.contactPhone !== '' && (
+        <View className="mx-2 border-t border-line pb-1 pt-2">
+          <Detail label={t('confirmation.yourPhone')} value={formatPhone(facts.contactPhone)} />
         </View>
       )}
     </Card>

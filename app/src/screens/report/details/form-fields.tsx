@@ -10,7 +10,7 @@ import { PositionField } from '../../../features/position/position-field';
 import { useErrorWords } from '../../../hooks/use-error-words';
 import type { FormScroll } from '../../../hooks/use-form-scroll';
 import type { FormProblems } from '../../../models/form/to-submission';
-import { proposalOf } from '../../../models/position/pin-rules';
+import { getPlaceQuestion } from '../../../models/position/questions';
 import { GearChoice, GroupChoice, SettingChoice } from '../situation-choices';
 import { ActivityChoice } from './activity-choice';
 import { CountField } from './count-field';
@@ -35,7 +35,7 @@ export function FormFields({
   const { form, updateForm } = useDraft();
   const pinError =
     problems.pin === 'required'
-      ? proposalOf(form) && t('details.answerFirst')
+      ? getPlaceQuestion(form) && t('details.answerFirst')
       : forProblem(problems.pin);
 
   function field(name: FieldName, Control: ComponentType<{ error?: string }>) {
@@ -52,7 +52,7 @@ export function FormFields({
       <StatusField />
       <Card className="gap-4">
         <View {...anchor('photos')}>
-          <PhotoStrip form={form} updateForm={updateForm} problem={problems.photos} />
+          <PhotoStrip problem={problems.photos} />
         </View>
         {field('group', GroupChoice)}
         <GearChoice />

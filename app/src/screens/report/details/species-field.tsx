@@ -7,7 +7,7 @@ import { SpeciesPicture } from '../../../features/content/species-picture';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useLanguage } from '../../../hooks/use-language';
 import { useContent } from '../../../queries/content';
-import { PickerField } from './picker-field';
+import { PickerField } from '../../../components/picker-field';
 import { SpeciesSheet } from './species-sheet';
 
 export function SpeciesField({ error }: { error?: string }) {

@@ -1,11 +1,10 @@
-import { countCharacters } from '@tidecall/core/characters';
-import { MAX_NOTE_CHARACTERS } from '@tidecall/core/reports/limits';
 import { isIncident } from '@tidecall/core/reports/vocabulary';
 import { useTranslation } from 'react-i18next';
+import { NoteField } from '../../../components/note-field';
 import { TextField, type TextFieldProps } from '../../../components/text-field';
 import { useDraft } from '../../../features/draft/use-draft';
 
-type TypedName = 'notes' | 'contactName' | 'contactPhone';
+type TypedName = 'contactName' | 'contactPhone';
 
 function TypedField({ name, ...field }: TextFieldProps & { name: TypedName }) {
   const { form, updateForm } = useDraft();
@@ -18,19 +17,16 @@ function TypedField({ name, ...field }: TextFieldProps & { name: TypedName }) {
   );
 }
 
-/** Text past the limit is kept and counted, since cutting a paste short would lose it unseen. */
 export function NotesField({ error }: { error?: string }) {
   const { t } = useTranslation();
-  const { notes, status } = useDraft().form;
-  const tally = { used: countCharacters(notes.trim()), limit: MAX_NOTE_CHARACTERS };
+  const { form, updateForm } = useDraft();
   return (
-    <TypedField
-      multiline
-      name="notes"
+    <NoteField
       label={t('details.notes.label')}
-      placeholder={t(isIncident(status) ? 'details.notes.incident' : 'details.notes.sighting')}
-      hint={notes ? t('details.notes.tally', tally) : undefined}
-      error={tally.used > tally.limit ? t('details.notes.tooLong', tally) : error}
+      placeholder={t(isIncident(form.status) ? 'details.notes.incident' : 'details.notes.sighting')}
+      error={error}
+      value={form.notes}
+      onChangeText={(notes) => updateForm((held) => ({ ...held, notes }))}
     />
   );
 }

@@ -5,13 +5,14 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
+import { openStoredDraft } from '../../../features/draft/load-draft';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useTimeWords } from '../../../features/report-view/use-time-words';
 import { useLanguage } from '../../../hooks/use-language';
 import { withPanelChoices } from '../../../models/form/form-changes';
 import type { LocalReport } from '../../../models/report/stored-report';
 import { useEngine } from '../../../providers/services';
-import { useReportList } from '../../../queries/own-reports';
+import { useUnfinishedReports } from '../../../queries/own-reports';
 import { showToast } from '../../../stores/toast';
 import { OfferCard } from '../start/offer-card';
 
@@ -23,31 +24,28 @@ export function ResumeOffer() {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTime = useTimeWords();
-  const { reports } = useEngine();
+  const engine = useEngine();
   const { identity, form, stage, replace, save } = useDraft();
   const [isAnswered, setAnswered] = useState(stage !== 'untouched');
   // Leaving the panel declines: only what is chosen here can be carried over to the earlier draft.
   useFocusEffect(useCallback(() => () => setAnswered(true), []));
-  const earlierDraft = useReportList().reports?.find(
-    ({ id, revision, createdAt }) =>
+  const earlierDraft = useUnfinishedReports()?.find(
+    ({ id, baseForm, createdAt }) =>
       id !== identity.id &&
-      revision === 0 &&
+      baseForm === null &&
       form.pinEvidence.begunAt - Date.parse(createdAt) < MAX_DRAFT_AGE_MS,
   );
   if (!earlierDraft || isAnswered) return null;
 
-  async function resume({ id, refCode, form: earlierForm }: LocalReport) {
+  async function resume(report: LocalReport) {
+    const opened = openStoredDraft(engine, report);
     setAnswered(true);
-    replace({
-      identity: { id, refCode },
-      form: withPanelChoices(earlierForm, form),
-      stage: 'draft',
-    });
-    router.setParams({ report: id });
-    showToast(t('emergency.resume.done', { code: refCode }));
+    replace({ ...opened, form: withPanelChoices(opened.form, form) });
+    router.setParams({ report: report.id });
+    showToast(t('emergency.resume.done', { code: report.refCode }));
     await save();
     // On a storage failure, the replaced draft stays in My Reports, where it can be deleted.
-    await reports.remove(identity.id).catch(() => undefined);
+    await engine.reports.remove(identity.id).catch(() => undefined);
   }
 
   const { status, observedAt } = earlierDraft.form;

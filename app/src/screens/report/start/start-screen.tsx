@@ -4,15 +4,20 @@ import { Screen } from '../../../components/screen';
 import { Heading } from '../../../components/text';
 import { startReport } from '../../../features/draft/open-report';
 import { LanguageButton } from '../../../features/language/language-button';
-import { useLatestDraft } from '../../../queries/own-reports';
+import { useOpenIncidents, useUnfinishedReports } from '../../../queries/own-reports';
 import { StatusButtons } from '../status-buttons';
+import { OpenIncidentCard } from './open-incident-card';
 import { ReadyCard } from './ready-card';
-import { UnfinishedDraft } from './unfinished-draft';
+import { UnfinishedCard } from './unfinished-card';
+
+// Of each kind. The rest are in My Reports.
+const MAX_CARDS = 3;
 
 /** The statuses come first, so nothing stands between a person and a new emergency. */
 export function StartScreen() {
   const { t } = useTranslation();
-  const draft = useLatestDraft();
+  const openIncidents = useOpenIncidents()?.slice(0, MAX_CARDS);
+  const unfinishedReports = useUnfinishedReports()?.slice(0, MAX_CARDS);
   return (
     <Screen title={t('common.appName')} action={<LanguageButton />}>
       <ScrollView contentContainerClassName="grow gap-2 px-4 pb-2.5">
@@ -20,7 +25,12 @@ export function StartScreen() {
           {t('start.question')}
         </Heading>
         <StatusButtons onChoose={startReport} />
-        {draft && <UnfinishedDraft key={draft.id} draft={draft} />}
+        {openIncidents?.map((report) => (
+          <OpenIncidentCard key={report.id} report={report} />
+        ))}
+        {unfinishedReports?.map((report) => (
+          <UnfinishedCard key={report.id} report={report} />
+        ))}
         <ReadyCard />
       </ScrollView>
     </Screen>

@@ -4,20 +4,20 @@ import { router, useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TONES } from '../../components/tones';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { getSenderId } from '../../models/session-state';
-import { useDevice, useEngine } from '../../providers/services';
+import { useDevice } from '../../providers/services';
+import { useQueueSummary } from '../../queries/queue';
 import { useSession } from '../../queries/session';
-import { outboxNewsOf, type OutboxNews } from './outbox-news';
+import { getQueueMessage, type QueueMessage } from './queue-message';
 
 // On a good link all is sent within this, and the screen need not jump.
 const QUICK_SEND_MS = 2 * SECOND_MS;
-const ICONS: Partial<Record<OutboxNews['why'], IconName>> = {
+const ICONS: Partial<Record<QueueMessage['reason'], IconName>> = {
   sending: 'cloud-upload',
   no_link: 'cloud-offline',
   signIn: 'person-circle',
@@ -25,35 +25,32 @@ const ICONS: Partial<Record<OutboxNews['why'], IconName>> = {
 };
 
 /** Says, above every screen, what has not gone and why. */
-export function OutboxLine() {
+export function QueueBanner() {
   const canSend = getSenderId(useSession()) !== null;
-  const news = useStore(
-    useEngine().outbox,
-    useShallow((summary) => outboxNewsOf(summary, canSend)),
-  );
-  return news && <Line {...news} />;
+  const message = useQueueSummary(useShallow((summary) => getQueueMessage(summary, canSend)));
+  return message && <Banner {...message} />;
 }
 
-function Line({ tone, what, number, why }: OutboxNews) {
+function Banner({ tone, subject, count, reason }: QueueMessage) {
   const { t } = useTranslation();
   const { clock } = useDevice();
-  const [place] = useSegments();
+  const [segment] = useSegments();
   const [hasLasted, setHasLasted] = useState(false);
   useEffect(() => clock.after(QUICK_SEND_MS, () => setHasLasted(true)), [clock]);
 
   const { fill, colour, icon } = TONES[tone];
-  const subject =
-    what === 'unsaved'
+  const subjectText =
+    subject === 'unsaved'
       ? t('outbox.unsaved')
-      : t(`outbox.${what}.${number === 1 ? 'one' : 'many'}`, { number });
-  const message = `${subject} · ${t(`outbox.why.${why}`)}`;
-  useAnnouncement(why === 'sending' ? undefined : message);
-  if (why === 'sending' && !hasLasted) return null;
+      : t(`outbox.${subject}.${count === 1 ? 'one' : 'many'}`, { number: count });
+  const message = `${subjectText} · ${t(`outbox.why.${reason}`)}`;
+  useAnnouncement(reason === 'sending' ? undefined : message);
+  if (reason === 'sending' && !hasLasted) return null;
 
   const row = clsx('flex-row items-center gap-2 px-4 py-1.5', fill);
-  const words = (
+  const content = (
     <>
-      <Icon name={ICONS[why] ?? icon} size={18} colour={colour} />
+      <Icon name={ICONS[reason] ?? icon} size={18} colour={colour} />
       {/* Like the bars, it keeps its size, so that large text never crowds out "Call now". */}
       <Text
         colour={colour}
@@ -65,21 +62,21 @@ function Line({ tone, what, number, why }: OutboxNews) {
     </>
   );
   // A stray tap must not take anyone out of a report or a sign-in.
-  const leadsOn = place !== 'report' && place !== '(auth)';
-  const needsSignIn = why === 'signIn' || why === 'signalBack';
+  const isLink = segment !== 'report' && segment !== '(auth)';
+  const needsSignIn = reason === 'signIn' || reason === 'signalBack';
   return (
     <View role="status">
-      {leadsOn ? (
+      {isLink ? (
         <Pressable
           role="link"
           className={clsx(row, 'min-h-12 active:opacity-70')}
           onPress={() => router.navigate(needsSignIn ? '/sign-in' : '/my-reports')}
         >
-          {words}
+          {content}
           <Icon name="chevron-forward" size={18} colour={colour} />
         </Pressable>
       ) : (
-        <View className={row}>{words}</View>
+        <View className={row}>{content}</View>
       )}
     </View>
   );

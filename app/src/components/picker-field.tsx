@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Field, type FieldProps } from '../../../components/field';
-import { Icon } from '../../../components/icon';
-import { Text } from '../../../components/text';
+import { Field, type FieldProps } from './field';
+import { Icon } from './icon';
+import { Text } from './text';
 
 interface Props extends FieldProps {
   value: string;

@@ -8,15 +8,36 @@ import { Text } from '../../components/text';
 import { AccountField } from '../../features/account/account-field';
 import { useAccountForm } from '../../features/account/use-account-form';
 import { CallNowButton } from '../../features/hotline/hotline-card';
+import { useErrorWords } from '../../hooks/use-error-words';
 import { useEngine } from '../../providers/services';
-import { useSession } from '../../queries/session';
+import { useSession, useWipeDeletedAccount } from '../../queries/session';
 import { AuthFrame } from './auth-frame';
 import { useSignInErrand, type SignInErrand } from './use-sign-in-errand';
+
+function DeletedAccountNotice() {
+  const { t } = useTranslation();
+  const { forError } = useErrorWords();
+  const wipe = useWipeDeletedAccount();
+  return (
+    <Notice
+      tone="warning"
+      title={t('errors.account_deleted')}
+      message={forError(wipe.error) ?? t('signIn.deleted.message')}
+    >
+      <Button
+        variant="alarm"
+        label={t('signIn.deleted.wipe')}
+        busy={wipe.isPending}
+        onPress={() => wipe.mutate()}
+      />
+    </Notice>
+  );
+}
 
 function SignInForm({ report, continueTo, finish }: SignInErrand) {
   const { t } = useTranslation();
   const { session } = useEngine();
-  const { user, expired } = useSession();
+  const { user, expired, accountDeleted } = useSession();
   const form = useAccountForm(
     credentialsSchema,
     { login: user?.authId ?? report?.form.contactPhone ?? '', password: '' },
@@ -36,6 +57,7 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
 
   return (
     <AuthFrame title={t('common.signIn')} submitLabel={t('common.signIn')} form={form}>
+      {accountDeleted && <DeletedAccountNotice />}
       {report ? (
         <Notice tone="warning" title={t('signIn.toSend')} message={t('signIn.keptMeanwhile')}>
           {isIncident(report.form.status) && (
@@ -43,7 +65,9 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
           )}
         </Notice>
       ) : (
-        <Text colour="muted">{t(expired ? 'signIn.expired' : 'signIn.why')}</Text>
+        !accountDeleted && (
+          <Text colour="muted">{t(expired ? 'signIn.expired' : 'signIn.why')}</Text>
+        )
       )}
       {showsRegisterFirst && <View className="border-b border-line pb-4">{registerButton}</View>}
       <AccountField form={form} name="login" next="password" />

@@ -146,7 +146,12 @@ export function createFakeReview(
         const month = hongKongClock(observedAt).date.slice(0, 'YYYY-MM'.length);
         const key = [month, group, speciesId].join();
         rowsByKey[key] ??= { month, group, speciesId, sightings: 0, incidents: 0 };
-        rowsByKey[key][isIncident(status) ? 'incidents' : 'sightings'] += 1;
+        const hasLinkedIncident = filterRows({}).some(
+          (linked) => linked.leadId === row.id && isIncident(getEffectiveReport(linked).status),
+        );
+        const countsAsIncident =
+          outcome !== 'sighting_accepted' && (isIncident(status) || hasLinkedIncident);
+        rowsByKey[key][countsAsIncident ? 'incidents' : 'sightings'] += 1;
       }
       return {
         rows: Object.keys(rowsByKey)

@@ -68,6 +68,7 @@ const TABLE: [route: string, statuses: number[], call?: Call][] = [
   ],
   ['GET /reports?mine=1', signedIn(200)],
   ['GET /reports', REVIEWER_ONLY],
+  ['GET /summary', REVIEWER_ONLY],
   ['GET /export/reports.csv', REVIEWER_ONLY],
   ['GET /reports/{id}', [401, 200, 404, 200, 404]],
   ['GET /reports/{id}/photos/{photoId}', [401, 200, 404, 200, 404]],

@@ -7,6 +7,7 @@ import { ME_OPERATIONS } from './me';
 import { PHOTO_OPERATIONS } from './photos';
 import { REPORT_OPERATIONS } from './reports';
 import { REVIEW_OPERATIONS } from './review';
+import { SUMMARY_OPERATIONS } from './summary';
 import { UPLOAD_OPERATIONS } from './uploads';
 
 /** Every route. This table registers them, enforces their access and feeds OpenAPI. */
@@ -18,6 +19,7 @@ export const OPERATIONS: Operation[] = [
   ...UPLOAD_OPERATIONS,
   ...REVIEW_OPERATIONS,
   ...EXPORT_OPERATIONS,
+  ...SUMMARY_OPERATIONS,
   ...CONTENT_OPERATIONS,
   ...HEALTH_OPERATIONS,
 ];

@@ -34,7 +34,7 @@ export function useDraftPhotoList(): PhotoList {
 
 /** A photo that was stamped again has another id on the server than in the form. */
 function findServerCopy(photo: DraftPhoto, report: PhotoList['report']): ShownPhoto {
-  const submitted = report?.submittedPhotos.filter(({ fileName }) => fileName === photo.fileName);
+  const submitted = report?.localPhotos.filter(({ fileName }) => fileName === photo.fileName);
   const ids = [photo, ...(submitted ?? [])].map(({ id }) => id);
   const copy = report?.server?.photos.find(({ id }) => ids.includes(id));
   return { id: copy?.id ?? photo.id, reportId: report?.id ?? '', stored: copy?.stored ?? 'none' };

@@ -82,8 +82,8 @@ function isTakenWhenSeen(photo: PhotoWithEvidence, form: ReportForm): boolean {
 function getPhotoDoubt(photo: PhotoWithEvidence, form: ReportForm): Doubt | null {
   if (photo.isGpsUnreliable) return 'unreliable_gps';
   if (hasUnlocatedPhoto(form)) return 'unlocated_photo';
-  const isTrusted = photo.setsPin && hasUsableDate(photo, form) && isTakenWhenSeen(photo, form);
-  return isTrusted ? null : 'photo_gps';
+  const mayBeOld = !photo.isUndated && !hasUsableDate(photo, form);
+  return photo.setsPin && !mayBeOld && isTakenWhenSeen(photo, form) ? null : 'photo_gps';
 }
 
 function toPhotoCandidate(photo: PhotoWithEvidence, form: ReportForm): Candidate | null {

@@ -3,6 +3,7 @@ import { getAssetInfoAsync, requestPermissionsAsync } from 'expo-media-library/l
 import { Platform } from 'react-native';
 import { phonePhotoLibrary } from './phone-photo-library';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ md5: '9e107d9d' })) }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
@@ -27,22 +28,27 @@ it('gives nothing when the picker is closed, or nothing was left pending', async
 
 it('recovers a pick, or its failure, after Android ended the app', async () => {
   getPendingResultAsync.mockResolvedValueOnce(picked());
-  expect(await phonePhotoLibrary.recoverPicked()).toEqual([{ uri, exif: {} }]);
+  expect(await phonePhotoLibrary.recoverPicked()).toEqual([
+    { uri, exif: {}, contentHash: '9e107d9d' },
+  ]);
   getPendingResultAsync.mockResolvedValueOnce({ code: 'E_CAN_NOT_SAVE', message: 'ENOSPC' });
   await expect(phonePhotoLibrary.recoverPicked()).rejects.toThrow('ENOSPC');
 });
 
-it('does not offer withheld GPS below Android 13', async () => {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+it('does not offer withheld GPS from Android 13, where it needs READ_MEDIA_IMAGES', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
   launchImageLibraryAsync.mockResolvedValue(picked({ assetId: '1000000034' }));
-  expect(await phonePhotoLibrary.pick(5)).toEqual([{ uri, exif: {} }]);
+  expect(await phonePhotoLibrary.pick(5)).toEqual([{ uri, exif: {}, contentHash: '9e107d9d' }]);
 });
 
 it('asks for the library only on Android, and only when told to read withheld GPS', async () => {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
   launchImageLibraryAsync.mockResolvedValue(picked({ assetId: '1000000034' }));
   getAssetInfoAsync.mockResolvedValue({ location: { latitude: 22.25, longitude: 113.85 } });
   const [photo] = await phonePhotoLibrary.pick(5);
+  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject(
+    Platform.select({ ios: { selectionLimit: 5 }, android: { legacy: true } }),
+  );
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
   expect(await photo.readWithheldGps?.()).toEqual(
     Platform.select({ android: { lat: 22.25, lng: 113.85 } }),

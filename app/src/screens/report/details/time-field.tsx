@@ -10,7 +10,7 @@ import { useTimeWords } from '../../../features/report-view/use-time-words';
 import { applyEvidenceEvent } from '../../../models/position/evidence-events';
 import { getTimeQuestion, type TimeQuestion } from '../../../models/position/questions';
 import { useDevice } from '../../../providers/services';
-import { PickerField } from './picker-field';
+import { PickerField } from '../../../components/picker-field';
 import { TimeSheet } from './time-sheet';
 
 interface QuestionProps {

@@ -102,9 +102,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#0a79d4',
     },
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    // Google Play refuses the two photo permissions to an app that can use the system's picker.
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+    ].map((name) => `android.permission.${name}`),
   },
   extra: {
     apiUrl: apiUrl(),
@@ -161,7 +165,7 @@ const config: ExpoConfig = {
         photosPermission: en.permissions.photos,
         savePhotosPermission: false,
         isAccessMediaLocationEnabled: true,
-        granularPermissions: ['photo'],
+        granularPermissions: [],
       },
     ],
     [

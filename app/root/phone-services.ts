@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { version } from '../../package.json';
+import { phoneBackground } from '../src/services/background/phone-background';
 import { phoneCamera } from '../src/services/camera/phone-camera';
 import { systemClock } from '../src/services/clock/clock';
 import { openPhoneDatabase } from '../src/services/database/phone-database';
@@ -20,6 +21,7 @@ import { phoneTokens } from '../src/services/tokens/phone-tokens';
 export const phoneServices: DeviceServices = {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
   appVersion: version,
+  background: phoneBackground,
   camera: phoneCamera,
   clock: systemClock,
   DatePicker: PhoneDatePicker,

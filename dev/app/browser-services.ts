@@ -4,6 +4,7 @@ import type { DeviceServices } from '@tidecall/app/src/services/device-services'
 import { phoneNetwork } from '@tidecall/app/src/services/network/phone-network';
 import { phoneRandom } from '@tidecall/app/src/services/random/phone-random';
 import { version } from '../../package.json';
+import { browserBackground } from './browser-background';
 import { browserCamera } from './browser-camera';
 import { openBrowserDatabase } from './browser-database';
 import { BrowserDatePicker } from './browser-date-picker';
@@ -21,6 +22,7 @@ export const browserServices: DeviceServices = {
   // An exported preview is served with the API beside it.
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `${location.origin}/api`,
   appVersion: version,
+  background: browserBackground,
   camera: browserCamera,
   clock: systemClock,
   DatePicker: BrowserDatePicker,

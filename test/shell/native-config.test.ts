@@ -48,15 +48,22 @@ test('iOS explains camera, photos, location in use and linked motion code, in th
   expect(infoPlist.UIBackgroundModes).not.toContain('location');
 });
 
-test('Android asks for no microphone, overlay, video or background location', () => {
+test('Android asks for no microphone, overlay, photo library or background location', () => {
   const permissionNames = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);
   expect(permissionNames).toContain('android.permission.ACCESS_FINE_LOCATION');
   expect(permissionNames).toContain('android.permission.WAKE_LOCK');
   expect(
-    permissionNames.filter((name) => /AUDIO|VIDEO|ALERT_WINDOW|BACKGROUND|WRITE/.test(name)),
+    permissionNames.filter((name) => /AUDIO|READ_MEDIA|ALERT_WINDOW|BACKGROUND/.test(name)),
   ).toEqual([]);
+});
+
+test('the storage permissions end at Android 12', () => {
+  const limits = manifest['uses-permission']
+    .filter(({ $ }) => $['android:name'].endsWith('EXTERNAL_STORAGE'))
+    .map(({ $ }) => $['android:maxSdkVersion']);
+  expect(limits).toEqual(['32', '32']);
 });
 
 test('both platforms take TIDECALL_BUILD_NUMBER', () => {

@@ -1,3 +1,5 @@
+import { systemClock } from '@tidecall/app/src/services/clock/clock';
+import { createFakeOperatingSystem } from './fake-background';
 import { createFakeCamera } from './fake-camera';
 import { createFakeDialer } from './fake-dialer';
 import { createFakeLocator } from './fake-locator';
@@ -11,6 +13,7 @@ import { createNodeDevice } from './node-device';
 export function createFakeDevice(engineParts: Parameters<typeof createNodeDevice>[0] = {}) {
   return {
     ...createNodeDevice(engineParts),
+    background: createFakeOperatingSystem('ios', systemClock).background,
     camera: createFakeCamera(),
     photoLibrary: createFakePhotoLibrary(),
     photoResizer: createFakePhotoResizer(),

@@ -1,4 +1,5 @@
 import type { TransportDevice } from './api/transport';
+import type { BackgroundExecution } from './background/background';
 import type { Camera } from './camera/camera';
 import type { SqlConnection } from './database/database';
 import type { DatePicker } from './date-picker/date-picker';
@@ -25,6 +26,7 @@ export interface EngineDevice extends TransportDevice {
 
 /** What an entry point hands to the app. */
 export interface DeviceServices extends EngineDevice {
+  background: BackgroundExecution;
   camera: Camera;
   photoLibrary: PhotoLibrary;
   photoResizer: PhotoResizer;

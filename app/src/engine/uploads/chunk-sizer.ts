@@ -3,6 +3,7 @@ import type { Clock } from '../../services/clock/clock';
 
 /** How long a chunk occupies the link, and so how long a record can wait behind it on HTTP/2. */
 const TARGET_CHUNK_MS = 4 * SECOND_MS;
+const OVERDUE_CHUNK_MS = 3 * TARGET_CHUNK_MS;
 /** `TARGET_CHUNK_MS` at 64 kbit/s. */
 const INITIAL_CHUNK_BYTES = 32_000;
 export const MIN_CHUNK_BYTES = 8000;
@@ -19,7 +20,8 @@ export interface ChunkSizer {
   /** Records the duration of a request that had no body. */
   recordRoundTrip(elapsedMs: number): void;
   recordTransfer(byteCount: number, elapsedMs: number): void;
-  recordTimeout(): void;
+  /** A chunk that fails long after it should have arrived shows that the link has slowed. */
+  recordFailure(elapsedMs: number): void;
   /** Keeps later chunks below `rejectedBytes`, which a proxy refused as too large. */
   recordRejection(rejectedBytes: number): void;
 }
@@ -69,7 +71,8 @@ export function createChunkSizer(clock: Pick<Clock, 'now'>): ChunkSizer {
       lastTransfer = { byteCount, elapsedMs };
       updateTarget();
     },
-    recordTimeout() {
+    recordFailure(elapsedMs) {
+      if (elapsedMs < OVERDUE_CHUNK_MS) return;
       lastTransfer = null;
       targetBytes = MIN_CHUNK_BYTES;
       measuredAt = clock.now();

@@ -1,7 +1,6 @@
 import { ERROR_STATUS } from '@tidecall/core/errors';
 import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 import { ApiError, failedWith } from '../../services/api/api-error';
-import { IDLE_TIMEOUT_MS } from '../../services/api/request-timeout';
 import type { TidecallApi } from '../../services/api/tidecall-api';
 import type { ResumableUpload } from '../../services/api/upload-calls';
 import type { Clock } from '../../services/clock/clock';
@@ -30,7 +29,7 @@ export interface PhotoUploader {
 
 interface UploaderParts {
   api: Pick<TidecallApi, 'uploadPhoto' | 'openUpload' | 'sendChunk'>;
-  clock: Pick<Clock, 'now'>;
+  clock: Clock;
   files: PhotoFiles;
 }
 
@@ -45,28 +44,28 @@ export function createPhotoUploader({ api, clock, files }: UploaderParts): Photo
     const { reportId, photoId, kind, fileName, signal } = request;
     const file = await files.uploadPart(fileName);
     if (!file) return null;
-    const startedAt = clock.now();
+    const startedAt = clock.getUptime();
     const stored = await api.uploadPhoto({ reportId, photoId, kind, file, length }, signal);
-    sizer.recordTransfer(length, clock.now() - startedAt);
+    sizer.recordTransfer(length, clock.getUptime() - startedAt);
     return stored;
   }
 
   async function openUpload({ reportId, photoId, signal }: PhotoUploadRequest, length: number) {
-    const startedAt = clock.now();
+    const startedAt = clock.getUptime();
     const upload = await api.openUpload({ reportId, photoId, length }, signal);
-    sizer.recordRoundTrip(clock.now() - startedAt);
+    sizer.recordRoundTrip(clock.getUptime() - startedAt);
     return upload;
   }
 
   /** Resolves with null if the upload can go on once the server is asked for its offset. */
   async function sendChunk(upload: ResumableUpload, chunk: Uint8Array, signal: AbortSignal) {
-    const startedAt = clock.now();
+    const startedAt = clock.getUptime();
     try {
       const advanced = await api.sendChunk(upload, chunk, signal);
-      sizer.recordTransfer(chunk.length, clock.now() - startedAt);
+      sizer.recordTransfer(chunk.length, clock.getUptime() - startedAt);
       return advanced.storageKey || advanced.offset > upload.offset ? advanced : null;
     } catch (error) {
-      if (clock.now() - startedAt >= IDLE_TIMEOUT_MS) sizer.recordTimeout();
+      sizer.recordFailure(clock.getUptime() - startedAt);
       // Another request moved the offset, or the partial upload expired.
       if (failedWith(error, 'upload_conflict', 'not_found')) return null;
       if (!isRejectedByProxy(error) || chunk.length <= MIN_CHUNK_BYTES) throw error;

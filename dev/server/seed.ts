@@ -1,8 +1,17 @@
 import type { RunningServer } from '@tidecall/api/server/start-server';
+import { plateFor } from '@tidecall/app/src/art/plate-catalogue';
 import type { Registration, SignIn } from '@tidecall/core/accounts/schemas';
-import axios from 'axios';
+import type { Submission } from '@tidecall/core/reports/request-schemas';
+import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
-import { sampleReports } from './sample-reports';
+import { renderDrawing } from '../scripts/render-drawing';
+import {
+  OTHER_REPORTER,
+  SAMPLE_PHOTO_SIZE,
+  buildBadDay,
+  buildOwnReports,
+  buildSightings,
+} from './sample-reports';
 import { TEST_LOGINS } from './test-logins';
 
 async function register(baseURL: string, registration: Registration) {
@@ -12,25 +21,67 @@ async function register(baseURL: string, registration: Registration) {
   return { api, id: data.user.id };
 }
 
-/** Gives an empty database the test logins and a few reports, through the real API. */
-export async function seed({ url, context: { db } }: RunningServer) {
-  if (await db.selectFrom('users').select('id').executeTakeFirst()) return;
-
-  const reporter = await register(url, TEST_LOGINS.reporter);
-  const reviewer = await register(url, TEST_LOGINS.reviewer);
-  await db.updateTable('users').set({ role: 'reviewer' }).where('id', '=', reviewer.id).execute();
-
-  for (const { submission, upload, answer } of await sampleReports()) {
-    const path = `/reports/${submission.id}`;
-    await reporter.api.post('/reports', submission);
-    await reporter.api.post(`${path}/photos`, axios.toFormData(upload, new FormData()));
-    if (answer) {
-      await reviewer.api.post(`${path}/state`, {
-        id: randomUUID(),
-        from: 'submitted',
-        to: 'acknowledged',
-        note: answer,
-      });
-    }
+/** Sends `submission` with its species' plate for each photo. */
+async function sendReport(api: AxiosInstance, submission: Submission) {
+  await api.post('/reports', submission);
+  for (const { id } of submission.photos) {
+    const plate = plateFor(
+      submission.speciesId ?? 'balaenoptera-edeni',
+      submission.group === 'turtle' ? 'turtle' : 'cetacean',
+    );
+    const jpeg = await renderDrawing(plate, SAMPLE_PHOTO_SIZE.width)
+      .flatten({ background: submission.setting === 'sea' ? '#4f93b3' : '#d9c7a0' })
+      .jpeg()
+      .toBuffer();
+    const file = new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' });
+    await api.post(
+      `/reports/${submission.id}/photos`,
+      axios.toFormData({ id, file }, new FormData()),
+    );
   }
+}
+
+/** Gives an empty database the test logins and the sample reports, and returns the bad day's. */
+export async function seed({ url, context: { db } }: Pick<RunningServer, 'url' | 'context'>) {
+  if (await db.selectFrom('users').select('id').executeTakeFirst()) return undefined;
+
+  const [reporter, reviewer, otherReporter] = await Promise.all([
+    register(url, TEST_LOGINS.reporter),
+    register(url, TEST_LOGINS.reviewer),
+    register(url, { ...OTHER_REPORTER, password: randomUUID(), language: 'en' }),
+  ]);
+
+  const ownReports = buildOwnReports();
+  const badDay = buildBadDay();
+  for (const submission of Object.values(ownReports)) await sendReport(reporter.api, submission);
+  for (const submission of [...buildSightings(), ...Object.values(badDay).flat()])
+    await sendReport(otherReporter.api, submission);
+
+  // Backdated, so that each report has waited since it was seen.
+  await db
+    .updateTable('reports')
+    .set(({ ref }) => ({ receivedAt: ref('observedAt') }))
+    .execute();
+  await db
+    .updateTable('stateChanges')
+    .from('reports')
+    .whereRef('reports.id', '=', 'stateChanges.reportId')
+    .set(({ ref }) => ({ at: ref('reports.observedAt') }))
+    .execute();
+
+  await db.updateTable('users').set({ role: 'reviewer' }).where('id', '=', reviewer.id).execute();
+  const moveReport = ({ id }: Submission, to: string, note?: string) =>
+    reviewer.api.post(`/reports/${id}/state`, { id: randomUUID(), from: 'submitted', to, note });
+  const { acceptedSighting, injuredTurtle } = ownReports;
+  await moveReport(
+    injuredTurtle,
+    'acknowledged',
+    'A boat is on its way. Please keep the turtle in sight.',
+  );
+  await reviewer.api.put(`/reports/${acceptedSighting.id}/findings`, {
+    outcome: 'sighting_accepted',
+    speciesId: acceptedSighting.speciesId,
+  });
+  await moveReport(acceptedSighting, 'closed');
+  return badDay;
 }

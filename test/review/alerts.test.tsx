@@ -1,30 +1,44 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../support/render-app';
 import { incidentBody, sightingBody } from '../support/samples';
 import { createSignedInApp } from '../support/signed-in-app';
 
 const BANNER = 'Entangled or hooked: Dolphin or whale';
 
-/** Delivers a live incident, a carcass and a sighting to a reviewer's open app. */
-async function receiveReports() {
-  const { renderPath, submitReport, device } = await createSignedInApp('rosa');
-  await renderPath('/profile');
-  submitReport();
-  submitReport(incidentBody({ status: 'dead' }));
-  submitReport(sightingBody());
-  await act(async () => device.notifications.arrive());
-}
+const submitCarcasses = (submitReport, length: number) =>
+  Array.from({ length }, () => submitReport(incidentBody({ status: 'dead' })));
 
-test('the banner puts a live animal first', async () => {
-  await receiveReports();
-  expect(await screen.findByText(BANNER)).toBeOnTheScreen();
-  expect(screen.getByText(/\+1 more/)).toBeOnTheScreen();
+test('the banner finds a live animal among more than a page of other reports', async () => {
+  const { renderPath, submitReport } = await createSignedInApp('rosa');
+  submitCarcasses(submitReport, 2);
+  submitReport();
+  submitCarcasses(submitReport, 100);
+  submitReport(sightingBody());
+  await renderPath('/profile');
+  expect(await screen.findByText(/\+102 more/)).toBeOnTheScreen();
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
 });
 
-test('the tab keeps counting incidents once the banner is dismissed', async () => {
-  await receiveReports();
+test('a dismissed banner stays away after a restart, while the tab keeps counting', async () => {
+  const { renderPath, submitReport, device } = await createSignedInApp('rosa');
+  submitCarcasses(submitReport, 2);
+  await renderPath('/profile');
   fireEvent.press(await screen.findByLabelText('Dismiss the alert'));
+  await waitFor(() => expect(screen.queryByLabelText('New incident')).toBeNull());
+
+  screen.unmount();
+  await renderApp('/profile', { ...device });
+  await screen.findByLabelText('Review, 2 new');
   expect(screen.queryByLabelText('New incident')).toBeNull();
-  expect(screen.getByLabelText('Review, 2 new')).toBeOnTheScreen();
+});
+
+test('a tapped push for several alerts shows "To answer"', async () => {
+  const { renderPath, device } = await createSignedInApp('rosa');
+  await renderPath('/review');
+  fireEvent.press(await screen.findByText('All'));
+  await screen.findByText('No reports yet');
+  await act(async () => device.notifications.tap({ tab: 'review' }));
+  expect(await screen.findByText('No incident is waiting')).toBeOnTheScreen();
 });
 
 test('a tapped push opens its report, from a cold start too', async () => {
@@ -84,4 +98,13 @@ test('Review warns while notifications are off, and leads to the prompt and then
   fireEvent.press(await screen.findByText('Open settings'));
   await waitFor(() => expect(phone).toMatchObject({ prompts: 1, settingsOpened: 1 }));
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('Review warns of Do Not Disturb, and opens the urgent channel’s settings', async () => {
+  const { renderPath, device } = await createSignedInApp('rosa');
+  device.notifications.phone.permission = 'do_not_disturb';
+  await renderPath('/review');
+  await screen.findByText('Do Not Disturb is on');
+  fireEvent.press(screen.getByText('Open settings'));
+  await waitFor(() => expect(device.notifications.phone.channelSettingsOpened).toBe(1));
 });

@@ -11,7 +11,7 @@ import { stateMoveSchema, type StateMove } from '@tidecall/core/reports/request-
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
 import type { ZodType } from 'zod';
 import type { LinkChange } from '../../models/review/animal-case';
-import { ApiError } from '../../services/api/api-error';
+import { ApiError, failedWith } from '../../services/api/api-error';
 import type { TidecallApi } from '../../services/api/tidecall-api';
 import type { Random } from '../../services/random/random';
 
@@ -66,9 +66,14 @@ export interface SightingsDecision {
   findings: FindingsPatch;
 }
 
+function skipIfWithdrawn(error: unknown): ReviewerReport[] {
+  if (failedWith(error, 'not_found', 'report_deleted')) return [];
+  throw error;
+}
+
 /**
- * Returns the sightings that it closed. It skips any that was edited, became urgent or was taken
- * since the reviewer saw it, so a repeat after a failure is safe.
+ * Returns the sightings that it closed. It skips any that was edited, withdrawn or taken, or became
+ * urgent, since the reviewer saw it, so a repeat after a failure is safe.
  */
 export async function closeSightings(
   api: TidecallApi,
@@ -92,7 +97,8 @@ export async function closeSightings(
   const closedReports = [];
   for (let start = 0; start < sightings.length; start += SIGHTINGS_BATCH_SIZE) {
     const batch = sightings.slice(start, start + SIGHTINGS_BATCH_SIZE);
-    closedReports.push(...(await Promise.all(batch.map(closeSighting))).flat());
+    const results = batch.map((sighting) => closeSighting(sighting).catch(skipIfWithdrawn));
+    closedReports.push(...(await Promise.all(results)).flat());
   }
   return closedReports;
 }

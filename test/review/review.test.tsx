@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { describePosition } from '@tidecall/core/position/describe';
 import { formatMapLink } from '@tidecall/core/position/format';
 import { randomUUID } from 'node:crypto';
-import { buildUpdateBody, incidentBody, makeJpeg, sightingBody } from '../support/samples';
+import { buildUpdateBody, incidentBody, sightingBody } from '../support/samples';
 import { createSignedInApp } from '../support/signed-in-app';
 
 const pressText = async (label: string) => fireEvent.press(await screen.findByText(label));
@@ -143,10 +143,10 @@ describe('a report’s page', () => {
     const { renderPath, submitWithUpdates, model, reporterToken, device } =
       await createReviewerApp();
     const { id, refCode, photos } = submitWithUpdates([]);
-    model.uploadPhoto(reporterToken, id, { id: photos[0].id }, await makeJpeg());
+    model.uploadPhoto(reporterToken, id, { id: photos[0].id }, new Uint8Array(1));
     await renderPath(`/review/${id}`);
     await pressLabel('Share');
-    await pressLabel('Share photo 1');
+    fireEvent.press(screen.getByRole('button', { name: 'Share photo 1' }));
     await waitFor(() =>
       expect(device.sharing.phone.sharedFiles).toMatchObject([
         { uri: expect.stringContaining(photos[0].id), fileName: `${refCode}-1.jpg` },

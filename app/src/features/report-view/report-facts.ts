@@ -4,6 +4,7 @@ import { pickReportFields, type ReportFields } from '@tidecall/core/reports/repo
 import type { Submission } from '@tidecall/core/reports/request-schemas';
 import type { ReportForm } from '../../models/form/report-form';
 import type { Spot } from '../../models/position/pin';
+import { getCurrentRecord } from '../../models/report/current-record';
 import type { StoredReport } from '../../models/report/stored-report';
 import { getCasePosition, type AnimalCase } from '../../models/review/animal-case';
 
@@ -48,7 +49,8 @@ export function factsOfForm({ pin, ...form }: ReportForm, refCode: string): Repo
 }
 
 /** What was submitted, whatever an edit in progress says. */
-export function factsOfLocal({ outgoing, server, form, refCode }: StoredReport): ReportFacts {
-  const record = outgoing ?? server;
-  return record ? { ...factsOfRecord(record), refCode } : factsOfForm(form, refCode);
+export function factsOfLocal(report: StoredReport): ReportFacts {
+  const { form, refCode } = report;
+  const record = getCurrentRecord(report);
+  return record ? getFieldFacts(record, refCode) : factsOfForm(form, refCode);
 }

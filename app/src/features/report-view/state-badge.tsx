@@ -8,6 +8,7 @@ const LOOKS = {
   needs_sign_in: { tone: 'warning', icon: 'log-in' },
   not_sent: { tone: 'warning', icon: 'cloud-offline' },
   queued: { tone: 'info', icon: 'cloud-upload' },
+  photos_lost: { tone: 'warning', icon: 'warning' },
   submitted: { tone: 'info', icon: 'paper-plane' },
   acknowledged: { tone: 'success', icon: 'checkmark-circle' },
   responded: { tone: 'success', icon: 'boat' },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/chip';
 import { Field, FieldError } from '../../components/field';
-import { PickerField } from '../report/details/picker-field';
+import { PickerField } from '../../components/picker-field';
 import { useSpeciesName } from '../../features/report-view/use-report-words';
 import { useContent } from '../../queries/content';
 

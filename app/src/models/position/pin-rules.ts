@@ -116,5 +116,3 @@ export function derivePin(form: ReportForm): Pin | null {
   if (pin?.confirmed) return isConfirmedForOtherTime(pin, form) ? markEstimated(pin) : pin;
   return listCandidates(form).find(({ doubt }) => doubt === null)?.pin ?? null;
 }
-
-export { getPlaceQuestion as proposalOf } from './questions';

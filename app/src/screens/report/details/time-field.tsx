@@ -5,12 +5,12 @@ import { Button } from '../../../components/button';
 import { FieldError } from '../../../components/field';
 import { Icon } from '../../../components/icon';
 import { Notice } from '../../../components/notice';
+import { PickerField } from '../../../components/picker-field';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useTimeWords } from '../../../features/report-view/use-time-words';
 import { applyEvidenceEvent } from '../../../models/position/evidence-events';
 import { getTimeQuestion, type TimeQuestion } from '../../../models/position/questions';
 import { useDevice } from '../../../providers/services';
-import { PickerField } from '../../../components/picker-field';
 import { TimeSheet } from './time-sheet';
 
 interface QuestionProps {

@@ -1,3 +1,4 @@
+import { getDeletionEffect } from '@tidecall/app/src/models/report/sync-status';
 import { SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { hangs, isLost, losesAnswer } from '../link/scripted-link';
@@ -98,4 +99,56 @@ test('an account deletion that the link swallows is repeated until the server ha
   await phone.relaunch();
   expect(phone.model.inspect.reports()).toEqual([]);
   expect(await phone.device.tokens.read()).toBe('[]');
+});
+
+test('the effect of deleting an acknowledged report counts what will never be sent', async () => {
+  const phone = await startPhone();
+  phone.link.set(isLost, 'full');
+  const report = await phone.submit(phone.incident(2));
+  phone.acknowledge(report.id);
+  await phone.refresh();
+  phone.link.set(isLost);
+  await phone.sendUpdate(report, { photos: [phone.photo()] });
+
+  expect(getDeletionEffect(await phone.local(report))).toEqual({
+    outcome: 'anonymised',
+    unsentPhotoCount: 3,
+    unsentUpdateCount: 1,
+  });
+});
+
+test.each([
+  ['the report', ({ reports }, id) => reports.remove(id)],
+  ['the account', ({ session }) => session.deleteAccount()],
+])('deleting %s removes its updates, corrections and their files', async (_, deleteIt) => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  phone.acknowledge(report.id);
+  await phone.edit(report, { contactName: 'Private Name' });
+  phone.link.set(isLost, ({ what }) => what.includes('entries') || what === 'delete');
+  const draft = await phone.sendUpdate(report, { text: 'Private text', photos: [phone.photo()] });
+  const unsentDraft = { ...draft, id: 'draft', photos: [phone.photo()] };
+  await phone.engine.reports.saveUpdateDraft(report.id, unsentDraft);
+
+  await deleteIt(phone.engine, report.id);
+
+  const rows = await phone.engine.database.all('SELECT * FROM reports');
+  expect(JSON.stringify(rows)).not.toContain('Private');
+  expect(phone.device.files.kept.size).toBe(0);
+});
+
+test.each([
+  { cause: 'was deleted on another phone', isDeleted: true, fileCount: 0 },
+  { cause: 'only had its session ended', isDeleted: false, fileCount: 2 },
+])('a wipe leaves $fileCount files if the account $cause', async ({ isDeleted, fileCount }) => {
+  const phone = await startPhone();
+  const { session } = phone.engine;
+  await phone.submit(phone.incident());
+  if (isDeleted) await (await startPhone({ world: phone })).engine.session.deleteAccount();
+  else phone.model.endSignIns(session.getState().user!.id);
+  await expect(phone.refresh()).rejects.toThrow();
+  expect(session.getState()).toMatchObject({ expired: true, accountDeleted: isDeleted });
+
+  await session.wipeDeletedAccount();
+  expect(phone.device.files.kept.size).toBe(fileCount);
 });

@@ -69,27 +69,7 @@ test('a photo stamped with the pin goes again, under a new id, only when the pin
   expect(phone.model.inspect.reports()[0]!.photos).toMatchObject([{ lat: 22.3, stored: 'full' }]);
 });
 
-test('an edit that comes after the acknowledgement stays visible, with a notice', async () => {
-  const phone = await startPhone();
-  const report = await phone.submit(phone.incident(1, { notes: 'Breathing' }));
-  phone.link.set(isLost);
-  await phone.edit(report, { notes: 'Has stopped breathing' });
-  phone.acknowledge(report.id);
-  await phone.sendNow();
-  await phone.relaunch();
-  await phone.engine.reports.refresh('all');
-
-  expect(await phone.local(report)).toMatchObject({
-    server: { notes: 'Breathing', state: 'acknowledged' },
-    lateEdit: { notes: 'Has stopped breathing' },
-  });
-  expect(phone.summary()).toMatchObject({ unsent: 0, notices: 1 });
-  await phone.engine.reports.markSeen(report.id);
-  await phone.clock.advance();
-  expect(phone.summary().notices).toBe(0);
-});
-
-test('an edit that arrived in time is not called late because its answer was lost', async () => {
+test('an edit that arrived in time becomes no correction because its response was lost', async () => {
   const phone = await startPhone();
   const report = await phone.submit(phone.incident());
   phone.link.set(losesAnswer);
@@ -97,9 +77,9 @@ test('an edit that arrived in time is not called late because its answer was los
   phone.acknowledge(report.id);
   await phone.sendNow();
   expect(await phone.local(report)).toMatchObject({
-    lateEdit: null,
+    pendingUpdates: [],
     pending: null,
-    server: { count: 2 },
+    server: { count: 2, entries: [] },
   });
 });
 
@@ -122,16 +102,21 @@ test('an edit alerts again when it makes an incident, changes its status or move
   expect(alertsAfter).toEqual([1, 1, 1, 2, 3]);
 });
 
-test("an edit is not lost to the same revision from the person's other phone", async () => {
+test('the server keeps a delivered photo until its re-stamped copy is stored', async () => {
   const phone = await startPhone();
-  const report = await phone.submit(phone.incident());
-  const other = await startPhone({ world: phone });
-  await other.engine.reports.refresh('all');
-  await other.edit(await other.local(report), { count: '2' });
+  const photo = { ...phone.photo(), lat: null, lng: null };
+  let report = await phone.submit(phone.sighting({ photos: [photo] }));
+  phone.link.set(isLost);
+  for (const lat of [22.2, 22.3]) {
+    report = await phone.edit(report, { pin: { ...report.form.pin!, lat } });
+  }
+  phone.link.heal();
+  phone.link.set(isLost, 'full');
+  await phone.relaunch();
 
-  await phone.edit(report, { count: '3' });
-
-  expect(phone.model.inspect.reports()).toMatchObject([{ count: 3, photos: [{ stored: 'full' }] }]);
+  expect(phone.getServerReport(report).photos).toMatchObject([
+    { lat: 22.3, replacesId: photo.id, stored: 'preview' },
+  ]);
 });
 
 test('a submitted sighting that is edited into an incident offline reads as not sent', async () => {

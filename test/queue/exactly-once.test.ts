@@ -34,7 +34,7 @@ test('four photos of one instant each arrive once, though the link is cut midway
   phone.link.heal();
   await phone.relaunch();
 
-  const arrived = phone.model.inspect.uploads();
+  const arrived = phone.model.inspect.uploads().filter(({ kind }) => kind === 'full');
   expect(arrived.map(({ photoId, bytes }) => [photoId, Buffer.from(bytes).toString()])).toEqual(
     photos.map(({ id, fileName }) => [id, fileName]),
   );
@@ -66,3 +66,31 @@ test("the server's reference code replaces one that was taken", async () => {
   expect(given).not.toBe(refCode);
   expect((await phone.local(second)).refCode).toBe(given);
 });
+
+test('a refresh confirms a record whose response was lost', async () => {
+  const phone = await startPhone();
+  phone.link.set(losesAnswer, 'record');
+  const report = await phone.submit(phone.sighting());
+  await phone.refresh();
+  expect(await phone.local(report)).toMatchObject({ pending: null, retries: [] });
+  expect([await phone.stage(report), phone.summary().unsent]).toEqual(['submitted', 0]);
+});
+
+test.each([
+  ['never left the phone', isLost, false],
+  ['lost its response', losesAnswer, true],
+])(
+  'mayHaveArrived is right for a record that %s, through later failures',
+  async (_, fate, expected) => {
+    const phone = await startPhone();
+    phone.link.set(fate);
+    const report = await phone.submit(phone.incident());
+    phone.link.set(isLost);
+    await phone.edit(report, { count: '2' });
+    await phone.relaunch();
+    expect(await phone.delivery(report)).toMatchObject({
+      stage: 'not_sent',
+      mayHaveArrived: expected,
+    });
+  },
+);

@@ -17,6 +17,7 @@ test('records go first, incidents before sightings, then previews, then full pho
     ['record', sighting.id],
     ['preview', incident.id],
     ['preview', incident.id],
+    ['preview', sighting.id],
     ['full', incident.id],
     ['full', incident.id],
     ['full', sighting.id],
@@ -57,7 +58,7 @@ test.each([
   ['is refused for good', isRefused(422, 'validation_failed'), 'record', 0],
   ['keeps failing on the server', isAnswered(500), 'record', 0],
   ['gets no answer to its record', hangs, 'record', 5],
-  ['gets no answer to its photo', hangs, 'full', 30],
+  ['gets no answer to its photo', hangs, 'full', 15],
 ])('a report that %s does not hold up the rest', async (_, fate, kind, withinSeconds) => {
   const phone = await startPhone();
   const stuck = phone.engine.reports.newIdentity();
@@ -78,7 +79,11 @@ test('a photo that keeps failing does not hold up the other photos of its report
 
   const report = await phone.submit(form);
 
-  expect(await phone.delivery(report)).toEqual({ stage: 'received', photosSent: 2, photoCount: 3 });
+  expect(await phone.delivery(report)).toMatchObject({
+    stage: 'received',
+    photosSent: 2,
+    photoCount: 3,
+  });
 });
 
 test('full photos leave a dropping link to the previews, but not for ever', async () => {

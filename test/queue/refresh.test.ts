@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@tidecall/core/time';
+import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { isLost } from '../link/scripted-link';
 import { startPhone } from './test-phone';
@@ -70,3 +70,64 @@ test("a reviewer's move counts as unseen, for its owner, until they look", async
   }
   expect(counts).toEqual([0, 1, 0, 1, 0, 0]);
 });
+
+test("a reviewer's message counts as unseen", async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  phone.sendMessage(report.id, 'Please send one more photo');
+  await phone.engine.reports.refreshOne(report.id);
+  expect(await phone.engine.reports.countUnseen()).toBe(1);
+});
+
+test('serverCheckedAt is the time of the last successful check', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  await phone.clock.advance(5 * MINUTE_MS);
+  await phone.refresh();
+  const checkedAt = phone.clock.now();
+  await phone.clock.advance(5 * MINUTE_MS);
+  phone.link.set(isLost);
+  await expect(phone.refresh()).rejects.toThrow('no_link');
+  expect((await phone.local(report)).serverCheckedAt).toBe(checkedAt);
+});
+
+/** Makes every listing give `values` for the report `id`, as a newer server might. */
+function overrideListedValues(phone, id: string, values: object) {
+  phone.link.set(async ({ deliver }) => {
+    const response = await deliver();
+    const page = JSON.parse(response.data);
+    const items = page.items.map((item) => (item.id === id ? { ...item, ...values } : item));
+    return { ...response, data: JSON.stringify({ ...page, items }) };
+  }, 'get /reports');
+}
+
+test('a report with an unknown status is kept as it was, and the others are refreshed', async () => {
+  const phone = await startPhone();
+  const [unreadable, other] = [
+    await phone.submit(phone.incident()),
+    await phone.submit(phone.incident()),
+  ];
+  phone.acknowledge(other.id);
+  overrideListedValues(phone, unreadable.id, { status: 'oiled' });
+
+  expect(await phone.engine.reports.refresh('all')).toEqual({ unreadableCount: 1 });
+  expect([await phone.stage(unreadable), await phone.stage(other)]).toEqual([
+    'submitted',
+    'acknowledged',
+  ]);
+});
+
+test.each([
+  [{ count: '2' }, 'kayaking'],
+  [{ activity: 'diving' }, 'diving'],
+])(
+  'the edit %o sends an activity that this release does not know as %s',
+  async (changes, expected) => {
+    const phone = await startPhone();
+    const report = await phone.submit(phone.sighting());
+    overrideListedValues(phone, report.id, { activity: 'kayaking' });
+    await phone.refresh();
+    await phone.edit(await phone.local(report), changes);
+    expect(JSON.parse(phone.link.sent('record')[1].request.data).activity).toBe(expected);
+  },
+);

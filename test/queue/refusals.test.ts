@@ -1,5 +1,5 @@
 import { getState } from '@tidecall/app/src/models/report/sync-status';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
+import { DAY_MS, HOUR_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { isLost, isRefused } from '../link/scripted-link';
 import { startPhone } from './test-phone';
@@ -12,9 +12,9 @@ test('a refused report is a draft again, with the error on its field, until it i
   const refused = await phone.local(report);
   expect(getState(refused)).toBe('draft');
   expect(refused).toMatchObject({ form: report.form, refusal: { speciesId: 'unknown_species' } });
-  expect(await phone.engine.reports.latestDraft()).toEqual(refused);
+  expect(await phone.engine.reports.list({ filter: 'unfinished' })).toEqual([refused]);
   expect(phone.summary()).toMatchObject({ refused: 1, unsent: 0 });
-  expect(phone.link.log).toHaveLength(1);
+  expect(phone.link.sent('record')).toHaveLength(1);
 
   await phone.edit(report, { speciesId: null });
   expect(await phone.stage(report)).toBe('submitted');
@@ -58,13 +58,14 @@ test('a report that passes 30 days in the queue returns to draft, whole', async 
   expect(phone.device.files.kept.size).toBe(2);
 });
 
-test('a phone whose clock is 15 minutes fast is not refused', async () => {
+test('discarding a refused edit restores the form to what the server has', async () => {
   const phone = await startPhone();
-  phone.setClockAhead(15 * MINUTE_MS);
   const report = await phone.submit(phone.incident());
-  expect(Date.parse(report.form.observedAt) - phone.clock.now()).toBe(15 * MINUTE_MS);
-  expect(await phone.stage(report)).toBe('submitted');
-  expect(phone.link.sent('record')).toHaveLength(1);
+  await phone.edit(report, { speciesId: 'kraken', photos: [phone.photo()] });
+  expect(phone.summary().refused).toBe(1);
+
+  await phone.engine.reports.discardEdits(report.id);
+  expect(await phone.local(report)).toMatchObject({ form: report.form, refusal: null });
 });
 
 test('an invalid form is saved and not sent, and nor is an abandoned draft', async () => {

@@ -1,7 +1,15 @@
 import { listPhotoStatuses } from '@tidecall/app/src/models/report/sync-status';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
-import { hangs, isAnswered, isLost, meetsLoginPage, type Passage } from '../link/scripted-link';
+import {
+  hangs,
+  isAnswered,
+  isCutAt,
+  isRefused,
+  isLost,
+  meetsLoginPage,
+  type Passage,
+} from '../link/scripted-link';
 import { startPhone, type TestPhone } from './test-phone';
 
 const secondsBetween = (tries: Passage[]) =>
@@ -33,7 +41,7 @@ test('each photo has a schedule and a state of its own', async () => {
   const report = await phone.submit(phone.sighting({ photos: [good, bad] }));
   await phone.clock.advance(3 * MINUTE_MS);
 
-  const triesOf = ({ id }) => phone.link.log.filter(({ photoId }) => photoId === id);
+  const triesOf = ({ id }) => phone.link.sent('full').filter(({ photoId }) => photoId === id);
   expect(secondsBetween(triesOf(bad))).toEqual([5, 30, 120]);
   expect(triesOf(good)).toHaveLength(1);
   expect(listPhotoStatuses(await phone.local(report))).toMatchObject([
@@ -49,7 +57,7 @@ test('a restart tries at once, and keeps its place in the schedule', async () =>
   await phone.clock.advance(6 * SECOND_MS);
   await phone.relaunch();
   await phone.clock.advance(13 * MINUTE_MS);
-  expect(secondsBetween(phone.link.sent('record'))).toEqual([5, 1, 120, 600]);
+  expect(secondsBetween(phone.link.sent('record'))).toEqual([5, 1, 29, 120, 600]);
 });
 
 test.each<[string, (phone: TestPhone) => unknown]>([
@@ -97,18 +105,14 @@ test('the background task sends everything with the app closed, and ends if it c
 });
 
 const FALSE_ANSWERS = [
-  ['a 500', isAnswered(500), 'server'],
   ["a proxy's 502 page", isAnswered(502, '<h1>Bad Gateway</h1>'), 'server'],
-  ['a 408', isAnswered(408), 'no_link'],
+  ["a proxy's 413 page", isAnswered(413, '<h1>Too Large</h1>'), 'server'],
+  ["a proxy's 404", isAnswered(404, 'Not Found'), 'server'],
   ['a 429', isAnswered(429), 'busy'],
   ['a cut body', isAnswered(201, '{"id":"0b9c'), 'no_link'],
   ['an empty 200', isAnswered(200), 'no_link'],
   ["a login page's 200", meetsLoginPage, 'no_link'],
-  ["a login page's JSON", isAnswered(200, { captive: true }), 'no_link'],
   ["a login page's redirect", isAnswered(302), 'no_link'],
-  ["a login page's 401", isAnswered(401, 'Log in to the ferry Wi-Fi'), 'no_link'],
-  ["a login page's 511", isAnswered(511, 'Log in to the ferry Wi-Fi'), 'no_link'],
-  ["a proxy's 404", isAnswered(404, 'Not Found'), 'no_link'],
 ] as const;
 
 test.each(FALSE_ANSWERS)(
@@ -164,5 +168,73 @@ test('putting the clock back does not lengthen a wait', async () => {
   const { phone, report } = await inTheLongWait(isAnswered(500));
   phone.setClockAhead(-DAY_MS);
   await phone.clock.advance(10 * MINUTE_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('failed taps on "Send now" do not lengthen the backoff', async () => {
+  const phone = await startPhone();
+  phone.link.set(isAnswered(502));
+  const report = await phone.submit(phone.incident());
+  for (let tapCount = 0; tapCount < 4; tapCount += 1) {
+    phone.engine.queue.sendNow();
+    await phone.clock.advance(SECOND_MS);
+  }
+  phone.link.heal();
+  await phone.clock.advance(SECOND_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('after an outage, the first good response to any request sends the report', async () => {
+  const { phone, report } = await inTheLongWait(isAnswered(502));
+  await phone.engine.api.getContent();
+  await phone.clock.advance();
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('the probe notices the end of an outage within 30 s', async () => {
+  const { phone, report } = await inTheLongWait(isAnswered(502));
+  await phone.clock.advance(30 * SECOND_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('progress resets the backoff, so a photo that is cut eight times arrives in a minute', async () => {
+  const phone = await startPhone();
+  let cutCount = 0;
+  phone.link.set(isCutAt(0.5), ({ request }) => request.method === 'patch' && cutCount++ < 8);
+  const report = await phone.submit(phone.sighting({ photos: [phone.createLargePhoto()] }));
+  await phone.clock.advance(MINUTE_MS);
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test.each([
+  ['answers 503', isRefused(503, 'unavailable')],
+  ['drops the connection', isLost],
+])('photos back off when a server with a full disk %s', async (_, fate) => {
+  const phone = await startPhone();
+  phone.link.set(fate, ({ photoId }) => photoId !== undefined);
+  await phone.submit(phone.incident());
+  await phone.clock.advance(HOUR_MS);
+  expect(phone.link.sent('preview').length).toBeLessThanOrEqual(10);
+  expect(phone.link.sent('full').length).toBeLessThanOrEqual(10);
+});
+
+test('drain retries on schedule, and resolves once the queue is empty', async () => {
+  const { phone, report } = await inTheLongWait();
+  await phone.relaunch({ inBackground: true });
+  const drained = phone.engine.queue.drain(new AbortController().signal);
+  await phone.clock.advance(30 * SECOND_MS);
+  await drained;
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('a paused queue sends nothing until it is resumed', async () => {
+  const phone = await startPhone();
+  await phone.engine.queue.pause();
+  const report = await phone.submit(phone.incident());
+  await phone.clock.advance(HOUR_MS);
+  expect(phone.link.log).toEqual([]);
+
+  phone.engine.queue.resume();
+  await phone.clock.advance();
   expect(await phone.stage(report)).toBe('submitted');
 });

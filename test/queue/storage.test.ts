@@ -1,7 +1,7 @@
 import { listPhotoStatuses } from '@tidecall/app/src/models/report/sync-status';
 import { isStorageFull } from '@tidecall/app/src/services/files/storage-full';
-import { HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
-import { expect, test, vi } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { isLost, isRefused } from '../link/scripted-link';
 import { startPhone } from './test-phone';
 
@@ -50,6 +50,7 @@ test('a missing photo file is flagged, the rest goes, and removing it completes 
     { uploadState: 'failed', fault: 'missing', stored: 'preview' },
     { uploadState: 'uploaded' },
   ]);
+  expect(await phone.delivery(report)).toMatchObject({ photosSent: 1, photosLost: 1 });
   expect(phone.summary()).toMatchObject({ notices: 1, photosLeft: 0, retry: null });
   await phone.edit(report, { photos: form.photos.slice(1) });
   expect(await phone.stage(report)).toBe('submitted');
@@ -80,4 +81,44 @@ test('a launch removes abandoned files, but not a photo that is being taken', as
   phone.engine.queue.start();
   await phone.clock.advance();
   expect(await phone.engine.files.list()).toEqual(['new.jpg']);
+});
+
+test('an unexpected exception is logged, and shown as a fault', async () => {
+  const logError = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+  onTestFinished(() => logError.mockRestore());
+  const phone = await startPhone();
+  const exception = new TypeError('undefined is not a function');
+  vi.spyOn(phone.engine.api, 'submitReport').mockRejectedValueOnce(exception);
+  const report = await phone.submit(phone.sighting());
+
+  expect(logError).toHaveBeenCalledWith(expect.stringContaining(report.id), exception);
+  expect(await phone.delivery(report)).toMatchObject({ retry: { reason: 'fault' } });
+});
+
+/** A delivered incident, on a phone that has then been closed for `dayCount` days. */
+async function deliverAndWait(dayCount: number) {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const report = await phone.submit(phone.incident());
+  await phone.relaunch({ inBackground: true });
+  await phone.clock.advance(dayCount * DAY_MS);
+  return { phone, report, snapshot };
+}
+
+test('the full-size file is deleted 30 days after the server has it, and the preview stays', async () => {
+  const { phone, report } = await deliverAndWait(30.1);
+  await phone.relaunch();
+  expect([...phone.device.files.kept.keys()]).toEqual([report.form.photos[0].previewFileName]);
+});
+
+test.each([
+  ['after 29 days', 29, () => undefined],
+  ['if only the clock says 40 days', 0, (phone) => phone.setClockAhead(40 * DAY_MS)],
+  ['while the server cannot confirm its copy', 31, (phone) => phone.link.set(isLost)],
+  ['if the server has lost it', 31, (phone, snapshot) => phone.model.restoreSnapshot(snapshot)],
+])('the full-size file is kept %s', async (_, dayCount, arrange) => {
+  const { phone, snapshot } = await deliverAndWait(dayCount);
+  arrange(phone, snapshot);
+  await phone.relaunch();
+  expect(phone.device.files.kept.size).toBe(2);
 });

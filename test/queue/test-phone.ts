@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { createUpdateDraft, type UpdateDraft } from '@tidecall/app/src/models/form/update-form';
 import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
 import { getSyncStatus } from '@tidecall/app/src/models/report/sync-status';
 import type { ReportIdentity } from '@tidecall/app/src/models/report/stored-report';
@@ -32,7 +34,9 @@ export async function startPhone({ world = createWorld(), signedIn = true } = {}
     engine: await openEngine(device),
     /** Ahead of the server's. Running timers keep their delays. */
     setClockAhead: (ms: number) => void (aheadMs = ms),
-    photo: () => keptPhoto(device),
+    photo: () => ({ ...keptPhoto(device), takenAt: new Date(ownClock.now()).toISOString() }),
+    /** Large enough to be uploaded in chunks. */
+    createLargePhoto: () => keptPhoto(device, { full: new Uint8Array(1_000_000) }),
     sighting: (changes?: Partial<ReportForm>) => sampleForm(changes, ownClock.now()),
     incident: (photoCount = 1, changes?: Partial<ReportForm>): ReportForm =>
       phone.sighting({
@@ -45,14 +49,26 @@ export async function startPhone({ world = createWorld(), signedIn = true } = {}
       await clock.advance();
       return user;
     },
-    async submit(form: ReportForm, identity?: ReportIdentity) {
+    async submit(form: ReportForm, identity?: ReportIdentity, previousForm?: ReportForm) {
       const { id, refCode } = identity ?? phone.engine.reports.newIdentity();
-      expect(await phone.engine.reports.submit({ id, refCode }, form)).toMatchObject({ ok: true });
+      const result = await phone.engine.reports.submit({ id, refCode }, form, previousForm);
+      expect(result).toMatchObject({ ok: true });
       await clock.advance();
       return { id, refCode, form };
     },
     edit: (report: ReportIdentity & { form: ReportForm }, changes: Partial<ReportForm>) =>
-      phone.submit({ ...report.form, ...changes }, report),
+      phone.submit({ ...report.form, ...changes }, report, report.form),
+    async sendUpdate({ id }: { id: string }, fields: Partial<UpdateDraft> = {}) {
+      const draft = { ...createUpdateDraft(randomUUID()), change: 'weaker' as const, ...fields };
+      expect(await phone.engine.reports.sendUpdate(id, draft)).toEqual({ ok: true });
+      await clock.advance();
+      return draft;
+    },
+    async refresh() {
+      await phone.engine.reports.refresh('all');
+      await clock.advance();
+    },
+    listRequestKinds: () => link.log.map(({ what }) => what),
     local: async ({ id }: { id: string }) => (await phone.engine.reports.get(id))!,
     delivery: async (report: { id: string }) =>
       getSyncStatus(await phone.local(report), phone.engine.session.getState()),

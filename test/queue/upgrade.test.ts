@@ -1,44 +1,56 @@
-import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { getSyncStatus } from '@tidecall/app/src/models/report/sync-status';
 import { prepareDatabase } from '@tidecall/app/src/services/database/database';
 import { MIGRATIONS } from '@tidecall/app/src/services/database/migrations';
-import { openEngine } from '@tidecall/app/src/engine/create-engine';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { modelAdapter } from '../support/model-adapter';
 import { nodeDatabase } from '../support/node-database';
 import { createNodeDevice } from '../support/node-device';
 import { keptPhoto } from '../support/sample-forms';
 import { createWorld, registrationOf } from './world';
 
-const FIXTURES = join(import.meta.dirname, 'fixtures');
-const SCHEMA = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+const SCHEMA_QUERY = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 
-async function openCopyOf(fixture: string) {
-  const folder = mkdtempSync(join(tmpdir(), 'tidecall-phone-'));
-  copyFileSync(join(FIXTURES, fixture), join(folder, fixture));
-  const { clock, model } = createWorld();
-  const openDatabase = nodeDatabase(join(folder, fixture));
-  const device = createNodeDevice({ clock, httpAdapter: modelAdapter(model), openDatabase });
+async function openFixture(fileName: string) {
+  const directory = mkdtempSync(join(tmpdir(), 'tidecall-phone-'));
+  copyFileSync(join(import.meta.dirname, 'fixtures', fileName), join(directory, fileName));
+  const world = createWorld();
+  const device = createNodeDevice({
+    clock: world.clock,
+    httpAdapter: modelAdapter(world.model),
+    openDatabase: nodeDatabase(join(directory, fileName)),
+  });
   const engine = await openEngine(device);
-  onTestFinished(() => engine.database.close().then(() => rmSync(folder, { recursive: true })));
-  return { ...engine, device, model };
+  onTestFinished(() => engine.database.close().then(() => rmSync(directory, { recursive: true })));
+
+  // The keychain and the photo files are not part of the database.
+  const [credential] = await engine.database.all<object>(
+    `SELECT json ->> '$.current.credentialId' AS id FROM preferences WHERE key = 'account'`,
+  );
+  const { accessToken, refreshToken, user } = world.model.register(registrationOf('mei'));
+  await device.tokens.write(
+    JSON.stringify([{ ...credential, userId: user.id, accessToken, refreshToken, issuedAt: 0 }]),
+  );
+  const storedReports = await engine.reports.list({});
+  for (const { form, localPhotos } of storedReports) {
+    [...form.photos, ...localPhotos].forEach(({ id }) => keptPhoto(device, { id }));
+  }
+  return { ...engine, ...world, accessToken, storedReports };
 }
 
-test('there is a fixture of the current schema', () => {
-  expect(readdirSync(FIXTURES)).toContain(`phone-${MIGRATIONS.length}.sqlite`);
-});
+describe.each(MIGRATIONS.map((_, index) => `phone-${index + 1}.sqlite`))('%s', (fileName) => {
+  test('migrates to the schema of a new database', async () => {
+    const { database } = await openFixture(fileName);
+    const newDatabase = await prepareDatabase(await nodeDatabase()());
+    expect(await database.all(SCHEMA_QUERY)).toEqual(await newDatabase.all(SCHEMA_QUERY));
+  });
 
-test.each(readdirSync(FIXTURES))(
-  '%s opens with nothing lost, and its queue goes',
-  async (fixture) => {
-    const { database, device, model, queue, reports, session } = await openCopyOf(fixture);
-    const fresh = await prepareDatabase(await nodeDatabase()());
-    expect(await database.all(SCHEMA)).toEqual(await fresh.all(SCHEMA));
-
-    const held = await reports.list({ limit: 100 });
-    const stages = held.map((report) => [
+  test('opens with every report at its stage', async () => {
+    const { session, storedReports } = await openFixture(fileName);
+    const stages = storedReports.map((report) => [
       report.form.notes,
       getSyncStatus(report, session.getState()).stage,
     ]);
@@ -50,24 +62,49 @@ test.each(readdirSync(FIXTURES))(
       queued: 'not_sent',
       '未寫完 🐬': 'draft',
     });
+  });
 
-    // The keychain and the photo files are not part of the database.
-    const [key] = await database.all<object>(
-      `SELECT json ->> '$.current.keyId' AS id FROM preferences WHERE key = 'account'`,
-    );
-    const { accessToken, refreshToken, user } = model.register(registrationOf('mei'));
-    await device.tokens.write(
-      JSON.stringify([{ ...key, userId: user.id, accessToken, refreshToken, issuedAt: 0 }]),
-    );
-    held.flatMap(({ form }) => form.photos).forEach(({ id }) => keptPhoto(device, { id }));
-
-    const draft = held.find(({ revision }) => revision === 0)!;
+  test('has its queue sent, and its draft once submitted', async () => {
+    const { model, queue, reports, storedReports } = await openFixture(fileName);
+    const draft = storedReports.find(({ form }) => form.notes === '未寫完 🐬')!;
     await reports.submit(draft, draft.form);
     await queue.drainOnce();
-    expect(model.inspect.reports()).toMatchObject([
-      { notes: 'queued', state: 'submitted' },
-      { notes: '未寫完 🐬', state: 'submitted' },
-    ]);
-    expect(queue.getState()).toMatchObject({ deletions: 0, unsent: 1, needSignIn: 1 });
-  },
-);
+
+    const states = model.inspect.reports().map(({ notes, state }) => [notes, state]);
+    expect(Object.fromEntries(states)).toEqual({
+      queued: 'submitted',
+      '未寫完 🐬': 'submitted',
+      'photo to come': 'submitted',
+    });
+    expect(queue.getState()).toMatchObject({ jobCount: 0, unsent: 1, needSignIn: 1 });
+  });
+});
+
+// Release 1.0.0 wrote this file. Each edit changes the notes and replaces the only photo, unsent.
+describe('edits-1.sqlite', () => {
+  async function sendEdit(notes: string) {
+    const phone = await openFixture('edits-1.sqlite');
+    for (const { server } of phone.storedReports) {
+      const photos = server!.photos.map(({ replacesId, ...photo }) => photo);
+      phone.model.submitReport(phone.accessToken, { ...server, photos, submissionId: undefined });
+      if (server!.state === 'acknowledged') phone.acknowledge(server!.id);
+    }
+    await phone.queue.drainOnce();
+    const report = phone.storedReports.find(({ form }) => form.notes === notes)!;
+    const photos = [{ id: report.form.photos[0].id, stored: 'full' }];
+    return { photos, serverReport: phone.getServerReport(report) };
+  }
+
+  test('has its queued edit sent', async () => {
+    const { photos, serverReport } = await sendEdit('queued edit');
+    expect(serverReport).toMatchObject({ notes: 'queued edit', photos });
+  });
+
+  test('has its late edit sent as a correction', async () => {
+    const { photos, serverReport } = await sendEdit('late edit');
+    expect(serverReport).toMatchObject({
+      photos: [],
+      entries: [{ correctedFields: { notes: 'late edit' }, photos }],
+    });
+  });
+});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Registration } from '@tidecall/core/accounts/schemas';
+import type { State } from '@tidecall/core/reports/vocabulary';
 import { createFakeModel } from '../fake-api/fake-model';
 import { manualClock } from '../support/manual-clock';
 
@@ -15,11 +16,29 @@ export const registrationOf = (name: string): Registration => ({
 export function createWorld() {
   const clock = manualClock();
   const model = createFakeModel({ now: () => new Date(clock.now()) });
-  function acknowledge(id: string) {
+
+  function signInReviewer() {
     const { accessToken, user } = model.register(registrationOf('rosa'));
     model.grantReviewer(user.id);
-    const { state } = model.getReport(accessToken, id);
-    model.moveState(accessToken, id, { id: randomUUID(), from: state, to: 'acknowledged' });
+    return accessToken;
   }
-  return { clock, model, acknowledge };
+
+  function moveState(id: string, to: State) {
+    const token = signInReviewer();
+    model.moveState(token, id, { id: randomUUID(), from: model.getReport(token, id).state, to });
+  }
+
+  return {
+    clock,
+    model,
+    acknowledge: (id: string) => moveState(id, 'acknowledged'),
+    closeReport(id: string) {
+      model.updateFindings(signInReviewer(), id, { outcome: 'not_found' });
+      moveState(id, 'closed');
+    },
+    sendMessage: (id: string, text: string) =>
+      model.addEntry(signInReviewer(), id, { id: randomUUID(), kind: 'message', text }),
+    getServerReport: ({ id }: { id: string }) =>
+      model.inspect.reports().find((report) => report.id === id)!,
+  };
 }

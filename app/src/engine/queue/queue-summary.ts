@@ -25,6 +25,7 @@ export interface QueueSummary extends BacklogCounts {
 export const EMPTY_SUMMARY: QueueSummary = {
   unsent: 0,
   unsentIncidents: 0,
+  mayHaveArrived: 0,
   needSignIn: 0,
   updates: 0,
   refused: 0,

@@ -195,6 +195,8 @@ export interface BacklogCounts {
   unsent: number;
   /** How many of `unsent` are open incidents. */
   unsentIncidents: number;
+  /** How many of `unsent` the server may have, although it has not confirmed them. */
+  mayHaveArrived: number;
   /** How many of `unsent` have no owner yet, or one whose session has expired. */
   needSignIn: number;
   /** Updates and corrections that the server has not confirmed. */
@@ -211,6 +213,7 @@ export async function countBacklog(sql: Sql, viewerId: string | null, isExpired:
     `SELECT total(backlog = 'record') AS unsent,
        total(backlog = 'record' AND incident) AS unsentIncidents,
        total(backlog = 'record' AND (?2 OR owner_id IS NULL)) AS needSignIn,
+       total(may_have_arrived) AS mayHaveArrived,
        total(updates_left) AS updates,
        total(backlog = 'refused') AS refused,
        total(photos_left) AS photosLeft,

@@ -62,8 +62,11 @@ export function getState(report: LocalReport): State {
 
 /** The state, except that a report which the server lacks gives the reason. */
 export function getBadgeState(report: LocalReport, session: SessionState) {
-  const { stage } = getSyncStatus(report, session);
-  return stage === 'received' || stage === 'acknowledged' ? getState(report) : stage;
+  const status = getSyncStatus(report, session);
+  if (status.stage === 'acknowledged') return status.state;
+  if (status.stage !== 'received') return status.stage;
+  const { photoCount, photosLost, photosSent } = status;
+  return photosLost > 0 && photosSent + photosLost === photoCount ? 'photos_lost' : 'queued';
 }
 
 /** Whether an edit or a correction of a report that the server has is in the queue. */

@@ -32,6 +32,8 @@ export const recordHandler: JobHandler = {
       return await fetchReport(api, report.id, signal);
     } catch (error) {
       if (failedWith(error, 'report_deleted')) return { action: 'delete_report' };
+      // The acknowledged copy turns this edit into a correction.
+      if (failedWith(error, 'already_acknowledged')) return fetchReport(api, report.id, signal);
       if (!isRefusal(error) && !failedWith(error, 'not_found')) throw error;
       // The refusal's Date header may have shown that the phone's clock is wrong.
       const rebuilt = buildSubmission(report, serverClock.getSample());

@@ -1,0 +1,118 @@
+import { applyCorrections } from '@tidecall/core/reports/current-report';
+import { DAY_MS } from '@tidecall/core/time';
+import { expect, test } from 'vitest';
+import { isLost } from '../link/scripted-link';
+import { startPhone } from './test-phone';
+
+async function restoreAndRefresh(phone, snapshot) {
+  phone.model.restoreSnapshot(snapshot);
+  await phone.refresh();
+}
+
+test('a report that a restore lost is sent again, with its updates and photos', async () => {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const report = await phone.submit(phone.incident());
+  await phone.sendUpdate(report, { change: 'weaker', photos: [phone.photo()] });
+  await phone.sendUpdate(report, { change: 'seems_dead' });
+  await restoreAndRefresh(phone, snapshot);
+
+  expect(phone.getServerReport(report)).toMatchObject({
+    refCode: report.refCode,
+    state: 'submitted',
+    entries: [{ change: 'weaker', photos: [{ stored: 'full' }] }, { change: 'seems_dead' }],
+  });
+});
+
+test('a report that is sent again includes its corrections', async () => {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const report = await phone.submit(phone.incident());
+  phone.acknowledge(report.id);
+  const replacement = phone.photo();
+  await phone.edit(report, { count: '3', photos: [replacement] });
+  await restoreAndRefresh(phone, snapshot);
+
+  expect(phone.getServerReport(report)).toMatchObject({
+    count: 3,
+    photos: [{ id: replacement.id, stored: 'full' }],
+  });
+});
+
+test('the edits, corrections and photo files that a restore lost are sent again', async () => {
+  const phone = await startPhone();
+  phone.link.set(isLost, 'full');
+  let report = await phone.submit(phone.incident());
+  const snapshot = phone.model.takeSnapshot();
+  await phone.sendNow();
+  report = await phone.edit(report, { count: '2' });
+  phone.acknowledge(report.id);
+  await phone.edit(report, { notes: 'A calf' });
+  await restoreAndRefresh(phone, snapshot);
+
+  expect(applyCorrections(phone.getServerReport(report))).toMatchObject({
+    count: 2,
+    notes: 'A calf',
+    photos: [{ stored: 'full' }],
+  });
+});
+
+async function submitAndClose(phone) {
+  const report = await phone.submit(phone.incident());
+  await phone.sendUpdate(report);
+  phone.closeReport(report.id);
+  await phone.refresh();
+  return report;
+}
+
+test('a closed case that is sent again alerts nobody', async () => {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const report = await submitAndClose(phone);
+  const alerts = phone.model.inspect.alerts();
+  await restoreAndRefresh(phone, snapshot);
+
+  expect(phone.getServerReport(report).entries).toHaveLength(1);
+  expect(phone.model.inspect.alerts()).toEqual(alerts);
+});
+
+test('a closed case that waits to be sent again does not tell its reporter to call', async () => {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const report = await submitAndClose(phone);
+  phone.link.set(isLost, 'record');
+  await restoreAndRefresh(phone, snapshot);
+
+  expect(await phone.delivery(report)).toEqual({ stage: 'acknowledged', state: 'closed' });
+  expect(phone.summary()).toMatchObject({ unsent: 1, unsentIncidents: 0 });
+});
+
+test('a lost report that the server refuses stays on the phone, with its files', async () => {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const observedAt = new Date(phone.clock.now() - 29 * DAY_MS).toISOString();
+  const report = await phone.submit(phone.incident(1, { observedAt }));
+  await phone.relaunch({ inBackground: true });
+  await phone.clock.advance(2 * DAY_MS);
+  await restoreAndRefresh(phone, snapshot);
+  await phone.relaunch();
+  await phone.relaunch();
+
+  expect(await phone.local(report)).toMatchObject({
+    form: report.form,
+    refusal: { observedAt: 'too_old' },
+  });
+  expect(phone.device.files.kept.size).toBe(2);
+});
+
+test('the reports of an account that a restore lost follow its login to the new account', async () => {
+  const phone = await startPhone({ signedIn: false });
+  const snapshot = phone.model.takeSnapshot();
+  await phone.signIn('mei');
+  const report = await phone.submit(phone.incident());
+  await expect(restoreAndRefresh(phone, snapshot)).rejects.toThrow('not_signed_in');
+
+  const user = await phone.signIn('mei');
+  await phone.refresh();
+  expect(phone.getServerReport(report)).toMatchObject({ userId: user.id, state: 'submitted' });
+});

@@ -10,7 +10,7 @@ import { ToastHost } from '../../components/toast-host';
 import { useProfileUpkeep } from '../../features/account/use-profile-upkeep';
 import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in';
 import { AlertsHost } from '../../features/alerts/alerts-host';
-import { useOutboxUpkeep } from '../../features/background/use-outbox-upkeep';
+import { useQueueLifecycle } from '../../features/background/use-queue-lifecycle';
 import { AdoptQuestion } from '../../features/delivery/adopt-question';
 import { QueueBanner } from '../../features/delivery/queue-banner';
 import { usePalette } from '../../hooks/use-palette';
@@ -24,7 +24,7 @@ export function RootLayout() {
   useEffect(() => hideSplash(), []);
   const pathname = usePathname();
   useLayoutEffect(() => guardAgainstDoubleTap(), [pathname]);
-  useOutboxUpkeep();
+  useQueueLifecycle();
   useProfileUpkeep();
   useContentUpkeep();
   useReturnToSignIn();

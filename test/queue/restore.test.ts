@@ -57,6 +57,18 @@ test('the edits, corrections and photo files that a restore lost are sent again'
   });
 });
 
+test('an update made after a restore still arrives after the one that the restore lost', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  const snapshot = phone.model.takeSnapshot();
+  await phone.sendUpdate(report, { change: 'weaker' });
+  phone.model.restoreSnapshot(snapshot);
+  await phone.sendUpdate(report, { change: 'seems_dead' });
+
+  const { entries } = phone.getServerReport(report);
+  expect(entries).toMatchObject([{ change: 'weaker' }, { change: 'seems_dead' }]);
+});
+
 async function submitAndClose(phone) {
   const report = await phone.submit(phone.incident());
   await phone.sendUpdate(report);

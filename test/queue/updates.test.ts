@@ -127,3 +127,14 @@ test('a photo that a late edit removes is never sent, and its replacement is', a
   expect(uploadedIds).toEqual([replacement.id, replacement.id]);
   expect((await phone.local(report)).form.photos).toEqual([replacement]);
 });
+
+test('a refused correction returns to the form, and is sent whole once it is fixed', async () => {
+  const phone = await startPhone();
+  let report = await phone.submit(phone.incident());
+  phone.acknowledge(report.id);
+  report = await phone.edit(report, { count: '2', speciesId: 'kraken' });
+  expect(hasUnsubmittedEdits(await phone.local(report))).toBe(true);
+
+  await phone.edit(report, { speciesId: null });
+  expect(phone.getServerReport(report).entries).toMatchObject([{ correctedFields: { count: 2 } }]);
+});

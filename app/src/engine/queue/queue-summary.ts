@@ -28,6 +28,7 @@ export const EMPTY_SUMMARY: QueueSummary = {
   mayHaveArrived: 0,
   needSignIn: 0,
   updates: 0,
+  incidentUpdates: 0,
   refused: 0,
   photosLeft: 0,
   deletions: 0,

@@ -29,10 +29,8 @@ export interface Queue extends Omit<StoreApi<QueueSummary>, 'setState'> {
   /** Cancels the attempts in flight, without counting a failure, and starts none until `resume`. */
   pause(): Promise<void>;
   resume(): void;
-  /** Attempts each job until it is sent or has failed once, whether the queue is started or not. */
+  /** Attempts each job until it is sent or has failed once, also if stopped or paused. */
   drainOnce(remind?: SignInReminder): Promise<void>;
-  /** Sends, with retries, until `jobCount` is 0 or `signal` aborts, whether started or not. */
-  drain(signal: AbortSignal): Promise<void>;
   /** What could be sent now, in order, for the system to send while the app is suspended. */
   listPendingRequests(): Promise<PendingRequest[]>;
 }
@@ -56,7 +54,7 @@ export function createQueue(dependencies: Dependencies): Queue {
   let isPaused = false;
   let hasPendingRevocations = false;
   let unsubscribers: (() => void)[] = [];
-  const isRunning = () => !isPaused && (foreground !== undefined || drainCount > 0);
+  const isRunning = () => drainCount > 0 || (foreground !== undefined && !isPaused);
 
   const dispatcher = createDispatcher(dependencies, {
     onTransfersChange: (transfers) => summary.setState({ transfers }),
@@ -123,32 +121,6 @@ export function createQueue(dependencies: Dependencies): Queue {
     }
   }
 
-  async function runDuring(task: () => Promise<void>) {
-    drainCount += 1;
-    applyRunState();
-    try {
-      await task();
-    } finally {
-      drainCount -= 1;
-      applyRunState();
-    }
-  }
-
-  function waitUntilEmpty(signal: AbortSignal): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = subscribe(resolveIfDone);
-      signal.addEventListener('abort', resolveIfDone);
-      resolveIfDone();
-
-      function resolveIfDone() {
-        if (getState().jobCount > 0 && !signal.aborted) return;
-        unsubscribe();
-        signal.removeEventListener('abort', resolveIfDone);
-        resolve();
-      }
-    });
-  }
-
   store.subscribe(() => void dispatcher.dispatch().then(updateSummary));
   account.session.subscribe((session, previous) => {
     if (session.user?.id === previous.user?.id && session.expired === previous.expired) return;
@@ -189,20 +161,20 @@ export function createQueue(dependencies: Dependencies): Queue {
       applyRunState();
       void wake();
     },
-    drainOnce: (remind) =>
-      runDuring(async () => {
+    async drainOnce(remind) {
+      drainCount += 1;
+      applyRunState();
+      try {
         await wake();
         await dispatcher.waitUntilIdle();
         await updateSummary();
         const needsReminder = remind && !getCurrentSenderId() && getState().needSignIn > 0;
         if (needsReminder && (await api.isReachable())) await remindOnce(dependencies, remind);
-      }),
-    drain: (signal) =>
-      runDuring(async () => {
-        await dispatcher.dispatch();
-        await updateSummary();
-        await waitUntilEmpty(signal);
-      }),
+      } finally {
+        drainCount -= 1;
+        applyRunState();
+      }
+    },
     listPendingRequests: () =>
       listPendingRequests(database, getCurrentSenderId(), dependencies.serverClock.getSample()),
   };

@@ -201,6 +201,8 @@ export interface BacklogCounts {
   needSignIn: number;
   /** Updates and corrections that the server has not confirmed. */
   updates: number;
+  /** How many of `updates` belong to open incidents. */
+  incidentUpdates: number;
   refused: number;
   photosLeft: number;
   deletions: number;
@@ -215,6 +217,7 @@ export async function countBacklog(sql: Sql, viewerId: string | null, isExpired:
        total(backlog = 'record' AND (?2 OR owner_id IS NULL)) AS needSignIn,
        total(may_have_arrived) AS mayHaveArrived,
        total(updates_left) AS updates,
+       total(updates_left * incident) AS incidentUpdates,
        total(backlog = 'refused') AS refused,
        total(photos_left) AS photosLeft,
        total(backlog = 'deletion') AS deletions,

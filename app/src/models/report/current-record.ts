@@ -56,8 +56,7 @@ export function getSubmittedRecord(report: StoredReport): ReportRecord | null {
 
 /** The record that the team has, or will have once the queue is empty. Null for a draft. */
 export function getCurrentRecord(report: StoredReport): ReportRecord | null {
-  const pendingUpdates = report.pendingUpdates.filter(({ refusal }) => !refusal);
-  return applyPending({ ...report, pendingUpdates }, getQueuedSubmission(report));
+  return applyPending(report, getQueuedSubmission(report));
 }
 
 /** The submitted status, whatever an unsubmitted edit says. */

@@ -26,7 +26,7 @@ export interface ChangeContext {
 type SubmitOutcome = { ok: true; report: StoredReport } | { ok: false; problems: FormProblems };
 
 /** `pending` extended by the changes from `base` to `edited`. */
-export function addChanges(
+function addChanges(
   pending: PendingSubmission,
   base: ReportRecord,
   edited: ReportRecord,
@@ -39,6 +39,22 @@ export function addChanges(
     changedFields: { ...pending.changedFields, ...diffFields(base, edited) },
     addedFileNames: [...pending.addedFileNames.filter(isUnaffected), ...added],
     removedFileNames: [...pending.removedFileNames.filter(isUnaffected), ...removed],
+  };
+}
+
+/** `report` with `pending`, extended by whatever its record lacks of the record of `target`. */
+export function queueDifference(
+  report: StoredReport,
+  target: StoredReport,
+  pending: PendingSubmission,
+): StoredReport {
+  const base = getSubmittedRecord({ ...report, pending: null });
+  const record = getSubmittedRecord(target);
+  if (!base || !record) return report;
+  return {
+    ...report,
+    pending: addChanges(pending, base, record),
+    localPhotos: [...report.localPhotos, ...subtractPhotos(record.photos, report.localPhotos)],
   };
 }
 

@@ -1,4 +1,6 @@
+import { listAllPhotos, listUpdates } from '@tidecall/core/reports/current-report';
 import type { UpdateRequest } from '@tidecall/core/reports/entry-schemas';
+import { MAX_PHOTOS } from '@tidecall/core/reports/limits';
 import type { ListedPhoto, Submission } from '@tidecall/core/reports/request-schemas';
 import type { DraftPhoto } from '../form/report-form';
 import { getSubmittedRecord } from './current-record';
@@ -54,15 +56,20 @@ export function buildUpdateRequest(
   report: StoredReport,
   clockSample: ClockSample | null,
 ): UpdateRequest | null {
+  const { server } = report;
   const update = findNextUpdate(report);
-  if (!update) return null;
+  if (!update || !server) return null;
+  const isWithdrawn = ({ id }: { id: string }) => report.withdrawnPhotoIds.includes(id);
   const { correctFields, correctPhoto, correctTime } = createTimeCorrector(report, clockSample);
   return {
     ...update,
     observedAt: correctTime(update.observedAt).time,
     correctedFields: update.correctedFields && correctFields(update.correctedFields),
-    photos: update.photos
-      .filter(({ id }) => !report.withdrawnPhotoIds.includes(id))
-      .map(correctPhoto),
+    photos: update.photos.filter((photo) => !isWithdrawn(photo)).map(correctPhoto),
+    removedPhotoIds: listAllPhotos(server)
+      .filter((photo) => isWithdrawn(photo) && photo.stored === 'none')
+      .slice(0, MAX_PHOTOS)
+      .map(({ id }) => id),
+    previousUpdateId: listUpdates(server).at(-1)?.id,
   };
 }

@@ -80,7 +80,9 @@ function queueTimeCorrection(sent: StoredReport, confirmed: StoredReport, contex
     if (!sent.clockReadings[deviceTime]) return stored;
     const corrected = correctTime(deviceTime, stored.timeEstimated);
     const errorMs = Math.abs(Date.parse(corrected.time) - Date.parse(stored.time));
-    return errorMs > 2 * CLOCK_TOLERANCE_MS ? corrected : stored;
+    const isWrong =
+      errorMs > 2 * CLOCK_TOLERANCE_MS || corrected.timeEstimated !== stored.timeEstimated;
+    return isWrong ? corrected : stored;
   }
 
   const photos = storedRecord.photos.map((photo) => {

@@ -91,6 +91,8 @@ const storedFieldsSchema = z.object({
   updateDraft: updateDraftSchema.nullable(),
   /** In the order of sending. */
   pendingUpdates: z.array(pendingUpdateSchema),
+  /** The corrections that were made on this phone. */
+  correctionIds: z.array(z.string()).default([]),
 
   /** Every submitted photo, oldest first. A file that was re-stamped appears once for each id. */
   localPhotos: z.array(draftPhotoSchema),

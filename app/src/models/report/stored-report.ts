@@ -39,6 +39,7 @@ export function createReport(
     refusal: null,
     updateDraft: null,
     pendingUpdates: [],
+    correctionIds: [],
     localPhotos: [],
     photoFaults: [],
     withdrawnPhotoIds: [],

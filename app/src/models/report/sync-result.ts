@@ -3,9 +3,18 @@ import type { ReportPhoto } from '@tidecall/core/reports/answer-schemas';
 import { becomesSubmitted, improvesOn } from '@tidecall/core/reports/revision-rules';
 import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 import { toFormProblems } from '../form/to-submission';
+import { queueDifference } from './reporter-changes';
 import { requeueReport } from './restore';
 import { applyServerCopy, type SyncContext } from './server-changes';
-import type { PhotoFault, ReportChange, ServerCopy, StoredReport } from './stored-report';
+import {
+  createPendingSubmission,
+  listQueuedUpdates,
+  type PhotoFault,
+  type ReportChange,
+  type ServerCopy,
+  type StoredReport,
+} from './stored-report';
+import { convertToCorrection, omitCorrections } from './updates';
 
 interface StoredPhoto {
   photoId: string;
@@ -44,7 +53,25 @@ function refuseRecord(stored: StoredReport, refused: RefusedRecord, context: Syn
   return refused.copy ? applyServerCopy(report, refused.copy, context) : report;
 }
 
-function refuseUpdate(report: StoredReport, { updateId, problems }: RefusedUpdate): StoredReport {
+/**
+ * Merges the queued corrections into one edit, since each builds on the refused one. A later one
+ * may have fixed the problem, so that edit is sent. A lone correction becomes a refused edit.
+ */
+function refuseCorrection(report: StoredReport, problems: FieldProblems, context: SyncContext) {
+  const pendingUpdates = omitCorrections(report.pendingUpdates);
+  const pending = createPendingSubmission(context.createId(), context.now.toISOString());
+  const merged = queueDifference({ ...report, pendingUpdates, refusal: null }, report, pending);
+  const correctionCount = report.pendingUpdates.length - pendingUpdates.length;
+  return correctionCount > 1
+    ? convertToCorrection(merged)
+    : { ...merged, refusal: toFormProblems(problems) };
+}
+
+function refuseUpdate(report: StoredReport, refused: RefusedUpdate, context: SyncContext) {
+  const { problems, updateId } = refused;
+  const request = listQueuedUpdates(report).find(({ id }) => id === updateId);
+  if (!request) return report;
+  if (request.change === 'correction') return refuseCorrection(report, problems, context);
   const pendingUpdates = report.pendingUpdates.map((update) =>
     update.request.id === updateId ? { ...update, refusal: problems } : update,
   );
@@ -94,7 +121,7 @@ export function applySyncResult(
     case 'refuse_record':
       return { action: 'save', report: refuseRecord(report, result, context) };
     case 'refuse_update':
-      return { action: 'save', report: refuseUpdate(report, result) };
+      return { action: 'save', report: refuseUpdate(report, result, context) };
     case 'store_photo':
       return { action: 'save', report: storePhoto(report, result, context) };
     case 'fail_photo':

@@ -1,15 +1,25 @@
 import { listUpdates } from '@tidecall/core/reports/current-report';
 import type { UpdateRequest } from '@tidecall/core/reports/entry-schemas';
-import { MAX_PHOTOS, MAX_UPDATES } from '@tidecall/core/reports/limits';
+import { MAX_UPDATES } from '@tidecall/core/reports/limits';
 import type { DraftPhoto } from '../form/report-form';
-import { getSubmittedRecord, rebaseForms } from './current-record';
+import { getSubmittedRecord } from './current-record';
 import { getStoredLevel, pruneLocalPhotos, toDraftPhoto, toListedPhoto } from './local-photos';
 import { diffFields, findByFileName } from './merge';
-import { isClosed, isQueued, listQueuedUpdates, type StoredReport } from './stored-report';
+import {
+  isClosed,
+  isQueued,
+  listQueuedUpdates,
+  type PendingUpdate,
+  type StoredReport,
+} from './stored-report';
 
 /** The updates that the server has or will get, in order. */
 export function listAcceptedUpdates(report: StoredReport) {
   return [...(report.server ? listUpdates(report.server) : []), ...listQueuedUpdates(report)];
+}
+
+export function omitCorrections(updates: PendingUpdate[]): PendingUpdate[] {
+  return updates.filter(({ request }) => request.change !== 'correction');
 }
 
 /** True from Submit until the report is closed or has `MAX_UPDATES`. */
@@ -38,7 +48,7 @@ export function discardUpdate(report: StoredReport, updateId: string): StoredRep
   const pendingUpdates = report.pendingUpdates.filter(
     ({ request, refusal }) => request.id !== updateId || !refusal,
   );
-  return rebaseForms(report, { ...report, pendingUpdates });
+  return { ...report, pendingUpdates };
 }
 
 /** Replaces `report.pending`, which the server no longer accepts as an edit, with a correction. */
@@ -72,9 +82,6 @@ export function convertToCorrection(report: StoredReport): StoredReport {
     accuracyM: null,
     photos: addedPhotos.map(toListedPhoto),
     correctedFields,
-    removedPhotoIds: removedIds
-      .filter((id) => getStoredLevel(report, id) !== 'full')
-      .slice(0, MAX_PHOTOS),
   };
   const index = pendingUpdates.filter(({ request: { id } }) =>
     pending.precedingUpdateIds.includes(id),
@@ -86,6 +93,7 @@ export function convertToCorrection(report: StoredReport): StoredReport {
       { request, refusal: null },
       ...pendingUpdates.slice(index),
     ],
+    correctionIds: [...report.correctionIds, request.id],
     withdrawnPhotoIds: [...withdrawnPhotoIds, ...removedIds],
   });
 }

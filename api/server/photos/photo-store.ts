@@ -51,7 +51,7 @@ async function validateRoot(root: string): Promise<void> {
 
 export async function openPhotoDirectory(
   root: string,
-  timeoutMs = DISK_TIMEOUT_MS,
+  { timeoutMs = DISK_TIMEOUT_MS, minFreeBytes = MIN_FREE_BYTES } = {},
 ): Promise<PhotoStore> {
   await validateRoot(root);
   const runOnDisk = createDiskQueue(timeoutMs);
@@ -84,8 +84,8 @@ export async function openPhotoDirectory(
         await access(root, constants.W_OK);
         const { bavail, bsize } = await statfs(root);
         const freeBytes = bavail * bsize;
-        if (freeBytes < MIN_FREE_BYTES) {
-          throw new Error(`PHOTO_DIR has ${freeBytes} bytes free, and needs ${MIN_FREE_BYTES}`);
+        if (freeBytes < minFreeBytes) {
+          throw new Error(`PHOTO_DIR has ${freeBytes} bytes free, and needs ${minFreeBytes}`);
         }
       }),
     partialFiles: createPartialFiles(join(root, 'uploads'), runOnDisk),

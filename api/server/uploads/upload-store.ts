@@ -69,7 +69,9 @@ export class UploadStore extends DataStore {
 
   override async write(stream: Readable, id: string, startOffset: number): Promise<number> {
     let offset = startOffset;
-    for await (const bytes of stream as AsyncIterable<Buffer>) {
+    // If the stream were destroyed, the library would replace the error with its own 400.
+    const chunks: AsyncIterable<Buffer> = stream.iterator({ destroyOnReturn: false });
+    for await (const bytes of chunks) {
       const isWritten = await this.files.write(id, this.writerId, offset, bytes);
       if (!isWritten) throw new ApiError('upload_conflict');
       offset += bytes.length;

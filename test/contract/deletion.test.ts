@@ -182,6 +182,17 @@ describeContract('deletion', (api) => {
     expect(await api.reviewer.read(acknowledged)).toMatchObject(anonymous);
   });
 
+  test('a refresh tells a deleted account from a session that was ended', async () => {
+    const leaver = await api.signUp();
+    const credentials = { login: leaver.email, password: leaver.password };
+    const { body: signedOut } = await api.nobody.post('/auth/login', credentials);
+    await api.nobody.post('/auth/logout', signedOut);
+    await leaver.delete('/me');
+    const refresh = ({ refreshToken }) => api.nobody.post('/auth/refresh', { refreshToken });
+    expect(await refresh(leaver)).toMatchObject(refusal(401, 'account_deleted'));
+    expect(await refresh(signedOut)).toMatchObject(refusal(401, 'not_signed_in'));
+  });
+
   test('a write that races DELETE /me is erased too, or gets 401', async () => {
     const leaver = await api.signUp();
     const reports = [1, 2, 3, 4, 5, 6].map(() => sightingBody());

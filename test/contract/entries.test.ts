@@ -35,6 +35,21 @@ describeContract('POST /reports/{id}/entries', (api) => {
     expect((await api.reporter.read(report)).entries).toHaveLength(1);
   });
 
+  test('an update is stored only after the one that it names as previous', async () => {
+    const report = await createReport();
+    const first = buildUpdateBody();
+    const second = buildUpdateBody({ previousUpdateId: first.id });
+    expect(await api.reporter.sendUpdate(report, second)).toMatchObject({
+      status: 200,
+      body: { entries: [] },
+    });
+    await api.reporter.sendUpdate(report, first);
+    expect(await api.reporter.sendUpdate(report, second)).toMatchObject({
+      status: 201,
+      body: { entries: [{ id: first.id }, { id: second.id }] },
+    });
+  });
+
   test('a closed report takes an update that waited for weeks', async () => {
     const report = await createReport();
     await api.reviewer.setFindings(report, { outcome: 'not_found' });

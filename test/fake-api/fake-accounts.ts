@@ -24,10 +24,11 @@ export const createAccountTables = () => ({
   accounts: new Map<string, Account>(),
   /** `generation` is that of the oldest refresh token which still works. */
   sessions: new Map<string, { userId: string; generation: number }>(),
+  deletedSessions: new Map<string, true>(),
 });
 
 export function createFakeAccounts(
-  { accounts, sessions }: ReturnType<typeof createAccountTables>,
+  { accounts, sessions, deletedSessions }: ReturnType<typeof createAccountTables>,
   now: () => Date,
   accessTokenLifeMs: number,
 ) {
@@ -110,6 +111,7 @@ export function createFakeAccounts(
 
     refresh(body: unknown): SignIn {
       const claims = refreshTokens.get(parse(refreshTokenSchema, body).refreshToken);
+      if (claims && deletedSessions.has(claims.sessionId)) throw new Refusal('account_deleted');
       const session = claims && sessions.get(claims.sessionId);
       if (!session || claims.generation < session.generation) throw new Refusal('not_signed_in');
       session.generation = claims.generation;
@@ -176,6 +178,9 @@ export function createFakeAccounts(
     nameOf: (userId: string | null) => accounts.get(userId ?? '')?.profile.displayName ?? null,
     resetCodeOf: (login: string) => byLogin(login)?.resetCode,
     remove(userId: string) {
+      for (const [sessionId, session] of sessions) {
+        if (session.userId === userId) deletedSessions.set(sessionId, true);
+      }
       endSignIns(userId);
       accounts.delete(userId);
     },

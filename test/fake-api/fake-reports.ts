@@ -1,7 +1,7 @@
 import type { Profile } from '@tidecall/core/accounts/schemas';
 import type { Report, ReportPage } from '@tidecall/core/reports/answer-schemas';
 import { listAllPhotos } from '@tidecall/core/reports/current-report';
-import { planUpdate } from '@tidecall/core/reports/entry-rules';
+import { isOutOfOrder, planUpdate } from '@tidecall/core/reports/entry-rules';
 import { entryRequestSchema, type EntryRequest } from '@tidecall/core/reports/entry-schemas';
 import {
   photoUploadSchema,
@@ -106,6 +106,8 @@ export function createFakeReports(
       const existing = row.report.entries.find(({ id }) => id === entry.id);
       if (existing?.kind === entry.kind) return { created: false, report: serialise(row) };
       if (existing) throw new Refusal('validation_failed', { id: 'taken' });
+      if (isOutOfOrder(row.report.entries, entry))
+        return { created: false, report: serialise(row) };
 
       if (entry.kind === 'update') {
         const plan = planUpdate(row.report, entry, now());

@@ -213,7 +213,7 @@ export function createReportStore(
 
   function addUpdate(row: ReportRow, sent: UpdateRequest) {
     const { report } = row;
-    const { photos, removedPhotoIds, lastKnownState, ...update } = sent;
+    const { photos, removedPhotoIds, previousUpdateId, lastKnownState, ...update } = sent;
     const neededResponse = isResponseNeeded(row);
     const unlistedIds = listUnlistedPhotoIds(listAllPhotos(report), sent);
     appendEntry(row, { ...update, photos: buildPhotos(row, photos) }, report.userId);

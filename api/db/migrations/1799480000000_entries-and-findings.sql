@@ -110,3 +110,9 @@ where reports.id = report_id and "to" = 'submitted' and by_user_id is distinct f
 -- Whose report was erased. Null if 1.0.0 erased it, or once that account is deleted.
 alter table deleted_reports add former_user_id uuid references users on delete set null;
 create index deleted_reports_by_former_user on deleted_reports (former_user_id);
+
+-- The sessions of deleted accounts, so that their other phones can be told. A row names nobody.
+create table deleted_sessions (
+  id uuid primary key,
+  expires_at timestamptz(3) not null
+);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Profile, SignIn } from '@tidecall/core/accounts/schemas';
 import { DAY_MS } from '@tidecall/core/time';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { lockUser } from '../db/locks';
 import { ApiError } from '../http/api-error';
 import { readProfile, toProfile, type User } from './profile';
@@ -54,20 +55,38 @@ export async function refreshSession(
   if (!claims) throw new ApiError('not_signed_in');
   const { sessionId, generation } = claims;
   const expiresAt = expiryFrom(clock());
-  const { userId } = await db
+  const session = await db
     .updateTable('sessions')
     .set({ generation, expiresAt })
     .where('id', '=', sessionId)
     .where('generation', '<=', generation)
     .where('expiresAt', '>', clock())
     .returning('userId')
-    .executeTakeFirstOrThrow(() => new ApiError('not_signed_in'));
+    .executeTakeFirst();
+  if (!session) {
+    const trace = await db
+      .selectFrom('deletedSessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .executeTakeFirst();
+    throw new ApiError(trace ? 'account_deleted' : 'not_signed_in');
+  }
   const nextClaims = { sessionId, generation: generation + 1 };
-  return issueTokens(signer, nextClaims, expiresAt, await readProfile(db, userId));
+  return issueTokens(signer, nextClaims, expiresAt, await readProfile(db, session.userId));
 }
 
 /** The phone's push token goes with the session. */
 export async function endSession({ db, signer }: ServerContext, refreshToken: string) {
   const claims = signer.readRefreshToken(refreshToken);
   if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sessionId).execute();
+}
+
+/** Call before deleting `userId`, so that a refresh of its sessions gives `account_deleted`. */
+export async function recordDeletedSessions(trx: Database, userId: string, now: Date) {
+  await trx.deleteFrom('deletedSessions').where('expiresAt', '<=', now).execute();
+  await trx
+    .insertInto('deletedSessions')
+    .columns(['id', 'expiresAt'])
+    .expression(trx.selectFrom('sessions').select(['id', 'expiresAt']).where('userId', '=', userId))
+    .execute();
 }

@@ -17,6 +17,7 @@ interface UsersTable extends Omit<Profile, 'authId' | 'role' | 'createdAt'> {
 export interface Tables extends AlertTables, ReportTables {
   users: UsersTable;
   sessions: { id: string; userId: string; generation: Generated<number>; expiresAt: Instant };
+  deletedSessions: { id: string; expiresAt: Instant };
   devices: PushDevice & { userId: string; sessionId: string };
   resetCodes: { userId: string; codeHash: string; triesLeft: number; expiresAt: Instant };
   contentEditions: { cursor: string; content: ColumnType<Content, string, never> };

@@ -1,5 +1,5 @@
 import type { Report, ReviewerReport } from '@tidecall/core/reports/answer-schemas';
-import { listUnlistedPhotoIds, planUpdate } from '@tidecall/core/reports/entry-rules';
+import { isOutOfOrder, listUnlistedPhotoIds, planUpdate } from '@tidecall/core/reports/entry-rules';
 import type {
   EntryRequest,
   ReviewerEntryRequest,
@@ -56,7 +56,7 @@ async function storeUpdate(trx: Database, report: StoredReport, sent: UpdateRequ
   const submitted = serialiseForReporter(report);
   const plan = planUpdate(submitted, sent, at);
   if (!plan.ok) throw invalid(plan.fields, pickValues(sent, plan.fields));
-  const { photos, removedPhotoIds, lastKnownState, ...update } = plan.update;
+  const { photos, removedPhotoIds, previousUpdateId, lastKnownState, ...update } = plan.update;
   const reportId = report.id;
 
   const fields = { ...getCurrentFields(report), ...update.correctedFields };
@@ -107,6 +107,7 @@ export function addEntry(
     const existing = report.entries.find(({ id }) => id === entry.id);
     if (existing?.kind === entry.kind) return { created: false, report: serialise(report) };
     if (existing) throw invalid({ id: 'taken' }, { id: entry.id });
+    if (isOutOfOrder(report.entries, entry)) return { created: false, report: serialise(report) };
 
     if (entry.kind === 'update') await storeUpdate(trx, report, entry, clock());
     else await storeReviewerEntry(trx, reportId, { ...entry, byUserId: caller.userId }, clock());

@@ -44,7 +44,7 @@ export const AUTH_OPERATIONS = [
     access: 'anyone',
     json: refreshTokenSchema,
     responses: { 200: signInSchema },
-    errors: ['not_signed_in'],
+    errors: ['not_signed_in', 'account_deleted'],
     async handle({ context, body, response }) {
       response.json(await refreshSession(context, body.refreshToken));
     },

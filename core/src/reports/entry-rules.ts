@@ -1,7 +1,7 @@
 import type { FieldProblems } from '../errors';
 import type { Report, ReportPhoto } from './answer-schemas';
 import { applyCorrections, isPhotoViewable, listAllPhotos, listUpdates } from './current-report';
-import type { UpdateRequest } from './entry-schemas';
+import type { EntryRequest, UpdateRequest } from './entry-schemas';
 import { MAX_REPORT_AGE_MS, MAX_UPDATES } from './limits';
 import { checkObservedAt } from './observed-at';
 import { isIncident } from './vocabulary';
@@ -24,6 +24,12 @@ function planCorrection(report: Report, update: UpdateRequest, now: Date): Updat
   if (!time.ok) return { ok: false, fields: { correctedFields: time.reason } };
   const { observedAt } = time;
   return { ok: true, update: { ...update, correctedFields: { ...correctedFields, observedAt } } };
+}
+
+/** True if a restore has lost the update before `entry`, which the phone must send again first. */
+export function isOutOfOrder(entries: readonly { id: string }[], entry: EntryRequest): boolean {
+  const previousId = entry.kind === 'update' ? entry.previousUpdateId : undefined;
+  return previousId !== undefined && !entries.some(({ id }) => id === previousId);
 }
 
 /** Checks a new update against `report`, and gives it with a slightly fast clock corrected. */

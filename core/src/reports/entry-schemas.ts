@@ -36,6 +36,9 @@ export const updateRequestSchema = z
       .max(MAX_PHOTOS, problem('too_many_photos'))
       .optional()
       .describe('Listed photos that will never be sent. One that is already stored stays'),
+    previousUpdateId: uuid
+      .optional()
+      .describe('If the report has no such entry, nothing is stored, and the response is 200'),
     lastKnownState: lastKnownStateSchema,
   })
   .refine(({ lat, lng }) => lat !== null || lng === null, { path: ['lat'], error: 'required' })

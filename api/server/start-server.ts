@@ -1,10 +1,11 @@
 import type { RequestHandler } from 'express';
-import { warnOfAlertGaps } from './alerts/warnings';
+import { startAlertWarnings } from './alerts/warnings';
 import { loadBundledContent } from './content/load-bundle';
 import { closeContext, openContext, type ServerContext, type ServerParts } from './context';
 import { createApp } from './http/app';
 import { listen } from './http/listen';
 import { startWorker } from './jobs/worker';
+import { startPhotoMaintenance } from './photos/photo-maintenance';
 import type { Settings } from './settings';
 
 export interface RunningServer {
@@ -32,7 +33,8 @@ export async function startServer(
   try {
     await loadBundledContent(context.db);
     const worker = await startWorker(context);
-    closers.push(() => worker.stop(), warnOfAlertGaps(context));
+    closers.push(() => worker.stop(), startAlertWarnings(context));
+    closers.push(startPhotoMaintenance(context));
     const listener = await listen(createApp(context, middleware), settings);
     closers.push(listener.close);
     return { url: listener.url, context, close };

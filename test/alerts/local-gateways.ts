@@ -8,6 +8,7 @@ import { createApnsGateway } from '@tidecall/api/server/push/apns';
 import { createFcmGateway } from '@tidecall/api/server/push/fcm';
 import jwt from 'jsonwebtoken';
 import { generate } from 'selfsigned';
+import { startSilentRelay } from '../support/silent-relay';
 
 interface Answer {
   status: number;
@@ -46,23 +47,26 @@ function reply(response: any, { status, body, headers }: Answer) {
 }
 
 /** The real APNs client, aimed at an HTTP/2 server on loopback. */
-export async function startLocalApns() {
+export async function startLocalApns(providerOptions = {}) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256', ...PEM });
   const tls = await generate([{ name: 'commonName', value: 'localhost' }], { algorithm: 'sha256' });
   const { received, answers, record } = recorder();
   const server = createSecureServer({ key: tls.private, cert: tls.cert }, record);
-  const port = await listen(server);
+  const relay = await startSilentRelay({ host: '127.0.0.1', port: await listen(server) });
+  const { port, silenceConnections } = relay;
   const gateway = createApnsGateway('org.example.tidecall', {
     token: { key: privateKey, keyId: 'KEY', teamId: 'TEAM' },
     address: `127.0.0.1:${port}`,
     port,
     ca: [tls.cert],
+    ...providerOptions,
   });
   async function close() {
     await gateway.close?.();
+    relay.close();
     server.close();
   }
-  return { gateway, received, answers, publicKey, close };
+  return { gateway, received, answers, publicKey, silenceConnections, close };
 }
 
 /** The real FCM client, with its token exchange and its messages both sent to loopback. */

@@ -1,4 +1,5 @@
-import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, describe, test } from 'vitest';
+import { clientOf } from '../contract/client';
 import { incidentBody } from '../support/samples';
 import { until } from '../support/until';
 import { headlineOf, startAlertScene } from './alert-scene';
@@ -6,31 +7,14 @@ import { startLocalApns, startLocalFcm } from './local-gateways';
 
 const [apns, fcm] = await Promise.all([startLocalApns(), startLocalFcm()]);
 afterAll(() => Promise.all([apns.close(), fcm.close()]));
-const { server, mei, rosa, wen, report, remove, letMinutesPass, mailsAbout } =
-  await startAlertScene({
-    parts: { push: { ios: apns.gateway, android: fcm.gateway } },
-  });
+const scene = await startAlertScene({
+  parts: { push: { ios: apns.gateway, android: fcm.gateway } },
+});
+const { server, mei, rosa, wen, report, remove, letMinutesPass, mailsAbout, blockMail } = scene;
 
 const tokens = async () =>
   (await server.database.query('select token from devices order by 1')).map(({ token }) => token);
 const androidMessages = () => fcm.received.map(({ body }) => body.message);
-
-/** Holds every mail on its way out, as a mail server that has stopped answering would. */
-function holdMail() {
-  const { send } = server.context.mailer;
-  let release!: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  const held = vi.spyOn(server.context.mailer, 'send');
-  held.mockImplementation((mail) => released.then(() => send(mail)));
-  return {
-    count: () => held.mock.calls.length,
-    release() {
-      held.mockRestore();
-      release();
-      return server.jobsSettled();
-    },
-  };
-}
 
 beforeEach(async () => {
   await rosa.put('/me/device', { platform: 'ios', token: 'rosa-phone' });
@@ -69,6 +53,13 @@ test('a live animal rings on the urgent channel, a withdrawal and a carcass on t
   expect(channels).toEqual(['live-animal', 'reports', 'reports']);
 });
 
+test('a sighting that cannot wait rings on the ordinary channel', async () => {
+  await report({ status: 'sighting', speciesHint: 'whale' });
+  expect(androidMessages()).toMatchObject([
+    { android: { notification: { channel_id: 'reports' } } },
+  ]);
+});
+
 test('a dead token is dropped, and one that may only be misconfigured is kept', async () => {
   apns.answers.push({ status: 400, body: { reason: 'BadDeviceToken' } });
   const error = { status: 'NOT_FOUND', details: [{ errorCode: 'UNREGISTERED' }] };
@@ -96,19 +87,27 @@ test('a phone on which a reporter has since signed in gets no alert', async () =
   expect([apns.received.length, fcm.received.length]).toEqual([0, 1]);
 });
 
-test('a mail server that hangs holds up no push', async () => {
-  const mail = holdMail();
-  for (let count = 0; count < 12; count++) await mei.post('/reports', incidentBody());
-  await until('every push has gone', () => apns.received.length + fcm.received.length === 24);
-  expect(mail.count()).toBeLessThan(24);
+test('a mail server that hangs on alerts and password resets holds up no push', async () => {
+  const mail = blockMail();
+  for (const { email } of [mei, rosa, wen])
+    await server.nobody.post('/auth/forgot-password', { login: email });
+  await until('both reset workers are blocked', () => mail.countBlocked() === 2);
+
+  for (const sent of [incidentBody(), incidentBody()]) {
+    await mei.post('/reports', sent);
+    await until('both phones have the push', () =>
+      [apns, fcm].every(({ received }) => JSON.stringify(received).includes(sent.refCode)),
+    );
+    expect(mailsAbout(sent)).toEqual([]);
+  }
   await mail.release();
 });
 
 test('an alert that was already on its way when the report was deleted is withdrawn too', async () => {
-  const mail = holdMail();
+  const mail = blockMail();
   const sent = incidentBody({ status: 'dead' });
   await mei.post('/reports', sent);
-  await until('both alerts are on their way', () => mail.count() === 2);
+  await until('both alerts are on their way', () => mail.countBlocked() === 2);
   await mei.delete(`/reports/${sent.id}`);
   await until('the withdrawal is noticed', async () => {
     const alerts = await server.database.query('select from alerts where report_id = $1', [
@@ -118,4 +117,39 @@ test('an alert that was already on its way when the report was deleted is withdr
   });
   await mail.release();
   expect(mailsAbout(sent).map(headlineOf)).toEqual(['Dead', 'Withdrawn · Dead']);
+});
+
+describe("the reporter's phone", () => {
+  const listReporterPushes = () => androidMessages().filter(({ token }) => token === 'mei-phone');
+  beforeEach(() => mei.put('/me/device', { platform: 'android', token: 'mei-phone' }));
+
+  test('is told of each message once, without its text', async () => {
+    const sent = await report();
+    await scene.addReviewerEntry(sent, 'message', 'Please send one more photo');
+    await scene.sendUpdate(sent, { change: 'no_change' });
+    await scene.addReviewerEntry(sent, 'message', 'Please stay');
+
+    const expected = {
+      notification: { body: expect.stringContaining(sent.refCode) },
+      data: { ownReportId: sent.id },
+      android: { notification: { channel_id: 'reports' } },
+    };
+    expect(listReporterPushes()).toMatchObject([expected, expected]);
+    expect(JSON.stringify(listReporterPushes())).not.toMatch(/Please|Rosa/);
+  });
+
+  test('is told of a state note', async () => {
+    const sent = await report();
+    const reviewer = clientOf(server.url, rosa.accessToken);
+    await reviewer.move(sent, 'queued', 'acknowledged', { note: 'On our way' });
+    await server.jobsSettled();
+    expect(listReporterPushes()).toMatchObject([{ data: { ownReportId: sent.id } }]);
+  });
+
+  test('is not told of a team note, or of a state change without a note', async () => {
+    const sent = await report();
+    await scene.addReviewerEntry(sent, 'note', 'Probably a plastic bag');
+    await scene.acknowledge(sent);
+    expect(listReporterPushes()).toEqual([]);
+  });
 });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { until } from './until';
@@ -7,7 +8,7 @@ export interface CaughtMail {
   to: string;
   subject: string;
   text: string;
-  /** `performance.now()` when it arrived. */
+  /** `performance.now()` when the server confirmed it. */
   at: number;
 }
 
@@ -17,6 +18,7 @@ export async function startTestMailbox() {
   const refused = new Set<string>();
   let server: SMTPServer | undefined;
   let port = 0;
+  let confirmationDelayMs = 0;
 
   async function start() {
     server = new SMTPServer({
@@ -26,7 +28,8 @@ export async function startTestMailbox() {
       onRcptTo: ({ address }, _session, done) =>
         done(refused.has(address) ? new Error(`No mailbox ${address}`) : undefined),
       onData(stream, { envelope }, done) {
-        simpleParser(stream).then(({ subject = '', text = '' }) => {
+        simpleParser(stream, { skipTextToHtml: true }).then(async ({ subject = '', text = '' }) => {
+          if (confirmationDelayMs > 0) await sleep(confirmationDelayMs);
           const at = performance.now();
           received.push(
             ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, at })),
@@ -48,6 +51,7 @@ export async function startTestMailbox() {
     received,
     /** Addresses in this set get a 550. */
     refused,
+    setConfirmationDelay: (delayMs: number) => void (confirmationDelayMs = delayMs),
     /** The first matching mail, whether it has already arrived or not. */
     waitFor: (matches: (mail: CaughtMail) => boolean, timeoutMs?: number) =>
       until('a matching mail arrives', () => received.find(matches), timeoutMs),

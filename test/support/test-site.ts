@@ -50,6 +50,12 @@ export async function createTestSite({ isMigrated = true } = {}) {
       );
       await database.query(`notify "jobs:insert", '{"count":100}'`);
     },
+    /** Skips the wait until the workers of a killed process are presumed dead. */
+    expireHeartbeats: () =>
+      database.query(
+        `update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute';
+         delete from worker_heartbeats`,
+      ),
     async close() {
       await Promise.all([mail.stop(), database.drop(), rm(photoDir, { recursive: true })]);
     },

@@ -6,13 +6,12 @@ import { OperatorError } from '../operator-error';
 import { findById, labelOf } from './find-account';
 import type { WithContext } from './with-context';
 
-/** Sends at once and not by a job, so that the operator sees the answer. */
-async function faultOf(channel: Channel, message: AlertMessage): Promise<string | undefined> {
+/** Sends at once and not by a job, and returns the reason if that fails. */
+async function sendTestAlert(channel: Channel, message: AlertMessage): Promise<string | undefined> {
   try {
     const outcome = await channel.send(message);
-    if (outcome.result === 'refused') return outcome.reason;
-    if (outcome.result === 'dead_token') return 'the app is no longer on this phone';
-    return outcome.result === 'busy' ? 'the gateway is busy' : undefined;
+    if (outcome.result === 'sent') return undefined;
+    return outcome.result === 'dead_token' ? 'the app is no longer on this phone' : outcome.reason;
   } catch (error) {
     return error instanceof Error ? error.message : String(error);
   }
@@ -40,7 +39,7 @@ export function testAlertCommand(withContext: WithContext): Command {
           const message = wordTestAlert(reviewer.language);
           if (!isAnyoneReachable([reviewer])) report(label, 'no e-mail and no push');
           for (const channel of reviewer.channels) {
-            report(`${label}, ${channel.medium}`, await faultOf(channel, message));
+            report(`${label}, ${channel.medium}`, await sendTestAlert(channel, message));
           }
         }
         if (failures > 0) throw new OperatorError(`${failures} of the test alerts did not go.`);

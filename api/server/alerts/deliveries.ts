@@ -1,58 +1,92 @@
-import { isAcknowledged } from '@tidecall/core/reports/state-machine';
-import { isIncident } from '@tidecall/core/reports/vocabulary';
 import { sql } from 'kysely';
+import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
+import { isStanding, mergePendingAlerts, type DueAlert } from './alert-rules';
+import { readAnnouncements } from './announcements';
+import { addPendingAlert, type PendingAlert } from './outbox';
+import { readReportSnapshots, type Summary } from './summary';
+import type { Recipient } from './tables';
 
-interface Addressee {
-  userId: string;
-  channel: string;
+/** What a recipient knows of one report once their due alerts are sent. */
+interface Delivery {
+  summary: Summary;
+  announcementId: string;
+  updateCount: number;
 }
 
-interface Delivery extends Addressee {
-  alertId: string;
-}
-
-/** Gives nothing if the alert was overtaken by a later one, cancelled or already sent. */
-export async function readDueAlert(db: Database, { alertId, userId, channel }: Delivery) {
-  const alert = await db
-    .selectFrom('alerts')
-    .innerJoin('reports', 'reports.id', 'alerts.reportId')
-    .leftJoin('alertDeliveries as earlier', (join) =>
-      join
-        .onRef('earlier.reportId', '=', 'alerts.reportId')
-        .on('earlier.userId', '=', userId)
-        .on('earlier.channel', '=', channel),
-    )
-    .select(['kind', 'summary', 'status', 'state', 'earlier.alertId as lastSent'])
-    .where('alerts.id', '=', alertId)
-    .executeTakeFirst();
-  if (!alert || !isIncident(alert.status) || alert.lastSent === alertId) return undefined;
-
-  // To someone whom the earlier alerts never reached, this is the first news.
-  const kind = alert.lastSent ? alert.kind : 'new';
-  if (kind === 'reminder' && isAcknowledged(alert.state)) return undefined;
-  return { kind, summary: alert.summary };
-}
-
-/** False if the incident was withdrawn while the alert was on its way. */
-export async function recordDelivery(db: Database, reportId: string, delivery: Delivery) {
-  const { numAffectedRows } = await sql`
-    insert into alert_deliveries (report_id, user_id, channel, alert_id)
-    select report_id, ${delivery.userId}, ${delivery.channel}, ${delivery.alertId}
-    from alerts where report_id = ${reportId} for key share
-    on conflict (report_id, user_id, channel) do update set alert_id = excluded.alert_id
-  `.execute(db);
-  return Boolean(numAffectedRows);
-}
-
-/** Ends an incident's alerts, and gives everyone who has heard of it. */
-export async function closeAlert(trx: Database, reportId: string): Promise<Addressee[]> {
-  await sql`select from alerts where report_id = ${reportId} for update`.execute(trx);
-  const told = await trx
+/** Returns one alert for each report in `pending` that still has news, as that report stands now. */
+export async function readDueAlerts(db: Database, recipient: Recipient, pending: PendingAlert[]) {
+  const reportIds = [...new Set(pending.map(({ reportId }) => reportId))];
+  const announcements = await readAnnouncements(db, reportIds);
+  const snapshots = await readReportSnapshots(db, reportIds);
+  const earlierDeliveries = await db
     .selectFrom('alertDeliveries')
-    .select(['userId', 'channel'])
-    .where('reportId', '=', reportId)
+    .select(['reportId', 'updateCount'])
+    .where((eb) => eb.and(recipient))
+    .where('reportId', '=', anyOf(reportIds))
     .execute();
-  await trx.deleteFrom('alerts').where('reportId', '=', reportId).execute();
-  return told;
+
+  const alerts: DueAlert[] = [];
+  const deliveries: Delivery[] = [];
+  for (const reportId of reportIds) {
+    const rows = pending.filter((row) => row.reportId === reportId);
+    const announcement = announcements.get(reportId);
+    const snapshot = snapshots.get(reportId);
+    if (announcement && isStanding(announcement) && snapshot) {
+      const earlier = earlierDeliveries.find((delivery) => delivery.reportId === reportId);
+      const pendingKinds = rows.map(({ kind }) => kind);
+      const alert = mergePendingAlerts(pendingKinds, snapshot, earlier?.updateCount);
+      if (alert) alerts.push(alert);
+      const { summary, updates } = snapshot;
+      deliveries.push({ summary, announcementId: announcement.id, updateCount: updates.length });
+    } else {
+      const summary = rows.find(({ kind }) => kind === 'withdrawn')?.withdrawnSummary;
+      if (summary) alerts.push({ kind: 'withdrawn', summary, updates: [] });
+    }
+  }
+  return { alerts, deliveries };
+}
+
+/** Requires the alert lock. */
+export async function recordDeliveries(
+  trx: Database,
+  recipient: Recipient,
+  deliveries: Delivery[],
+) {
+  const user = trx.selectFrom('users').select('id').where('id', '=', recipient.userId);
+  if (!(await user.executeTakeFirst())) return;
+
+  const reportIds = deliveries.map(({ summary }) => summary.id);
+  const announcements = await readAnnouncements(trx, reportIds);
+  const standing = deliveries.filter(({ summary }) => isStanding(announcements.get(summary.id)));
+  const withdrawnInTransit = deliveries.filter((delivery) => !standing.includes(delivery));
+  for (const { summary } of withdrawnInTransit) {
+    const alert = { reportId: summary.id, kind: 'withdrawn', withdrawnSummary: summary } as const;
+    await addPendingAlert(trx, [recipient], alert);
+  }
+  if (standing.length === 0) return;
+
+  await trx
+    .insertInto('alertDeliveries')
+    .values(
+      standing.map(({ summary, updateCount }) => ({
+        ...recipient,
+        reportId: summary.id,
+        updateCount,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict
+        .columns(['reportId', 'userId', 'channel'])
+        .doUpdateSet((eb) => ({ updateCount: eb.ref('excluded.updateCount') })),
+    )
+    .execute();
+  // An announcement that was made while this message was in transit has still reached nobody.
+  const deliveredIds = standing.map(({ announcementId }) => announcementId);
+  await trx
+    .updateTable('alerts')
+    .set({ undeliveredSince: sql`case when id <> all(${deliveredIds}) then now() end` })
+    .where('reportId', '=', anyOf(reportIds))
+    .where('undeliveredSince', 'is not', null)
+    .execute();
 }

@@ -1,8 +1,13 @@
-import { speciesSchema } from '@tidecall/core/content/schemas';
-import { reportSchema } from '@tidecall/core/reports/answer-schemas';
-import type { z } from 'zod';
+import { speciesSchema, type Species } from '@tidecall/core/content/schemas';
+import { reportSchema, type UpdateEntry } from '@tidecall/core/reports/answer-schemas';
+import { getLatestPosition, listUpdates } from '@tidecall/core/reports/current-report';
+import type { State } from '@tidecall/core/reports/vocabulary';
+import { z } from 'zod';
 import { readChanges } from '../content/editions';
+import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
+import { serialiseForReporter } from '../reports/serialise-report';
+import { selectReports, type StoredReport } from '../reports/sql/reports';
 
 /** All that an alert may say. It shows on a locked screen, so it holds nothing about the reporter. */
 export const summarySchema = reportSchema
@@ -11,6 +16,8 @@ export const summarySchema = reportSchema
     refCode: true,
     status: true,
     group: true,
+    speciesHint: true,
+    gear: true,
     count: true,
     setting: true,
     lat: true,
@@ -18,31 +25,47 @@ export const summarySchema = reportSchema
     accuracyM: true,
     locationEstimated: true,
     observedAt: true,
+    timeEstimated: true,
   })
-  .extend({ speciesName: speciesSchema.shape.commonName.optional() });
-export type Summary = z.infer<typeof summarySchema>;
-
-export async function readSummary(db: Database, reportId: string): Promise<Summary | undefined> {
-  const report = await db
-    .selectFrom('reports')
-    .selectAll()
-    .where('id', '=', reportId)
-    .executeTakeFirst();
-  if (!report) return undefined;
-  const guide = report.speciesId ? (await readChanges(db)).species : [];
-  return summarySchema.parse({
-    ...report,
-    observedAt: report.observedAt.toISOString(),
-    speciesName: guide.find(({ id }) => id === report.speciesId)?.commonName,
+  .extend({
+    speciesName: speciesSchema.shape.commonName.optional(),
+    // Release 1.0.0 stored summaries of incidents only.
+    needsResponse: z.boolean().default(true),
   });
+export type Summary = z.output<typeof summarySchema>;
+export type StoredSummary = z.input<typeof summarySchema>;
+
+/** An update without its text. */
+export type UpdateSummary = Pick<UpdateEntry, 'change' | 'observedAt'>;
+
+/** A report as it stands now, after its corrections and at its latest position. */
+export interface ReportSnapshot {
+  summary: Summary;
+  state: State;
+  /** Oldest first. */
+  updates: UpdateSummary[];
 }
 
-/** The incident as its latest alert gave it. */
-export async function readAlerted(db: Database, reportId: string): Promise<Summary | undefined> {
-  const alert = await db
-    .selectFrom('alerts')
-    .select('summary')
-    .where('reportId', '=', reportId)
-    .executeTakeFirst();
-  return alert?.summary;
+function createSnapshot(stored: StoredReport, guide: Species[]): ReportSnapshot {
+  const report = serialiseForReporter(stored);
+  return {
+    summary: summarySchema.parse({
+      ...stored,
+      ...getLatestPosition(report),
+      observedAt: stored.observedAt.toISOString(),
+      speciesName: guide.find(({ id }) => id === stored.speciesId)?.commonName,
+    }),
+    state: stored.state,
+    updates: listUpdates(report).map(({ change, observedAt }) => ({ change, observedAt })),
+  };
+}
+
+/** Returns a snapshot of each of `reportIds` that exists, by report id. */
+export async function readReportSnapshots(
+  db: Database,
+  reportIds: string[],
+): Promise<Map<string, ReportSnapshot>> {
+  const reports = await selectReports(db).where('id', '=', anyOf(reportIds)).execute();
+  const guide = reports.some(({ speciesId }) => speciesId) ? (await readChanges(db)).species : [];
+  return new Map(reports.map((report) => [report.id, createSnapshot(report, guide)]));
 }

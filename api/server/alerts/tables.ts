@@ -1,9 +1,26 @@
-import type { Summary } from './summary';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { AlertKind, Announcement } from './alert-rules';
+import type { StoredSummary, Summary } from './summary';
 
-export type AlertKind = 'new' | 'changed' | 'reminder';
+/** One channel of one reviewer. */
+export type Recipient = { userId: string; channel: string };
 
 export interface AlertTables {
-  alerts: { reportId: string; id: string; kind: AlertKind; summary: Summary };
-  alertDeliveries: { reportId: string; userId: string; channel: string; alertId: string };
-  suppressedAlerts: { reportId: string };
+  alerts: {
+    reportId: string;
+    id: string;
+    kind: Announcement['kind'];
+    summary: StoredSummary;
+    updateCount: number;
+    undeliveredSince: Date | null;
+  };
+  alertDeliveries: Recipient & { reportId: string; updateCount: number };
+  pendingAlerts: Recipient & {
+    id: GeneratedAlways<string>;
+    reportId: string;
+    kind: AlertKind;
+    withdrawnSummary: Summary | null;
+    queuedAt: Generated<Date>;
+  };
+  reporterNotifications: { reportId: string; messageAt: Date };
 }

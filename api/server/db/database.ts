@@ -38,9 +38,7 @@ export function createDatabase(pool: Pool): Database {
   });
 }
 
-export async function openDatabase(source: DatabaseSettings | string, logger: Logger) {
-  const settings =
-    typeof source === 'string' ? { DATABASE_URL: source, DATABASE_TIMEOUT_SECONDS: 10 } : source;
+export async function openDatabase(settings: DatabaseSettings, logger: Logger) {
   await migrate(settings.DATABASE_URL);
   const pool = openPool(settings, REQUEST_POOL_SIZE, logger);
   return { db: createDatabase(pool), pool };

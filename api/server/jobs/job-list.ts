@@ -1,15 +1,19 @@
 import { mailResetCodeJob } from '../accounts/reset-mail';
-import { checkIncidentJob } from '../alerts/incident-changes';
+import { checkReportJob, checkReportsJob } from '../alerts/alert-check';
+import { LEGACY_JOBS } from '../alerts/legacy-jobs';
 import { remindJob } from '../alerts/reminders';
-import { mailAlertJob, pushAlertJob } from '../alerts/send-alert';
-import { tidyPhotosJob } from '../photos/tidy-photos';
+import { reporterPushJob } from '../alerts/reporter-push';
+import { SEND_JOBS } from '../alerts/send-alerts';
+import { photoCleanupJob } from '../photos/photo-cleanup';
 
 /** Names are stored with waiting jobs, so a name must not change between releases. */
 export const JOBS = [
-  checkIncidentJob,
+  checkReportJob,
+  checkReportsJob,
   remindJob,
-  mailAlertJob,
-  pushAlertJob,
+  ...SEND_JOBS,
+  ...LEGACY_JOBS,
+  reporterPushJob,
   mailResetCodeJob,
-  tidyPhotosJob,
+  photoCleanupJob,
 ];

@@ -31,7 +31,7 @@ function readFailure(status: number, headers: Headers, body: unknown): PushOutco
     return { result: 'refused', reason };
   }
   const retryAfterMs = Number(headers.get('retry-after')) * SECOND_MS;
-  if (retryAfterMs > 0) return { result: 'busy', retryAfterMs };
+  if (retryAfterMs > 0) return { result: 'deferred', reason, retryAfterMs };
   throw new Error(`FCM: ${reason}`);
 }
 

@@ -15,7 +15,7 @@ export type PushOutcome =
   | { result: 'sent' }
   | { result: 'dead_token' }
   | { result: 'refused'; reason: string }
-  | { result: 'busy'; retryAfterMs: number };
+  | { result: 'deferred'; reason: string; retryAfterMs: number };
 
 export interface PushGateway {
   /** Throws when the same message may go through on a later try. */

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { defineJob } from '../jobs/job';
+import { addPendingAlert, withAlertLock, type PendingAlert } from './outbox';
+import { recipientSchema } from './send-alerts';
+import { summarySchema } from './summary';
+
+const payloadSchema = z.union([
+  recipientSchema.extend({ alertId: z.uuid() }),
+  recipientSchema.extend({ withdrawn: summarySchema }),
+]);
+type Payload = z.infer<typeof payloadSchema>;
+
+/** Returns undefined if a later announcement has superseded the one in `payload`. */
+async function findPendingAlert(db: Database, payload: Payload): Promise<PendingAlert | undefined> {
+  if ('withdrawn' in payload) {
+    const { withdrawn } = payload;
+    return { reportId: withdrawn.id, kind: 'withdrawn', withdrawnSummary: withdrawn };
+  }
+  return db
+    .selectFrom('alerts')
+    .select(['reportId', 'kind'])
+    .where('id', '=', payload.alertId)
+    .$narrowType<{ kind: PendingAlert['kind'] }>()
+    .executeTakeFirst();
+}
+
+function moveToOutbox(payload: Payload, { db }: ServerContext): Promise<void> {
+  const { userId, channel } = payload;
+  return withAlertLock(db, async (trx) => {
+    const alert = await findPendingAlert(trx, payload);
+    if (alert) await addPendingAlert(trx, [{ userId, channel }], alert);
+  });
+}
+
+/** Release 1.0.0 queued one of these for each alert and recipient. They may outlive the upgrade. */
+export const LEGACY_JOBS = [
+  defineJob('mail_alert', payloadSchema, moveToOutbox, 'mail'),
+  defineJob('push_alert', payloadSchema, moveToOutbox, 'push'),
+];

@@ -38,6 +38,8 @@ const createUpload = (who: { accessToken?: string }, report: Parameters<Call>[1]
 /** Statuses for nobody, the report's owner, another reporter, a reviewer and a revoked reviewer. */
 const TABLE: [route: string, statuses: number[], call?: Call][] = [
   ['GET /health', anyone(200)],
+  ['GET /health/alerts', anyone(200)],
+  ['GET /open/{id}', anyone(200)],
   ['GET /content', anyone(200)],
   ['POST /auth/register', anyone(201), (who) => who.post('/auth/register', aRegistration())],
   ['POST /auth/login', anyone(200), (who) => who.post('/auth/login', { login, password })],

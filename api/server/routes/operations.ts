@@ -1,9 +1,11 @@
 import type { Operation } from '../http/operation';
+import { ALERT_HEALTH_OPERATIONS } from './alert-health';
 import { AUTH_OPERATIONS } from './auth';
 import { CONTENT_OPERATIONS } from './content';
 import { EXPORT_OPERATIONS } from './export';
 import { HEALTH_OPERATIONS } from './health';
 import { ME_OPERATIONS } from './me';
+import { OPEN_APP_OPERATIONS } from './open-app';
 import { PHOTO_OPERATIONS } from './photos';
 import { REPORT_OPERATIONS } from './reports';
 import { REVIEW_OPERATIONS } from './review';
@@ -22,4 +24,6 @@ export const OPERATIONS: Operation[] = [
   ...SUMMARY_OPERATIONS,
   ...CONTENT_OPERATIONS,
   ...HEALTH_OPERATIONS,
+  ...ALERT_HEALTH_OPERATIONS,
+  ...OPEN_APP_OPERATIONS,
 ];

@@ -1,20 +1,9 @@
-import type { Coordinates } from '../position/coordinates';
-import { metresBetween } from '../position/distance';
 import type { ReportEdit } from './answer-schemas';
 import { checkObservedAt } from './observed-at';
 import { listChangedFields, type ReportFields } from './report-fields';
 import type { Submission } from './request-schemas';
 import { isAcknowledged } from './state-machine';
-import {
-  STORED_LEVELS,
-  isIncident,
-  type PhotoKind,
-  type State,
-  type Status,
-  type StoredLevel,
-} from './vocabulary';
-
-const REALERT_DISTANCE_M = 500;
+import { STORED_LEVELS, type PhotoKind, type State, type StoredLevel } from './vocabulary';
 
 export interface StoredRevision {
   revision: number;
@@ -84,21 +73,4 @@ export function becomesSubmitted(
   photos: readonly { stored: StoredLevel }[],
 ): boolean {
   return state === 'queued' && photos.every(({ stored }) => stored === 'full');
-}
-
-export type AlertSubject = Coordinates & { status: Status };
-export type AlertChange = 'new' | 'changed' | 'withdrawn';
-
-/**
- * What reviewers must hear now. `alerted` is the report as they last heard of it, not its previous
- * revision, so that small moves of the pin add up. `current` is undefined once it is deleted.
- */
-export function alertChange(
-  alerted: AlertSubject | undefined,
-  current: AlertSubject | undefined,
-): AlertChange | undefined {
-  if (!current || !isIncident(current.status)) return alerted && 'withdrawn';
-  if (!alerted) return 'new';
-  const moved = metresBetween(alerted, current) > REALERT_DISTANCE_M;
-  return moved || alerted.status !== current.status ? 'changed' : undefined;
 }

@@ -6,8 +6,6 @@ import type { DeviceServices } from '../src/services/device-services';
 /** The background task's work. No screen may be mounted, so it opens what it needs. */
 export async function sendUnattended(device: DeviceServices): Promise<void> {
   const engine = await openEngine(device);
-  // A suspended iOS app has paused its queue for the hand-off.
-  engine.queue.resume();
   await engine.queue.drainOnce(async () => {
     await restoreLanguage(engine);
     await showSignInReminder(device.notifications);

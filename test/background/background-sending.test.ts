@@ -1,5 +1,6 @@
 import { startBackgroundSending } from '@tidecall/app/src/engine/background/background-sending';
 import { openEngine } from '@tidecall/app/src/engine/create-engine';
+import { createUpdateDraft } from '@tidecall/app/src/models/form/update-form';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -47,6 +48,8 @@ async function startApp(platform: 'ios' | 'android', { holdsRunTime = true } = {
       await clock.advance();
       return identity;
     },
+    sendUpdate: (reportId: string, change: string) =>
+      engine.reports.sendUpdate(reportId, { ...createUpdateDraft(randomUUID()), change }),
     async leaveFor(durationMs: number) {
       system.setForeground(false);
       await clock.advance(durationMs);
@@ -120,6 +123,15 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(app.isWarningShown()).toBe(true);
   });
 
+  test("a notification shows for an incident's unsent update", async () => {
+    const app = await startApp(platform);
+    const { id } = await app.submit();
+    app.link.set(isLost);
+    await app.sendUpdate(id, 'weaker');
+    await app.leaveFor(PAST_EVERY_LIMIT_MS);
+    expect(app.isWarningShown()).toBe(true);
+  });
+
   test('no notification shows for an incident that is sent in time', async () => {
     const app = await submitOffline(platform);
     app.link.heal();
@@ -186,9 +198,8 @@ describe("iOS's upload session", () => {
     const app = await startApp('ios');
     const { id } = await app.submit();
     app.link.set(isLost);
-    for (const change of ['weaker', 'seems_dead']) {
-      await app.engine.reports.sendUpdate(id, { id: randomUUID(), change });
-    }
+    await app.sendUpdate(id, 'weaker');
+    await app.sendUpdate(id, 'seems_dead');
     await app.leaveFor(MINUTE_MS);
     await app.sendHeldUploads({ wakesApp: false });
     expect(app.model.inspect.reports()[0].entries).toMatchObject([{ change: 'weaker' }]);

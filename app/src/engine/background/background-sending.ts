@@ -90,7 +90,8 @@ export function startBackgroundSending(
   }
 
   function updateWarning() {
-    const isNeeded = queue.getState().unsentIncidents > 0 && !background.isForeground();
+    const { unsentIncidents, incidentUpdates } = queue.getState();
+    const isNeeded = unsentIncidents + incidentUpdates > 0 && !background.isForeground();
     if (isNeeded === isWarningScheduled) return;
     isWarningScheduled = isNeeded;
     if (isNeeded) warning.schedule(lease ? getRemainingMs(lease) : runTimeLimit.durationMs);

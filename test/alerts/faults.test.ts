@@ -118,6 +118,7 @@ describe.concurrent('no alert is lost or doubled', () => {
     rejectSend!(new Error('SMTP timeout'));
     await until('the failure is logged', () => server.logs.join('').includes('SMTP timeout'));
     await setConnectionsAllowed(database.name, true);
+    await server.expireHeartbeats();
 
     context.expect(await countAlerts(server, [report])).toEqual([1]);
   });

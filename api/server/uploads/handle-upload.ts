@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@tidecall/core/errors';
 import { uuid } from '@tidecall/core/field-schemas';
 import { STORAGE_KEY_HEADER, TUS_VERSION } from '@tidecall/core/uploads';
-import { Server } from '@tus/server';
+import { Metadata, Server } from '@tus/server';
 import type { Request as ExpressRequest, Response as ExpressResponse } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
@@ -90,7 +90,7 @@ export async function handleUploadRequest(
     throw new ApiError(TUS_ERROR_CODES[status] ?? 'malformed_request');
   }
 
-  const { length } = requireUploadTarget(uploadId);
+  const { length, ...metadata } = requireUploadTarget(uploadId);
   const offset = Number(headers.get('Upload-Offset') ?? (await store.getUpload(uploadId)).offset);
   // For every method, so that no response says "complete" of a photo that failed to be stored.
   if (offset === length) await store.finishUpload(uploadId);
@@ -98,7 +98,9 @@ export async function handleUploadRequest(
   response.setHeader('Upload-Offset', offset);
   // Relative, so that it keeps the scheme and the path prefix of a proxy.
   if (request.method === 'POST') response.setHeader('Location', `uploads/${uploadId}`);
-  if (request.method === 'HEAD') response.setHeader('Upload-Length', length);
+  if (request.method === 'HEAD') {
+    response.set({ 'Upload-Length': length, 'Upload-Metadata': Metadata.stringify(metadata) });
+  }
   if (store.storageKey) response.setHeader(STORAGE_KEY_HEADER, store.storageKey);
   response.status(status).end();
 }

@@ -71,7 +71,7 @@ export function createHttpApi(transport: Transport, authorise: Authorise): Tidec
   const authoriseSource = (path: string, params: object) =>
     authorise(async (token) => ({
       uri: transport.buildUrl(path, params),
-      headers: buildBearerHeader(token),
+      headers: { ...transport.commonHeaders, ...buildBearerHeader(token) },
     }));
 
   return {

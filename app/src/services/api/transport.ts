@@ -46,6 +46,8 @@ export interface ResponseEvent {
 export interface Transport {
   send: <Result>(call: Call<Result>) => Promise<Result>;
   buildUrl: (path: string, params?: object) => string;
+  /** Sent with every request. */
+  commonHeaders: Record<string, string>;
   isReachable: () => Promise<boolean>;
   onResponse: (listener: (event: ResponseEvent) => void) => () => void;
 }
@@ -71,9 +73,10 @@ export function createTransport(device: TransportDevice): Transport {
   const { apiUrl, appVersion, clock, network, httpAdapter } = device;
   const listeners = new Set<(event: ResponseEvent) => void>();
   let lastServerTime = -Infinity;
+  const commonHeaders = { [APP_VERSION_HEADER]: appVersion };
   const http = create({
     baseURL: apiUrl,
-    headers: { [APP_VERSION_HEADER]: appVersion },
+    headers: commonHeaders,
     // Never fetch: Expo's cannot stream a file from its uri.
     adapter: httpAdapter ?? ['xhr', 'http'],
     maxRedirects: 0,
@@ -142,6 +145,7 @@ export function createTransport(device: TransportDevice): Transport {
 
   return {
     send,
+    commonHeaders,
     buildUrl: (url, params) => http.getUri({ url, params }),
     isReachable: () =>
       probeServer().then(

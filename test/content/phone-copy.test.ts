@@ -64,17 +64,19 @@ it.each([
   ['a server error', (response) => response.sendStatus(500)],
   ['a Wi-Fi login page', (response) => response.send('<html>Sign in</html>')],
   ['a cut body', (response) => response.type('json').send('{"species":[{"id":"sou')],
-  [
-    'one malformed record',
-    (response) =>
-      response.json({ ...empty, removed: [BUNDLED_CONTENT.tips[0].id], tips: [{ id: 'half' }] }),
-  ],
   ['content with no hotline', (response) => response.json({ ...empty, complete: true })],
 ])('keeps the last good copy after %s', async (_name, answer) => {
   await publish(withHotline(BUNDLED_CONTENT, '55500100'));
   const good = await launch();
   expect(await launch({ answer })).toEqual(good);
   expect(await launch({ answer: noSignal })).toEqual(good);
+});
+
+it('keeps its version of a record that only a newer app can read', async () => {
+  const [unreadable, ...tips] = BUNDLED_CONTENT.tips;
+  const changes = { ...BUNDLED_CONTENT, tips: [{ ...unreadable, kind: 'warning' }, ...tips] };
+  const answer = (response) => response.json({ ...empty, ...changes, complete: true });
+  expect(await launch({ answer })).toEqual(BUNDLED_CONTENT);
 });
 
 it('drops what a restored server no longer has', async () => {

@@ -44,7 +44,9 @@ export function createFakeReports(
     const row = store.rows.get(id);
     if (row && (user.role === 'reviewer' || row.report.userId === user.id)) return row;
     const deletion = row?.report.userId ? undefined : (row ?? findTombstone(user, id));
-    const isDeletedByCaller = deletion && (deletion.formerUserId ?? user.id) === user.id;
+    const isDeletedByCaller =
+      deletion?.formerUserId === user.id ||
+      (deletion?.formerUserId === null && user.role === 'reporter');
     throw new Refusal(isDeletedByCaller ? 'report_deleted' : 'not_found');
   }
 

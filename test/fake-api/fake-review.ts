@@ -141,16 +141,14 @@ export function createFakeReview(
       authenticateReviewer(token);
       const rowsByKey: Record<string, SummaryRow> = {};
       for (const row of filterRows(parse(summaryQuerySchema, query))) {
-        const { observedAt, group, speciesId, status, outcome } = getEffectiveReport(row);
+        const { observedAt, group, speciesId, outcome } = getEffectiveReport(row);
         if (row.leadId !== null || !isOccurrence(outcome)) continue;
         const month = hongKongClock(observedAt).date.slice(0, 'YYYY-MM'.length);
         const key = [month, group, speciesId].join();
         rowsByKey[key] ??= { month, group, speciesId, sightings: 0, incidents: 0 };
-        const hasLinkedIncident = filterRows({}).some(
-          (linked) => linked.leadId === row.id && isIncident(getEffectiveReport(linked).status),
-        );
         const countsAsIncident =
-          outcome !== 'sighting_accepted' && (isIncident(status) || hasLinkedIncident);
+          outcome !== 'sighting_accepted' &&
+          store.listMembers(row).some((member) => isIncident(getEffectiveReport(member).status));
         rowsByKey[key][countsAsIncident ? 'incidents' : 'sightings'] += 1;
       }
       return {

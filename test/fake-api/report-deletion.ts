@@ -44,6 +44,9 @@ export function deleteReportRow(store: ReportStore, row: ReportRow, owner: Profi
 }
 
 export function deleteReportsOfUser(store: ReportStore, user: Profile) {
+  for (const tombstone of store.tombstones.values()) {
+    if (tombstone.formerUserId === user.id) tombstone.formerUserId = null;
+  }
   for (const row of store.listRows()) {
     const { report } = row;
     const isOwn = report.userId === user.id || row.formerUserId === user.id;

@@ -18,7 +18,7 @@ const server = await startTestServer();
 afterAll(server.close);
 const { accessToken } = await server.signUp('rosa');
 const rosa = clientOf(server.url, accessToken);
-const submitIncident = async () => (await rosa.submit(incidentBody())).body;
+const submitIncident = async () => rosa.read((await rosa.submit(incidentBody())).body);
 const padJpeg = (bytes: number) => Buffer.concat([SMALL_JPEG], bytes);
 
 /** Writes `firstChunk` and leaves the request body open. */

@@ -4,7 +4,7 @@ import { aRegistration, refusal, signUp } from '../contract/client';
 import { incidentBody, sightingBody } from '../support/samples';
 import { startTestServer, type TestServer } from '../support/test-server';
 
-const server = await startTestServer();
+const server = await startTestServer({ environment: { TRUST_PROXY: '0' } });
 const proxied = await startTestServer({ site: server, environment: { TRUST_PROXY: '1' } });
 afterAll(() => proxied.close().then(server.close));
 const { query } = server.database;

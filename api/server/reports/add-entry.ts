@@ -23,7 +23,7 @@ import { deletePhotos, upsertPhotos } from './sql/photos';
 import {
   findReport,
   findTombstone,
-  lockReportRows,
+  lockOwners,
   updateReports,
   type StoredReport,
 } from './sql/reports';
@@ -100,8 +100,8 @@ export function addEntry(
 ): Promise<{ created: boolean; report: Report | ReviewerReport }> {
   const serialise = entry.kind === 'update' ? serialiseForReporter : serialiseForReviewer;
   return asUser(db, caller.userId, async (trx) => {
+    await lockOwners(trx, [reportId]);
     await lockReport(trx, reportId);
-    await lockReportRows(trx, [reportId]);
     const report = await readWritableReport(trx, caller, reportId, entry.kind);
 
     const existing = report.entries.find(({ id }) => id === entry.id);

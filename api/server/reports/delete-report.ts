@@ -57,18 +57,7 @@ async function anonymiseReport(trx: Database, report: StoredReport, owner: Perso
   const redact = (text: string | null) => text && redactText(text, details);
   const unlinkOwner = (userId: string | null) => (userId === owner.id ? null : userId);
 
-  await updateReports(trx, [reportId], {
-    ...ERASED_FIELDS,
-    notes: redactText(report.notes, details),
-    submittedFields: anonymiseFields(submittedFields, details),
-    userId: null,
-    formerUserId: owner.id,
-    updatedAt: at,
-  });
-  for (const { id, byUserId, note } of report.history) {
-    const values = { byUserId: unlinkOwner(byUserId), note: redact(note) };
-    await updateStateChange(trx, { reportId, id }, values);
-  }
+  // The tables are written in the same order as in deleteReportsOfUser, to avoid a deadlock.
   for (const entry of report.entries) {
     const correctedFields = entry.kind === 'update' ? entry.correctedFields : null;
     const values = {
@@ -78,6 +67,18 @@ async function anonymiseReport(trx: Database, report: StoredReport, owner: Perso
     };
     await updateEntry(trx, { reportId, id: entry.id }, values);
   }
+  for (const { id, byUserId, note } of report.history) {
+    const values = { byUserId: unlinkOwner(byUserId), note: redact(note) };
+    await updateStateChange(trx, { reportId, id }, values);
+  }
+  await updateReports(trx, [reportId], {
+    ...ERASED_FIELDS,
+    notes: redactText(report.notes, details),
+    submittedFields: anonymiseFields(submittedFields, details),
+    userId: null,
+    formerUserId: owner.id,
+    updatedAt: at,
+  });
 }
 
 /** Erases the report, or anonymises it once it is acknowledged. */

@@ -31,8 +31,9 @@ export async function readReport(
   if (report?.userId === userId) return serialiseForReporter(report);
 
   const deletion = report?.userId ? undefined : (report ?? (await findTombstone(db, id, userId)));
-  // 1.0.0 did not record who deleted a report, so a null `formerUserId` matches every caller.
-  const isDeletedByCaller = deletion && (deletion.formerUserId ?? userId) === userId;
+  // 1.0.0 did not record who deleted a report, so a null `formerUserId` matches any reporter.
+  const isDeletedByCaller =
+    deletion?.formerUserId === userId || (deletion?.formerUserId === null && role === 'reporter');
   throw new ApiError(isDeletedByCaller ? 'report_deleted' : 'not_found', { values: { id } });
 }
 

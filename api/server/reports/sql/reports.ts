@@ -79,22 +79,20 @@ export async function lockLinkedReports(
     .orderBy('id')
     .execute();
   const ids = members.map(({ id }) => id);
+  await lockOwners(trx, ids);
   await sql`select pg_advisory_xact_lock(report_lock(id)) from unnest(${ids}::uuid[]) as id`.execute(
     trx,
   );
-  await lockReportRows(trx, ids);
   return selectReports(trx).where('id', '=', anyOf(ids)).execute();
 }
 
-/** Excludes the deletion of the owner's account, which locks rows because there may be thousands. */
-export async function lockReportRows(trx: Database, ids: string[]): Promise<void> {
-  await trx
+/** Excludes the deletion of the accounts that own `reportIds`. Call before locking the reports. */
+export async function lockOwners(trx: Database, reportIds: string[]): Promise<void> {
+  const ownerIds = trx
     .selectFrom('reports')
-    .select('id')
-    .where('id', '=', anyOf(ids))
-    .orderBy('id')
-    .forUpdate()
-    .execute();
+    .select((eb) => eb.fn.coalesce('userId', 'formerUserId').as('ownerId'))
+    .where('id', '=', anyOf(reportIds));
+  await trx.selectFrom('users').select('id').where('id', 'in', ownerIds).forKeyShare().execute();
 }
 
 /** Locks and lists the reports of `userId`, including those that they have anonymised. */

@@ -8,6 +8,8 @@ import { startServer } from './start-server';
 const EXIT_TIMEOUT_MS = 3000;
 
 async function main() {
+  // Libraries write to stderr too. On a full disk, its unhandled error would end the process.
+  process.stderr.on('error', () => undefined);
   // Overrides the host's fontconfig, whose hinting settings would change the rendered stamp.
   process.env.FONTCONFIG_FILE = FONTCONFIG_FILE;
   const settings = readSettings(process.env);

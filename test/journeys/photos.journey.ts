@@ -2,7 +2,7 @@ import { drawStamp } from '@tidecall/api/server/photos/stamp';
 import { hongKongClock, HOUR_MS } from '@tidecall/core/time';
 import sharp from 'sharp';
 import { expectAccessible } from './support/access';
-import { answer, fileReport, openCapture, submit } from './support/flow';
+import { answer, fileReport, openCapture, openDetails, submit } from './support/flow';
 import { expect, test } from './support/journey';
 import { OFF_TAI_O } from './support/phone';
 import { makeLibraryPhoto, pickFromLibrary } from './support/photos';
@@ -109,6 +109,30 @@ test('an unreadable file is reported, and the other picks are kept', async ({ op
   await pickFromLibrary(phone, [Buffer.from('not a photo'), await makeLibraryPhoto({})]);
   await expect(phone.text('A photo couldn’t be read')).toBeVisible();
   await expect(phone.page.getByRole('button', { name: /^View photo/ })).toHaveCount(1);
+});
+
+test('a photo that is still saving when Capture is left makes a quick Submit', async ({
+  server,
+  openPhone,
+}) => {
+  const mei = await server.signUp('mei');
+  const phone = await openPhone({ signedInAs: mei });
+  const { page, tap } = phone;
+  await openDetails(phone, 'sighting');
+  await answer(phone);
+  const resumeEncoding = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { toBlob } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      void promise.then(() => toBlob.apply(this, args));
+    };
+    return resolve;
+  });
+  for (const label of ['Add a photo', 'Take photo']) await tap(label);
+  await page.goBack();
+  await tap('Submit');
+  await resumeEncoding.evaluate((resume) => resume());
+  expect((await waitForSubmittedReport(mei)).photos).toHaveLength(1);
 });
 
 test('the viewer steps to a photo, zooms it and removes it', async ({ openPhone }) => {

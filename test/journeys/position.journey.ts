@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tidecall/core/time';
 import { makeJpeg } from '../support/samples';
-import { expectAccessible } from './support/access';
+import { expectAccessible, setTextSize } from './support/access';
 import { answer, openCapture, openDetails, submit } from './support/flow';
 import { expect, test as journey } from './support/journey';
 import { OFF_TAI_O } from './support/phone';
@@ -79,16 +79,17 @@ test('a diver at home is asked when and where, and both photos follow the answer
   });
 });
 
-test('Details gives the accuracy of a pin placed while zoomed out, and says to zoom in', async ({
+test('at 200% text, Details shows the accuracy of a zoomed-out pin and says to zoom in', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ permissions: [] });
+  await setTextSize(phone.page, 200);
   await openDetails(phone, 'sighting');
   await phone.tap('Place the pin');
   await expect(phone.page.getByRole('button', { name: 'Zoom in', exact: true })).toBeVisible();
-  await phone.page.mouse.click(150, 300);
+  await phone.page.mouse.click(120, 200);
   await phone.tap('Use this position');
-  await expect(phone.text(/could be [\d.]+ km from the animal\. Zoom in/)).toBeInViewport();
+  await expect(phone.text(/^Zoom in: the pin could be [\d.]+ km out/)).toBeInViewport({ ratio: 1 });
 });
 
 test('a position that the browser cached an hour ago does not become the pin', async ({

@@ -27,6 +27,12 @@ interface PendingSave {
 
 // One at a time keeps the photos in order, and only one large bitmap in memory.
 const resizeMutex = new Mutex();
+let allSaves: Promise<unknown> = Promise.resolve();
+
+/** Resolves when every save begun so far has ended, also one that outlived its screen. */
+export async function waitForPhotoSaves(): Promise<void> {
+  await allSaves;
+}
 
 function toIncomingPick({ exif, contentHash, ...file }: PickedPhoto): IncomingPhoto {
   const now = Date.now();
@@ -90,6 +96,7 @@ export function usePhotoIntake(list: PhotoList, isCameraOn: boolean) {
       .then(() => true)
       .catch((error) => reportError(error, fallback))
       .finally(() => setPendingSaves((all) => all.filter((save) => save.isSaved !== isSaved)));
+    allSaves = allSaves.then(() => isSaved);
     setPendingSaves((all) => [...all, { isSaved, contentHash }]);
   }
 

@@ -51,8 +51,7 @@ function AccuracyNotice({ pin, onOpenPicker }: Props) {
     isVague(pin) && (
       <Notice
         tone="warning"
-        title={t('position.rough')}
-        message={t('position.zoomAdvice', { length: lengthWords(t, pin.accuracyM) })}
+        title={t('position.zoomAdvice', { length: lengthWords(t, pin.accuracyM) })}
       >
         <Button variant="secondary" label={t('position.zoomIn')} onPress={onOpenPicker} />
       </Notice>

@@ -18,6 +18,13 @@ import { SearchNotice } from './search-notice';
 import { TypedPositionSheet } from './typed-position-sheet';
 import { useLocationAccess } from './use-location-access';
 
+interface FieldProps {
+  form: ReportForm;
+  updateForm: UpdateForm;
+  /** The form should then scroll to the top of the card, which gives the pin's accuracy. */
+  onPinPlaced?: () => void;
+}
+
 interface QuestionProps {
   question: PlaceQuestion;
   hasPin: boolean;
@@ -54,7 +61,7 @@ function PlaceQuestionNotice({ question, hasPin, onAgree, onDecline }: QuestionP
 }
 
 /** The Details form's card for where the animal was. */
-export function PositionField({ form, updateForm }: { form: ReportForm; updateForm: UpdateForm }) {
+export function PositionField({ form, updateForm, onPinPlaced }: FieldProps) {
   const { t } = useTranslation();
   const { isAllowed } = useLocationAccess();
   const [openDialog, setOpenDialog] = useState<'picker' | 'typing' | 'here'>();
@@ -69,6 +76,8 @@ export function PositionField({ form, updateForm }: { form: ReportForm; updateFo
   function placePin(chosen: Pin) {
     updateForm((current) => applyEvidenceEvent(current, { kind: 'pin_placed', pin: chosen }));
     closeDialog();
+    // The card changes height, so its layout must come first.
+    requestAnimationFrame(() => onPinPlaced?.());
   }
 
   function declinePlace(position: Pin) {
@@ -92,6 +101,7 @@ export function PositionField({ form, updateForm }: { form: ReportForm; updateFo
     <Card>
       <Heading>{t('position.title')}</Heading>
       {isSearching && <SearchNotice otherwise={t('position.placeOrType')} />}
+      {pin && !question && <PinWarnings pin={pin} onOpenPicker={openPicker} />}
       {pin && <PositionReadout position={pin} estimated={pin.estimated} />}
       {question && (
         <PlaceQuestionNotice
@@ -101,7 +111,6 @@ export function PositionField({ form, updateForm }: { form: ReportForm; updateFo
           onDecline={declinePlace}
         />
       )}
-      {pin && !question && <PinWarnings pin={pin} onOpenPicker={openPicker} />}
       {!shownPin && typeButton}
       <SeaMapPreview pin={shownPin} onPress={openPicker} />
       <View className="flex-row flex-wrap gap-2">

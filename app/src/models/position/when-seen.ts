@@ -22,6 +22,7 @@ export function isSameSighting(firstTime: number, secondTime: number): boolean {
 
 /** False for a photo with no date, or with one too old to report, as from a reset clock. */
 export function hasUsableDate(photo: PhotoWithEvidence, { pinEvidence }: ReportForm): boolean {
+  if (photo.origin === 'camera') return true;
   const isTooOld = pinEvidence.begunAt - Date.parse(photo.takenAt) > MAX_REPORT_AGE_MS;
   return !photo.isUndated && !photo.timeEstimated && !isTooOld;
 }

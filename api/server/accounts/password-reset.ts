@@ -1,7 +1,7 @@
 import type { PasswordReset, SignIn } from '@tidecall/core/accounts/schemas';
 import type { ServerContext } from '../context';
 import { lockUser } from '../db/locks';
-import { invalid } from '../http/api-error';
+import { createValidationError } from '../http/api-error';
 import { enqueue } from '../jobs/job';
 import { hashPassword } from './passwords';
 import { findUser } from './profile';
@@ -31,7 +31,8 @@ export async function resetPassword(
   const { db, rates } = context;
   await rates.spend('resetsByAddress', address);
   const id = (await findUser(db, 'login', login))?.id;
-  if (!id || !(await redeemResetCode(context, id, code))) throw invalid({ code: 'code_wrong' });
+  if (!id || !(await redeemResetCode(context, id, code)))
+    throw createValidationError({ code: 'code_wrong' });
 
   const passwordHash = await hashPassword(password);
   await db.transaction().execute(async (trx) => {

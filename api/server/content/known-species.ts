@@ -1,6 +1,6 @@
 import type { Species } from '@tidecall/core/content/schemas';
 import type { Database } from '../db/database';
-import { invalid } from '../http/api-error';
+import { createValidationError } from '../http/api-error';
 
 export type KnownSpecies = Pick<Species, 'group' | 'presence'>;
 
@@ -18,6 +18,8 @@ export async function readKnownSpecies(
     .selectFrom('knownSpecies')
     .select(['group', 'presence'])
     .where('id', '=', speciesId)
-    .executeTakeFirstOrThrow(() => invalid({ [field]: 'unknown_species' }, { [field]: speciesId }));
+    .executeTakeFirstOrThrow(() =>
+      createValidationError({ [field]: 'unknown_species' }, { [field]: speciesId }),
+    );
   return { group, presence: presence ?? undefined };
 }

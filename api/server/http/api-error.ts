@@ -98,7 +98,7 @@ export class ApiError extends Error {
   }
 }
 
-export function invalid(fields: FieldProblems, values?: Values): ApiError {
+export function createValidationError(fields: FieldProblems, values?: Values): ApiError {
   return new ApiError('validation_failed', { fields, values });
 }
 
@@ -113,5 +113,7 @@ export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown):
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const fields = fieldProblems(result.error);
-  throw invalid(fields, pickValues(input, fields));
+  throw createValidationError(fields, pickValues(input, fields));
 }
+
+export { createValidationError as invalid, parseInput as parse };

@@ -3,7 +3,7 @@ import { Router, type Request, type Response } from 'express';
 import type { z } from 'zod';
 import type { ServerContext } from '../context';
 import { authenticate, requireReviewer, type Caller } from '../middleware/authenticate';
-import { parse } from './api-error';
+import { parseInput } from './api-error';
 
 type Access = 'anyone' | 'signed in' | 'reviewer';
 
@@ -70,9 +70,9 @@ export function createOperationsRouter(context: ServerContext, operations: Opera
       await operation.handle({
         context,
         caller: await authorise(context, operation, request),
-        params: operation.params ? parse(operation.params, request.params) : {},
-        query: operation.query ? parse(operation.query, request.query) : {},
-        body: operation.json && parse(operation.json, request.body),
+        params: operation.params ? parseInput(operation.params, request.params) : {},
+        query: operation.query ? parseInput(operation.query, request.query) : {},
+        body: operation.json && parseInput(operation.json, request.body),
         request,
         response,
       });

@@ -12,7 +12,7 @@ import { readKnownSpecies } from '../content/known-species';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
-import { ApiError, invalid, pickValues } from '../http/api-error';
+import { ApiError, createValidationError, pickValues } from '../http/api-error';
 import { requireReviewer, type Caller } from '../middleware/authenticate';
 import { schedulePhotoCleanup } from '../photos/photo-cleanup';
 import { submitIfComplete } from './change-state';
@@ -55,7 +55,7 @@ async function readWritableReport(
 async function storeUpdate(trx: Database, report: StoredReport, sent: UpdateRequest, at: Date) {
   const submitted = serialiseForReporter(report);
   const plan = planUpdate(submitted, sent, at);
-  if (!plan.ok) throw invalid(plan.fields, pickValues(sent, plan.fields));
+  if (!plan.ok) throw createValidationError(plan.fields, pickValues(sent, plan.fields));
   const { photos, removedPhotoIds, previousUpdateId, lastKnownState, ...update } = plan.update;
   const reportId = report.id;
 
@@ -106,7 +106,7 @@ export function addEntry(
 
     const existing = report.entries.find(({ id }) => id === entry.id);
     if (existing?.kind === entry.kind) return { created: false, report: serialise(report) };
-    if (existing) throw invalid({ id: 'taken' }, { id: entry.id });
+    if (existing) throw createValidationError({ id: 'taken' }, { id: entry.id });
     if (isOutOfOrder(report.entries, entry)) return { created: false, report: serialise(report) };
 
     if (entry.kind === 'update') await storeUpdate(trx, report, entry, clock());

@@ -12,7 +12,7 @@ import { enqueueAlertCheck } from '../alerts/alert-check';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser } from '../db/locks';
-import { ApiError, invalid } from '../http/api-error';
+import { ApiError, createValidationError } from '../http/api-error';
 import { readStoredReport, requireReport } from './read-report';
 import { serialiseForReviewer } from './serialise-report';
 import { insertStateChanges } from './sql/history';
@@ -74,7 +74,10 @@ export function moveState(
     const plan = planReviewerMove(report.state, move, { hasOutcome: report.outcome !== null });
     if (!plan.ok) {
       throw plan.reason === 'illegal'
-        ? invalid({ to: 'invalid' }, { from: move.from, to: move.to, outcome: report.outcome })
+        ? createValidationError(
+            { to: 'invalid' },
+            { from: move.from, to: move.to, outcome: report.outcome },
+          )
         : new ApiError('state_out_of_date', { values: { from: move.from, state: report.state } });
     }
 

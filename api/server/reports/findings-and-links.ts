@@ -8,7 +8,7 @@ import { readKnownSpecies } from '../content/known-species';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser } from '../db/locks';
-import { invalid } from '../http/api-error';
+import { createValidationError } from '../http/api-error';
 import { applySteps } from './change-state';
 import { readStoredReport, requireReport } from './read-report';
 import { serialiseForReviewer } from './serialise-report';
@@ -111,7 +111,7 @@ export function setLead(
       await unlinkReport(trx, report, change);
     } else {
       const plan = planLink(report, leadId, members);
-      if (!plan.ok) throw invalid({ leadId: plan.reason }, { leadId });
+      if (!plan.ok) throw createValidationError({ leadId: plan.reason }, { leadId });
       await linkReports(trx, plan.lead, plan.newFollowers, change);
     }
 

@@ -12,7 +12,7 @@ import {
 import type { ReportQuery } from '@tidecall/core/reports/request-schemas';
 import { getUrgencyRank } from '@tidecall/core/reports/urgency';
 import type { Database } from '../db/database';
-import { invalid } from '../http/api-error';
+import { createValidationError } from '../http/api-error';
 import { requireReviewer, type Caller } from '../middleware/authenticate';
 import { readStoredReport } from './read-report';
 import { serialiseForReporter, serialiseForReviewer } from './serialise-report';
@@ -31,7 +31,7 @@ function formatCursor(report: StoredReport): string {
 
 function parseCursor(cursor: string): SortKey {
   const [, time, seq, rank = 0] = /^(\d{1,13})-(\d{1,18})(?:-(\d))?$/.exec(cursor) ?? [];
-  if (!seq) throw invalid({ cursor: 'invalid' }, { cursor });
+  if (!seq) throw createValidationError({ cursor: 'invalid' }, { cursor });
   return { receivedAt: new Date(Number(time)), seq, rank: Number(rank) };
 }
 

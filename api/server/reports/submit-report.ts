@@ -11,7 +11,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
 import type { CompleteRow } from '../db/tables';
-import { ApiError, invalid } from '../http/api-error';
+import { ApiError, createValidationError } from '../http/api-error';
 import { cleanUpPhotos, schedulePhotoCleanup } from '../photos/photo-cleanup';
 import { submitIfComplete } from './change-state';
 import { findOwnReport, readStoredReport } from './read-report';
@@ -114,7 +114,10 @@ async function applySubmission(trx: Database, userId: string, sent: Submission, 
     throw new ApiError('already_acknowledged', { values: { id: sent.id, state: stored?.state } });
   }
   if (plan.action === 'bad_time') {
-    throw invalid({ observedAt: plan.reason }, { observedAt: sent.observedAt, serverTime: now });
+    throw createValidationError(
+      { observedAt: plan.reason },
+      { observedAt: sent.observedAt, serverTime: now },
+    );
   }
   if (plan.action === 'repeat') return { created: false, removedPhotoIds: [] };
 

@@ -6,7 +6,7 @@ import {
   reportPathSchema,
 } from '@tidecall/core/reports/request-schemas';
 import { z } from 'zod';
-import { parse } from '../http/api-error';
+import { parseInput } from '../http/api-error';
 import { defineOperation } from '../http/operation';
 import { receiveFile } from '../http/receive-file';
 import { readPhoto } from '../photos/read-photo';
@@ -30,7 +30,7 @@ export const PHOTO_OPERATIONS = [
     async handle({ context, caller: { userId }, params, request, response }) {
       await context.rates.spend('photosByUser', userId);
       const storageKey = await receiveFile(request, response, (readFile) => {
-        const fields = parse(photoUploadSchema, request.body);
+        const fields = parseInput(photoUploadSchema, request.body);
         return storePhoto(context, { ...fields, userId, reportId: params.id, readFile });
       });
       response.json({ storageKey });

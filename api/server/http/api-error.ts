@@ -109,7 +109,10 @@ export function pickValues(input: unknown, fields: FieldProblems): Values {
 }
 
 /** `input` as `schema` reads it. Throws a 422 that names each invalid field and its value. */
-export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const fields = fieldProblems(result.error);

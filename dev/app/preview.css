@@ -73,3 +73,13 @@ input:focus-visible,
 textarea:focus-visible {
   outline: 3px solid rgb(17 152 245 / 30%);
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* The chart's names. A phone falls back to its own Chinese font. */
+svg text {
+  font-family: 'Atkinson Hyperlegible Next', var(--chinese-fonts);
+}

@@ -1,16 +1,19 @@
+import { isFarFromHongKong } from './charted-area';
 import type { Coordinates } from './coordinates';
 import { METRES_IN_A_DEGREE, metresBetween } from './distance';
-import { getMapViewRadius } from './map-view-radius';
 import { splitLinks } from './position-links';
 import { passagesOf } from './position-notation';
 import { readAngle, type Angle } from './read-angle';
+import { splitStatedAccuracy } from './stated-accuracy';
 
 export type PositionProblem =
   | 'no_position'
   | 'unclear'
   | 'too_long'
+  | 'too_wide'
   | 'several_positions'
   | 'link_without_position'
+  | 'route_link'
   | 'shifted_link'
   | 'swapped'
   | 'latitude_missing'
@@ -23,17 +26,27 @@ export type PositionProblem =
   | 'seconds_out_of_range';
 
 export interface TypedPosition extends Coordinates {
-  /** How far the true spot can be from it, given the digits that were typed. */
+  /** How far the true spot can be from it, given its digits, a stated accuracy or a map view's size. */
   accuracyM: number;
 }
 
 export type PositionReading =
-  | { ok: true; position: TypedPosition }
+  | {
+      ok: true;
+      position: TypedPosition;
+      /** The other reading of 22.15300 114.10500: a plotter's 22°15.300' 114°10.500'. */
+      ifMinutes?: TypedPosition;
+    }
   | { ok: false; reason: PositionProblem; ifSwapped?: TypedPosition };
 
 const MAX_TEXT_LENGTH = 2000;
+// Wider than whole degrees give, and than all of Hong Kong.
+const MAX_ACCURACY_M = 100_000;
 // However many digits a plotter shows, its own fix is no better than this.
 const RECEIVER_ERROR_M = 10;
+const SHIFTED_DATUM = /\b(?:gcj|bd)-?0[29]/i;
+/** In notation: degrees, a point in place of the degree sign, then minutes with 2 or 3 decimals. */
+const UNSEPARATED_MINUTES = /(\d+)\.([0-5]\d)(\d{2,3})(?![\d°])/g;
 
 const refuse = (reason: PositionProblem): PositionReading => ({ ok: false, reason });
 
@@ -73,7 +86,10 @@ function pairsIn(passage: string): [Angle, Angle][] {
     const head = passage.slice(0, index).trim();
     const first = readAngle(head);
     const second = readAngle(passage.slice(index + gap.length));
-    if (first && second && belongTogether(first, second)) pairs.set(head, [first, second]);
+    if (!first || !second || !belongTogether(first, second)) continue;
+    // In "22°10' 114°07' 12 dolphins", the 12 may be a count or seconds.
+    const hasExtraNumber = second.parts > first.parts && / \d+$/.test(passage);
+    if (!hasExtraNumber) pairs.set(head, [first, second]);
   }
   return [...pairs.values()];
 }
@@ -110,21 +126,43 @@ function readingsIn(text: string): PositionReading[] {
   return isCutShort && passages.length > 1 ? [refuse('unclear')] : readings;
 }
 
-/** `parsePosition`, with the accuracy that the digits give, and the other order of a swapped pair. */
-export function readPosition(text: string): PositionReading {
-  if (text.length > MAX_TEXT_LENGTH) return refuse('too_long');
-  const { rest, linked, hasLink, hasShiftedLink } = splitLinks(text);
-  if (hasShiftedLink) return refuse('shifted_link');
+/** Reads the decimals of `position` in `text` as minutes, if both readings are local waters. */
+function readAsMinutes(text: string, position: TypedPosition): TypedPosition | undefined {
+  const passage = passagesOf(text).passages.find(
+    (candidate) => candidate.match(UNSEPARATED_MINUTES)?.length === 2,
+  );
+  if (!passage || isFarFromHongKong(position)) return undefined;
+  const reading = readPassage(passage.replace(UNSEPARATED_MINUTES, "$1°$2.$3'"), false);
+  if (!reading.ok || isFarFromHongKong(reading.position)) return undefined;
+  if (metresBetween(position, reading.position) <= position.accuracyM) return undefined;
+  return {
+    ...reading.position,
+    accuracyM: Math.max(reading.position.accuracyM, position.accuracyM),
+  };
+}
 
-  const readings = [...linked, rest].flatMap(readingsIn);
-  const [position, ...others] = readings.flatMap((reading) => (reading.ok ? reading.position : []));
-  if (position) {
-    const agrees = (other: TypedPosition) => metresBetween(position, other) <= RECEIVER_ERROR_M;
+/** `parsePosition`, with the other reading of a swapped pair or of a plotter's digits. */
+export function readPosition(message: string): PositionReading {
+  if (message.length > MAX_TEXT_LENGTH) return refuse('too_long');
+  const { rest, linked, hasLink, hasRouteLink, hasShiftedLink } = splitLinks(message);
+  if (hasShiftedLink || SHIFTED_DATUM.test(rest)) return refuse('shifted_link');
+
+  const stated = splitStatedAccuracy(rest);
+  const readings = [...linked.map(({ text }) => text), stated.rest].flatMap(readingsIn);
+  const [first, ...others] = readings.flatMap((reading) => (reading.ok ? reading.position : []));
+  if (first) {
+    const agrees = (other: TypedPosition) => metresBetween(first, other) <= RECEIVER_ERROR_M;
     if (!others.every(agrees)) return refuse('several_positions');
-    const accuracyM = Math.max(position.accuracyM, getMapViewRadius(text));
-    return { ok: true, position: { ...position, accuracyM } };
+    const radiiM = [first.accuracyM, stated.accuracyM, ...linked.map(({ radiusM }) => radiusM)];
+    const position = { ...first, accuracyM: Math.ceil(Math.max(...radiiM)) };
+    if (position.accuracyM > MAX_ACCURACY_M) return refuse('too_wide');
+    // A link's figures were written by a program, so they are decimal degrees.
+    const ifMinutes = linked.length === 0 ? readAsMinutes(stated.rest, position) : undefined;
+    return { ok: true, position, ifMinutes };
   }
-  if (hasLink && linked.length === 0) return refuse('link_without_position');
+  if (hasLink && linked.length === 0) {
+    return refuse(hasRouteLink ? 'route_link' : 'link_without_position');
+  }
   return (
     readings.find((reading) => !reading.ok && reading.reason !== 'no_position') ??
     refuse('no_position')
@@ -134,8 +172,7 @@ export function readPosition(text: string): PositionReading {
 /** Reads a position off a plotter or out of a chat. What could be read two ways is refused. */
 export function parsePosition(
   text: string,
-): ({ ok: true } & Coordinates) | { ok: false; reason: PositionProblem } {
+): ({ ok: true } & TypedPosition) | { ok: false; reason: PositionProblem } {
   const reading = readPosition(text);
-  if (!reading.ok) return { ok: false, reason: reading.reason };
-  return { ok: true, lat: reading.position.lat, lng: reading.position.lng };
+  return reading.ok ? { ok: true, ...reading.position } : { ok: false, reason: reading.reason };
 }

@@ -26,9 +26,11 @@ const LOOK_ALIKES: [RegExp, string][] = [
 
 const SPELLINGS: [RegExp, string][] = [
   [/''/g, '"'],
-  [/\s*[\r\n;、]\s*/g, ', '],
+  [/\s*[\r\n;、|]\s*/g, ', '],
   [/\s+/g, ' '],
   [/(\d)[。·・點点](?=\d)/g, '$1.'],
+  [/\bwgs[ -]?(?:19)?84\b/g, ' datum '],
+  [/(?<![\d.])(?:\d{1,2}\/\d{1,2}\/20\d\d|20\d\d[-/]\d{1,2}[-/]\d{1,2}t?)(?!\.?\d)/g, ' date '],
   [/北[緯纬]/g, ' n '],
   [/南[緯纬]/g, ' s '],
   [/[東东][經经]/g, ' e '],
@@ -48,8 +50,26 @@ const SPELLINGS: [RegExp, string][] = [
   [/(\d)([°'"])(\.\d+)/g, '$1$3$2'],
   [/\(([nsew])\)|"([a-z]+)"(?= ?:)/g, ' $1$2 '],
   [/\b(lat|long?)\./g, '$1 '],
+  // Keypads lack the degree sign: 22.10.500 and 22'10.500. In 22.10.30, the 30 could be seconds.
+  [/(?<![\d.])(\d{1,3})\.(?=\d{1,2}\.\d{3})/g, '$1°'],
+  [/(?<![\d°][ -]?)(\d{1,3})'( ?\d{1,2}\.\d+\D{1,8}\d{1,3})'(?= ?\d{1,2}\.\d)/, '$1°$2°'],
+  // "And" joins the two halves only after a complete one.
+  [/([\d°'"] ?[ns]|\.\d+[°'"]?),? ?(?:and|&|和|及) ?(?= ?(?:l(?:at|on|ng)|e ?\d|\d))/g, '$1, '],
   [/\b(?:(?:north|south|east|west)[ -]?)+of\b/g, 'near'],
 ];
+
+const COLON_GROUP = /(?<![\d.])\d+(?::\d+)+(?:\.\d+)?(?: ?[ap]m\b|[nsew](?![a-z]))?/g;
+const CLOCK_TIME = /^(?:[01]?\d|2[0-3])(?::[0-5]\d){1,2}(?: ?[ap]m)?$/;
+/** In notation: a whole number between a complete angle and a word, as in "114.125 2 turtles". */
+const TRAILING_COUNT = /(\.\d+[°'"]?|"|[\d°'"] ?[NSEW])[ ,.]+\d{1,3} ?(?=\|)/g;
+
+/** Keeps them all if one is no clock time, since 22:10:30 114:07:30 is a position. */
+function removeClockTimes(text: string): string {
+  const groups: string[] = text.match(COLON_GROUP) ?? [];
+  return groups.every((group) => CLOCK_TIME.test(group))
+    ? text.replace(COLON_GROUP, ' time ')
+    : text;
+}
 
 function rewrite(text: string, rules: [RegExp, string][]): string {
   return rules.reduce((result, [pattern, symbol]) => result.replace(pattern, symbol), text);
@@ -80,7 +100,9 @@ function withDecimalPoints(passage: string): string {
 /** The stretches of a text that could each be a position, and whether other words surround them. */
 export function passagesOf(text: string): { passages: string[]; hasOtherWords: boolean } {
   const spelled = rewrite(rewrite(text, LOOK_ALIKES).normalize('NFKC').toLowerCase(), SPELLINGS);
-  const notation = spelled.replace(/[a-z]+(?:'[a-z]+)*|[^a-z\d °'".,:=/+-]+/g, symbolFor);
+  const notation = removeClockTimes(spelled)
+    .replace(/[a-z]+(?:'[a-z]+)*|[^a-z\d °'".,:=/+-]+/g, symbolFor)
+    .replace(TRAILING_COUNT, '$1');
   const passages = notation
     .split(BREAK)
     .filter((passage) => /\d/.test(passage))

@@ -1,121 +1,179 @@
 import type { Language } from '@tidecall/core/language';
+import type { Coordinates } from '@tidecall/core/position/coordinates';
 import {
   HONG_KONG,
-  HONG_KONG_ISLANDS,
-  HONG_KONG_SHORES,
-  NEIGHBOURING_PLACES,
-  place,
+  PLACES,
+  removeQualifier,
+  type NamedPoint,
   type Place,
+  type PlaceKind,
 } from '@tidecall/core/position/places';
-import type { Box } from '../../models/chart/camera';
-import { project, type Point } from '../../models/chart/projection';
+import { overlaps, type Box } from '../../models/chart/camera';
+import { METRES_PER_UNIT, project, type Point } from '../../models/chart/projection';
+import { scalePoint } from './chart-paths';
 
-type LabelKind = 'land' | 'water' | 'place';
+/** A `land` or `water` name is centred on its area. A `point` name stands beside a dot. */
+type LabelKind = 'land' | 'water' | 'point';
+
+interface Candidate {
+  text: string;
+  kind: LabelKind;
+  position: Coordinates;
+}
 
 /** Laid out in dp from the chart's origin, so panning never moves one. */
 export interface ChartLabel {
   text: string;
   kind: LabelKind;
+  fontSize: number;
   point: Point;
   box: Box;
 }
 
-export const LABEL_SIZE = 12;
-const LINE_HEIGHT = 16;
-const GAP = 5;
-// Below this scale all of Hong Kong is the size of a thumb, and takes one name.
-const SMALLEST_DETAILED_SCALE = 0.2;
+const FONT_SIZE = 12;
+const LINE_HEIGHT_EM = 4 / 3;
+const LATIN_CHARACTER_WIDTH_EM = 0.55;
+const GAP_DP = 5;
+
+// Farther out, all of Hong Kong is the size of a thumb and takes one name.
+const MAX_NAMED_METRES_PER_DP = 550;
+/** A place is named once its radius is this large on screen, or from its kind's zoom below. */
+const MIN_RADIUS_DP = 16;
+const MAX_METRES_PER_DP: Record<PlaceKind, number> = {
+  beach: 60,
+  island: 60,
+  village: 30,
+  headland: 30,
+  pier: 15,
+  waters: 15,
+};
+/** An island this large on screen is named as an area. */
+const MIN_AREA_RADIUS_DP = 40;
+
+function defineArea(en: string, hant: string, hans: string, lat: number, lng: number): NamedPoint {
+  return { name: { en, 'zh-Hant': hant, 'zh-Hans': hans }, lat, lng };
+}
 
 const LANDS = [
-  place('Lantau', '大嶼山', '大屿山', 22.262, 113.94),
-  place('Hong Kong Island', '香港島', '香港岛', 22.263, 114.195),
-  place('New Territories', '新界', '新界', 22.425, 114.09),
-  place('Lamma', '南丫島', '南丫岛', 22.212, 114.122),
-  place('Kowloon', '九龍', '九龙', 22.33, 114.18),
-  place('Shenzhen', '深圳', '深圳', 22.58, 114.06),
+  defineArea('Lantau', '大嶼山', '大屿山', 22.262, 113.945),
+  defineArea('Hong Kong Island', '香港島', '香港岛', 22.263, 114.195),
+  defineArea('New Territories', '新界', '新界', 22.425, 114.09),
+  defineArea('Lamma', '南丫島', '南丫岛', 22.212, 114.125),
+  defineArea('Kowloon', '九龍', '九龙', 22.33, 114.18),
+  defineArea('Shenzhen', '深圳', '深圳', 22.58, 114.06),
 ];
 
-const WATERS = [
-  place('South China Sea', '南海', '南海', 21.97, 114.45),
-  place('Pearl River Estuary', '珠江口', '珠江口', 22.31, 113.72),
-  place('Mirs Bay', '大鵬灣', '大鹏湾', 22.5, 114.42),
-  place('Deep Bay', '后海灣', '后海湾', 22.485, 113.975),
-  place('Tolo Harbour', '吐露港', '吐露港', 22.44, 114.21),
-  place('Port Shelter', '牛尾海', '牛尾海', 22.335, 114.3),
-  place('West Lamma Channel', '西博寮海峽', '西博寮海峡', 22.225, 114.07),
+const SEAS = [
+  defineArea('South China Sea', '南海', '南海', 21.97, 114.45),
+  defineArea('Pearl River Estuary', '珠江口', '珠江口', 22.31, 113.72),
 ];
 
-// Where names would collide the earlier one is kept, so the best-known waters for dolphins and turtles lead.
-const LEADING = [
+/** Named at every zoom, for orientation. Where names collide, the earlier one is kept. */
+const LANDMARKS = [
   'Macau',
   'Tai O',
-  'Sai Kung',
+  'Sai Kung Public Pier',
   'Po Toi',
   'Soko Islands',
   'Cheung Chau',
   'Sha Chau',
   'Tap Mun',
-];
-const PLACES = [...HONG_KONG_ISLANDS, ...HONG_KONG_SHORES, ...NEIGHBOURING_PLACES];
-const isLeading = ({ name }: Place) => LEADING.includes(name.en);
+  'Tuen Mun Ferry Pier',
+  'Tai Po',
+  'Tung Ping Chau',
+  'Tung Chung Development Pier',
+  'Mui Wo Ferry Pier',
+  'Central Ferry Piers',
+  'Stanley',
+  'Yung Shue Wan Pier',
+  'Sok Kwu Wan Pier',
+  'Tsuen Wan Pier',
+  'Fan Lau',
+].flatMap((name) => PLACES.filter((place) => place.name.en === name));
 
-const NAMED: [LabelKind, Place[]][] = [
-  ['land', LANDS],
-  ['place', PLACES.filter(isLeading)],
-  ['place', PLACES.filter((named) => !isLeading(named))],
-  ['water', WATERS],
-];
+/** From afar, a pier stands for its town: "Sai Kung Public Pier" is "Sai Kung". */
+function getPlaceText(place: Place, language: Language, metresPerDp: number): string {
+  const name = removeQualifier(place.name[language]);
+  if (place.kind !== 'pier' || metresPerDp <= MAX_METRES_PER_DP.pier) return name;
+  return place.aliases[language].find((alias) => name.startsWith(alias)) ?? name;
+}
 
-/** An area's name is centred on it. A place's may sit on any side of its dot. */
-function boxesFor(kind: LabelKind, { x, y }: Point, width: number): Box[] {
-  const across = width / 2 + GAP;
-  const down = LINE_HEIGHT / 2 + GAP / 2;
+function getLabelKind({ kind, radiusM }: Place, metresPerDp: number): LabelKind {
+  if (kind === 'waters') return 'water';
+  return kind === 'island' && radiusM / metresPerDp >= MIN_AREA_RADIUS_DP ? 'land' : 'point';
+}
+
+/** Returns the names for this zoom, highest priority first. */
+function listCandidates(metresPerDp: number, language: Language): Candidate[] {
+  const toCandidates = (kind: LabelKind, areas: NamedPoint[]) =>
+    areas.map((area) => ({ kind, text: area.name[language], position: area }));
+  if (metresPerDp > MAX_NAMED_METRES_PER_DP) return toCandidates('point', [HONG_KONG]);
+
+  const visiblePlaces = PLACES.filter(
+    ({ kind, radiusM }) =>
+      metresPerDp <= MAX_METRES_PER_DP[kind] || radiusM / metresPerDp >= MIN_RADIUS_DP,
+  );
+  const places = [...new Set([...LANDMARKS, ...visiblePlaces])].map((place) => ({
+    kind: getLabelKind(place, metresPerDp),
+    text: getPlaceText(place, language, metresPerDp),
+    position: place,
+  }));
+  return [...toCandidates('land', LANDS), ...places, ...toCandidates('water', SEAS)];
+}
+
+function listBoxOptions(kind: LabelKind, { x, y }: Point, width: number, height: number): Box[] {
+  const offsetX = width / 2 + GAP_DP;
+  const offsetY = height / 2 + GAP_DP / 2;
   const sides = [
-    { x, y: y + down },
-    { x, y: y - down },
-    { x: x + across, y },
-    { x: x - across, y },
+    { x, y: y + offsetY },
+    { x: x + offsetX, y },
+    { x: x - offsetX, y },
+    // Last, since a pin on the dot would cover it.
+    { x, y: y - offsetY },
   ];
-  return (kind === 'place' ? sides : [{ x, y }]).map((middle) => ({
-    left: middle.x - width / 2,
-    right: middle.x + width / 2,
-    top: middle.y - LINE_HEIGHT / 2,
-    bottom: middle.y + LINE_HEIGHT / 2,
+  return (kind === 'point' ? sides : [{ x, y }]).map((centre) => ({
+    left: centre.x - width / 2,
+    right: centre.x + width / 2,
+    top: centre.y - height / 2,
+    bottom: centre.y + height / 2,
   }));
 }
 
-export function overlaps(a: Box, b: Box): boolean {
-  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+function getDotBox({ x, y }: Point): Box {
+  return { left: x - GAP_DP, top: y - GAP_DP, right: x + GAP_DP, bottom: y + GAP_DP };
 }
 
-/** A name, its dot and some air around both. */
-function roomFor(box: Box, { x, y }: Point): Box {
-  return {
-    left: Math.min(box.left, x) - GAP,
-    right: Math.max(box.right, x) + GAP,
-    top: Math.min(box.top, y - GAP / 2),
-    bottom: Math.max(box.bottom, y + GAP / 2),
-  };
+function addSideMargins(box: Box): Box {
+  return { ...box, left: box.left - 2 * GAP_DP, right: box.right + 2 * GAP_DP };
 }
 
-export function layOutLabels(scale: number, language: Language): ChartLabel[] {
-  const named: typeof NAMED = scale < SMALLEST_DETAILED_SCALE ? [['place', [HONG_KONG]]] : NAMED;
-  const characterWidth = language === 'en' ? LABEL_SIZE * 0.55 : LABEL_SIZE;
+/** Places every name that fits at `scale`. `textScale` is 1 at the phone's default text size. */
+export function layOutLabels(scale: number, language: Language, textScale: number): ChartLabel[] {
+  const fontSize = FONT_SIZE * textScale;
+  const characterWidth = language === 'en' ? fontSize * LATIN_CHARACTER_WIDTH_EM : fontSize;
   const labels: ChartLabel[] = [];
-  const taken: Box[] = [];
-  for (const [kind, places] of named) {
-    for (const { name, ...position } of places) {
-      const { x, y } = project(position);
-      const point = { x: x * scale, y: y * scale };
-      const text = name[language];
-      const box = boxesFor(kind, point, text.length * characterWidth).find((choice) => {
-        const room = roomFor(choice, point);
-        return !taken.some((other) => overlaps(room, other));
-      });
-      if (!box) continue;
-      labels.push({ text, kind, point, box });
-      taken.push(roomFor(box, point));
-    }
+  const occupied: Box[] = [];
+  const isFree = (box: Box) => !occupied.some((other) => overlaps(box, other));
+  const candidates = listCandidates(METRES_PER_UNIT / scale, language).map((candidate) => {
+    const point = scalePoint(project(candidate.position), scale);
+    return { ...candidate, point, dotBox: getDotBox(point) };
+  });
+  for (const { kind, text, point, dotBox } of candidates) {
+    if (!isFree(dotBox)) continue;
+    const options = listBoxOptions(
+      kind,
+      point,
+      text.length * characterWidth,
+      fontSize * LINE_HEIGHT_EM,
+    ).filter(isFree);
+    const coversNoOtherDot = (option: Box) =>
+      candidates.every(
+        (other) => other.dotBox === dotBox || !overlaps(addSideMargins(option), other.dotBox),
+      );
+    const box = options.find(coversNoOtherDot) ?? options[0];
+    if (!box) continue;
+    labels.push({ text, kind, fontSize, point, box });
+    occupied.push(dotBox, addSideMargins(box));
   }
   return labels;
 }

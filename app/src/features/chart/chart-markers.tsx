@@ -1,24 +1,26 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { StatusMarker } from '../../components/status-marker';
+import { Pressable } from 'react-native';
+import { getClusterLabel, StatusMarker } from '../../components/status-marker';
 import { toScreen } from '../../models/chart/camera';
-import type { MapMarker } from '../../services/map/map-surface';
-import { MapText } from './map-text';
-import { groupMarkers, MARKER_TARGET_DP, type MarkerGroup } from './marker-groups';
-import { OVERHANG_DP } from './moving-sheet';
+import { clusterMarkers, MARKER_TARGET_DP } from '../../models/chart/marker-clusters';
+import type { MapCluster, MapMarker } from '../../services/map/map-surface';
+import { BACKDROP_SPAN } from './moving-sheet';
 import type { ChartCamera } from './use-chart-camera';
 
 interface Props {
   camera: ChartCamera;
-  onPress: (group: MarkerGroup) => void;
+  onPress: (cluster: MapCluster) => void;
 }
 
-function GroupMarker({ group, camera: { live, size }, onPress }: Props & { group: MarkerGroup }) {
+function ClusterMarker({
+  cluster,
+  camera: { live, size },
+  onPress,
+}: Props & { cluster: MapCluster }) {
   const { t } = useTranslation();
-  const { point, members } = group;
-  const isAlone = members.length === 1;
+  const { point } = cluster;
   const atPoint = useAnimatedStyle(() => {
     const { x, y } = toScreen(point, live.get(), size);
     return {
@@ -34,17 +36,11 @@ function GroupMarker({ group, camera: { live, size }, onPress }: Props & { group
     >
       <Pressable
         role="button"
-        aria-label={isAlone ? members[0].label : t('chart.group', { number: members.length })}
+        aria-label={getClusterLabel(t, cluster)}
         className="flex-1 items-center justify-center active:opacity-70"
-        onPress={() => onPress(group)}
+        onPress={() => onPress(cluster)}
       >
-        {isAlone ? (
-          <StatusMarker status={members[0].status} group={members[0].group} />
-        ) : (
-          <View className="h-10 w-10 items-center justify-center rounded-full border-2 border-white bg-accent">
-            <MapText colour="on-accent">{String(members.length)}</MapText>
-          </View>
-        )}
+        <StatusMarker cluster={cluster} />
       </Pressable>
     </Animated.View>
   );
@@ -52,11 +48,11 @@ function GroupMarker({ group, camera: { live, size }, onPress }: Props & { group
 
 export function ChartMarkers({ markers, ...props }: Props & { markers: MapMarker[] }) {
   const { drawn, size } = props.camera;
-  const groups = useMemo(() => groupMarkers(markers, drawn.scale), [markers, drawn.scale]);
-  const isInReach = ({ point }: MarkerGroup) =>
-    Math.abs(point.x - drawn.x) * drawn.scale < size.width / 2 + OVERHANG_DP &&
-    Math.abs(point.y - drawn.y) * drawn.scale < size.height / 2 + OVERHANG_DP;
-  return groups
+  const clusters = useMemo(() => clusterMarkers(markers, drawn.scale), [markers, drawn.scale]);
+  const isInReach = ({ point }: MapCluster) =>
+    Math.abs(point.x - drawn.x) * drawn.scale < (size.width * BACKDROP_SPAN) / 2 &&
+    Math.abs(point.y - drawn.y) * drawn.scale < (size.height * BACKDROP_SPAN) / 2;
+  return clusters
     .filter(isInReach)
-    .map((group) => <GroupMarker key={group.members[0].id} group={group} {...props} />);
+    .map((cluster) => <ClusterMarker key={cluster.members[0].id} cluster={cluster} {...props} />);
 }

@@ -1,73 +1,124 @@
 import { CHARTED_AREA } from '@tidecall/core/position/charted-area';
-import { cornersOf, HONG_KONG_BOUNDARY } from '@tidecall/core/position/regions';
-import { CHART_BOX } from '../../models/chart/camera';
+import { HONG_KONG_BOUNDARY } from '@tidecall/core/position/regions';
+import { boxAround, overlaps, type Box } from '../../models/chart/camera';
 import { project, type Point } from '../../models/chart/projection';
-import { COASTLINE } from './coastline';
+import { decodeRing } from '../../models/chart/ring-encoding';
+import { COASTLINE_RINGS } from './coastline';
 
-// The coastline lacks Sha Chau, the Brothers, the Ninepins and Waglan, so they are drawn as dots.
-const ISLETS = [
-  { lat: 22.35, lng: 113.885 },
-  { lat: 22.343, lng: 113.887 },
-  { lat: 22.329, lng: 113.965 },
-  { lat: 22.335, lng: 113.979 },
-  { lat: 22.257, lng: 114.35 },
-  { lat: 22.268, lng: 114.348 },
-  { lat: 22.182, lng: 114.303 },
-];
-const ISLET_RADIUS = 2;
-// In chart units: well within the coastline's own error.
-const CORNER_ROUNDING = 1.5;
+// Boxes and paths here are in dp from the chart's origin.
+
+/** Wider than any stroke, so that the edges left by culling stay out of view. */
+const CULL_MARGIN_DP = 16;
+const MIN_STEP_DP = 1.25;
+// About 55 m: enough to smooth the source's grid, and well within its error.
+const CORNER_RADIUS_UNITS = 0.5;
 const GRID_LINES_PER_DEGREE = 12;
 
-const figures = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+let coastline: { points: Point[]; box: Box }[] | undefined;
 
-function stepTowards(from: Point, to: Point): Point {
-  const share = Math.min(0.5, CORNER_ROUNDING / Math.hypot(to.x - from.x, to.y - from.y));
-  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
-}
-
-function roundedOutline(outline: string): string {
-  const corners = cornersOf(outline).slice(1).map(project);
-  const turns = corners.map((corner, index) => {
-    const before = stepTowards(corner, corners.at(index - 1) ?? corner);
-    const after = stepTowards(corner, corners[(index + 1) % corners.length] ?? corner);
-    return `${figures(before)}Q${figures(corner)} ${figures(after)}`;
+/** In chart units. Decoded on first use, so that it costs nothing at launch. */
+function getCoastline() {
+  coastline ??= COASTLINE_RINGS.map((ring) => {
+    const points = decodeRing(ring).slice(1).map(project);
+    return { points, box: boxAround(points) };
   });
-  return `M${turns.join('L')}Z`;
+  return coastline;
 }
 
-function dot({ x, y }: Point): string {
-  const half = (across: number) => `a${ISLET_RADIUS} ${ISLET_RADIUS} 0 1 0 ${across} 0`;
-  return `M${figures({ x: x - ISLET_RADIUS, y })}${half(2 * ISLET_RADIUS)}${half(-2 * ISLET_RADIUS)}Z`;
+export function scalePoint({ x, y }: Point, scale: number): Point {
+  return { x: x * scale, y: y * scale };
 }
 
-function gridDegrees(from: number, to: number): number[] {
-  const first = Math.ceil(from * GRID_LINES_PER_DEGREE);
-  const length = Math.ceil(to * GRID_LINES_PER_DEGREE) - first;
+function formatPoint({ x, y }: Point): string {
+  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+}
+
+export function formatLine(points: Point[]): string {
+  return `M${points.map(formatPoint).join('L')}`;
+}
+
+function formatRoundedRing(corners: Point[], radiusDp: number): string {
+  function stepTowards(from: Point, to = from): string {
+    const fraction = Math.min(0.5, radiusDp / Math.hypot(to.x - from.x, to.y - from.y));
+    return formatPoint({
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    });
+  }
+  const curves = corners.map((corner, index) => {
+    const start = stepTowards(corner, corners.at(index - 1));
+    const end = stepTowards(corner, corners[(index + 1) % corners.length]);
+    return `${start}Q${formatPoint(corner)} ${end}`;
+  });
+  return `M${curves.join('L')}`;
+}
+
+/** Returns a bit for each side of `box` that `point` lies beyond, as in Cohen–Sutherland clipping. */
+function getOutcode({ x, y }: Point, box: Box): number {
+  return (
+    (x < box.left ? 1 : 0) |
+    (x > box.right ? 2 : 0) |
+    (y < box.top ? 4 : 0) |
+    (y > box.bottom ? 8 : 0)
+  );
+}
+
+/** Drops the points that change nothing inside `box`, and those within `minStep` of the one before. */
+function cullRing(points: Point[], box: Box, minStep: number): Point[] {
+  const kept: Point[] = [];
+  points.forEach((point, index) => {
+    const previous = kept.at(-1);
+    const next = points[index + 1];
+    if (previous && next) {
+      if (getOutcode(previous, box) & getOutcode(point, box) & getOutcode(next, box)) return;
+      if (Math.hypot(point.x - previous.x, point.y - previous.y) < minStep) return;
+    }
+    kept.push(point);
+  });
+  return kept;
+}
+
+/** Returns the land in `view`, with no more detail than `scale` can show. */
+export function buildLandPath(view: Box, scale: number): string {
+  const box = {
+    left: (view.left - CULL_MARGIN_DP) / scale,
+    top: (view.top - CULL_MARGIN_DP) / scale,
+    right: (view.right + CULL_MARGIN_DP) / scale,
+    bottom: (view.bottom + CULL_MARGIN_DP) / scale,
+  };
+  const radiusDp = CORNER_RADIUS_UNITS * scale;
+  return getCoastline()
+    .filter((ring) => overlaps(ring.box, box))
+    .map(({ points }) => {
+      const corners = cullRing(points, box, MIN_STEP_DP / scale).map((point) =>
+        scalePoint(point, scale),
+      );
+      return `${radiusDp > MIN_STEP_DP ? formatRoundedRing(corners, radiusDp) : formatLine(corners)}Z`;
+    })
+    .join('');
+}
+
+export function buildBoundaryPath(scale: number): string {
+  return HONG_KONG_BOUNDARY.map((corners) =>
+    formatLine(corners.map((corner) => scalePoint(project(corner), scale))),
+  ).join('');
+}
+
+function listGridDegrees(min: number, max: number): number[] {
+  const first = Math.ceil(min * GRID_LINES_PER_DEGREE);
+  const length = Math.ceil(max * GRID_LINES_PER_DEGREE) - first;
   return Array.from({ length }, (_, index) => (first + index) / GRID_LINES_PER_DEGREE);
 }
 
-function buildPaths() {
+export function buildGridPath(scale: number): string {
   const { west, south, east, north } = CHARTED_AREA;
-  const meridians = gridDegrees(west, east).map(
-    (lng) => `M${figures(project({ lat: north, lng }))}V${CHART_BOX.bottom}`,
+  const meridians = listGridDegrees(west, east).map((lng) =>
+    [north, south].map((lat) => ({ lat, lng })),
   );
-  const parallels = gridDegrees(south, north).map(
-    (lat) => `M${figures(project({ lat, lng: west }))}H${CHART_BOX.right}`,
+  const parallels = listGridDegrees(south, north).map((lat) =>
+    [west, east].map((lng) => ({ lat, lng })),
   );
-  return {
-    land: [...COASTLINE.map(roundedOutline), ...ISLETS.map(project).map(dot)].join(''),
-    boundary: HONG_KONG_BOUNDARY.map(
-      (corners) => `M${corners.map(project).map(figures).join('L')}`,
-    ).join(''),
-    grid: [...meridians, ...parallels].join(''),
-  };
-}
-
-let paths: ReturnType<typeof buildPaths> | undefined;
-
-/** In chart units. Built on first use, so that it costs nothing at launch. */
-export function chartPaths() {
-  paths ??= buildPaths();
-  return paths;
+  return [...meridians, ...parallels]
+    .map((ends) => formatLine(ends.map((end) => scalePoint(project(end), scale))))
+    .join('');
 }

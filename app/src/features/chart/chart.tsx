@@ -1,45 +1,52 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Measured } from '../../components/measured';
+import { Text } from '../../components/text';
 import { ZoomButtons } from '../../components/zoom-buttons';
 import { useChartColours } from '../../hooks/use-chart-colours';
 import { limitsFor, MAX_SCALE, openingCamera, toScreen } from '../../models/chart/camera';
+import { CLUSTER_ZOOM_FACTOR } from '../../models/chart/marker-clusters';
 import {
   type Size,
+  clamp,
   getHandAccuracyM,
   METRES_PER_UNIT,
   project,
   unproject,
   type Point,
 } from '../../models/chart/projection';
-import type { MapSurfaceProps } from '../../services/map/map-surface';
+import type { MapCluster, MapSurfaceProps } from '../../services/map/map-surface';
 import { ChartMargin } from './chart-margin';
 import { ChartMarkers } from './chart-markers';
 import { ChartPin } from './chart-pin';
 import { ChartSheet } from './chart-sheet';
-import type { MarkerGroup } from './marker-groups';
+import { COASTLINE_ERROR_M } from './coastline';
 import { MovingSheet } from './moving-sheet';
 import { useChartCamera } from './use-chart-camera';
 import { useChartGestures } from './use-chart-gestures';
 
-const COASTLINE_ERROR_M = 400;
 const EDGE_DP = 48;
-const GROUP_ZOOM = 4;
+const SMALL_TEXT_LINE_HEIGHT_DP = 20;
+// Larger names would hide the coast.
+const MAX_TEXT_SCALE = 2;
 
 function SizedChart({
   size,
+  textScale,
   pin,
+  tracks,
   onPlace,
   markers = [],
   onMarkerPress,
   isStill,
-}: MapSurfaceProps & { size: Size }) {
+}: MapSurfaceProps & { size: Size; textScale: number }) {
   const { t } = useTranslation();
   const colours = useChartColours();
   const limits = limitsFor(pin ? [pin] : markers, size);
-  const camera = useChartCamera(openingCamera(pin, markers, size), limits, size);
+  const trackPoints = tracks?.flatMap(({ points }) => points);
+  const camera = useChartCamera(openingCamera(pin, markers, size, trackPoints), limits, size);
   const { drawn, live, jumpTo } = camera;
   const pinPoint = pin ? project(pin) : null;
 
@@ -65,9 +72,9 @@ function SizedChart({
 
   const { gesture, draggedPin, hasPanned } = useChartGestures(camera, pinPoint, onPlace && place);
 
-  function open({ point, members }: MarkerGroup) {
+  function openCluster({ point, members }: MapCluster) {
     if (hasPanned.get()) return;
-    if (members.length > 1) jumpTo({ ...point, scale: drawn.scale * GROUP_ZOOM });
+    if (members.length > 1) jumpTo({ ...point, scale: drawn.scale * CLUSTER_ZOOM_FACTOR });
     else onMarkerPress?.(members[0].id);
   }
 
@@ -83,14 +90,14 @@ function SizedChart({
           >
             <View aria-hidden className="pointer-events-none flex-1">
               {isStill ? (
-                <ChartSheet {...drawn} {...size} isStill />
+                <ChartSheet {...drawn} {...size} textScale={textScale} tracks={tracks} isStill />
               ) : (
-                <MovingSheet camera={camera} />
+                <MovingSheet camera={camera} textScale={textScale} tracks={tracks} />
               )}
               {pin && <ChartPin pin={pin} camera={camera} dragged={draggedPin} />}
             </View>
           </View>
-          <ChartMarkers markers={markers} camera={camera} onPress={open} />
+          <ChartMarkers markers={markers} camera={camera} onPress={openCluster} />
         </View>
       </GestureDetector>
       <ChartMargin metresPerDp={METRES_PER_UNIT / drawn.scale} />
@@ -108,5 +115,20 @@ function SizedChart({
 /** The bundled chart of Hong Kong waters. It needs no signal. */
 export function Chart({ onLoaded, ...props }: MapSurfaceProps) {
   useEffect(() => onLoaded?.(), [onLoaded]);
-  return <Measured>{(size) => <SizedChart size={size} {...props} />}</Measured>;
+  const [lineHeight, setLineHeight] = useState(SMALL_TEXT_LINE_HEIGHT_DP);
+  const textScale = clamp(lineHeight / SMALL_TEXT_LINE_HEIGHT_DP, 1, MAX_TEXT_SCALE);
+  return (
+    <>
+      {/* SVG text ignores the phone's text size. Android's scaling is non-linear, so a line is measured. */}
+      <Text
+        aria-hidden
+        variant="small"
+        className="absolute"
+        onLayout={({ nativeEvent }) => setLineHeight(nativeEvent.layout.height)}
+      >
+        {'\u00a0'}
+      </Text>
+      <Measured>{(size) => <SizedChart size={size} textScale={textScale} {...props} />}</Measured>
+    </>
+  );
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useNetworkState } from 'expo-network';
 import { I18nextProvider } from 'react-i18next';
 import { SeaMap } from './sea-map';
+import { STATUS_COLOURS } from '../../config/theme';
 import { i18n } from '../../locales/i18n';
 import { ServicesContext } from '../../providers/services';
 import { GoogleMap } from '../../services/map/google-map';
@@ -13,6 +14,7 @@ jest.mock('react-native-maps', () => ({
   default: 'MapView',
   Marker: 'Marker',
   Circle: 'Circle',
+  Polyline: 'Polyline',
 }));
 
 const PIN = { lat: 22.2476, lng: 113.8548, accuracyM: 8 };
@@ -65,7 +67,7 @@ describe('the Google map', () => {
     fireEvent(map(), 'poiClick', { nativeEvent: { coordinate, name: 'Tai O Pier' } });
     fireEvent(screen.UNSAFE_getByType('Marker'), 'dragEnd', { nativeEvent: { coordinate } });
     expect(onPlace.mock.calls.flat()).toEqual(
-      [280, 60, 60].map((accuracyM) => ({ lat: 22.25, lng: 113.86, accuracyM })),
+      [110, 60, 60].map((accuracyM) => ({ lat: 22.25, lng: 113.86, accuracyM })),
     );
   });
 
@@ -84,6 +86,42 @@ describe('the Google map', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Chart' }));
     layOut();
     expect(chart()).not.toBeNull();
+  });
+});
+
+describe('reports on the Google map', () => {
+  const markers = [
+    { id: 'a', ...PIN, status: 'sighting', group: 'cetacean', label: 'Sighting', urgencyRank: 4 },
+    { id: 'b', ...PIN, status: 'injured', group: 'turtle', label: 'Injured', urgencyRank: 0 },
+  ];
+
+  it('cluster in the colour of the most urgent', () => {
+    showMap({ markers });
+    const cluster = screen.getByLabelText('2 reports here. Zoom in. Most urgent: Injured');
+    const fills = cluster.findAllByType('View').map(({ props }) => props.style?.backgroundColor);
+    expect(fills).toContain(STATUS_COLOURS.injured);
+  });
+
+  it('can each be opened once zoomed in', () => {
+    const onMarkerPress = jest.fn();
+    showMap({ markers, onMarkerPress });
+    fireEvent(map(), 'regionChangeComplete', {
+      ...coordinate,
+      latitudeDelta: 0.004,
+      longitudeDelta: 0.004,
+    });
+    fireEvent.press(screen.getByLabelText('Sighting'));
+    expect(onMarkerPress).toHaveBeenCalledWith('a');
+  });
+
+  it("show an animal's track", () => {
+    showMap({
+      tracks: [{ id: 'b', status: 'injured', points: [{ lat: 22.25, lng: 113.86 }, PIN] }],
+    });
+    expect(screen.UNSAFE_getAllByType('Polyline').at(-1).props).toMatchObject({
+      coordinates: [coordinate, { latitude: PIN.lat, longitude: PIN.lng }],
+      strokeColor: STATUS_COLOURS.injured,
+    });
   });
 });
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FullScreen } from '../../components/full-screen';
 import { Icon } from '../../components/icon';
 import type { Spot } from '../../models/position/pin';
-import { FullScreenMap } from './full-screen-map';
 import { SeaMap, type SeaMapProps } from './sea-map';
 
 interface Props extends Pick<SeaMapProps, 'tracks'> {
@@ -23,12 +23,9 @@ export function SeaMapPreview({ pin, tracks, onPress }: Props) {
         <Icon name="expand" size={20} />
       </View>
       {isOpen && (
-        <FullScreenMap
-          title={t('position.title')}
-          pin={pin}
-          tracks={tracks}
-          onClose={() => setIsOpen(false)}
-        />
+        <FullScreen title={t('position.title')} onClose={() => setIsOpen(false)}>
+          <SeaMap pin={pin} tracks={tracks} />
+        </FullScreen>
       )}
     </View>
   );

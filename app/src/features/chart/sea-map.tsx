@@ -10,10 +10,12 @@ import { useMapChoice } from './use-map-choice';
 export interface SeaMapProps extends Omit<MapSurfaceProps, 'isStill' | 'onLoaded'> {
   /** Makes the whole map one button, which takes no other gesture. */
   onPress?: () => void;
+  /** A new value resets the view, so that it opens on `pin` again. */
+  viewKey?: number;
 }
 
 /** The online map or the bundled chart, whichever can be shown, with a switch. It fills its parent. */
-export function SeaMap({ onPress, ...props }: SeaMapProps) {
+export function SeaMap({ onPress, viewKey, ...props }: SeaMapProps) {
   const { t } = useTranslation();
   const { OnlineMap } = useDevice();
   const { kind, choose, onLoaded } = useMapChoice(OnlineMap !== null);
@@ -21,7 +23,7 @@ export function SeaMap({ onPress, ...props }: SeaMapProps) {
   return (
     <View className="flex-1 bg-sunken">
       <View aria-hidden={onPress !== undefined} className="flex-1">
-        <Surface {...props} isStill={onPress !== undefined} onLoaded={onLoaded} />
+        <Surface key={viewKey} {...props} isStill={onPress !== undefined} onLoaded={onLoaded} />
       </View>
       {onPress && (
         <Pressable

@@ -6,7 +6,7 @@ export const MAP_KINDS = ['map', 'chart'] as const;
 export type MapKind = (typeof MAP_KINDS)[number];
 
 // The online map has no error event, so silence is the only sign that it failed.
-const PATIENCE_MS = 4 * SECOND_MS;
+const LOAD_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** The chart takes over with no key, no data or no tiles. The person's own choice stands. */
 export function useMapChoice(hasOnlineMap: boolean) {
@@ -19,7 +19,7 @@ export function useMapChoice(hasOnlineMap: boolean) {
   if (!chosen && (!hasOnlineMap || isInternetReachable === false)) choose('chart');
   useEffect(() => {
     if (chosen || hasLoaded) return;
-    const timer = setTimeout(() => choose('chart'), PATIENCE_MS);
+    const timer = setTimeout(() => choose('chart'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [chosen, hasLoaded]);
 

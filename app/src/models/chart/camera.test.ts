@@ -3,7 +3,7 @@ import { metresBetween } from '@tidecall/core/position/distance';
 import { HONG_KONG_BOUNDARY } from '@tidecall/core/position/regions';
 import { expect, it } from 'vitest';
 import { fromScreen, limitsFor, MAX_SCALE, openingCamera, toScreen, zoomedAbout } from './camera';
-import { METRES_PER_UNIT, project, unproject } from './projection';
+import { getHandAccuracyM, getScaleBar, METRES_PER_UNIT, project, unproject } from './projection';
 
 const SIZE = { width: 360, height: 420 };
 const OFF_TAI_O = { lat: 22.2476, lng: 113.8548, accuracyM: 8 };
@@ -60,6 +60,25 @@ it('zooms about the fingers, and no closer than the coastline deserves', () => {
   const camera = openingCamera(OFF_TAI_O, [], SIZE);
   const focus = fromScreen({ x: 50, y: 300 }, camera, SIZE);
   const closest = zoomedAbout(focus, 1000, camera, limitsFor([], SIZE));
-  expect(METRES_PER_UNIT / closest.scale).toBeCloseTo(10);
+  expect(METRES_PER_UNIT / closest.scale).toBeCloseTo(5);
   expect(toScreen(focus, closest, SIZE)).toEqual({ x: expect.closeTo(50), y: expect.closeTo(300) });
+});
+
+it('opens on the whole of a track', () => {
+  const trackStart = { lat: 22.35, lng: 113.89 };
+  const camera = openingCamera(OFF_TAI_O, [], SIZE, [trackStart, OFF_TAI_O]);
+  expect([isShown(trackStart, camera), isShown(OFF_TAI_O, camera)]).toEqual([true, true]);
+});
+
+it.each([
+  [10, 500, 50],
+  [25, 2000, 80],
+  [200, 10_000, 50],
+])('at %d m to the dp, the scale bar is %d m and %d dp', (metresPerDp, metres, width) => {
+  expect(getScaleBar(metresPerDp)).toEqual({ metres, width });
+});
+
+it('never rates a pin placed by hand better than the map, nor than a fingertip', () => {
+  expect(getHandAccuracyM(10, 400)).toBe(420);
+  expect(getHandAccuracyM(200, 400)).toBe(2440);
 });

@@ -1,5 +1,7 @@
 import { CHARTED_AREA, isFarFromHongKong } from '@tidecall/core/position/charted-area';
 import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { getPlanarDistanceM } from '@tidecall/core/position/distance';
+import { PLACES } from '@tidecall/core/position/places';
 import { HONG_KONG_BOUNDARY } from '@tidecall/core/position/regions';
 import type { Spot } from '../position/pin';
 import { type Size, clamp, METRES_PER_UNIT, project, type Point } from './projection';
@@ -20,20 +22,29 @@ export interface Limits extends Box {
   minScale: number;
 }
 
-// 10 m to the dp. Any closer would suggest a precision that the coastline lacks.
-export const MAX_SCALE = METRES_PER_UNIT / 10;
-const PIN_SURROUNDINGS_M = 4000;
+// 5 m to the dp. Any closer would suggest a precision that the coastline lacks.
+export const MAX_SCALE = METRES_PER_UNIT / 5;
+// The opening view reaches from the pin past its nearest place, within these limits.
+const MIN_PIN_REACH_M = 1200;
+const MAX_PIN_REACH_M = 4000;
 const EDGE_ROOM = 1.5;
+// Keeps a track's ends clear of the controls on a small map.
+const TRACK_ROOM = 2;
 
 export function boxAround(points: Point[]): Box {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  return {
-    left: Math.min(...xs),
-    top: Math.min(...ys),
-    right: Math.max(...xs),
-    bottom: Math.max(...ys),
-  };
+  return points.reduce(
+    (box, { x, y }) => ({
+      left: Math.min(box.left, x),
+      top: Math.min(box.top, y),
+      right: Math.max(box.right, x),
+      bottom: Math.max(box.bottom, y),
+    }),
+    { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
+  );
+}
+
+export function overlaps(a: Box, b: Box): boolean {
+  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
 const CHART_CORNERS = [
@@ -63,11 +74,12 @@ export function within(limits: Limits, camera: Camera): Camera {
   };
 }
 
-/** Around the pin if there is one, else all of Hong Kong. A far pin is shown with Hong Kong beside it. */
+/** Around the pin and `trackPoints` if there is a pin, else all of Hong Kong. A far pin is shown with Hong Kong beside it. */
 export function openingCamera(
   pin: Spot | null | undefined,
   markers: Coordinates[],
   size: Size,
+  trackPoints: Coordinates[] = [],
 ): Camera {
   if (!pin) {
     const nearby = markers.filter((marker) => !isFarFromHongKong(marker));
@@ -76,11 +88,15 @@ export function openingCamera(
   const limits = limitsFor([pin], size);
   if (isFarFromHongKong(pin)) return showing(limits, size, EDGE_ROOM);
   const { x, y } = project(pin);
-  const reach = Math.max(PIN_SURROUNDINGS_M, (pin.accuracyM ?? 0) * EDGE_ROOM) / METRES_PER_UNIT;
-  return within(
-    limits,
-    showing({ left: x - reach, top: y - reach, right: x + reach, bottom: y + reach }, size),
+  const nearestPlaceM = Math.min(...PLACES.map((place) => getPlanarDistanceM(place, pin)));
+  const contextM = clamp(nearestPlaceM * EDGE_ROOM, MIN_PIN_REACH_M, MAX_PIN_REACH_M);
+  const reach = Math.max(contextM, (pin.accuracyM ?? 0) * EDGE_ROOM) / METRES_PER_UNIT;
+  const aroundPin = showing(
+    { left: x - reach, top: y - reach, right: x + reach, bottom: y + reach },
+    size,
   );
+  const aroundTrack = showing(boxAround([pin, ...trackPoints].map(project)), size, TRACK_ROOM);
+  return within(limits, { ...aroundTrack, scale: Math.min(aroundPin.scale, aroundTrack.scale) });
 }
 
 export function toScreen(point: Point, camera: Camera, size: Size): Point {

@@ -45,3 +45,13 @@ export interface Size {
   width: number;
   height: number;
 }
+
+const LONGEST_BAR_DP = 80;
+
+/** The longest bar that stands for 1, 2 or 5 times a power of ten metres. */
+export function getScaleBar(metresPerDp: number): { metres: number; width: number } {
+  const maxMetres = metresPerDp * LONGEST_BAR_DP;
+  const power = 10 ** Math.floor(Math.log10(maxMetres));
+  const metres = ([5, 2].find((figure) => figure * power <= maxMetres) ?? 1) * power;
+  return { metres, width: metres / metresPerDp };
+}

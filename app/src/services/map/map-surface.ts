@@ -1,6 +1,7 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import type { AnimalGroup, Status } from '@tidecall/core/reports/vocabulary';
 import type { ComponentType } from 'react';
+import type { MarkerCluster } from '../../models/chart/marker-clusters';
 import type { Spot } from '../../models/position/pin';
 
 export interface MapMarker extends Coordinates {
@@ -9,9 +10,11 @@ export interface MapMarker extends Coordinates {
   group: AnimalGroup;
   /** What a screen reader says. */
   label: string;
-  /** Ranks below every open report when a cluster takes the colour of its most urgent member. */
-  isClosed?: boolean;
+  /** From `getUrgencyRank`. A cluster takes the colour of its lowest rank. */
+  urgencyRank: number;
 }
+
+export type MapCluster = MarkerCluster<MapMarker>;
 
 /** Where one animal has been. */
 export interface MapTrack {

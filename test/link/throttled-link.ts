@@ -42,7 +42,11 @@ export async function startThrottledLink(serverUrl: string, quality: LinkQuality
   const relay = createServer({ allowHalfOpen: true, noDelay: true }, (phone) => {
     const port = Number(new URL(serverUrl).port);
     const server = connect({ host: '127.0.0.1', port, allowHalfOpen: true, noDelay: true });
-    const cut = () => [phone, server].forEach((socket) => socket.destroy());
+    function cut() {
+      // A reset, because Node's HTTP/2 client reports no error when a connection merely closes.
+      if (!phone.destroyed) phone.resetAndDestroy();
+      server.destroy();
+    }
     cuts.add(cut);
     phone.on('error', cut).on('close', () => cuts.delete(cut));
     server.on('error', cut);

@@ -8,10 +8,10 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMB_LONG_EDGE_PX = 320;
 const THUMB_QUALITY = 70;
 
-// A progressive JPEG is decoded whole, at up to 6 bytes a pixel, so the largest go one at a time.
+// A progressive JPEG is decoded whole, at 6 bytes a pixel, which each thread's allocator then keeps.
+const MAX_PROGRESSIVE_PIXELS = 5_000_000;
+// Photos over this size are rendered one at a time.
 const HUGE_PIXELS = 5_000_000;
-/** 12 megapixels in three channels. */
-const MAX_PROGRESSIVE_SAMPLES = 4096 * 3072 * 3;
 const aloneIfHuge = pLimit(1);
 const thumbInTurn = pLimit(2);
 
@@ -34,9 +34,9 @@ export async function renderPhoto(upload: Buffer, longEdge: number, stamp: strin
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) refuse();
   // Whole files from real cameras raise warnings. One that is cut short is an error.
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { autoOrient: upright, channels, isProgressive } = await image.metadata().catch(refuse);
+  const { autoOrient: upright, isProgressive } = await image.metadata().catch(refuse);
   const pixels = upright.width * upright.height;
-  const maxPixels = isProgressive ? MAX_PROGRESSIVE_SAMPLES / channels : MAX_PHOTO_PIXELS;
+  const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PHOTO_PIXELS;
   if (pixels > maxPixels) throw invalid({ file: 'too_many_pixels' });
 
   const size = fitted(upright, longEdge);

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer, { type StorageEngine } from 'multer';
 import { MAX_PHOTO_BYTES } from '../limits/sizes';
-import { ApiError, invalid } from './api-error';
+import { ApiError, createValidationError } from './api-error';
 
 const LIMITS = {
   fileSize: MAX_PHOTO_BYTES,
@@ -49,14 +49,14 @@ export async function receiveFile<Result>(
   response: Response,
   handle: (readFile: () => Promise<Buffer>) => Promise<Result>,
 ): Promise<Result> {
-  if (!request.is('multipart')) throw invalid({ file: 'required' });
+  if (!request.is('multipart')) throw createValidationError({ file: 'required' });
   const spool = await openSpool();
   try {
     const readForm = multer({ storage: storageIn(spool), limits: LIMITS }).single('file');
     // Multer would wait for ever on a request that was cut while its sender was being checked.
     if (request.destroyed) throw new ApiError('malformed_request');
     await promisify(readForm)(request, response).catch(refuseForm);
-    if (!request.file) throw invalid({ file: 'required' });
+    if (!request.file) throw createValidationError({ file: 'required' });
     const { size } = request.file;
     return await handle(async () => (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer);
   } finally {

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { invalid } from '../http/api-error';
+import { createValidationError } from '../http/api-error';
 import { MAX_PHOTO_PIXELS } from '../limits/sizes';
 import { drawStamp, type Size } from './stamp';
 
@@ -19,7 +19,7 @@ const thumbInTurn = pLimit(2);
 sharp.cache(false);
 
 function refuse(): never {
-  throw invalid({ file: 'not_a_jpeg' });
+  throw createValidationError({ file: 'not_a_jpeg' });
 }
 
 function fitted({ width, height }: Size, longEdge: number): Size {
@@ -36,8 +36,13 @@ export async function renderPhoto(upload: Buffer, longEdge: number, stamp: strin
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { autoOrient: upright, isProgressive } = await image.metadata().catch(refuse);
   const pixels = upright.width * upright.height;
+<<<<<<< ours
   const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PHOTO_PIXELS;
   if (pixels > maxPixels) throw invalid({ file: 'too_many_pixels' });
+=======
+  const maxPixels = isProgressive ? MAX_PROGRESSIVE_SAMPLES / channels : MAX_PHOTO_PIXELS;
+  if (pixels > maxPixels) throw createValidationError({ file: 'too_many_pixels' });
+>>>>>>> theirs
 
   const size = fitted(upright, longEdge);
   image.resize({ ...size, fit: 'fill' }).composite([await drawStamp(stamp, size)]);

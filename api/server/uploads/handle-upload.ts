@@ -5,7 +5,7 @@ import { Metadata, Server } from '@tus/server';
 import type { Request as ExpressRequest, Response as ExpressResponse } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
-import { ApiError, parse } from '../http/api-error';
+import { ApiError, parseInput } from '../http/api-error';
 import { MAX_PHOTO_BYTES } from '../limits/sizes';
 import { formatUploadId } from './partial-files';
 import { UploadStore, requireUploadTarget } from './upload-store';
@@ -65,7 +65,7 @@ export async function handleUploadRequest(
     maxSize: MAX_PHOTO_BYTES,
     namingFunction(_request, metadata = {}) {
       const length = Number(request.headers['upload-length']);
-      return formatUploadId({ ...parse(metadataSchema, metadata), length });
+      return formatUploadId({ ...parseInput(metadataSchema, metadata), length });
     },
     async onIncomingRequest(_request, id) {
       uploadId = id;

@@ -36,13 +36,8 @@ export async function renderPhoto(upload: Buffer, longEdge: number, stamp: strin
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { autoOrient: upright, isProgressive } = await image.metadata().catch(refuse);
   const pixels = upright.width * upright.height;
-<<<<<<< ours
   const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PHOTO_PIXELS;
-  if (pixels > maxPixels) throw invalid({ file: 'too_many_pixels' });
-=======
-  const maxPixels = isProgressive ? MAX_PROGRESSIVE_SAMPLES / channels : MAX_PHOTO_PIXELS;
   if (pixels > maxPixels) throw createValidationError({ file: 'too_many_pixels' });
->>>>>>> theirs
 
   const size = fitted(upright, longEdge);
   image.resize({ ...size, fit: 'fill' }).composite([await drawStamp(stamp, size)]);

@@ -9,6 +9,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ROOT } from './expo';
 import { ensureLocalDatabase } from './local-database';
+import { renderSamplePhoto } from './sample-photos';
 import { seed } from './seed';
 
 const LOOPBACK = '127.0.0.1';
@@ -56,7 +57,7 @@ export async function startDevBackend({
   const parts = await realParts(settings);
   parts.logger.level = 'error';
   const server = await startServer(settings, { ...parts, middleware });
-  await seed(server);
+  await seed(server, renderSamplePhoto);
   return {
     port: new URL(server.url).port,
     inboxUrl: mail.inboxUrl,

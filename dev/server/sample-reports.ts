@@ -8,6 +8,7 @@ import { TEST_LOGINS } from './test-logins';
 export const SAMPLE_PHOTO_SIZE = { width: 800, height: 400 };
 /** Sends every sample that is not the test login's. The number is fictional, like theirs. */
 export const OTHER_REPORTER = { displayName: 'Sam Ho', phone: '+12025550113', email: null };
+export const PLASTIC_BAG_NOTES = 'Something white, floating and not moving. Seen from the ferry.';
 
 const SIGHTING_COUNT = 200;
 const PHOTOGRAPHED_SIGHTING_COUNT = 8;
@@ -119,7 +120,7 @@ export function buildBadDay() {
       status: 'dead',
       lat: 22.3402,
       lng: 113.8705,
-      notes: 'Something white, floating and not moving. Seen from the ferry.',
+      notes: PLASTIC_BAG_NOTES,
     }),
     otherReports: [
       buildSubmission({

@@ -1,10 +1,8 @@
 import type { RunningServer } from '@tidecall/api/server/start-server';
-import { plateFor } from '@tidecall/app/src/art/plate-catalogue';
 import type { Registration, SignIn } from '@tidecall/core/accounts/schemas';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
 import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
-import { renderDrawing } from '../scripts/render-drawing';
 import {
   OTHER_REPORTER,
   SAMPLE_PHOTO_SIZE,
@@ -21,18 +19,12 @@ async function register(baseURL: string, registration: Registration) {
   return { api, id: data.user.id };
 }
 
-/** Sends `submission` with its species' plate for each photo. */
-async function sendReport(api: AxiosInstance, submission: Submission) {
+type PhotoRenderer = (submission: Submission) => Promise<Buffer>;
+
+async function sendReport(api: AxiosInstance, submission: Submission, renderPhoto: PhotoRenderer) {
   await api.post('/reports', submission);
   for (const { id } of submission.photos) {
-    const plate = plateFor(
-      submission.speciesId ?? 'balaenoptera-edeni',
-      submission.group === 'turtle' ? 'turtle' : 'cetacean',
-    );
-    const jpeg = await renderDrawing(plate, SAMPLE_PHOTO_SIZE.width)
-      .flatten({ background: submission.setting === 'sea' ? '#4f93b3' : '#d9c7a0' })
-      .jpeg()
-      .toBuffer();
+    const jpeg = await renderPhoto(submission);
     const file = new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' });
     await api.post(
       `/reports/${submission.id}/photos`,
@@ -42,7 +34,10 @@ async function sendReport(api: AxiosInstance, submission: Submission) {
 }
 
 /** Gives an empty database the test logins and the sample reports, and returns the bad day's. */
-export async function seed({ url, context: { db } }: Pick<RunningServer, 'url' | 'context'>) {
+export async function seed(
+  { url, context: { db } }: Pick<RunningServer, 'url' | 'context'>,
+  renderPhoto: PhotoRenderer,
+) {
   if (await db.selectFrom('users').select('id').executeTakeFirst()) return undefined;
 
   const [reporter, reviewer, otherReporter] = await Promise.all([
@@ -53,9 +48,10 @@ export async function seed({ url, context: { db } }: Pick<RunningServer, 'url' |
 
   const ownReports = buildOwnReports();
   const badDay = buildBadDay();
-  for (const submission of Object.values(ownReports)) await sendReport(reporter.api, submission);
+  for (const submission of Object.values(ownReports))
+    await sendReport(reporter.api, submission, renderPhoto);
   for (const submission of [...buildSightings(), ...Object.values(badDay).flat()])
-    await sendReport(otherReporter.api, submission);
+    await sendReport(otherReporter.api, submission, renderPhoto);
 
   // Backdated, so that each report has waited since it was seen.
   await db

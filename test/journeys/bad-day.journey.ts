@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import { seed } from '../../dev/server/seed';
 import { TEST_LOGINS } from '../../dev/server/test-logins';
+import { makeJpeg } from '../support/samples';
 import { expectAccessible } from './support/access';
 import { getHistoryList, getReportCard } from './support/filed-reports';
 import { expect, test } from './support/journey';
@@ -33,7 +34,7 @@ async function downloadExport(phone: Phone) {
 }
 
 test('a coordinator works through the bad day to a true export', async ({ server, openPhone }) => {
-  const { nettedTurtle, whaleReports, plasticBag } = await seed(server);
+  const { nettedTurtle, whaleReports, plasticBag } = await seed(server, () => makeJpeg());
   const [whale, ...otherWhaleReports] = whaleReports;
   const { email: authId, password } = TEST_LOGINS.reviewer;
   const phone = await openPhone({

@@ -1,9 +1,10 @@
+import { describePosition } from '@tidecall/core/position/describe';
 import { incidentBody, makeJpeg } from '../support/samples';
 import { expectAccessible } from './support/access';
 import { getReportCard, getHistoryList, getFirstPhoto } from './support/filed-reports';
 import { fileReport } from './support/flow';
 import { expect, test } from './support/journey';
-import { signIn } from './support/phone';
+import { OFF_TAI_O, signIn } from './support/phone';
 
 test('Check 7 and Check 8: an entangled report alerts a reviewer, whose answer reaches the reporter', async ({
   server,
@@ -18,10 +19,11 @@ test('Check 7 and Check 8: an entangled report alerts a reviewer, whose answer r
   const refCode = await fileReport(reporter, 'entangled');
   await reporter.tap('Done');
 
+  const place = describePosition(OFF_TAI_O, 'en');
   const mail = await server.mail.waitFor(({ to }) => to === rosa.email);
-  expect(mail.subject).toMatch(new RegExp(`Entangled.*Tai O.*${refCode}`));
+  expect(mail.subject).toMatch(new RegExp(`Entangled.*${place}.*${refCode}`));
   const banner = reviewer.page.getByRole('alert', { name: 'New incident' });
-  await expect(banner).toContainText(/Entangled or hooked.*Tai O/);
+  await expect(banner).toContainText(new RegExp(`Entangled or hooked.*${place}`));
   await expect(reviewer.page.getByRole('tab', { name: 'Review, 1 new' })).toBeVisible();
   await expect(getReportCard(reviewer, { refCode })).toContainText('Submitted');
 

@@ -20,6 +20,17 @@ export function useFieldErrors(error: unknown) {
     failedWith(error, 'validation_failed') ? forProblem(error.fields[fieldName]) : undefined;
 }
 
+/** Wraps a field's `onChange`, so that an edit clears the validation errors of `mutation`. */
+export function clearErrorsOnChange<Value>(
+  mutation: { error: unknown; reset: () => void },
+  onChange: (value: Value) => void,
+) {
+  return (value: Value) => {
+    if (failedWith(mutation.error, 'validation_failed')) mutation.reset();
+    onChange(value);
+  };
+}
+
 interface Props {
   title: string;
   subject: RequestSubject;

@@ -7,7 +7,7 @@ import { TextField } from '../../components/text-field';
 import { readCount } from '../../models/form/to-submission';
 import { useCloseSightings } from '../../queries/review';
 import { showToast } from '../../stores/toast';
-import { ActionSheet, useFieldErrors } from './action-sheet';
+import { ActionSheet, clearErrorsOnChange, useFieldErrors } from './action-sheet';
 import { SelectField, SpeciesSelect } from './select-field';
 
 export type Decision = 'accept' | 'correct' | 'reject';
@@ -57,7 +57,7 @@ export function DecisionSheet({ decision, sightings, onClose }: Props) {
           options={NON_OCCURRENCE_OUTCOMES}
           getLabel={(option) => t(`findings.outcomes.${option}`)}
           value={outcome}
-          onChange={setOutcome}
+          onChange={clearErrorsOnChange(mutation, setOutcome)}
         />
       )}
       {decision === 'correct' && (
@@ -76,7 +76,7 @@ export function DecisionSheet({ decision, sightings, onClose }: Props) {
             error={getFieldError('count')}
             inputMode="numeric"
             value={countText}
-            onChangeText={setCountText}
+            onChangeText={clearErrorsOnChange(mutation, setCountText)}
           />
         </>
       )}

@@ -5,7 +5,12 @@ import { Notice } from '../../components/notice';
 import { TextField } from '../../components/text-field';
 import { TIMELINE_STYLES } from '../../features/report-view/report-timeline';
 import { useAddEntry } from '../../queries/review';
-import { ActionSheet, getRequestSubject, useFieldErrors } from './action-sheet';
+import {
+  ActionSheet,
+  clearErrorsOnChange,
+  getRequestSubject,
+  useFieldErrors,
+} from './action-sheet';
 import { hasStoredRequest, useCloseWhenStored, useTextDraft } from './use-text-draft';
 
 interface Props {
@@ -38,7 +43,7 @@ export function EntrySheet({ report, kind, onClose }: Props) {
         label={t(`review.entry.${kind}.label`)}
         error={getFieldError('text')}
         value={text}
-        onChangeText={setText}
+        onChangeText={clearErrorsOnChange(mutation, setText)}
       />
     </ActionSheet>
   );

@@ -19,7 +19,12 @@ import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { readCount } from '../../models/form/to-submission';
 import { useUpdateFindings } from '../../queries/review';
-import { ActionSheet, getRequestSubject, useFieldErrors } from './action-sheet';
+import {
+  ActionSheet,
+  clearErrorsOnChange,
+  getRequestSubject,
+  useFieldErrors,
+} from './action-sheet';
 import { SelectField, SpeciesSelect } from './select-field';
 
 const LIKELY_OUTCOMES: Record<Status, readonly Outcome[]> = {
@@ -113,7 +118,7 @@ export function FindingsSheet({
         {...getLabelProps('count')}
         inputMode="numeric"
         value={countText ?? String(findings.count ?? '')}
-        onChangeText={setCountText}
+        onChangeText={clearErrorsOnChange(mutation, setCountText)}
       />
       <SelectField
         {...getSelectProps('condition')}
@@ -132,7 +137,9 @@ export function FindingsSheet({
         autoCapitalize="characters"
         autoCorrect={false}
         value={findings.caseNumber ?? ''}
-        onChangeText={(caseNumber) => setEdits({ ...edits, caseNumber })}
+        onChangeText={clearErrorsOnChange(mutation, (caseNumber) =>
+          setEdits({ ...edits, caseNumber }),
+        )}
       />
     </ActionSheet>
   );

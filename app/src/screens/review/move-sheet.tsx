@@ -10,7 +10,12 @@ import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { useTimeWords } from '../../features/report-view/use-time-words';
 import { useAddEntry, useMoveReport } from '../../queries/review';
-import { ActionSheet, getRequestSubject, useFieldErrors } from './action-sheet';
+import {
+  ActionSheet,
+  clearErrorsOnChange,
+  getRequestSubject,
+  useFieldErrors,
+} from './action-sheet';
 import { OutcomeSelect } from './findings-sheet';
 import { SpeciesSelect } from './select-field';
 import { hasStoredRequest, useCloseWhenStored, useTextDraft } from './use-text-draft';
@@ -62,7 +67,7 @@ export function MoveSheet({ report, step, onClose }: Props) {
       hint={t('review.noteHint', { most: MAX_NOTE_CHARACTERS })}
       error={getFieldError('note') ?? getFieldError('text')}
       value={text}
-      onChangeText={setText}
+      onChangeText={clearErrorsOnChange(mutation, setText)}
     />
   );
 
@@ -106,7 +111,7 @@ export function MoveSheet({ report, step, onClose }: Props) {
           report={report}
           error={getFieldError('outcome')}
           value={outcome}
-          onChange={setOutcome}
+          onChange={clearErrorsOnChange(move, setOutcome)}
         />
       )}
       {isClosing && outcome && isOccurrence(outcome) && (

@@ -76,6 +76,7 @@ export function SameAnimalCard({ animalCase, nearby }: Props) {
   return (
     <Card>
       <Heading>{t('review.same.title')}</Heading>
+      {linkedCases.length > 0 && <Text variant="label">{t('review.same.linked')}</Text>}
       {linkedCases.slice(0, rowLimit).map((linked) => (
         <ReportRow
           key={linked.report.id}
@@ -103,6 +104,7 @@ export function SameAnimalCard({ animalCase, nearby }: Props) {
           onPress={() => changeLinks([{ reportId: report.id, leadId: null }])}
         />
       )}
+      {linkedCases.length > 0 && <Text variant="label">{t('review.same.notLinked')}</Text>}
       <Text variant="small" colour="muted">
         {candidates.length > 0 ? t('review.same.hint') : emptyText}
       </Text>

@@ -1,4 +1,5 @@
 import { drawStamp } from '@tidecall/api/server/photos/stamp';
+import { describePosition } from '@tidecall/core/position/describe';
 import { hongKongClock, HOUR_MS } from '@tidecall/core/time';
 import sharp from 'sharp';
 import { expectAccessible } from './support/access';
@@ -69,7 +70,11 @@ test('with the camera refused, a large sideways photo from the library brings it
   const { page, tap, text } = phone;
   const uploadedBytes = await page.evaluateHandle(() => {
     const bytes = {};
-    const { send } = XMLHttpRequest.prototype;
+    const { send, setRequestHeader } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.setRequestHeader = function (name, value) {
+      if (name.toLowerCase() === 'upload-length') bytes.full = Number(value);
+      setRequestHeader.call(this, name, value);
+    };
     XMLHttpRequest.prototype.send = function (body) {
       if (body instanceof FormData) bytes[body.get('kind')] = body.get('file').size;
       send.call(this, body);
@@ -175,6 +180,6 @@ test('a laptop with no camera, far from Hong Kong, can still walk the flow in th
   await openCapture(phone, 'injured');
   await tap('Take photo');
   await tap('Continue');
-  await expect(text('2.5 km west of Tai O')).toBeVisible();
+  await expect(text(describePosition(OFF_TAI_O, 'en'))).toBeVisible();
   await expect(page.getByRole('button', { name: 'View photo 1' })).toBeVisible();
 });

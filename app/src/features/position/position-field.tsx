@@ -92,7 +92,7 @@ export function PositionField({ form, updateForm, onPinPlaced }: FieldProps) {
       className="max-w-full grow px-2"
       variant={shownPin ? 'secondary' : 'primary'}
       icon={shownPin ? undefined : 'search'}
-      label={t('position.type')}
+      label={t('typedPosition.title')}
       onPress={() => setOpenDialog('typing')}
     />
   );

@@ -42,15 +42,12 @@ where status <> 'sighting'
   or ("group" = 'turtle' and setting = 'shore')
   or species_id in (select id from known_species where presence = 'rare');
 
-create index reports_by_need on reports (
-  needs_response, state, status, received_at, seq, observed_at, id
-);
 create index reports_by_group on reports (
-  effective_group, state, status, received_at, seq, observed_at, needs_response, id
+  effective_group, needs_response, state, status, received_at, seq, observed_at, id
 );
 create index reports_by_species on reports (
-  effective_species_id, effective_group, state, status, received_at, seq, observed_at,
-  needs_response, id
+  effective_species_id, effective_group, needs_response, state, status, received_at, seq,
+  observed_at, id
 ) where effective_species_id is not null;
 create index reports_by_observation on reports (observed_at, lat, lng, effective_group, id);
 create index reports_by_lead on reports (lead_id) where lead_id is not null;

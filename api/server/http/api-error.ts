@@ -118,5 +118,3 @@ export function parseInput<Schema extends z.ZodType>(
   const fields = fieldProblems(result.error);
   throw createValidationError(fields, pickValues(input, fields));
 }
-
-export { createValidationError as invalid, parseInput as parse };

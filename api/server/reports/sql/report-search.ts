@@ -4,10 +4,11 @@ import type { ReportFilter, ReportQuery } from '@tidecall/core/reports/request-s
 import { getUrgencyRank } from '@tidecall/core/reports/urgency';
 import {
   ANIMAL_GROUPS,
-  isIncident,
   STATES,
   STATUSES,
   type AnimalGroup,
+  type State,
+  type Status,
 } from '@tidecall/core/reports/vocabulary';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
@@ -34,25 +35,36 @@ interface PageRequest extends ReportFilter, Pick<ReportQuery, 'order'> {
 const selectValues = <Value>(all: readonly Value[], selected: readonly Value[] = all) =>
   all.filter((value) => selected.includes(value));
 
-/** Each combination of values that `request` allows for the leading columns of its index. */
-function listPartitions(request: PageRequest) {
-  const { order, after, needsResponse } = request;
-  const groups =
-    request.group || request.speciesId ? selectValues(ANIMAL_GROUPS, request.group) : [null];
-  const partitions = selectValues(STATES, request.state).flatMap((state) =>
-    selectValues(STATUSES, request.status).flatMap((status) =>
-      groups.map((group) => ({ state, status, group, needsResponse, rank: 0 })),
-    ),
+interface Partition {
+  state: State;
+  status: Status;
+  group?: AnimalGroup;
+  needsResponse?: boolean;
+  rank?: number;
+}
+
+/** Whether `request` needs an index that also leads with the group and `needs_response`. */
+function usesGroupIndex({ group, speciesId, needsResponse, order }: PageRequest): boolean {
+  return (
+    order === 'urgency' || [group, speciesId, needsResponse].some((value) => value !== undefined)
   );
-  if (order !== 'urgency') return partitions;
-  return partitions
-    .flatMap((partition) =>
-      (isIncident(partition.status) ? [true] : [true, false])
-        .filter((value) => value === (needsResponse ?? value))
-        .map((value) => ({ ...partition, needsResponse: value })),
-    )
+}
+
+/** Each combination of values that `request` allows for the leading columns of its index. */
+function listPartitions(request: PageRequest): Partition[] {
+  const pairs = selectValues(STATES, request.state).flatMap((state) =>
+    selectValues(STATUSES, request.status).map((status) => ({ state, status })),
+  );
+  if (!usesGroupIndex(request)) return pairs;
+
+  const groups = selectValues(ANIMAL_GROUPS, request.group);
+  const needValues = request.needsResponse === undefined ? [true, false] : [request.needsResponse];
+  const minRank = request.order === 'urgency' ? (request.after?.rank ?? 0) : 0;
+  return pairs
+    .flatMap((pair) => groups.map((group) => ({ ...pair, group })))
+    .flatMap((partition) => needValues.map((needsResponse) => ({ ...partition, needsResponse })))
     .map((partition) => ({ ...partition, rank: getUrgencyRank(partition) }))
-    .filter(({ rank }) => rank >= (after?.rank ?? 0));
+    .filter(({ rank }) => rank >= minRank);
 }
 
 /** The earliest or latest `received_at` that a report observed at `observedAt` can have. */
@@ -72,16 +84,14 @@ function buildCursorCondition({ receivedAt, seq, rank = 0 }: SortKey, order: Pag
 
 /** One short index scan for each partition, so that a rare combination costs no more than a common one. */
 function selectPageIds(request: PageRequest): RawBuilder<string> {
-  const { from, to, refCode, group, speciesId, needsResponse, ownerId, after, order, limit } =
-    request;
+  const { from, to, refCode, speciesId, ownerId, after, order, limit } = request;
   // An owner's filter must not reveal the findings.
   const groupColumn = sql.ref(ownerId ? 'reports.group' : 'effectiveGroup');
   const speciesColumn = sql.ref(ownerId ? 'speciesId' : 'effectiveSpeciesId');
   const conditions = [
     sql`reports.state = part.state and reports.status = part.status`,
-    (group || speciesId) && sql`${groupColumn} = part."group"`,
-    (needsResponse !== undefined || order === 'urgency') &&
-      sql`needs_response = part."needsResponse"`,
+    usesGroupIndex(request) &&
+      sql`${groupColumn} = part."group" and needs_response = part."needsResponse"`,
     speciesId && sql`${speciesColumn} = ${speciesId}`,
     from && sql`observed_at >= ${from} and received_at >= ${estimateArrival(from, 'min')}`,
     to && sql`observed_at <= ${to} and received_at <= ${estimateArrival(to, 'max')}`,

@@ -13,6 +13,7 @@ import { hangDisk } from './hang-disk';
 const MAX_MEGABYTES = 512;
 /** From a phone's first attempt until the last reviewer's mail is confirmed. */
 const MAX_ALERT_DELAY_MS = 30 * SECOND_MS;
+const QUICK_TIME_STEP_MS = 200;
 const REQUESTS_PER_PHONE = 5;
 const TIMEOUT_MS = 10 * MINUTE_MS;
 const EXPECTED_STATUSES = ['200', '201', '503', 'none'];
@@ -22,7 +23,7 @@ interface DrillOptions {
   phoneCount: number;
   photo: Buffer;
   nodeArguments: string[];
-  /** Kills once instead of twice, and shortens the timeouts that detect each fault. */
+  /** Kills once with no restart, and shortens the timeouts and retry delays. */
   isQuick?: boolean;
 }
 
@@ -46,9 +47,10 @@ export async function runDrill({ phoneCount, photo, nodeArguments, isQuick }: Dr
   const startServer = () =>
     startServerProcess(environment, [...PEAK_MEMORY_ARGUMENTS, ...nodeArguments]);
   const servers = await Promise.all([startServer(), startServer()]);
-  const getServerUrls = () => [servers[0].url, servers.at(-1)!.url];
+  const getServerUrls = () =>
+    servers.filter(({ child }) => child.signalCode === null).map(({ url }) => url);
   let requestIndex = 0;
-  const getNextUrl = () => getServerUrls()[requestIndex++ % 2];
+  const getNextUrl = () => getServerUrls().at(requestIndex++ % 2 ? 0 : -1)!;
   const statusCounts: Record<string, number> = { 200: 0, 201: 0 };
   const countSuccesses = () => statusCounts[200] + statusCounts[201];
   const recordStatus = (status: number | string) =>
@@ -87,12 +89,11 @@ export async function runDrill({ phoneCount, photo, nodeArguments, isQuick }: Dr
           return until('enough requests succeed', () => countSuccesses() >= target, TIMEOUT_MS);
         },
         waitForAlerts: () =>
-          until(
-            'the alerts arrive or are late',
-            () =>
-              listAlertTimes().every(Number.isFinite) ||
-              performance.now() - startTime > MAX_ALERT_DELAY_MS,
-          ),
+          until('the alerts arrive or are late', async () => {
+            if (isQuick) await site.hurry(QUICK_TIME_STEP_MS);
+            const isLate = performance.now() - startTime > MAX_ALERT_DELAY_MS;
+            return isLate || listAlertTimes().every(Number.isFinite);
+          }),
       };
       await injectFault(phase);
       await sending;
@@ -111,7 +112,7 @@ export async function runDrill({ phoneCount, photo, nodeArguments, isQuick }: Dr
             site.database.terminateConnections(),
           ]);
           if (isQuick) await site.expireHeartbeats();
-          servers.push(await startServer());
+          else servers.push(await startServer());
         }
       }),
       'silent database': await runPhase(phoneCount / 4, async (phase) => {

@@ -10,9 +10,9 @@ const THUMB_QUALITY = 70;
 
 // A progressive JPEG is decoded whole, at 6 bytes a pixel, which each thread's allocator then keeps.
 const MAX_PROGRESSIVE_PIXELS = 5_000_000;
-// Photos over this size are rendered one at a time.
+// Progressive photos, and any over this size, are rendered one at a time.
 const HUGE_PIXELS = 5_000_000;
-const aloneIfHuge = pLimit(1);
+const renderAlone = pLimit(1);
 const thumbInTurn = pLimit(2);
 
 // Each photo is seen once, so a cache would only hold memory.
@@ -42,7 +42,10 @@ export async function renderPhoto(upload: Buffer, longEdge: number, stamp: strin
   const size = fitted(upright, longEdge);
   image.resize({ ...size, fit: 'fill' }).composite([await drawStamp(stamp, size)]);
   const encode = () => image.jpeg().toBuffer().catch(refuse);
-  return { size, jpeg: await (pixels > HUGE_PIXELS ? aloneIfHuge(encode) : encode()) };
+  return {
+    size,
+    jpeg: await (isProgressive || pixels > HUGE_PIXELS ? renderAlone(encode) : encode()),
+  };
 }
 
 export function renderThumb(jpeg: Buffer): Promise<Buffer> {

@@ -111,7 +111,7 @@ test('position entry stays legible at 200% text and 320 px', async ({ openPhone 
   await tap('Place the pin');
 
   await test.step("the chart's names grow", async () => {
-    await expect(getChartLabel(phone, 'Lantau')).toHaveAttribute('font-size', '24');
+    await expect(getChartLabel(phone, 'Lantau')).toHaveCSS('font-size', '24px');
   });
 
   await test.step("a vague pin's accuracy and advice are in view", async () => {

@@ -87,8 +87,10 @@ function pairsIn(passage: string): [Angle, Angle][] {
     const first = readAngle(head);
     const second = readAngle(passage.slice(index + gap.length));
     if (!first || !second || !belongTogether(first, second)) continue;
-    // In "22°10' 114°07' 12 dolphins", the 12 may be a count or seconds.
-    const hasExtraNumber = second.parts > first.parts && / \d+$/.test(passage);
+    // In "22°10' 114°07' 12 dolphins", the 12 may be a count or seconds. Likewise a leading number.
+    const hasExtraNumber =
+      (second.parts > first.parts && / \d+$/.test(passage)) ||
+      (first.parts > second.parts && /^\d+ \d/.test(passage));
     if (!hasExtraNumber) pairs.set(head, [first, second]);
   }
   return [...pairs.values()];

@@ -22,6 +22,7 @@ const compilePatterns = (patterns: string[]) => patterns.map((pattern) => new Re
 const DESTINATION_PATTERNS = compilePatterns([
   String.raw`[?&](?:daddr|destination)=(?:loc:)?(-?\d+[.°][^&#(]+)`,
   `/dir/(?:[^/]*/)+${PAIR}/?(?:$|[@?]|data=)`,
+  `[?&]ll=${PAIR}&navigate=yes`,
   `[?&]route=[^&#]*;${PAIR}(?:$|[&#])`,
 ]);
 
@@ -40,14 +41,14 @@ const MARKER_PATTERNS = compilePatterns([
 const VIEW_CENTRE_PATTERNS = compilePatterns([
   `/@${PAIR}`,
   String.raw`#(?:map=)?[\d.]+/(${NUMBER})/(${NUMBER})`,
-  `[?&](?:ll|center)=${PAIR}`,
+  `[?&](?:ll|center|cp)=(${NUMBER})[,~] ?(${NUMBER})`,
   `[?&]lat=(${NUMBER})&(?:lon|lng)=(${NUMBER})`,
 ]);
 
 const VIEW_SPAN_DEGREES = new RegExp(`[?&]spa?n=${PAIR}`);
 /** Google's satellite view gives its height in metres: `/@lat,lng,900m`. */
 const VIEW_HEIGHT_METRES = /\/@[-\d.]+,[-\d.]+,(\d+)m/;
-const VIEW_ZOOM_LEVEL = /(?:\/@[-\d.]+,[-\d.]+,(?=[\d.]+z)|#(?:map=)?|[?&]z(?:oom)?=)(\d+)/;
+const VIEW_ZOOM_LEVEL = /(?:\/@[-\d.]+,[-\d.]+,(?=[\d.]+z)|#(?:map=)?|[?&](?:z|zoom|lvl)=)(\d+)/;
 // Web Mercator's metres per pixel at zoom level 0, at the equator.
 const METRES_PER_PIXEL = 156_543;
 const HALF_SCREEN_WIDTH_PX = 200;

@@ -6,11 +6,16 @@ const UNITS: [pattern: string, metres: number][] = [
   ['m|met(?:re|er)s?|米|公尺', 1],
 ];
 
-const LABEL = String.raw`±|\+/?-|\b(?:accuracy|acc|error|radius|within)(?![a-z])|[誤误]差|[精準准][確确]?度|半[徑径]`;
+const LABEL = String.raw`±|"accuracy"|\+/?-|\b(?:accuracy|accurate|acc|error|radius|within)(?![a-z])(?: (?:of|to|is|about)\b)*|[誤误]差|[精準准][確确]?度|半[徑径]`;
 const AMOUNT = String.raw`\d+(?:,\d{3})*(?:[.,]\d+)?`;
 const UNIT = UNITS.map(([pattern]) => pattern).join('|');
+// With no unit the amount is in metres, unless it is the start of a position.
 const STATED_ACCURACY = new RegExp(
-  String.raw`(?:${LABEL})[\s:=±~約约"]*(${AMOUNT}) ?(?:(${UNIT})(?![a-z]))?`,
+  String.raw`(?:${LABEL})[\s:=±~約约"]*(${AMOUNT})(?![.,]?\d) ?(?:(${UNIT})(?![a-z])|(?![ ,°]*[\dNS]))`,
+  'gi',
+);
+const LABEL_AFTER_AMOUNT = new RegExp(
+  String.raw`(?<![\d.,])(${AMOUNT} ?(?:${UNIT})) ?(?:accuracy|radius|[範范][圍围])`,
   'gi',
 );
 
@@ -24,7 +29,9 @@ function convertToMetres(amount: string, unit = 'm'): number {
 /** Takes "±20 m" or "Accuracy: 1.4 km" out of `message`. `accuracyM` is the largest stated, or 0. */
 export function splitStatedAccuracy(message: string): { rest: string; accuracyM: number } {
   // Only full-width forms: normalising the whole text would turn the degree sign º into a letter.
-  const text = message.replace(/[！-～]+/g, (fullWidth) => fullWidth.normalize('NFKC'));
+  const text = message
+    .replace(/[！-～]+/g, (fullWidth) => fullWidth.normalize('NFKC'))
+    .replace(LABEL_AFTER_AMOUNT, '±$1');
   const stated = Array.from(text.matchAll(STATED_ACCURACY), ([, amount = '0', unit]) =>
     convertToMetres(amount, unit),
   );

@@ -1,5 +1,4 @@
 import { isIncident } from '@tidecall/core/reports/vocabulary';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '../../../components/button';
@@ -18,9 +17,7 @@ import { useSubmit } from './use-submit';
 export function DetailsScreen() {
   const { t } = useTranslation();
   const { identity, form, stage } = useDraft();
-  const [isEdit] = useState(stage === 'submitted');
-  // A draft is not read: Confirmation would take a cached "no such report" for a deletion.
-  const report = useLocalReport(isEdit ? identity.id : '');
+  const report = useLocalReport(identity.id);
   const { scrollRef, contentRef, anchor, showFirstOf, showTop } = useFormScroll();
   const { problems, submit } = useSubmit({
     refusal: report?.refusal,
@@ -31,7 +28,7 @@ export function DetailsScreen() {
     },
   });
   // EditNotices sit above the form, so rendering before they load would shift it under a tap.
-  if (isEdit && report === undefined) return null;
+  if (stage === 'submitted' && report === undefined) return null;
 
   const hotline = isIncident(form.status) && (
     <Button variant="quiet" icon="call" label={t('details.hotline')} onPress={openEmergencyPanel} />
@@ -54,7 +51,7 @@ export function DetailsScreen() {
         <View ref={contentRef} collapsable={false} className="gap-3">
           <SaveFailure />
           {report && <EditNotices report={report} />}
-          <FormFields problems={problems} anchor={anchor} />
+          <FormFields problems={problems} anchor={anchor} onShowPin={() => showFirstOf(['pin'])} />
         </View>
       </ScreenScroll>
     </Screen>

@@ -26,9 +26,11 @@ const CHOICES: FieldName[] = ['group', 'setting', 'activity'];
 export function FormFields({
   problems,
   anchor,
+  onShowPin,
 }: {
   problems: FormProblems;
   anchor: FormScroll['anchor'];
+  onShowPin: () => void;
 }) {
   const { t } = useTranslation();
   const { forProblem } = useErrorWords();
@@ -66,7 +68,7 @@ export function FormFields({
       </Card>
       <View className="gap-1.5" {...anchor('pin')}>
         {pinError && <FieldError message={pinError} />}
-        <PositionField form={form} updateForm={updateForm} />
+        <PositionField form={form} updateForm={updateForm} onPinPlaced={onShowPin} />
       </View>
       <Card>{field('notes', NotesField)}</Card>
       <Card>

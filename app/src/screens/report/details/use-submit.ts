@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { rememberActivity } from '../../../features/draft/days-activity';
 import { useDraft } from '../../../features/draft/use-draft';
+import { waitForPhotoSaves } from '../../../features/photos/use-photo-intake';
 import { getUnresolvedProblems, type FormProblems } from '../../../models/form/to-submission';
 import { useDevice, useEngine } from '../../../providers/services';
 
@@ -24,6 +25,7 @@ export function useSubmit({ refusal, onProblems, onNotSaved }: Options) {
 
   async function submit() {
     Keyboard.dismiss();
+    await waitForPhotoSaves();
     // No tap is dropped: `draft.submit` is idempotent, so only the navigation needs a guard.
     const result = await draft.submit();
     if (hasSubmitted.current) return;

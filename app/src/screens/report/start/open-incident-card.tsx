@@ -33,7 +33,9 @@ export function OpenIncidentCard({ report }: { report: LocalReport }) {
         <Icon name={message ? 'chatbubble' : headline.icon} colour={colour} />
       </View>
       <View className="flex-1">
-        <Text variant="label">{t('start.openIncident', { status })}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {t('start.openIncident', { status })}
+        </Text>
         <Text variant="caption" colour={colour} numberOfLines={2}>
           {message?.text ?? headline.title}
         </Text>

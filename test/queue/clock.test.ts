@@ -60,6 +60,14 @@ describe.each([
     },
   );
 
+  test('a draft is accepted, with its true time, if the clock is set right before Submit', async () => {
+    const { phone, trueTime } = await startSkewedPhone();
+    const [identity, form] = [phone.engine.reports.newIdentity(), phone.incident()];
+    await phone.engine.reports.saveDraft(identity, form);
+    phone.setClockAhead(0);
+    expectTrueTimes(phone.getServerReport(await phone.submit(form, identity)), trueTime);
+  });
+
   test('a later edit does not shift the time again', async () => {
     const { phone, trueTime } = await startSkewedPhone();
     const report = await phone.submit(phone.incident());

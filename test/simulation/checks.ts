@@ -1,101 +1,194 @@
 import assert from 'node:assert/strict';
-import type { ReportForm } from '@tidecall/app/src/models/form/report-form';
+import type { DraftPhoto } from '@tidecall/app/src/models/form/report-form';
+import { getStoredLevel } from '@tidecall/app/src/models/report/local-photos';
 import type { LocalReport } from '@tidecall/app/src/models/report/stored-report';
+import { getSyncStatus } from '@tidecall/app/src/models/report/sync-status';
 import type { Report } from '@tidecall/core/reports/answer-schemas';
+import {
+  applyCorrections,
+  listAllPhotos,
+  listUpdates,
+} from '@tidecall/core/reports/current-report';
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
 import { isIncident } from '@tidecall/core/reports/vocabulary';
-import { UNKNOWN_SPECIES, wishesInView } from './report-steps';
-import type { Voyage, Wish } from './voyage';
+import { MINUTE_MS } from '@tidecall/core/time';
+import { UNKNOWN_SPECIES } from './report-steps';
+import type { SimulatedPhone } from './simulated-phone';
+import { listVisibleReports, type ExpectedReport, type SimulationRun } from './simulation-run';
 
-const listAll = ({ ask }: Voyage) => ask(({ reports }) => reports.list({ limit: 1000 }));
-const codes = (reports: { refCode: string }[]) => reports.map(({ refCode }) => refCode).sort();
-const filesOf = (forms: ReportForm[]) =>
-  forms.flatMap(({ photos }) => photos.flatMap((photo) => [photo.fileName, photo.previewFileName]));
+const MAX_TIME_ERROR_MS = 3 * MINUTE_MS;
 
-/** What must hold at every moment, whatever the link is doing. */
-export async function checkAtSea(voyage: Voyage) {
-  const shown = await listAll(voyage);
+const listRefCodes = (reports: { refCode: string }[]) =>
+  reports.map(({ refCode }) => refCode).sort();
+const listFileNames = (sources: { photos: DraftPhoto[] }[]) =>
+  sources.flatMap(({ photos }) =>
+    photos.flatMap((photo) => [photo.fileName, photo.previewFileName]),
+  );
+
+async function listLocalReports(run: SimulationRun, phone: SimulatedPhone) {
+  const reports = await phone.runAction((engine) => engine.reports.list({}));
+  return reports.filter(({ id }) => !run.untrackedIds.has(id));
+}
+
+/** What must hold after every step, whatever the link is doing. */
+export async function checkInvariants(run: SimulationRun) {
+  const { backend, counts, phone } = run;
+  const earlierServerIds = (await backend.listReports()).map(({ id }) => id);
+  const localReports = await listLocalReports(run, phone);
   assert.deepEqual(
-    codes(shown),
-    codes(wishesInView(voyage)),
+    listRefCodes(localReports),
+    listRefCodes(listVisibleReports(run)),
     'lost, revived or leaked on the phone',
   );
-  const held = await voyage.backend.reports();
-  for (const { id, refCode, server } of shown) {
+  if (counts.restores > 0) return;
+
+  assert.ok(counts.endedSessions > 0 || !phone.getSession().expired, 'signed out for no reason');
+  const serverReports = await backend.listReports();
+  for (const report of localReports) {
+    const { id, refCode, server } = report;
+    const serverReport = serverReports.find((each) => each.id === id);
+    assert.ok(!server || serverReport, `untrue: ${refCode} shows as received`);
+    for (const photo of serverReport?.photos ?? []) {
+      const isTrue = photo.stored === 'full' || getStoredLevel(report, photo.id) !== 'full';
+      assert.ok(isTrue, `untrue: a photo of ${refCode} shows as sent`);
+    }
+    const showsAsUnsent = getSyncStatus(report, phone.getSession()).mayHaveArrived === false;
     assert.ok(
-      !server || held.some((report) => report.id === id),
-      `untrue: ${refCode} shows as received`,
+      server || !showsAsUnsent || !earlierServerIds.includes(id),
+      `untrue: ${refCode} has arrived and shows as never sent`,
     );
   }
 }
 
-/** What the person signed in must see once the link has healed. */
-export async function checkAccount(voyage: Voyage) {
-  const [shown, held] = [await listAll(voyage), await voyage.backend.reports()];
-  for (const wish of wishesInView(voyage)) {
-    const local = shown.find(({ id }) => id === wish.id);
-    assert.equal(local?.form.notes, wish.form.notes, `lost: what was typed in ${wish.refCode}`);
-    if (wish.submitted.length > 0)
-      checkDelivered(
-        wish,
-        local!,
-        held.find(({ id }) => id === wish.id),
-      );
+/** What the signed-in user must see once the queues are empty. */
+export async function checkAccount(run: SimulationRun) {
+  const localReports = await listLocalReports(run, run.phone);
+  const serverReports = await run.backend.listReports();
+  for (const expected of listVisibleReports(run)) {
+    const { id, refCode, submittedForms } = expected;
+    const local = localReports.find((report) => report.id === id)!;
+    assert.equal(local.form.notes, expected.form.notes, `lost: what was typed in ${refCode}`);
+    if (submittedForms.length === 0) continue;
+
+    const serverReport = serverReports.find((report) => report.id === id);
+    const isRefused = submittedForms.at(-1)!.speciesId === UNKNOWN_SPECIES;
+    if (!serverReport) {
+      assert.ok(isRefused && local.refusal, `lost: ${refCode} never arrived`);
+      continue;
+    }
+    checkRecord(expected, local, serverReport, isRefused);
+    checkUpdates(run, expected, serverReport);
+    checkPhotos(run, expected, serverReport, isRefused);
   }
 }
 
-function checkDelivered(
-  { refCode, submitted }: Wish,
-  local: LocalReport,
-  held: Report | undefined,
-) {
-  const last = submitted.at(-1)!;
-  const isRefused =
-    last.speciesId === UNKNOWN_SPECIES && local.refusal?.speciesId === 'unknown_species';
-  if (!held) return assert.ok(isRefused, `lost: ${refCode} never arrived`);
-
-  const isTooLate = isAcknowledged(held.state) && local.lateEdit?.notes === last.notes;
-  assert.equal(held.notes === last.notes, !isRefused && !isTooLate, `edit dropped: ${refCode}`);
-  const applied = submitted.find(({ notes }) => notes === held.notes);
-  assert.deepEqual(
-    held.photos.map(({ lat, stored }) => [lat, stored]),
-    applied?.photos.map(({ lat }) => [lat, 'full']),
-    `lost: a photo of ${refCode}`,
-  );
-  assert.notEqual(held.state, 'queued', `stuck: ${refCode} is still queued`);
-  assert.equal(local.server?.state, held.state, `untrue: the state of ${refCode}`);
+function checkRecord(expected: ExpectedReport, local: LocalReport, report: Report, isRefused) {
+  const { refCode, submittedForms } = expected;
+  const { count, notes, observedAt, state, timeEstimated } = applyCorrections(report);
+  assert.equal(notes === submittedForms.at(-1)!.notes, !isRefused, `edit dropped: ${refCode}`);
+  assert.equal(count, expected.counts.at(-1) ?? 1, `edit undone: the count of ${refCode}`);
+  const timeErrorMs = Math.abs(Date.parse(observedAt) - expected.observedAt);
+  assert.ok(timeEstimated || timeErrorMs < MAX_TIME_ERROR_MS, `misdated: ${refCode}`);
+  assert.equal(local.server?.state, state, `untrue: the state of ${refCode}`);
 }
 
-export async function checkServer({ backend, wishes }: Voyage) {
-  for (const report of await backend.reports()) {
+function checkUpdates({ phones }: SimulationRun, expected: ExpectedReport, report: Report) {
+  const updates = listUpdates(report).filter(({ change }) => change !== 'correction');
+  const message = `lost, doubled or reordered: an update of ${expected.refCode}`;
+  assert.equal(updates.length, expected.updates.length, message);
+  for (const phone of phones) {
+    const expectedIds = expected.updates.filter((each) => each.phone === phone).map(({ id }) => id);
+    const ids = updates.map(({ id }) => id).filter((id) => expectedIds.includes(id));
+    assert.deepEqual(ids, expectedIds, message);
+  }
+}
+
+function checkPhotos(run: SimulationRun, expected: ExpectedReport, report: Report, isRefused) {
+  const { refCode, submittedForms, updates } = expected;
+  const appliedIndex = submittedForms.findIndex(
+    ({ notes }) => notes === applyCorrections(report).notes,
+  );
+  const [appliedForm, ...refusedForms] = submittedForms.slice(appliedIndex);
+  // A photo that a refused edit removed may have been withheld.
+  const keptPhotos = appliedForm.photos.filter(({ lng }) =>
+    refusedForms.every(({ photos }) => photos.some((photo) => photo.lng === lng)),
+  );
+  for (const { lng } of [...keptPhotos, ...updates.flatMap(({ photos }) => photos)]) {
+    const photo = listAllPhotos(report).find((each) => each.lng === lng && each.stored === 'full');
+    assert.ok(photo, `lost: a photo of ${refCode}`);
+    const [bytes, expectedBytes] = [run.backend.readFullPhoto?.(photo), run.photoBytes.get(lng)!];
+    assert.ok(
+      !bytes || Buffer.compare(bytes, expectedBytes) === 0,
+      `corrupt: a photo of ${refCode}`,
+    );
+  }
+  if (isRefused) return;
+
+  assert.notEqual(report.state, 'queued', `stuck: ${refCode} is still queued`);
+  // A correction neither removes nor re-stamps a photo that the team has.
+  if (isAcknowledged(report.state) || run.counts.restores > 0) return;
+  const listStamps = (photos) => photos.map(({ lng, lat }) => `${lng} ${lat}`).sort();
+  assert.deepEqual(listStamps(report.photos), listStamps(keptPhotos), `wrong photos: ${refCode}`);
+}
+
+export async function checkSecondPhone(run: SimulationRun) {
+  if (!run.secondPhone) return;
+  const ownerId = run.secondPhone.getSenderId();
+  const summarise = (report) => [report.id, report.revision, report.entries.length].join();
+  const localReports = await listLocalReports(run, run.secondPhone);
+  const serverReports = (await run.backend.listReports()).filter(
+    ({ id, userId }) => userId === ownerId && !run.untrackedIds.has(id),
+  );
+  assert.deepEqual(
+    localReports.map(({ server }) => server && summarise(server)).sort(),
+    serverReports.map(summarise).sort(),
+    'untrue: the second phone differs from the server',
+  );
+}
+
+export async function checkServer({
+  backend,
+  counts,
+  expectedReports,
+  untrackedIds,
+}: SimulationRun) {
+  for (const report of await backend.listReports()) {
     const { id, refCode, userId, state, status } = report;
-    const wish = wishes.get(id);
-    assert.ok(wish?.submitted.length, `doubled: nobody submitted ${refCode}`);
-    if (wish.deleted) {
+    if (untrackedIds.has(id)) continue;
+    const expected = expectedReports.get(id);
+    assert.ok(expected?.submittedForms.length, `doubled: nobody submitted ${refCode}`);
+    if (expected.deleted) {
       assert.ok(isAcknowledged(state) && userId === null, `revived: ${refCode} was deleted`);
       continue;
     }
-    assert.equal(userId, wish.ownerId, `leaked: ${refCode} went as someone else's`);
-    const alerts = await backend.alertCount(report);
+    assert.equal(userId, expected.ownerId, `leaked: ${refCode} was sent as someone else's`);
+    const alertCount = await backend.countAlerts(report);
+    const needsAlert = isIncident(status) && !isAcknowledged(state);
+    assert.ok(alertCount > 0 || !needsAlert, `lost: the alert for ${refCode}`);
+    // The extra one is a correction of the time.
+    const maxAlertCount =
+      expected.submittedForms.length + expected.counts.length + expected.updates.length + 1;
     assert.ok(
-      alerts > 0 || !isIncident(status) || isAcknowledged(state),
-      `lost: the alert for ${refCode}`,
+      alertCount <= maxAlertCount || counts.restores > 0,
+      `doubled: an alert for ${refCode}`,
     );
-    assert.ok(alerts <= wish.submitted.length, `doubled: the alert for ${refCode}`);
   }
 }
 
-export async function checkFiles({ backend, device, wishes }: Voyage) {
-  const held = await backend.reports();
-  const living = [...wishes.values()].filter(({ deleted }) => !deleted);
-  // Where the last edit was not applied, the server may list the photos of any earlier one.
-  const mayNeed = living.flatMap(({ form, submitted }) => {
-    const isApplied = held.some(({ notes }) => notes === submitted.at(-1)?.notes);
-    return filesOf([form, ...submitted.slice(isApplied ? -1 : 0)]);
-  });
-  for (const name of filesOf(living.map(({ form }) => form))) {
-    assert.ok(device.files.kept.has(name), `lost: the file ${name}`);
+export async function checkFiles({ backend, expectedReports, phone }: SimulationRun) {
+  const appliedNotes = (await backend.listReports()).map((each) => applyCorrections(each).notes);
+  const requiredNames: string[] = [];
+  const allowedNames: string[] = [];
+  for (const { deleted, form, submittedForms, updates } of expectedReports.values()) {
+    if (deleted) continue;
+    requiredNames.push(...listFileNames([form, ...updates.filter((each) => each.phone === phone)]));
+    // If the last edit was refused, the server may list the photos of any earlier one.
+    const isApplied = appliedNotes.includes(submittedForms.at(-1)?.notes);
+    allowedNames.push(...listFileNames(submittedForms.slice(isApplied ? -1 : 0)));
   }
-  for (const name of device.files.kept.keys())
-    assert.ok(mayNeed.includes(name), `orphan file: ${name}`);
+  const keptNames = [...phone.device.files.kept.keys()];
+  for (const name of requiredNames) assert.ok(keptNames.includes(name), `lost: the file ${name}`);
+  for (const name of keptNames) {
+    assert.ok([...requiredNames, ...allowedNames].includes(name), `orphan file: ${name}`);
+  }
 }

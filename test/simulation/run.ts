@@ -1,4 +1,4 @@
-import { fakeBackend } from './backend';
+import { createFakeBackend } from './backend';
 import { simulate } from './simulate';
 
 const [runs = 1000, firstSeed = 1] = process.argv.slice(2).map(Number);
@@ -9,8 +9,8 @@ if (![runs, firstSeed].every(Number.isSafeInteger) || runs < 1) {
 
 const totals: Record<string, number> = { runs, failures: 0 };
 for (let seed = firstSeed; seed < firstSeed + runs; seed += 1) {
-  const counts = await simulate(seed, fakeBackend()).catch((error: Error) => {
-    console.error(runs === 1 ? error : error.message);
+  const counts = await simulate(seed, createFakeBackend()).catch((error: Error) => {
+    console.error(runs === 1 ? error : error.message.split('\n')[0]);
     process.exitCode = 1;
     return { failures: 1 };
   });

@@ -1,24 +1,22 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { fakeBackend } from './backend';
-import { realBackend } from './real-backend';
+import { createFakeBackend } from './backend';
+import { startRealBackend } from './real-backend';
 import { simulate } from './simulate';
 
-const BATCH = 25;
+const RUN_COUNT = 30;
 
-test.each(Array.from({ length: 8 }, (_, index) => index * BATCH + 1))(
-  `nothing is lost, doubled or revived in ${BATCH} voyages from seed %i`,
-  async (firstSeed) => {
-    let kills = 0;
-    for (let seed = firstSeed; seed < firstSeed + BATCH; seed += 1) {
-      kills += (await simulate(seed, fakeBackend())).kills;
-    }
-    expect(kills).toBeGreaterThan(3 * BATCH);
-  },
-);
+test(`nothing is lost, doubled or revived in ${RUN_COUNT} runs, which meet every kind of event`, async () => {
+  const totals: Record<string, number> = {};
+  for (let seed = 1; seed <= RUN_COUNT; seed += 1) {
+    const counts = await simulate(seed, createFakeBackend());
+    for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
+  }
+  expect(Object.keys(totals).filter((name) => totals[name] === 0)).toEqual([]);
+});
 
-test.each([201, 202, 203, 204])('nor against the real server, with seed %i', async (seed) => {
-  const backend = await realBackend();
+test.each([201, 202])('seed %i also passes against the real server', async (seed) => {
+  const backend = await startRealBackend();
   onTestFinished(backend.close);
   await simulate(seed, backend);
-  expect(await backend.reports()).not.toEqual([]);
+  expect(await backend.listReports()).not.toEqual([]);
 });

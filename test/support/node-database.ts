@@ -7,11 +7,30 @@ import sqlite from 'node-sqlite3-wasm';
  */
 export function nodeDatabase(file?: string) {
   const database = new sqlite.Database(file);
+  const statements = new Map<string, sqlite.Statement>();
+
+  // Preparing a statement takes longer than running it, so each is cached until it fails.
+  function query(sql: string, values) {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    statements.set(sql, statement);
+    try {
+      return statement.all(values);
+    } catch (error) {
+      statements.delete(sql);
+      // This throws the same error, once it has freed the statement.
+      statement.finalize();
+      throw error;
+    }
+  }
+
   const connection: SqlConnection = {
     exec: async (script) => database.exec(script),
-    run: async (statement, values) => void database.run(statement, values),
-    all: async (query, values) => database.all(query, values) as never,
-    close: async () => database.close(),
+    run: async (statement, values) => void query(statement, values),
+    all: async (statement, values) => query(statement, values) as never,
+    async close() {
+      statements.forEach((statement) => statement.finalize());
+      database.close();
+    },
   };
   // This build has no shared memory, and without that a write-ahead log needs the file to itself.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');

@@ -8,7 +8,7 @@ import {
 import { needsResponse } from '@tidecall/core/reports/urgency';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import type { Reports } from '../engine/reports/reports';
 import { useAppActive } from '../hooks/use-app-active';
 import { useErrorWords } from '../hooks/use-error-words';
@@ -55,8 +55,11 @@ function useLocalQuery<Data>(
   const { reports } = useEngine();
   const viewerId = useSession().user?.id ?? null;
   const [name, parameter] = key;
+  // Not shared between components: a new screen would start from a value that a write has
+  // outdated, and Confirmation would read a report that was just submitted as deleted.
+  const componentId = useId();
   return useQuery({
-    queryKey: [LOCAL_KEY, viewerId, name, parameter],
+    queryKey: [LOCAL_KEY, viewerId, name, parameter, componentId],
     queryFn: async () => ({ value: await read(reports) }),
     // Keeps the screen in place while a list grows, and across a sign-in from signed out.
     placeholderData(previous, previousQuery) {

@@ -10,6 +10,7 @@ import { mergeForms } from '../../models/report/merge';
 import { deleteReport, discardEdits, submitForm } from '../../models/report/reporter-changes';
 import {
   createReport,
+  type ClockReading,
   type LocalReport,
   type ReportIdentity,
   type StoredReport,
@@ -94,7 +95,7 @@ export function createReports(dependencies: RefreshDependencies & { random: Rand
   /** Applies `edit` to each visible report. `initialReport` stands in for one not yet stored. */
   function editReports(
     ids: string[],
-    edit: (report: StoredReport, now: Date) => StoredReport,
+    edit: (report: StoredReport, reading: ClockReading) => StoredReport,
     initialReport?: StoredReport,
   ) {
     const viewerId = getViewerId();
@@ -102,25 +103,25 @@ export function createReports(dependencies: RefreshDependencies & { random: Rand
     return store.change(ids, (stored, id) => {
       const report = stored ?? (store.wasDeleted(id) ? undefined : initialReport);
       if (!report || !isVisible(report, viewerId)) return { action: 'none' };
-      const edited = edit(report, new Date(reading.deviceTime));
+      const edited = edit(report, reading);
       return { action: 'save', report: addClockReadings(stored, edited, reading) };
     });
   }
 
   function saveForm(
     [identity, typedForm, previousForm]: Parameters<Reports['saveDraft']>,
-    edit: (report: StoredReport, now: Date) => StoredReport,
+    edit: (report: StoredReport, reading: ClockReading) => StoredReport,
   ) {
     const [edited, base] = [cloneForm(typedForm), previousForm && cloneForm(previousForm)];
     const senderId = getCurrentSenderId();
     const createdAt = new Date(serverClock.getTime()).toISOString();
     return editReports(
       [identity.id],
-      (report, now) => {
+      (report, reading) => {
         const form = base ? mergeForms({ base, edited, target: report.form }) : edited;
         // Editing a draft adopts it. A queued report would then be sent, so it needs a Submit.
         const ownerId = report.ownerId ?? (report.pending ? null : senderId);
-        return edit({ ...report, form, ownerId }, now);
+        return edit({ ...report, form, ownerId }, reading);
       },
       createReport(identity, edited, createdAt),
     );
@@ -142,8 +143,8 @@ export function createReports(dependencies: RefreshDependencies & { random: Rand
     async submit(identity, form, previousForm) {
       const senderId = getCurrentSenderId();
       let result: SubmitResult | undefined;
-      await saveForm([identity, form, previousForm], (report, now) => {
-        const outcome = submitForm(report, { now, createId: random.uuid });
+      await saveForm([identity, form, previousForm], (report, reading) => {
+        const outcome = submitForm(report, reading, random.uuid);
         result = outcome.ok ? { ok: true, needsSignIn: senderId === null } : outcome;
         return outcome.ok ? { ...outcome.report, ownerId: report.ownerId ?? senderId } : report;
       });
@@ -160,9 +161,10 @@ export function createReports(dependencies: RefreshDependencies & { random: Rand
 
     async sendUpdate(id, draft) {
       let result: SendUpdateResult | undefined;
-      await editReports([id], (report, now) => {
+      await editReports([id], (report, reading) => {
         result = { ok: true };
         if (hasUpdate(report, draft.id)) return report;
+        const now = new Date(reading.deviceTime);
         const parsed = toUpdateRequest(draft, { now, reportPosition: getCurrentRecord(report) });
         const isFull = listAcceptedUpdates(report).length >= MAX_UPDATES;
         if (parsed.ok && !isFull) return queueUpdate(report, parsed.request, draft.photos);

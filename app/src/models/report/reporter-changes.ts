@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { pickReportFields } from '@tidecall/core/reports/report-fields';
 import type { ReportForm } from '../form/report-form';
 import { toSubmission, type FormProblems } from '../form/to-submission';
+import { newPinEvidence } from '../position/pin-evidence';
 import { getSubmittedRecord, rebaseForms } from './current-record';
 import { addLocalPhotos, toDraftPhoto } from './local-photos';
 import { diffFields, subtractPhotos } from './merge';
@@ -10,11 +11,13 @@ import {
   createReport,
   isEditACorrection,
   isSameForm,
+  type ClockReading,
   type PendingSubmission,
   type ReportChange,
   type ReportRecord,
   type StoredReport,
 } from './stored-report';
+import { wasValidWhenEntered } from './time-correction';
 import { convertToCorrection } from './updates';
 
 export interface ChangeContext {
@@ -80,20 +83,35 @@ export function queueRecord(
   return { ...withPhotos, pending };
 }
 
+/** Whether the form's time is exempt from the check against the device clock. */
+function isTimeAccepted(report: StoredReport, reading: ClockReading): boolean {
+  const { baseForm, form, refusal } = report;
+  if (form.observedAt === baseForm?.observedAt) return !refusal?.observedAt;
+  return wasValidWhenEntered(report, form.observedAt, reading);
+}
+
 /** Validates and queues `report.form`. Submitting the same form again queues nothing new. */
-export function submitForm(report: StoredReport, context: ChangeContext): SubmitOutcome {
+export function submitForm(
+  report: StoredReport,
+  reading: ClockReading,
+  createId: () => string,
+): SubmitOutcome {
   const { id, refCode, baseForm, form, refusal } = report;
   const accepted = { ...report, baseForm: form, refusal: null, photoFaults: [] };
   if (baseForm && !refusal && isSameForm(form, baseForm)) return { ok: true, report: accepted };
 
-  const acceptedObservedAt = refusal?.observedAt ? undefined : baseForm?.observedAt;
-  const { now } = context;
+  const acceptedObservedAt = isTimeAccepted(report, reading) ? form.observedAt : undefined;
+  const now = new Date(reading.deviceTime);
   const validation = toSubmission(form, { id, refCode, revision: 1, now, acceptedObservedAt });
   if (!validation.ok) return validation;
 
   const { submission } = validation;
   const photos = submission.photos.map((photo) => toDraftPhoto(photo, form.photos));
-  const queued = queueRecord(accepted, { ...pickReportFields(submission), photos }, context);
+  const queued = queueRecord(
+    accepted,
+    { ...pickReportFields(submission), photos },
+    { now, createId },
+  );
   return { ok: true, report: isEditACorrection(queued) ? convertToCorrection(queued) : queued };
 }
 
@@ -113,6 +131,7 @@ export function deleteReport(report: StoredReport): ReportChange {
   const emptyForm = {
     ...form,
     pin: null,
+    pinEvidence: newPinEvidence(new Date(createdAt)),
     notes: '',
     contactName: '',
     contactPhone: '',

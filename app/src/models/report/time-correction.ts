@@ -1,5 +1,6 @@
 import { listAllPhotos } from '@tidecall/core/reports/current-report';
 import { MAX_REPORT_AGE_MS } from '@tidecall/core/reports/limits';
+import { checkObservedAt } from '@tidecall/core/reports/observed-at';
 import type { ReportFields } from '@tidecall/core/reports/report-fields';
 import type { ListedPhoto } from '@tidecall/core/reports/request-schemas';
 import { MINUTE_MS } from '@tidecall/core/time';
@@ -79,6 +80,16 @@ export function needsClockSample({ clockReadings }: StoredReport, sample: ClockS
 /** Whether `rebuilt`, the same request under a newer clock sample, has a different `observedAt`. */
 export function hasTimeChanged(sent: { observedAt: string }, rebuilt: typeof sent | null): boolean {
   return rebuilt !== null && !isNear(Date.parse(sent.observedAt), Date.parse(rebuilt.observedAt));
+}
+
+/**
+ * Whether `time` was valid when it was entered, and only a change of the device clock could have
+ * made it invalid by `current`.
+ */
+export function wasValidWhenEntered(report: StoredReport, time: string, current: ClockReading) {
+  const reading = report.clockReadings[time];
+  if (!reading || !checkObservedAt(time, new Date(reading.deviceTime)).ok) return false;
+  return reading.launchId === current.launchId || current.deviceTime < reading.deviceTime;
 }
 
 /** Converts the device times of `report`. A time with no clock reading is already true. */

@@ -4,7 +4,7 @@ import { expectAccessible, setTextSize } from './support/access';
 import { answer, openCapture, openDetails, submit } from './support/flow';
 import { expect, test as journey } from './support/journey';
 import { OFF_TAI_O } from './support/phone';
-import { makeLibraryPhoto, pickFromLibrary } from './support/photos';
+import { pickFromLibrary } from './support/photos';
 import { waitForSubmittedReport } from './support/submitted-report';
 
 const HOME = { lat: 22.3193, lng: 114.1694 };

@@ -6,6 +6,12 @@ import { renderApp } from '../support/render-app';
 
 const CAPTURE_PATH = '/report/capture?status=injured';
 const PICKED_PHOTO = { uri: 'file:///cache/ImagePicker/1.jpeg', exif: {} };
+const GPS_TAGS = {
+  GPSLatitude: 22.25,
+  GPSLatitudeRef: 'N',
+  GPSLongitude: 113.85,
+  GPSLongitudeRef: 'E',
+};
 
 const findEnabledButton = (name: string | RegExp) =>
   screen.findByRole('button', { name, disabled: false });
@@ -37,13 +43,7 @@ it('prompts for permissions only after "Next" is pressed', async () => {
 it('runs the camera and GPS only while they are in use', async () => {
   const { device } = await renderApp(CAPTURE_PATH);
   const { camera, locator } = device;
-  const exif = {
-    GPSLatitude: 22.25,
-    GPSLatitudeRef: 'N',
-    GPSLongitude: 113.85,
-    GPSLongitudeRef: 'E',
-  };
-  device.photoLibrary.phone.choice = [{ ...PICKED_PHOTO, exif }];
+  device.photoLibrary.phone.choice = [{ ...PICKED_PHOTO, exif: GPS_TAGS }];
   await pressButton('Pick from library');
   await findEnabledButton('Take photo');
   expect([camera.phone.isRunning, locator.isWatching()]).toEqual([true, true]);
@@ -98,6 +98,14 @@ it('keeps one copy of a photo that is picked twice', async () => {
   }
   await screen.findByText('You already added that photo');
   expect(screen.getByText('1 of 5')).toBeOnTheScreen();
+});
+
+it('warns on Details of a picked photo whose GPS error is 3.5 km', async () => {
+  const { device } = await renderApp(CAPTURE_PATH);
+  const exif = { ...GPS_TAGS, GPSHPositioningError: '3500/1' };
+  device.photoLibrary.phone.choice = [{ ...PICKED_PHOTO, exif }];
+  for (const label of ['Pick from library', 'Continue']) await pressButton(label);
+  expect(await screen.findByText('This position is only approximate')).toBeOnTheScreen();
 });
 
 it('refuses a sixth photo', async () => {

@@ -22,7 +22,7 @@ interface FieldProps {
   form: ReportForm;
   updateForm: UpdateForm;
   /** The form should then scroll to the top of the card, which gives the pin's accuracy. */
-  onPinPlaced?: () => void;
+  onPinPlaced: () => void;
 }
 
 interface QuestionProps {
@@ -77,7 +77,7 @@ export function PositionField({ form, updateForm, onPinPlaced }: FieldProps) {
     updateForm((current) => applyEvidenceEvent(current, { kind: 'pin_placed', pin: chosen }));
     closeDialog();
     // The card changes height, so its layout must come first.
-    requestAnimationFrame(() => onPinPlaced?.());
+    requestAnimationFrame(onPinPlaced);
   }
 
   function declinePlace(position: Pin) {
@@ -92,7 +92,7 @@ export function PositionField({ form, updateForm, onPinPlaced }: FieldProps) {
       className="max-w-full grow px-2"
       variant={shownPin ? 'secondary' : 'primary'}
       icon={shownPin ? undefined : 'search'}
-      label={t('typedPosition.title')}
+      label={t('position.type')}
       onPress={() => setOpenDialog('typing')}
     />
   );

@@ -1,8 +1,9 @@
 import regular from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular/AtkinsonHyperlegibleNext_400Regular.ttf';
 import bold from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold/AtkinsonHyperlegibleNext_700Bold.ttf';
 import extraBold from '@expo-google-fonts/atkinson-hyperlegible-next/800ExtraBold/AtkinsonHyperlegibleNext_800ExtraBold.ttf';
-import traditional from '@fontsource/noto-sans-hk/files/noto-sans-hk-chinese-hongkong-400-normal.woff2';
-import traditionalBold from '@fontsource/noto-sans-hk/files/noto-sans-hk-chinese-hongkong-700-normal.woff2';
+// The whole font: its web subset lacks Hong Kong characters such as 鈎.
+import traditional from '@expo-google-fonts/noto-sans-hk/400Regular/NotoSansHK_400Regular.ttf';
+import traditionalBold from '@expo-google-fonts/noto-sans-hk/700Bold/NotoSansHK_700Bold.ttf';
 import simplified from '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-400-normal.woff2';
 import simplifiedBold from '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-700-normal.woff2';
 import { FONT_FAMILY } from '@tidecall/app/src/config/theme';

@@ -53,12 +53,14 @@ export async function openPhone(browser: Browser, apiUrl: string, options: Phone
   page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
 
   // A phone holds the app's own files, so they load with no network too.
-  await context.route(new RegExp(`^${site.url}/(?!api/)`), (route) => {
-    const file = path.join(folder, decodeURIComponent(new URL(route.request().url()).pathname));
-    return route.fulfill({
-      path: path.extname(file) && existsSync(file) ? file : path.join(folder, 'index.html'),
+  const serveAppFilesLocally = () =>
+    context.route(new RegExp(`^${site.url}/(?!api/)`), (route) => {
+      const file = path.join(folder, decodeURIComponent(new URL(route.request().url()).pathname));
+      return route.fulfill({
+        path: path.extname(file) && existsSync(file) ? file : path.join(folder, 'index.html'),
+      });
     });
-  });
+  if (contextOptions.offline) await serveAppFilesLocally();
   await page.goto(firstPath ?? '/');
   if (signedInAs) await page.getByRole('heading').first().waitFor();
 
@@ -67,7 +69,7 @@ export async function openPhone(browser: Browser, apiUrl: string, options: Phone
     context,
     crashes,
     /** Airplane mode: the connectivity flag goes down too. */
-    goOffline: () => context.setOffline(true),
+    goOffline: () => serveAppFilesLocally().then(() => context.setOffline(true)),
     goOnline: () => context.setOffline(false),
     /** The phone says that it is connected while nothing passes. */
     cutLink: () => void (site.link.up = false),

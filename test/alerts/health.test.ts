@@ -1,4 +1,5 @@
 import { listAlertProblems } from '@tidecall/api/server/alerts/health';
+import { lockAlerts } from '@tidecall/api/server/alerts/outbox';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { incidentBody, sightingBody } from '../support/samples';
@@ -55,6 +56,17 @@ describe('GET /health/alerts', () => {
     expect(await getStatus()).toBe(200);
   });
 
+  test('is 503 while the check of an incident has waited for 60 s', async () => {
+    const trx = await server.context.db.startTransaction().execute();
+    await lockAlerts(trx);
+    await mei.post('/reports', incidentBody({ status: 'dead' }));
+    await query(`update graphile_worker._private_jobs set created_at = now() - interval '60 s'`);
+    const status = await getStatus();
+    await trx.rollback().execute();
+    await server.jobsSettled();
+    expect(status).toBe(503);
+  });
+
   test('finds no worker once every heartbeat is stale', async () => {
     const trx = await server.context.db.startTransaction().execute();
     await sql`lock table worker_heartbeats`.execute(trx);
@@ -68,6 +80,21 @@ describe('GET /health/alerts', () => {
 describe('an alert does not wait', () => {
   const waitForAlert = ({ refCode }: { refCode: string }) =>
     server.mail.waitFor(({ to, text }) => to === rosa.email && text.includes(refCode));
+
+  test('behind the checks of sightings and carcasses', async () => {
+    const trx = await server.context.db.startTransaction().execute();
+    await lockAlerts(trx);
+    const reports = [sightingBody(), incidentBody({ status: 'dead' }), incidentBody()];
+    for (const sent of reports) await mei.post('/reports', sent);
+    const jobs = await query(
+      `select payload from graphile_worker._private_jobs where key is null order by priority, id`,
+    );
+    await trx.rollback().execute();
+    await server.jobsSettled();
+    expect(jobs.map(({ payload }) => payload.reportId)).toEqual(
+      reports.map(({ id }) => id).reverse(),
+    );
+  });
 
   test('for a connection, when requests hold all of theirs', async () => {
     await server.mail.stop();

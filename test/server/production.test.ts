@@ -67,6 +67,12 @@ test('a command that fails says why in one line, and exits with 1', async () => 
   expect([await admin.exited, admin.output()]).toEqual([1, '"soon" is not a phone number.\n']);
 });
 
+test('before a build, the scripts say what to run, with no stack', async () => {
+  const unbuilt = spawnServer(env, ['--import', './api/require-build.mjs', 'api/dist/missing.js']);
+  expect(await unbuilt.exited).toBe(1);
+  expect(unbuilt.output()).toBe('The server has not been built. Run "npm run build" first.\n');
+});
+
 test.each([
   ['TOKEN_SECRET', 'short'],
   ['DATABASE_URL', `postgres://tidecall@127.0.0.1:${unusedPort}/tidecall`],

@@ -17,9 +17,10 @@ import { scheduleReminders } from './reminders';
 import { notifyReporter } from './reporter-push';
 import { readReportSnapshots } from './summary';
 
+/** Lower runs first. A `routine` check is of a report that needs no response, or of a bulk change. */
+export const CHECK_PRIORITIES = { live: 0, needsResponse: 1, routine: 2 };
 const RETRY_OPTIONS = { maxAttempts: ATTEMPTS_FOR_THREE_DAYS };
-/** The checks that a bulk change causes run after that of any new report. */
-const BULK_OPTIONS = { ...RETRY_OPTIONS, priority: 10 };
+const BULK_OPTIONS = { ...RETRY_OPTIONS, priority: CHECK_PRIORITIES.routine };
 
 /** Compares a report with its latest announcement, so a second run does nothing. */
 async function announceChanges(context: ServerContext, reportId: string): Promise<void> {
@@ -64,11 +65,23 @@ export const checkReportsJob = defineJob(
   ({ reportIds }, { db }) => withAlertLock(db, (trx) => splitBulkCheck(trx, reportIds)),
 );
 
+async function readCheckPriority(db: Database, reportId: string): Promise<number> {
+  const report = await db
+    .selectFrom('reports')
+    .select(['status', 'needsResponse'])
+    .where('id', '=', reportId)
+    .executeTakeFirst();
+  if (!report?.needsResponse) return CHECK_PRIORITIES.routine;
+  return isLiveIncident(report.status) ? CHECK_PRIORITIES.live : CHECK_PRIORITIES.needsResponse;
+}
+
 /** Call in every transaction that stores, changes or erases `reportIds`, or adds an entry to one. */
 export async function enqueueAlertCheck(trx: Database, reportIds: string[]): Promise<void> {
   const [reportId] = reportIds;
-  if (reportIds.length > 1) await enqueue(trx, checkReportsJob.with({ reportIds }, RETRY_OPTIONS));
-  else if (reportId) await enqueue(trx, checkReportJob.with({ reportId }, RETRY_OPTIONS));
+  if (!reportId) return;
+  if (reportIds.length > 1) return enqueue(trx, checkReportsJob.with({ reportIds }, BULK_OPTIONS));
+  const priority = await readCheckPriority(trx, reportId);
+  return enqueue(trx, checkReportJob.with({ reportId }, { ...RETRY_OPTIONS, priority }));
 }
 
 /**

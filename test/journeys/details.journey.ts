@@ -1,6 +1,9 @@
-import { answer, chooseStatus, expectScreen, openDetails, submit } from './support/flow';
+import { answer, expectScreen, openCapture, openDetails, submit } from './support/flow';
 import { expect, test } from './support/journey';
+import { makeLibraryPhoto, pickFromLibrary } from './support/photos';
 import { waitForSubmittedReport } from './support/submitted-report';
+
+const TAP_MUN = { lat: 22.477, lng: 114.361 };
 
 test('Check 3: an injured report with no photo is blocked', async ({ server, openPhone }) => {
   const phone = await openPhone({ signedInAs: await server.signUp('mei') });
@@ -42,21 +45,6 @@ test('Check 10: counts of 0 and 1000 are rejected, and 12 is accepted', async ({
   expect(await waitForSubmittedReport(mei)).toMatchObject({ count: 12, revision: 1 });
 });
 
-test('changing a sighting into an incident offers the call and keeps the form', async ({
-  openPhone,
-}) => {
-  const phone = await openPhone();
-  await openDetails(phone, 'sighting');
-  await phone.field('Notes (optional)').fill('Rope on its tail');
-  await phone.tap(/^Change status/);
-  await chooseStatus(phone, 'entangled');
-  await expect(phone.page.getByRole('button', { name: 'Call now' })).toBeInViewport();
-
-  await phone.tap('Continue to report');
-  await expectScreen(phone, 'Details');
-  await expect(phone.field('Notes (optional)')).toHaveValue('Rope on its tail');
-});
-
 test('a draft survives a restart', async ({ openPhone }) => {
   const phone = await openPhone();
   await openDetails(phone, 'dead');
@@ -74,4 +62,28 @@ test('a draft survives a restart', async ({ openPhone }) => {
   await expect(phone.field('Notes (optional)')).toHaveValue('在礁石旁 🐢');
   await expect(phone.page.getByRole('radio', { name: 'Sea turtle' })).toBeChecked();
   await expect(phone.page.getByRole('button', { name: 'View photo 1' })).toBeVisible();
+});
+
+test('Submit scrolls to an unanswered position question', async ({ server, openPhone }) => {
+  const phone = await openPhone({ signedInAs: await server.signUp('mei') });
+  await openCapture(phone, 'injured');
+  await phone.tap('Take photo');
+  await pickFromLibrary(phone, [await makeLibraryPhoto({ gps: TAP_MUN })]);
+  await phone.tap('Continue');
+  await answer(phone);
+  await phone.tap('Submit');
+  await expect(phone.text('Answer the question about the position first')).toBeInViewport();
+  expect(await server.database.query('select from reports')).toEqual([]);
+});
+
+test('Continue returns to Details after a restart on the emergency panel', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await openDetails(phone, 'injured');
+  await phone.tap('Hotline');
+  await expectScreen(phone, 'Injured');
+  await phone.page.reload();
+  await phone.tap('Continue to report');
+  await expectScreen(phone, 'Details');
 });

@@ -1,8 +1,8 @@
-import { expectTopTips } from './support/tips';
-import { chooseStatus, expectScreen, shownRefCode } from './support/flow';
+import { expectAccessible } from './support/access';
+import { answer, chooseStatus, expectScreen, shownRefCode, submit } from './support/flow';
 import { expect, test } from './support/journey';
-
-const MACAU_WATERS = { lat: 22.13, lng: 113.6 };
+import { waitForSubmittedReport } from './support/submitted-report';
+import { expectTopTips } from './support/tips';
 
 test('Check 2: "Injured" shows the hotline and its tips, and "Call now" dials it', async ({
   server,
@@ -16,32 +16,26 @@ test('Check 2: "Injured" shows the hotline and its tips, and "Call now" dials it
   await expect(phone.text('tel:1823')).toBeVisible();
 });
 
-test('dialling takes two taps with no account, permission or network', async ({ openPhone }) => {
-  const phone = await openPhone({ permissions: [], offline: true });
-  await chooseStatus(phone, 'live_stranded');
-  await expect(phone.page.getByRole('button', { name: 'Call now' })).toBeInViewport({ ratio: 1 });
-  await phone.tap('Call now');
-  await expect(phone.text('tel:1823')).toBeVisible();
-});
-
-test('the call script gives the position in words and in degrees and minutes', async ({
+test('with no account, permission or network, advice is in view and dialling takes two taps', async ({
   openPhone,
 }) => {
-  const phone = await openPhone({ offline: true });
-  await chooseStatus(phone, 'dead');
-  await expect(phone.text('2.5 km west of Tai O')).toBeVisible();
-  await expect(phone.text("22°14.826'N 113°50.412'E")).toBeVisible();
-});
-
-test('a pin in Macau waters gets the default hotline and a note', async ({ openPhone }) => {
-  const phone = await openPhone({ position: MACAU_WATERS, offline: true });
+  const phone = await openPhone({ permissions: [], offline: true });
   await chooseStatus(phone, 'injured');
-  await expect(phone.text('No responder is listed for this area')).toBeVisible();
-  await expect(phone.text('1823')).toBeVisible();
+  for (const text of ['1823', 'Call now', 'Don’t push it back', 'More advice']) {
+    await expect(phone.text(text)).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(phone.page);
+  await phone.tap('Call now');
+  await expect(phone.text('tel:1823')).toBeVisible();
+  await expect(phone.text('What to tell them')).toBeInViewport();
 });
 
-test('"Call now" saves a draft whose reference code survives a restart', async ({ openPhone }) => {
-  const phone = await openPhone();
+test('the code that was read to the hotline arrives, after a restart and another status', async ({
+  server,
+  openPhone,
+}) => {
+  const mei = await server.signUp('mei');
+  const phone = await openPhone({ signedInAs: mei });
   await chooseStatus(phone, 'injured');
   const refCode = await shownRefCode(phone);
   await phone.tap('Call now');
@@ -49,16 +43,18 @@ test('"Call now" saves a draft whose reference code survives a restart', async (
   await expect(phone.text('Finish your report')).toBeVisible();
 
   await phone.page.reload();
-  await phone.tap(/^Finish your report/);
+  for (const label of [/^Finish your report/, 'Continue to report', 'Take photo', 'Back'])
+    await phone.tap(label);
   await expectScreen(phone, 'Injured');
-  expect(await shownRefCode(phone)).toBe(refCode);
-});
-
-test('opening the panel and leaving creates no draft', async ({ openPhone }) => {
-  const phone = await openPhone();
-  await chooseStatus(phone, 'injured');
-  await expect(phone.text('west of Tai O')).toBeVisible();
   await phone.tap('Back');
-  await phone.openTab('My Reports');
-  await expect(phone.text('No reports yet')).toBeVisible();
+  await chooseStatus(phone, 'dead');
+  await expect(phone.text('Carry on with that report')).toBeInViewport();
+  for (const label of [/Carry on/, 'Continue to report', 'Continue']) await phone.tap(label);
+  await answer(phone);
+  await submit(phone);
+  expect(await waitForSubmittedReport(mei)).toMatchObject({
+    refCode,
+    status: 'dead',
+    photos: [{}],
+  });
 });

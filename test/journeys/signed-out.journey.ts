@@ -12,7 +12,7 @@ async function submitSignedOut(phone: Phone) {
   await expect(phone.text('Sign in to send your report')).toBeVisible();
 }
 
-test('registering after Submit is prefilled, and sends that same report', async ({
+test('registering after Submit sends that report, with a number corrected on the way', async ({
   server,
   openPhone,
 }) => {
@@ -20,14 +20,18 @@ test('registering after Submit is prefilled, and sends that same report', async 
   await submitSignedOut(phone);
   await phone.tap('Create an account');
   await expect(phone.field('Name')).toHaveValue('Ah Keung');
+  await phone.field('Phone').fill('9123 4576');
   await phone.field('Password').fill('spring tide');
   await phone.tap('Create account');
 
   await expect(phone.text('Submitted. No responder has confirmed yet')).toBeVisible();
+  await expect(phone.text('+852 9123 4576')).toBeVisible();
   const rows = await server.database.query(
-    'select login, status from reports join users on users.id = user_id',
+    'select login, contact_phone, revision from reports join users on users.id = user_id',
   );
-  expect(rows).toEqual([{ login: '+85291234567', status: 'injured' }]);
+  expect(rows).toEqual([{ login: '+85291234576', contact_phone: '+85291234576', revision: 1 }]);
+  await phone.tap('Edit report');
+  await expect(phone.field('Contact phone')).toHaveValue('+85291234576');
 });
 
 test('a report submitted offline is kept, and offered to the next user to sign in', async ({

@@ -1,6 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
+import { useContent } from '@tidecall/app/src/queries/content';
+import { describePosition } from '@tidecall/core/position/describe';
+import { DAY_MS } from '@tidecall/core/time';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
+import { pressControls } from '../support/press';
+import { sampleForm } from '../support/sample-forms';
 import { createSignedInApp } from '../support/signed-in-app';
 
 jest.mock('expo-haptics', () => ({
@@ -12,44 +19,149 @@ beforeEach(() => jest.clearAllMocks());
 
 const FIX = { lat: 22.2471, lng: 113.8402, accuracyM: 8 };
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+/** Opens `step` of a saved draft, which is a complete sighting unless `changes` says otherwise. */
+async function openDraft(step: string, changes = {}) {
+  const app = await createSignedInApp('mei');
+  const identity = app.engine.reports.newIdentity();
+  await app.engine.reports.saveDraft(identity, sampleForm(changes));
+  const { engine } = await app.renderPath(`/report/${step}?report=${identity.id}`);
+  return { ...app, engine };
 }
 
-async function submitIncident() {
+async function submitHookedTurtle() {
   const app = await createSignedInApp('mei');
   await app.renderPath('/');
-  await pressControl('button', /^Live stranded/);
+  await pressControls(/^Entangled/);
   await screen.findByText('Finding your position…');
   await act(async () => app.device.locator.send(FIX));
-  for (const label of ['Continue to report', 'Take photo', 'Continue']) {
-    await pressControl('button', label);
-  }
-  await pressControl('radio', 'Sea turtle');
-  await pressControl('radio', 'Beach');
-  await pressControl('button', 'Submit');
+  await pressControls('Continue to report', 'Take photo', 'Continue');
+  for (const name of ['Fishing', 'Sea turtle', 'On my hook', 'At sea']) await pressControls(name);
+  await pressControls('Submit');
   await screen.findByText('Submitted. No responder has confirmed yet');
   return app;
 }
 
-test('an incident travels from Start to the server', async () => {
-  const { model } = await submitIncident();
+test('an incident reaches the server with the gear chosen on Details, and with haptics', async () => {
+  const { model } = await submitHookedTurtle();
   expect(model.inspect.reports()).toMatchObject([
-    { ...FIX, status: 'live_stranded', setting: 'shore', photos: [{ stored: 'full' }] },
+    { ...FIX, status: 'entangled', gear: 'hook', photos: [{ stored: 'full' }] },
   ]);
-});
-
-test('the status choice and Submit give haptic feedback', async () => {
-  await submitIncident();
   expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
   expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Success);
+});
+
+test('the call script gives the gear, the time and the position', async () => {
+  const { observedAt, pinEvidence } = sampleForm({}, Date.now() - DAY_MS);
+  const pin = { ...FIX, source: 'typed', estimated: false, confirmed: true };
+  const turtle = { status: 'entangled', group: 'turtle', gear: 'net' };
+  await openDraft('emergency', { ...turtle, observedAt, pin, pinEvidence });
+  for (const text of [
+    /Sea turtle · In net or rope/,
+    /^Seen: Yesterday/,
+    describePosition(FIX, 'en'),
+    /22°14.826'N/,
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('a pin in Macau waters gets the default hotline and a note', async () => {
+  await openDraft('emergency', {
+    status: 'injured',
+    pin: { ...sampleForm().pin, lng: 113.6, confirmed: true },
+  });
+  expect(screen.getByText(/No responder is listed for this area/)).toBeOnTheScreen();
+});
+
+test('the 24-hour hotline can be dialled beside a direct line with office hours', async () => {
+  const { device } = await openDraft('emergency', { status: 'injured' });
+  const [hotline] = BUNDLED_CONTENT.contacts;
+  const directLine = { ...hotline, phone: '555', appliesTo: ['injured'], hours: '09:00-18:00' };
+  act(() => useContent.setState({ contacts: [hotline, directLine] }));
+  fireEvent.press(screen.getByText('Call 1823 (24 hours)'));
+  act(() => useContent.setState({ contacts: [hotline] }));
+  await waitFor(() => expect(device.dialer.phone.dialled).toEqual(['1823']));
+});
+
+test('opening the panel creates no draft', async () => {
+  const { renderPath, device, engine } = await createSignedInApp('mei');
+  await renderPath('/report/emergency?status=injured');
+  await screen.findByText('Finding your position…');
+  await act(async () => device.locator.send(FIX));
+  await screen.findByText(describePosition(FIX, 'en'));
+  expect(await engine.reports.list({ limit: 1 })).toEqual([]);
+});
+
+test('a change into an incident offers the call, and Confirmation flags it until submitted', async () => {
+  await openDraft('details');
+  await pressControls('Submit', 'Edit report', /^Change status/, /^Entangled/);
+  await pressControls('Continue to report', 'Back');
+  await screen.findByText('You didn’t submit your changes');
+  expect(screen.getByText('Call now')).toBeOnTheScreen();
+});
+
+test('an unknown whale suggests the call, with advice', async () => {
+  await openDraft('details');
+  await pressControls(/^Species/);
+  await pressControls('A whale, species unknown');
+  await pressControls('Submit');
+  await screen.findByText('Please call the hotline too');
+  expect(screen.getByText('Call now')).toBeOnTheScreen();
+  expect(screen.getByText(/^Don’t follow it/)).toBeOnTheScreen();
+  expect(screen.queryByText(/no need to call/)).toBeNull();
+});
+
+test('"Log another" begins a new sighting with the same species and activity', async () => {
+  const { model, device } = await openDraft('details', {
+    speciesId: 'sousa-chinensis',
+    count: '4',
+  });
+  await pressControls('Submit', 'Log another', 'Skip');
+  await act(async () => device.locator.send(FIX));
+  await pressControls('Submit');
+  await waitFor(() => expect(model.inspect.reports()).toHaveLength(2));
+  expect(model.inspect.reports()).toContainEqual(
+    expect.objectContaining({
+      lat: FIX.lat,
+      speciesId: 'sousa-chinensis',
+      activity: 'sailing',
+      count: 1,
+    }),
+  );
+});
+
+test('the keyboard scrolls the focused input into view', async () => {
+  await openDraft('details');
+  const focusedInput = { measureLayout: (_ancestor, onMeasured) => onMeasured(0, 900) };
+  const spy = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(focusedInput);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  spy.mockRestore();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 856, animated: true });
+});
+
+test('a sheet focuses its input only once its window is shown', async () => {
+  await openDraft('details');
+  await pressControls(/^Type a place/);
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet hides while another screen is open, and then returns', async () => {
+  await openDraft('details');
+  await pressControls(/^Change status/);
+  act(() => router.push('/privacy'));
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  act(() => router.back());
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(true);
 });
 
 test('the emergency panel opens no permission prompt by itself', async () => {
   const { renderPath, device } = await createSignedInApp('mei');
   device.locator.phone.permission = 'unasked';
   await renderPath('/report/emergency?status=injured');
-  await screen.findByRole('button', { name: 'Allow location' });
+  await screen.findByRole('button', { name: 'Next' });
   expect(device.locator.phone.prompts).toBe(0);
 });
 
@@ -57,7 +169,7 @@ test('a dialer that fails to open shows the number to copy', async () => {
   const { renderPath, device } = await createSignedInApp('mei');
   device.dialer.phone.canDial = false;
   await renderPath('/report/emergency?status=injured');
-  await pressControl('button', 'Call now');
+  await pressControls('Call now');
   expect(await screen.findByRole('button', { name: 'Copy number' })).toBeOnTheScreen();
 });
 
@@ -75,7 +187,7 @@ test('with approximate location, Details offers precise location', async () => {
   await renderPath('/report/details?status=sighting');
   await screen.findByText('Finding your position…');
   await act(async () => device.locator.send({ ...FIX, accuracyM: 2000 }));
-  expect(await screen.findByRole('button', { name: 'Allow precise location' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Use precise location' })).toBeOnTheScreen();
 });
 
 test('a field error is announced to screen readers', async () => {

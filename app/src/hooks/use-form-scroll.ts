@@ -39,6 +39,7 @@ export function useFormScroll() {
       collapsable: false,
       ref: (view: View | null) => void fields.set(name, view),
     }),
+    scrollToOffset,
     showTop: () => scrollToOffset(0),
     showFirstOf(names: string[]) {
       const content = contentRef.current;

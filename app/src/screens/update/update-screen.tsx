@@ -39,8 +39,9 @@ function UpdateEditor({ report }: { report: LocalReport }) {
   const [isDiscarding, setDiscarding] = useState(false);
   const hasLeft = useRef(false);
 
-  const storeDraft = useEffectEvent(() => saveDraft.mutate(hasUpdateContent(draft) ? draft : null));
-  useEffect(() => storeDraft(), [draft]);
+  const storeDraft = () => saveDraft.mutate(hasUpdateContent(draft) ? draft : null);
+  const onDraftChange = useEffectEvent(storeDraft);
+  useEffect(() => onDraftChange(), [draft]);
 
   function setFields(fields: Partial<UpdateDraft>) {
     setDraft((current) => ({ ...current, ...fields }));
@@ -60,6 +61,8 @@ function UpdateEditor({ report }: { report: LocalReport }) {
       onSuccess(result) {
         void notificationAsync(NotificationFeedbackType[result.ok ? 'Success' : 'Error']);
         if (result.ok) return leave();
+        // A failed send stores the draft even if it is empty.
+        storeDraft();
         setProblems(result.problems);
         if (result.problems.text) showFirstOf(['text']);
         else showTop();

@@ -1,7 +1,7 @@
 import { inLanguage } from '@tidecall/core/language';
 import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusDrawing } from '../../../art/status-drawing';
@@ -24,13 +24,16 @@ import { QuietLines } from './quiet-lines';
 import { ResumeOffer } from './resume-offer';
 
 const SCROLL_THRESHOLD = 24;
+// "More advice" scrolls by a page, less the part that it covers and a line.
+const PAGE_OVERLAP = 104;
 
 export function EmergencyScreen() {
   const { t } = useTranslation();
   const { from } = useLocalSearchParams();
   const { form, save } = useDraft();
-  const { scrollRef, contentRef, anchor, showFirstOf } = useFormScroll();
+  const { scrollRef, contentRef, anchor, showFirstOf, scrollToOffset } = useFormScroll();
   const [isAtTop, setAtTop] = useState(true);
+  const pageHeight = useRef(0);
   const { status, pin } = form;
   const call = {
     status,
@@ -60,6 +63,7 @@ export function EmergencyScreen() {
     >
       <ScreenScroll
         ref={scrollRef}
+        onLayout={({ nativeEvent }) => (pageHeight.current = nativeEvent.layout.height)}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < SCROLL_THRESHOLD)}
       >
@@ -70,11 +74,10 @@ export function EmergencyScreen() {
           <ResumeOffer />
           <TopTips situation={form} kinds={['dont']} />
           <SaveFailure />
-          <View className="gap-3" {...anchor('choices')}>
-            <SettingChoice />
-            <GroupChoice />
-            <GearChoice />
-          </View>
+
+          <SettingChoice />
+          <GroupChoice />
+          <GearChoice />
           <TopTips situation={form} kinds={['do']} />
           <View {...anchor('script')}>
             <CallScript />
@@ -82,7 +85,7 @@ export function EmergencyScreen() {
           <QuietLines />
         </View>
       </ScreenScroll>
-      {isAtTop && <MoreBelow onPress={() => showFirstOf(['choices'])} />}
+      {isAtTop && <MoreBelow onPress={() => scrollToOffset(pageHeight.current - PAGE_OVERLAP)} />}
     </Screen>
   );
 }

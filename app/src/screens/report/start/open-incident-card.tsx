@@ -12,12 +12,10 @@ import { useReportWords } from '../../../features/report-view/use-report-words';
 import { findLatestMessage } from '../../../features/updates/latest-message';
 import type { LocalReport } from '../../../models/report/stored-report';
 import { getSyncStatus } from '../../../models/report/sync-status';
-import { useLiveReport } from '../../../queries/own-reports';
 import { useSession } from '../../../queries/session';
 
 export function OpenIncidentCard({ report }: { report: LocalReport }) {
   const { t } = useTranslation();
-  useLiveReport(report.id);
   const { status } = useReportWords()(factsOfLocal(report));
   const message = findLatestMessage(report.server);
   // The card has no room for "last checked", so it takes the wording that is true without it.

@@ -1,0 +1,15 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/**
+ * Waits for each control in turn, by its label or its text, and presses it. A query by role
+ * computes the name of every element, which is many times slower on a whole app.
+ */
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    fireEvent.press(
+      await waitFor(
+        () => screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1),
+      ),
+    );
+  }
+}

@@ -79,7 +79,7 @@ textarea {
   field-sizing: content;
 }
 
-/* The chart's names. A phone falls back to its own Chinese font. */
+/* The chart's names, which have an inline font. A phone falls back to its own Chinese font. */
 svg text {
-  font-family: 'Atkinson Hyperlegible Next', var(--chinese-fonts);
+  font-family: 'Atkinson Hyperlegible Next', var(--chinese-fonts) !important;
 }

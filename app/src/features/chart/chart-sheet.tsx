@@ -142,9 +142,13 @@ export const ChartSheet = memo(function ChartSheet({
   textScale,
   tracks,
   isStill,
-  ...viewport
+  x,
+  y,
+  scale,
+  width,
+  height,
 }: Viewport & SheetContent & { isStill?: boolean }) {
-  const { scale } = viewport;
+  const viewport = { x, y, scale, width, height };
   const colours = useChartColours();
   const language = useLanguage();
   const labels = useMemo(

@@ -71,6 +71,7 @@ test('a coordinator works through the bad day to a true export', async ({ server
     await expect(getCards(phone)).toHaveText([/^Injured/, /^Dead.*Rosa Lam.*10 reports/]);
 
     await phone.tap('Show the map');
+    await phone.tap(/^2 reports here.*Most urgent: Injured/);
     await phone.tap(/^Dead, A whale/);
     await phone.tap('Add findings');
     await phone.tap('Confirmed species: Not confirmed');

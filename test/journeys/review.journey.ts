@@ -48,7 +48,7 @@ test('Check 7 and Check 8: an entangled report alerts a reviewer, whose answer r
   await expect(getReportCard(reporter, { refCode })).toContainText(/Acknowledged.*New update/);
   await getReportCard(reporter, { refCode }).click();
   await expect(getHistoryList(reporter).getByRole('listitem').last()).toHaveText(
-    /^Acknowledged.*A boat is leaving Tai O now$/,
+    /Acknowledged.*A boat is leaving Tai O now$/,
   );
 });
 
@@ -74,9 +74,9 @@ test('a mail link opens after signing in, and the report is acknowledged before 
   await phone.tap('Acknowledge without waiting for photos');
   await phone.tap('Confirm');
   await expect(getHistoryList(phone).getByRole('listitem')).toHaveText([
-    /^Received/,
-    /^Submitted/,
-    /^Acknowledged.*Rosa Lam/,
+    /Received/,
+    /Submitted.*Mei Chan/,
+    /Acknowledged.*Rosa Lam/,
   ]);
   await expect(getFirstPhoto(phone)).toHaveJSProperty('naturalWidth', 600);
   await upload(1600, 'full');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { describePosition } from '@tidecall/core/position/describe';
 import { formatMapLink } from '@tidecall/core/position/format';
+import { DAY_MS } from '@tidecall/core/time';
 import { randomUUID } from 'node:crypto';
 import { buildUpdateBody, incidentBody, sightingBody } from '../support/samples';
 import { createSignedInApp } from '../support/signed-in-app';
@@ -42,6 +43,17 @@ describe('a report’s page', () => {
     await pressText('Call reporter');
     expect(screen.getByRole('heading', { name: 'Dead' })).toBeOnTheScreen();
     await waitFor(() => expect(device.dialer.phone.dialled).toEqual(['+85298765432']));
+  });
+
+  test('dates the state by when it was reached, and marks an estimated time seen', async () => {
+    const { renderPath, submitReport } = await createReviewerApp();
+    const observedAt = new Date(Date.now() - DAY_MS).toISOString();
+    await renderPath(
+      `/review/${submitReport(sightingBody({ observedAt, timeEstimated: true })).id}`,
+    );
+    const [stateTime, seenTime] = await screen.findAllByText(/(Today|Yesterday) \d\d:\d\d/);
+    expect(stateTime).toHaveTextContent(/^Today/);
+    expect(seenTime).toHaveTextContent(/^Seen there: Yesterday .* \(estimated\)$/);
   });
 
   test('keeps a note that is too long or whose response is lost, and records it once', async () => {
@@ -248,4 +260,18 @@ describe('the list', () => {
     await screen.findByText(/^Not allowed/);
     expect(screen.queryByText('Review')).toBeNull();
   });
+});
+
+test('the reporter reads the outcome as a sentence, with the confirmed species', async () => {
+  const { renderPath, submitReport, model, colleagueToken, engine, signIn } =
+    await createReviewerApp();
+  const { id, refCode } = submitReport();
+  model.updateFindings(colleagueToken, id, { outcome: 'released', speciesId: 'chelonia-mydas' });
+  model.moveState(colleagueToken, id, { id: randomUUID(), from: 'queued', to: 'closed' });
+  await engine.session.signOut();
+  await signIn('mei');
+  await renderPath('/my-reports');
+  fireEvent.press(await screen.findByText(new RegExp(refCode)));
+  await screen.findByText('Thanks to your report, the animal is free and back at sea.');
+  expect(screen.getByText('Confirmed species: Green turtle')).toBeOnTheScreen();
 });

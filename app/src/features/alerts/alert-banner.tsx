@@ -7,7 +7,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { STATUS_COLOURS } from '../../config/theme';
-import { factsOfRecord } from '../report-view/report-facts';
+import { getRecordFacts } from '../report-view/report-facts';
 import { StatusTile } from '../report-view/status-tile';
 import { useReportWords } from '../report-view/use-report-words';
 import { useTimeWords } from '../report-view/use-time-words';
@@ -22,7 +22,7 @@ interface Props {
 /** Sits above the screen rather than over it, so it hides no button while it waits for a tap. */
 export function AlertBanner({ report, others, onDismiss }: Props) {
   const { t } = useTranslation();
-  const { status, animal, place } = useReportWords()(factsOfRecord(report));
+  const { status, animal, place } = useReportWords()(getRecordFacts(report));
   const title = t('alerts.banner.title', { status, animal });
   const lead = [t('alerts.banner.label'), useTimeWords()(report.observedAt)];
   if (others > 0) lead.push(t('alerts.banner.others', { number: others }));

@@ -1,7 +1,6 @@
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { applyCorrections } from '@tidecall/core/reports/current-report';
 import { pickReportFields, type ReportFields } from '@tidecall/core/reports/report-fields';
-import type { Submission } from '@tidecall/core/reports/request-schemas';
 import type { ReportForm } from '../../models/form/report-form';
 import type { Spot } from '../../models/position/pin';
 import { getCurrentRecord } from '../../models/report/current-record';
@@ -25,8 +24,8 @@ export function getFieldFacts(fields: ReportFields, refCode: string): ReportFact
 }
 
 /** What the reporter sent, with their corrections applied. */
-export function factsOfRecord(record: Report | Submission): ReportFacts {
-  return getFieldFacts('entries' in record ? applyCorrections(record) : record, record.refCode);
+export function getRecordFacts(record: Report): ReportFacts {
+  return getFieldFacts(applyCorrections(record), record.refCode);
 }
 
 /** Applies corrections, then findings, and gives the case's latest position with its time. */
@@ -43,14 +42,16 @@ export function getCaseFacts(animalCase: AnimalCase): ReportFacts {
   return getFieldFacts(fields, report.refCode);
 }
 
-export function factsOfForm({ pin, ...form }: ReportForm, refCode: string): ReportFacts {
+function getFormFacts({ pin, ...form }: ReportForm, refCode: string): ReportFacts {
   const locationEstimated = pin?.estimated ?? false;
   return { ...form, refCode, spot: pin && pickSpot(pin), locationEstimated };
 }
 
 /** What was submitted, whatever an edit in progress says. */
-export function factsOfLocal(report: StoredReport): ReportFacts {
+export function getLocalFacts(report: StoredReport): ReportFacts {
   const { form, refCode } = report;
   const record = getCurrentRecord(report);
-  return record ? getFieldFacts(record, refCode) : factsOfForm(form, refCode);
+  return record ? getFieldFacts(record, refCode) : getFormFacts(form, refCode);
 }
+
+export { getLocalFacts as factsOfLocal };

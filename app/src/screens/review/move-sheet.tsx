@@ -60,7 +60,7 @@ export function MoveSheet({ report, step, onClose }: Props) {
   const getFieldError = useFieldErrors(mutation.error);
 
   const sheet = { subject: getRequestSubject(report), mutation, onClose };
-  const noteField = (
+  const noteField = report.userId !== null && (
     <TextField
       multiline
       label={t('review.note')}

@@ -13,7 +13,7 @@ import { Notice } from '../../components/notice';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { Heading } from '../../components/text';
 import { Detail, ReportDetails } from '../../features/report-view/report-details';
-import { factsOfRecord, getCaseFacts } from '../../features/report-view/report-facts';
+import { getRecordFacts, getCaseFacts } from '../../features/report-view/report-facts';
 import { ReportPhotos } from '../../features/report-view/report-photos';
 import { ReportPlace } from '../../features/report-view/report-place';
 import { ReportTimeline } from '../../features/report-view/report-timeline';
@@ -145,7 +145,7 @@ export function ReviewedReport({ report, refreshError }: Props) {
           />
         </ReportTimeline>
         <FindingsCard findings={report.findings} onEdit={() => setSheet('findings')} />
-        <ReportDetails facts={factsOfRecord(report)} title={t('review.asReported')} />
+        <ReportDetails facts={getRecordFacts(report)} title={t('review.asReported')} />
       </ScreenScroll>
       {typeof sheet === 'object' && <MoveSheet report={report} step={sheet} onClose={closeSheet} />}
       {(sheet === 'message' || sheet === 'note') && (

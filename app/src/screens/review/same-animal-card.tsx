@@ -9,7 +9,7 @@ import { IconButton } from '../../components/icon-button';
 import { Notice } from '../../components/notice';
 import { Heading, Text } from '../../components/text';
 import { useRequestObserver } from '../../features/alerts/failure-banner';
-import { factsOfRecord } from '../../features/report-view/report-facts';
+import { getRecordFacts } from '../../features/report-view/report-facts';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { useLanguage } from '../../hooks/use-language';
 import { lengthWords } from '../../locales/length-words';
@@ -64,7 +64,7 @@ export function SameAnimalCard({ animalCase, nearby }: Props) {
   function formatCaption(other: AnimalCase) {
     const distanceM = metresBetween(getCasePosition(createCase(report)), getCasePosition(other));
     return [
-      inLanguage(STATUS_NAMES[factsOfRecord(other.report).status], language),
+      inLanguage(STATUS_NAMES[getRecordFacts(other.report).status], language),
       t('review.same.distance', { length: lengthWords(t, distanceM) }),
       other.reports.length > 1 && t('review.linkedCount', { number: other.reports.length }),
       other.report.state === 'closed' && t('reportView.state.closed'),

@@ -109,9 +109,9 @@ function checkPhotos(run: SimulationRun, expected: ExpectedReport, report: Repor
     ({ notes }) => notes === applyCorrections(report).notes,
   );
   const [appliedForm, ...refusedForms] = submittedForms.slice(appliedIndex);
-  // A photo that a refused edit removed may have been withheld.
-  const keptPhotos = appliedForm.photos.filter(({ lng }) =>
-    refusedForms.every(({ photos }) => photos.some((photo) => photo.lng === lng)),
+  // A photo that a refused edit removed or re-stamped may be withheld until that edit is fixed.
+  const keptPhotos = appliedForm.photos.filter((photo) =>
+    refusedForms.every(({ photos }) => photos.includes(photo)),
   );
   for (const { lng } of [...keptPhotos, ...updates.flatMap(({ photos }) => photos)]) {
     const photo = listAllPhotos(report).find((each) => each.lng === lng && each.stored === 'full');
@@ -124,7 +124,9 @@ function checkPhotos(run: SimulationRun, expected: ExpectedReport, report: Repor
   }
   if (isRefused) return;
 
-  assert.notEqual(report.state, 'queued', `stuck: ${refCode} is still queued`);
+  // A restore can undo an acknowledgement. A photo that a correction withdrew then stays listed.
+  const hasCorrection = listUpdates(report).some(({ change }) => change === 'correction');
+  assert.ok(report.state !== 'queued' || hasCorrection, `stuck: ${refCode} is still queued`);
   // A correction neither removes nor re-stamps a photo that the team has.
   if (isAcknowledged(report.state) || run.counts.restores > 0) return;
   const listStamps = (photos) => photos.map(({ lng, lat }) => `${lng} ${lat}`).sort();

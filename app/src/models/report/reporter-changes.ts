@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import { pickReportFields } from '@tidecall/core/reports/report-fields';
-import type { ReportForm } from '../form/report-form';
 import { toSubmission, type FormProblems } from '../form/to-submission';
 import { newPinEvidence } from '../position/pin-evidence';
 import { getSubmittedRecord, rebaseForms } from './current-record';

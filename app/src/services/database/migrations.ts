@@ -50,6 +50,7 @@ const ADD_UPDATES_AND_PATCHES = `
   ALTER TABLE reports ADD COLUMN unfinished INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD COLUMN updates_left INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD COLUMN photos_stored_at INTEGER;
+  CREATE INDEX reports_open ON reports (created_at, id) WHERE is_open;
   CREATE INDEX reports_unfinished ON reports (created_at, id) WHERE unfinished;
   CREATE INDEX reports_by_photo_age ON reports (owner_id, photos_stored_at)
     WHERE photos_stored_at IS NOT NULL;
@@ -58,6 +59,11 @@ const ADD_UPDATES_AND_PATCHES = `
   ALTER TABLE reports ADD COLUMN may_have_arrived INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD COLUMN checked_at INTEGER;
   UPDATE reports SET may_have_arrived = 1 WHERE backlog = 'record' AND owner_id IS NOT NULL;
+
+  DROP INDEX reports_in_backlog;
+  CREATE INDEX reports_in_backlog
+    ON reports (backlog, owner_id, incident, photos_left, updates_left, may_have_arrived)
+    WHERE backlog IS NOT NULL;
 
   ALTER TABLE jobs RENAME COLUMN rank TO priority;
   ALTER TABLE jobs RENAME COLUMN trouble TO retry_reason;

@@ -72,7 +72,7 @@ const FAULTS: { name: string; seed: number; error: RegExp; fault: PlantedFault }
   },
   {
     name: 'an edit overwrites any revision',
-    seed: 1,
+    seed: 41,
     error: /edit undone|edit dropped|what was typed/,
     fault: interceptRoute('post /reports', async (request, send) => {
       const response = await send(request);

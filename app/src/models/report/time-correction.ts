@@ -12,6 +12,9 @@ import type { ClockReading, ReportRecord, StoredReport } from './stored-report';
 /** A smaller difference is latency or the `Date` header's resolution, not a wrong clock. */
 export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
+/** How far the device clock and the uptime drift apart with no sleep and no clock change. */
+const MAX_DRIFT_MS = 200;
+
 /** The phone's clocks and the server's at a response in this launch, in milliseconds. */
 export interface ClockSample extends Pick<ClockReading, 'deviceTime' | 'launchId' | 'uptime'> {
   serverTime: number;
@@ -50,17 +53,20 @@ export function estimateTrueTime(reading: ClockReading, sample: ClockSample | nu
   }
 
   const isSameLaunch = sample.launchId === reading.launchId;
-  const latest =
-    sample.serverTime - (isSameLaunch ? sample.uptime - reading.uptime : sample.uptime);
+  const awakeMs = isSameLaunch ? sample.uptime - reading.uptime : sample.uptime;
+  const latest = sample.serverTime - awakeMs;
   const byLaterOffset = reading.deviceTime + sample.serverTime - sample.deviceTime;
-  if (isNear(byLaterOffset, latest) || isNear(byLaterOffset, earliest)) {
+  const hasRunSteadily = Math.abs(byLaterOffset - latest) <= MAX_DRIFT_MS;
+  if (hasRunSteadily || isNear(byLaterOffset, earliest)) {
     return { time: byLaterOffset, isUncertain: false };
   }
 
   // No launch lasts MAX_REPORT_AGE_MS, so such a gap within one is a clock change.
   const lowerBound = isSameLaunch ? Math.max(earliest, latest - MAX_REPORT_AGE_MS) : earliest;
   // A clock that is now right was probably set by the network, when the signal returned.
-  const candidates = isNear(sample.deviceTime, sample.serverTime)
+  const wasSetMeanwhile =
+    isNear(sample.deviceTime, sample.serverTime) && !isNear(byLaterOffset, latest);
+  const candidates = wasSetMeanwhile
     ? [byEarlierOffset, byLaterOffset]
     : [byLaterOffset, byEarlierOffset];
   const [best, alternative] = candidates.filter(

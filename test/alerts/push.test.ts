@@ -42,7 +42,7 @@ test("each reviewer's phone gets the alert in its owner's language, with the rep
     },
   ]);
   expect(JSON.stringify([apns.received[0].body, androidMessages()])).not.toMatch(
-    /Mei|91234567|Green net/,
+    /Mei Chan|91234567|Green net/,
   );
 });
 

@@ -1,5 +1,12 @@
 -- Up Migration
 
+-- Reports that have changed, and have yet to be compared with their row in alerts.
+create table alert_checks (
+  id bigint generated always as identity primary key,
+  report_id uuid not null,
+  queued_at timestamptz not null default now()
+);
+
 alter table alerts
   -- How many of the reporter's updates have been announced.
   add column update_count integer not null default 0,

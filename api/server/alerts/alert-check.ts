@@ -1,87 +1,86 @@
-import { isLiveIncident } from '@tidecall/core/reports/vocabulary';
+import { STATUSES, isLiveIncident } from '@tidecall/core/reports/vocabulary';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
-import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
 import { defineJob, enqueue } from '../jobs/job';
 import { ATTEMPTS_FOR_THREE_DAYS } from '../jobs/upkeep';
 import { isStanding, planAnnouncement } from './alert-rules';
 import {
-  announceReport,
+  announceReports,
   readAnnouncements,
   recordWithoutAlert,
-  withdrawReport,
+  withdrawReports,
+  type NewAnnouncement,
 } from './announcements';
 import { lockAlerts, withAlertLock } from './outbox';
 import { scheduleReminders } from './reminders';
-import { notifyReporter } from './reporter-push';
-import { readReportSnapshots } from './summary';
+import { notifyReporters } from './reporter-push';
+import { readReportSnapshots, type Summary } from './summary';
 
-/** Lower runs first. A `routine` check is of a report that needs no response, or of a bulk change. */
-export const CHECK_PRIORITIES = { live: 0, needsResponse: 1, routine: 2 };
-const RETRY_OPTIONS = { maxAttempts: ATTEMPTS_FOR_THREE_DAYS };
-const BULK_OPTIONS = { ...RETRY_OPTIONS, priority: CHECK_PRIORITIES.routine };
+const BATCH_SIZE = 200;
 
-/** Compares a report with its latest announcement, so a second run does nothing. */
-async function announceChanges(context: ServerContext, reportId: string): Promise<void> {
+/** Removes and returns the next batch of waiting checks, live animals first. */
+async function takeCheckBatch(trx: Database): Promise<string[]> {
+  const { rows } = await sql<{ reportId: string }>`
+    delete from alert_checks where id = any(array(
+      select alert_checks.id from alert_checks left join reports on reports.id = report_id
+      order by status = any(${STATUSES.filter(isLiveIncident)}) desc nulls last,
+        needs_response desc, alert_checks.id
+      limit ${BATCH_SIZE}
+    )) returning report_id
+  `.execute(trx);
+  return [...new Set(rows.map(({ reportId }) => reportId))];
+}
+
+/**
+ * Compares each report of a batch with its latest announcement, and announces what is new. It takes
+ * the same few statements for any batch, so a crowd does not add its round trips to the wait.
+ */
+async function checkBatch(context: ServerContext): Promise<void> {
   const { db } = context;
-  const previous = (await readAnnouncements(db, [reportId])).get(reportId);
-  const current = (await readReportSnapshots(db, [reportId])).get(reportId);
-  const kind = planAnnouncement(previous, current);
+  const reportIds = await takeCheckBatch(db);
+  if (reportIds.length === 0) return;
+  const previousAnnouncements = await readAnnouncements(db, reportIds);
+  const snapshots = await readReportSnapshots(db, reportIds);
 
-  if (previous && kind === 'withdrawn') {
-    await withdrawReport(db, previous.summary, { isDeleted: !current });
-  } else if (current && kind) {
-    const { summary, updates } = current;
-    await announceReport(context, { kind, summary, updateCount: updates.length });
-    const wasLive = previous && isStanding(previous) && isLiveIncident(previous.summary.status);
-    if (isLiveIncident(summary.status) && !wasLive) await scheduleReminders(db, reportId);
+  const announcements: NewAnnouncement[] = [];
+  const withdrawals: Summary[] = [];
+  const newlyLiveIds: string[] = [];
+  for (const reportId of reportIds) {
+    const previous = previousAnnouncements.get(reportId);
+    const current = snapshots.get(reportId);
+    const kind = planAnnouncement(previous, current);
+    if (previous && kind === 'withdrawn') {
+      withdrawals.push(previous.summary);
+    } else if (current && kind) {
+      announcements.push({ kind, summary: current.summary, updateCount: current.updates.length });
+      const wasLive = previous && isStanding(previous) && isLiveIncident(previous.summary.status);
+      if (isLiveIncident(current.summary.status) && !wasLive) newlyLiveIds.push(reportId);
+    }
   }
+
+  await announceReports(context, announcements);
+  await withdrawReports(db, withdrawals);
+  await scheduleReminders(db, newlyLiveIds);
+  await notifyReporters(db, [...snapshots.values()]);
 }
 
-export const checkReportJob = defineJob(
-  'check_incident',
-  z.object({ reportId: z.uuid() }),
-  async ({ reportId }, context) => {
-    await withAlertLock(context.db, (db) => announceChanges({ ...context, db }, reportId));
-    await notifyReporter(context, reportId);
-  },
-);
-
-/** Skips deleted reports that never alerted: an account may have had thousands of sightings. */
-async function splitBulkCheck(trx: Database, reportIds: string[]): Promise<void> {
-  const rows = await trx
-    .selectFrom('alerts')
-    .select('reportId')
-    .where('reportId', '=', anyOf(reportIds))
-    .union(trx.selectFrom('reports').select('id as reportId').where('id', '=', anyOf(reportIds)))
-    .execute();
-  await enqueue(trx, ...rows.map((row) => checkReportJob.with(row, BULK_OPTIONS)));
+async function hasWaitingChecks(db: Database): Promise<boolean> {
+  return (await db.selectFrom('alertChecks').select('id').limit(1).execute()).length > 0;
 }
 
-export const checkReportsJob = defineJob(
-  'check_reports',
-  z.object({ reportIds: z.array(z.uuid()) }),
-  ({ reportIds }, { db }) => withAlertLock(db, (trx) => splitBulkCheck(trx, reportIds)),
-);
-
-async function readCheckPriority(db: Database, reportId: string): Promise<number> {
-  const report = await db
-    .selectFrom('reports')
-    .select(['status', 'needsResponse'])
-    .where('id', '=', reportId)
-    .executeTakeFirst();
-  if (!report?.needsResponse) return CHECK_PRIORITIES.routine;
-  return isLiveIncident(report.status) ? CHECK_PRIORITIES.live : CHECK_PRIORITIES.needsResponse;
-}
+export const checkReportsJob = defineJob('check_reports', z.object({}), async (_, context) => {
+  while (await hasWaitingChecks(context.db)) {
+    await withAlertLock(context.db, (db) => checkBatch({ ...context, db }));
+  }
+});
 
 /** Call in every transaction that stores, changes or erases `reportIds`, or adds an entry to one. */
 export async function enqueueAlertCheck(trx: Database, reportIds: string[]): Promise<void> {
-  const [reportId] = reportIds;
-  if (!reportId) return;
-  if (reportIds.length > 1) return enqueue(trx, checkReportsJob.with({ reportIds }, BULK_OPTIONS));
-  const priority = await readCheckPriority(trx, reportId);
-  return enqueue(trx, checkReportJob.with({ reportId }, { ...RETRY_OPTIONS, priority }));
+  if (reportIds.length === 0) return;
+  await sql`insert into alert_checks (report_id) select unnest(${reportIds}::uuid[])`.execute(trx);
+  await enqueue(trx, checkReportsJob.with({}, { maxAttempts: ATTEMPTS_FOR_THREE_DAYS }));
 }
 
 /**

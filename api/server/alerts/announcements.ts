@@ -4,11 +4,13 @@ import type { ServerContext } from '../context';
 import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
 import type { AlertKind, Announcement } from './alert-rules';
-import { addPendingAlert } from './outbox';
+import { addPendingAlerts } from './outbox';
 import { readReviewers } from './recipients';
 import { summarySchema, type Summary } from './summary';
 
-export interface StoredAnnouncement extends Announcement {
+export type NewAnnouncement = Announcement & { kind: AlertKind };
+
+interface StoredAnnouncement extends Announcement {
   /** Changes with each announcement. */
   id: string;
 }
@@ -31,56 +33,70 @@ export async function readAnnouncements(
   );
 }
 
-/** Queues an alert for every channel of every reviewer. `context.db` must hold the alert lock. */
-export async function announceReport(
-  context: ServerContext,
-  { kind, summary, updateCount }: Announcement & { kind: AlertKind },
-): Promise<void> {
-  const reportId = summary.id;
-  const row = { id: randomUUID(), kind, summary, updateCount };
+/** Queues alerts for every channel of every reviewer. `context.db` must hold the alert lock. */
+export async function announceReports(context: ServerContext, announcements: NewAnnouncement[]) {
+  if (announcements.length === 0) return;
+  const rows = announcements.map((announcement) => ({
+    ...announcement,
+    id: randomUUID(),
+    reportId: announcement.summary.id,
+    undeliveredSince: sql<Date>`now()`,
+  }));
   await context.db
     .insertInto('alerts')
-    .values({ ...row, reportId, undeliveredSince: sql`now()` })
+    .values(rows)
     .onConflict((conflict) =>
-      conflict
-        .column('reportId')
-        .doUpdateSet({ ...row, undeliveredSince: sql`coalesce(alerts.undelivered_since, now())` }),
+      conflict.column('reportId').doUpdateSet((eb) => ({
+        id: eb.ref('excluded.id'),
+        kind: eb.ref('excluded.kind'),
+        summary: eb.ref('excluded.summary'),
+        updateCount: eb.ref('excluded.updateCount'),
+        undeliveredSince: sql`coalesce(alerts.undelivered_since, now())`,
+      })),
     )
     .execute();
+
   const recipients = (await readReviewers(context)).flatMap(({ id: userId, channels }) =>
     channels.map(({ id: channel }) => ({ userId, channel })),
   );
-  await addPendingAlert(context.db, recipients, { reportId, kind });
+  await addPendingAlerts(
+    context.db,
+    rows.flatMap(({ reportId, kind }) =>
+      recipients.map((recipient) => ({ ...recipient, reportId, kind })),
+    ),
+  );
 }
 
-/** Queues a withdrawal for those who have heard of the report. Requires the alert lock. */
-export async function withdrawReport(
-  trx: Database,
-  summary: Summary,
-  { isDeleted }: { isDeleted: boolean },
-): Promise<void> {
-  const reportId = summary.id;
-  const recipients = await trx
+/** Queues a withdrawal for those who have heard of each report. Requires the alert lock. */
+export async function withdrawReports(trx: Database, summaries: Summary[]): Promise<void> {
+  if (summaries.length === 0) return;
+  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  const reportIds = anyOf([...summariesById.keys()]);
+  const deliveries = await trx
     .deleteFrom('alertDeliveries')
-    .where('reportId', '=', reportId)
-    .returning(['userId', 'channel'])
+    .where('reportId', '=', reportIds)
+    .returning(['userId', 'channel', 'reportId'])
     .execute();
-  await addPendingAlert(trx, recipients, {
-    reportId,
-    kind: 'withdrawn',
-    withdrawnSummary: summary,
-  });
+  await addPendingAlerts(
+    trx,
+    deliveries.map((delivery) => ({
+      ...delivery,
+      kind: 'withdrawn',
+      withdrawnSummary: summariesById.get(delivery.reportId),
+    })),
+  );
 
-  if (isDeleted) {
-    await trx.deleteFrom('alerts').where('reportId', '=', reportId).execute();
-  } else {
-    // The row stays, because an update alerts if its report ever did.
-    await trx
-      .updateTable('alerts')
-      .set({ kind: 'withdrawn', undeliveredSince: null })
-      .where('reportId', '=', reportId)
-      .execute();
-  }
+  // A report that still exists keeps its row, because an update alerts if its report ever did.
+  await trx
+    .deleteFrom('alerts')
+    .where('reportId', '=', reportIds)
+    .where('reportId', 'not in', trx.selectFrom('reports').select('id').where('id', '=', reportIds))
+    .execute();
+  await trx
+    .updateTable('alerts')
+    .set({ kind: 'withdrawn', undeliveredSince: null })
+    .where('reportId', '=', reportIds)
+    .execute();
 }
 
 /** Records `summary` and `updateCount` as known, and alerts nobody. Requires the alert lock. */

@@ -3,7 +3,7 @@ import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
 import { isStanding, mergePendingAlerts, type DueAlert } from './alert-rules';
 import { readAnnouncements } from './announcements';
-import { addPendingAlert, type PendingAlert } from './outbox';
+import { addPendingAlerts, type PendingAlert } from './outbox';
 import { readReportSnapshots, type Summary } from './summary';
 import type { Recipient } from './tables';
 
@@ -60,10 +60,15 @@ export async function recordDeliveries(
   const announcements = await readAnnouncements(trx, reportIds);
   const standing = deliveries.filter(({ summary }) => isStanding(announcements.get(summary.id)));
   const withdrawnInTransit = deliveries.filter((delivery) => !standing.includes(delivery));
-  for (const { summary } of withdrawnInTransit) {
-    const alert = { reportId: summary.id, kind: 'withdrawn', withdrawnSummary: summary } as const;
-    await addPendingAlert(trx, [recipient], alert);
-  }
+  await addPendingAlerts(
+    trx,
+    withdrawnInTransit.map(({ summary }) => ({
+      ...recipient,
+      reportId: summary.id,
+      kind: 'withdrawn',
+      withdrawnSummary: summary,
+    })),
+  );
   if (standing.length === 0) return;
 
   await trx

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { isAnyWorkerAlive } from '../jobs/upkeep';
-import { CHECK_PRIORITIES, checkReportJob } from './alert-check';
 import { isAnyoneReachable, readReviewers } from './recipients';
 
 export type AlertProblem = 'alert_late' | 'no_worker' | 'no_reviewer';
@@ -16,9 +15,7 @@ async function isAnyAlertLate(db: Database): Promise<boolean> {
     where undelivered_since < ${LATE_THRESHOLD}
       and (state in ('queued', 'submitted') or report_id in (select report_id from pending_alerts))
     union all
-    select from graphile_worker.jobs
-    where task_identifier = ${checkReportJob.name} and priority < ${CHECK_PRIORITIES.routine}
-      and attempts < max_attempts and created_at < ${LATE_THRESHOLD}
+    select from alert_checks where queued_at < ${LATE_THRESHOLD}
     limit 1
   `.execute(db);
   return rows.length > 0;

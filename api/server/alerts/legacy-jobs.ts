@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { defineJob } from '../jobs/job';
-import { addPendingAlert, withAlertLock, type PendingAlert } from './outbox';
+import { enqueueAlertCheck } from './alert-check';
+import { addPendingAlerts, withAlertLock, type PendingAlert } from './outbox';
 import { recipientSchema } from './send-alerts';
 import { summarySchema } from './summary';
 
@@ -30,12 +31,15 @@ function moveToOutbox(payload: Payload, { db }: ServerContext): Promise<void> {
   const { userId, channel } = payload;
   return withAlertLock(db, async (trx) => {
     const alert = await findPendingAlert(trx, payload);
-    if (alert) await addPendingAlert(trx, [{ userId, channel }], alert);
+    if (alert) await addPendingAlerts(trx, [{ userId, channel, ...alert }]);
   });
 }
 
-/** Release 1.0.0 queued one of these for each alert and recipient. They may outlive the upgrade. */
+/** Release 1.0.0 queued these, and some may still be waiting at the upgrade. */
 export const LEGACY_JOBS = [
+  defineJob('check_incident', z.object({ reportId: z.uuid() }), ({ reportId }, { db }) =>
+    enqueueAlertCheck(db, [reportId]),
+  ),
   defineJob('mail_alert', payloadSchema, moveToOutbox, 'mail'),
   defineJob('push_alert', payloadSchema, moveToOutbox, 'push'),
 ];

@@ -42,7 +42,7 @@ const getSendJobKey = ({ userId, channel }: Recipient) => `alerts:${userId}:${ch
 function createSendJob(recipient: Recipient, delayMs = 0): JobRequest {
   return {
     name: recipient.channel === MAIL_CHANNEL ? SEND_JOB_NAMES.mail : SEND_JOB_NAMES.push,
-    payload: recipient,
+    payload: { userId: recipient.userId, channel: recipient.channel },
     key: getSendJobKey(recipient),
     delayMs,
     maxAttempts: ATTEMPTS_FOR_THREE_DAYS,
@@ -51,26 +51,29 @@ function createSendJob(recipient: Recipient, delayMs = 0): JobRequest {
 
 /** A job that is running or about to keeps its position. One that waits to retry runs at once. */
 async function scheduleSendJobs(trx: Database, recipients: Recipient[]): Promise<void> {
-  const { rows } = await sql<{ key: string }>`
+  const jobsByKey = new Map(
+    recipients.map((recipient) => [getSendJobKey(recipient), createSendJob(recipient)]),
+  );
+  const scheduled = await sql<{ key: string }>`
     select key from graphile_worker.jobs
-    where key = any(${recipients.map(getSendJobKey)}) and attempts < max_attempts
+    where key = any(${[...jobsByKey.keys()]}) and attempts < max_attempts
       and run_at < clock_timestamp() + interval '1 second'
   `.execute(trx);
-  const scheduledKeys = new Set(rows.map(({ key }) => key));
-  const unscheduled = recipients.filter(
-    (recipient) => !scheduledKeys.has(getSendJobKey(recipient)),
-  );
-  await enqueue(trx, ...unscheduled.map((recipient) => createSendJob(recipient)));
+  for (const { key } of scheduled.rows) jobsByKey.delete(key);
+  await enqueue(trx, ...jobsByKey.values());
 }
 
 /** Requires the alert lock. */
-export async function addPendingAlert(trx: Database, recipients: Recipient[], alert: PendingAlert) {
-  if (recipients.length === 0) return;
-  await trx
-    .insertInto('pendingAlerts')
-    .values(recipients.map((recipient) => ({ ...recipient, ...alert })))
-    .execute();
-  await scheduleSendJobs(trx, recipients);
+export async function addPendingAlerts(trx: Database, alerts: (Recipient & PendingAlert)[]) {
+  if (alerts.length === 0) return;
+  // As JSON, because reports times recipients can exceed the limit on a statement's parameters.
+  await sql`
+    insert into pending_alerts (user_id, channel, report_id, kind, withdrawn_summary)
+    select * from json_to_recordset(${JSON.stringify(alerts)}) as alert (
+      "userId" uuid, channel text, "reportId" uuid, kind text, "withdrawnSummary" jsonb
+    )
+  `.execute(trx);
+  await scheduleSendJobs(trx, alerts);
 }
 
 /** Oldest first. */

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@tidecall/core/time';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { defineJob, enqueue } from '../jobs/job';
+import { LOW_PRIORITY, defineJob, enqueue } from '../jobs/job';
 import { isStanding, needsReminder } from './alert-rules';
-import { announceReport, readAnnouncements } from './announcements';
+import { announceReports, readAnnouncements } from './announcements';
 import { withAlertLock } from './outbox';
 import { readReportSnapshots } from './summary';
 
@@ -14,7 +14,7 @@ async function remindReviewers(context: ServerContext, reportId: string): Promis
   const previous = (await readAnnouncements(context.db, [reportId])).get(reportId);
   const current = (await readReportSnapshots(context.db, [reportId])).get(reportId);
   if (previous && isStanding(previous) && current && needsReminder(current)) {
-    await announceReport(context, { ...previous, kind: 'reminder' });
+    await announceReports(context, [{ ...previous, kind: 'reminder' }]);
   }
 }
 
@@ -25,11 +25,17 @@ export const remindJob = defineJob(
     withAlertLock(context.db, (db) => remindReviewers({ ...context, db }, reportId)),
 );
 
-export function scheduleReminders(db: Database, reportId: string): Promise<void> {
-  const jobs = REMINDER_MINUTES.map((minutes) =>
-    remindJob.with(
-      { reportId },
-      { key: `remind:${minutes}:${reportId}`, delayMs: minutes * MINUTE_MS },
+export function scheduleReminders(db: Database, reportIds: string[]): Promise<void> {
+  const jobs = reportIds.flatMap((reportId) =>
+    REMINDER_MINUTES.map((minutes) =>
+      remindJob.with(
+        { reportId },
+        {
+          key: `remind:${minutes}:${reportId}`,
+          delayMs: minutes * MINUTE_MS,
+          priority: LOW_PRIORITY,
+        },
+      ),
     ),
   );
   return enqueue(db, ...jobs);

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { defineJob, enqueue, type JobRequest } from '../jobs/job';
-import { findReport, type StoredReport } from '../reports/sql/reports';
+import { LOW_PRIORITY, defineJob, enqueue, type JobRequest } from '../jobs/job';
+import { findReport } from '../reports/sql/reports';
 import { findPushRecipient } from './recipients';
+import type { ReportSnapshot } from './summary';
 import { wordReporterPush } from './wording';
 
-/** It runs after reviewers' alerts, and is retried for about an hour. */
-const JOB_OPTIONS = { priority: 10, maxAttempts: 240 };
+/** 240 attempts last about an hour. */
+const JOB_OPTIONS = { priority: LOW_PRIORITY, maxAttempts: 240 };
 
 const payloadSchema = z.object({ userId: z.uuid(), channel: z.string(), reportId: z.uuid() });
 type Payload = z.infer<typeof payloadSchema>;
@@ -25,18 +26,10 @@ async function pushToReporter(payload: Payload, context: ServerContext): Promise
   }
 }
 
-export const reporterPushJob = defineJob('push_to_reporter', payloadSchema, pushToReporter, 'push');
+const reporterPushJob = defineJob('push_to_reporter', payloadSchema, pushToReporter, 'push');
 
 function createPushJob(payload: Payload, delayMs = 0): JobRequest {
   return reporterPushJob.with(payload, { ...JOB_OPTIONS, delayMs });
-}
-
-function findLatestMessageTime({ entries, history }: StoredReport): Date | undefined {
-  const times = [
-    ...entries.filter(({ kind }) => kind === 'message'),
-    ...history.filter(({ note }) => note),
-  ].map(({ at }) => new Date(at).getTime());
-  return times.length > 0 ? new Date(Math.max(...times)) : undefined;
 }
 
 /** Returns true for the first caller that gives this `messageAt`, or a later one. */
@@ -55,16 +48,26 @@ async function claimNotification(trx: Database, reportId: string, messageAt: Dat
   return claimed.length > 0;
 }
 
-/** Queues a push to each of the reporter's devices if the report has a new message or state note. */
-export async function notifyReporter(context: ServerContext, reportId: string): Promise<void> {
-  const report = await findReport(context.db, reportId);
-  const userId = report?.userId;
-  const messageAt = report && findLatestMessageTime(report);
-  if (!userId || !messageAt) return;
+/** Queues a push to each of the reporter's devices, unless they were told of `messageAt` before. */
+const notifyReporterJob = defineJob(
+  'notify_reporter',
+  z.object({ reportId: z.uuid(), messageAt: z.coerce.date() }),
+  async ({ reportId, messageAt }, context) => {
+    const userId = (await findReport(context.db, reportId))?.userId;
+    if (!userId) return;
+    const channels = (await findPushRecipient(context, userId))?.channels ?? [];
+    const jobs = channels.map(({ id: channel }) => createPushJob({ userId, channel, reportId }));
+    await context.db.transaction().execute(async (trx) => {
+      if (await claimNotification(trx, reportId, messageAt)) await enqueue(trx, ...jobs);
+    });
+  },
+);
 
-  const channels = (await findPushRecipient(context, userId))?.channels ?? [];
-  const jobs = channels.map(({ id: channel }) => createPushJob({ userId, channel, reportId }));
-  await context.db.transaction().execute(async (trx) => {
-    if (await claimNotification(trx, reportId, messageAt)) await enqueue(trx, ...jobs);
-  });
+export const REPORTER_PUSH_JOBS = [notifyReporterJob, reporterPushJob];
+
+export function notifyReporters(db: Database, reports: ReportSnapshot[]): Promise<void> {
+  const jobs = reports.flatMap(({ summary, latestMessageAt: messageAt }) =>
+    messageAt ? notifyReporterJob.with({ reportId: summary.id, messageAt }, JOB_OPTIONS) : [],
+  );
+  return enqueue(db, ...jobs);
 }

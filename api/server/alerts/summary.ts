@@ -1,5 +1,5 @@
 import { speciesSchema, type Species } from '@tidecall/core/content/schemas';
-import { reportSchema, type UpdateEntry } from '@tidecall/core/reports/answer-schemas';
+import { reportSchema, type Report, type UpdateEntry } from '@tidecall/core/reports/answer-schemas';
 import { getLatestPosition, listUpdates } from '@tidecall/core/reports/current-report';
 import type { State } from '@tidecall/core/reports/vocabulary';
 import { z } from 'zod';
@@ -44,6 +44,16 @@ export interface ReportSnapshot {
   state: State;
   /** Oldest first. */
   updates: UpdateSummary[];
+  /** When a reviewer last wrote a message or a state note, if ever. */
+  latestMessageAt: Date | undefined;
+}
+
+function findLatestMessageTime({ entries, history }: Report): Date | undefined {
+  const times = [
+    ...entries.filter(({ kind }) => kind === 'message'),
+    ...history.filter(({ note }) => note),
+  ].map(({ at }) => Date.parse(at));
+  return times.length > 0 ? new Date(Math.max(...times)) : undefined;
 }
 
 function createSnapshot(stored: StoredReport, guide: Species[]): ReportSnapshot {
@@ -57,6 +67,7 @@ function createSnapshot(stored: StoredReport, guide: Species[]): ReportSnapshot 
     }),
     state: stored.state,
     updates: listUpdates(report).map(({ change, observedAt }) => ({ change, observedAt })),
+    latestMessageAt: findLatestMessageTime(report),
   };
 }
 

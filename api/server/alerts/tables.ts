@@ -6,6 +6,7 @@ import type { StoredSummary, Summary } from './summary';
 export type Recipient = { userId: string; channel: string };
 
 export interface AlertTables {
+  alertChecks: { id: GeneratedAlways<string>; reportId: string; queuedAt: Generated<Date> };
   alerts: {
     reportId: string;
     id: string;

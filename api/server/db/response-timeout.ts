@@ -11,7 +11,7 @@ export function enforceResponseTimeout(pool: Pool, timeoutMs: number): void {
   /** A failover silences every connection, but one that is idle or only listens would not notice. */
   function destroySilentSockets(timedOutSocket: Socket) {
     for (const [socket, lastResponseTime] of lastResponseTimes) {
-      if (socket === timedOutSocket || performance.now() - lastResponseTime >= timeoutMs) {
+      if (socket === timedOutSocket || performance.now() - lastResponseTime > timeoutMs / 2) {
         socket.destroy(new Error(`Connection terminated: no response in ${timeoutMs} ms`));
       }
     }

@@ -15,6 +15,9 @@ export interface Job {
   run(payload: unknown, context: ServerContext): Promise<void>;
 }
 
+/** For a job that must not go ahead of a new alert in its lane. */
+export const LOW_PRIORITY = 10;
+
 interface JobOptions {
   /** Replaces a waiting job that has the same key. Must be unique within one `enqueue` call. */
   key?: string;

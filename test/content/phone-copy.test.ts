@@ -27,7 +27,7 @@ const publish = (content) => importContent(server.context, content);
 const noSignal = (response) => response.socket.destroy();
 
 /** Starts the app, lets it try one refresh, and gives what it then shows. */
-async function launch({ bundle, answer } = {}) {
+async function launch({ bundle, answer, isRejected = Boolean(answer) } = {}) {
   intercept = answer;
   let shown;
   const cache = openContentCache(
@@ -35,7 +35,7 @@ async function launch({ bundle, answer } = {}) {
     (content) => (shown = content),
     bundle,
   );
-  if (answer) await expect(cache.refresh()).rejects.toThrow();
+  if (isRejected) await expect(cache.refresh()).rejects.toThrow();
   else await cache.refresh();
   return shown;
 }
@@ -76,7 +76,7 @@ it('keeps its version of a record that only a newer app can read', async () => {
   const [unreadable, ...tips] = BUNDLED_CONTENT.tips;
   const changes = { ...BUNDLED_CONTENT, tips: [{ ...unreadable, kind: 'warning' }, ...tips] };
   const answer = (response) => response.json({ ...empty, ...changes, complete: true });
-  expect(await launch({ answer })).toEqual(BUNDLED_CONTENT);
+  expect(await launch({ answer, isRejected: false })).toEqual(BUNDLED_CONTENT);
 });
 
 it('drops what a restored server no longer has', async () => {

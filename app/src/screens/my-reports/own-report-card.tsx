@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
 import { ReportCard } from '../../features/report-view/report-card';
-import { factsOfLocal } from '../../features/report-view/report-facts';
+import { getLocalFacts } from '../../features/report-view/report-facts';
 import { StateBadge } from '../../features/report-view/state-badge';
 import { hasUnsubmittedEdits, type LocalReport } from '../../models/report/stored-report';
 import { getBadgeState, hasUnsentEdit } from '../../models/report/sync-status';
@@ -28,7 +28,7 @@ export function OwnReportCard({ report }: { report: LocalReport }) {
   );
   return (
     <ReportCard
-      facts={factsOfLocal(report)}
+      facts={getLocalFacts(report)}
       badges={badges}
       onPress={() => router.navigate(`/my-reports/${report.id}`)}
     />

@@ -12,7 +12,7 @@ import { editReport, startUpdate } from '../../features/draft/open-report';
 import { CallFooter } from '../../features/hotline/call-footer';
 import { HotlineDetails } from '../../features/hotline/hotline-card';
 import { ReportDetails } from '../../features/report-view/report-details';
-import { factsOfLocal } from '../../features/report-view/report-facts';
+import { getLocalFacts } from '../../features/report-view/report-facts';
 import { ReportHeading } from '../../features/report-view/report-heading';
 import { ReportPhotos } from '../../features/report-view/report-photos';
 import { ReportPlace } from '../../features/report-view/report-place';
@@ -34,7 +34,7 @@ export function OwnReport({ report, onDeleted }: { report: LocalReport; onDelete
   const { t } = useTranslation();
   const session = useSession();
   const [isDeleting, setIsDeleting] = useState(false);
-  const facts = factsOfLocal(report);
+  const facts = getLocalFacts(report);
   const hotlineNeed = { status: facts.status, pin: facts.spot };
   const isOpenCase = useResponseReason(report) !== undefined && !isClosed(report);
   const isDraft = getState(report) === 'draft';

@@ -15,7 +15,7 @@ import { startUpdate } from '../../../features/draft/open-report';
 import { useDraft } from '../../../features/draft/use-draft';
 import { CallFooter } from '../../../features/hotline/call-footer';
 import { HotlineDetails } from '../../../features/hotline/hotline-card';
-import { factsOfLocal } from '../../../features/report-view/report-facts';
+import { getLocalFacts } from '../../../features/report-view/report-facts';
 import { ReportScroll } from '../../../features/updates/report-scroll';
 import { UnfinishedNotices } from '../../../features/updates/unfinished-notices';
 import { isClosed, isEditable, type LocalReport } from '../../../models/report/stored-report';
@@ -44,7 +44,7 @@ function useConfirmationActions(report: LocalReport) {
     logAnother: {
       label: t('confirmation.logAnother'),
       onPress() {
-        replace(beginNextSighting(engine, factsOfLocal(report), new Date(clock.now())));
+        replace(beginNextSighting(engine, getLocalFacts(report), new Date(clock.now())));
         navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: 'capture' }] } });
       },
     },
@@ -54,7 +54,7 @@ function useConfirmationActions(report: LocalReport) {
 function Confirmation({ report }: { report: LocalReport }) {
   const { t } = useTranslation();
   const { done, update, edit, logAnother } = useConfirmationActions(report);
-  const facts = factsOfLocal(report);
+  const facts = getLocalFacts(report);
   const reason = useResponseReason(report);
   const hotlineNeed = { status: facts.status, pin: facts.spot };
   const isSighting = !isIncident(facts.status);

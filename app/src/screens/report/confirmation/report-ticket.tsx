@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/icon-button';
 import { Heading, Text } from '../../../components/text';
 import { PositionReadout } from '../../../features/position/position-readout';
 import { Detail } from '../../../features/report-view/report-details';
-import { factsOfLocal } from '../../../features/report-view/report-facts';
+import { getLocalFacts } from '../../../features/report-view/report-facts';
 import { useReportWords } from '../../../features/report-view/use-report-words';
 import type { LocalReport } from '../../../models/report/stored-report';
 import { showToast } from '../../../stores/toast';
@@ -18,7 +18,7 @@ import { StatusFill } from '../status-fill';
 /** What was reported, with all that a caller needs to read out. */
 export function ReportTicket({ report }: { report: LocalReport }) {
   const { t } = useTranslation();
-  const facts = factsOfLocal(report);
+  const facts = getLocalFacts(report);
   const { status, animal } = useReportWords()(facts);
 
   async function copy() {

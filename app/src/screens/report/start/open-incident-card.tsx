@@ -7,7 +7,7 @@ import { Icon } from '../../../components/icon';
 import { Text } from '../../../components/text';
 import { TONES } from '../../../components/tones';
 import { getHeadline } from '../../../features/delivery/headline';
-import { factsOfLocal } from '../../../features/report-view/report-facts';
+import { getLocalFacts } from '../../../features/report-view/report-facts';
 import { useReportWords } from '../../../features/report-view/use-report-words';
 import { findLatestMessage } from '../../../features/updates/latest-message';
 import type { LocalReport } from '../../../models/report/stored-report';
@@ -16,7 +16,7 @@ import { useSession } from '../../../queries/session';
 
 export function OpenIncidentCard({ report }: { report: LocalReport }) {
   const { t } = useTranslation();
-  const { status } = useReportWords()(factsOfLocal(report));
+  const { status } = useReportWords()(getLocalFacts(report));
   const message = findLatestMessage(report.server);
   // The card has no room for "last checked", so it takes the wording that is true without it.
   const context = { needsResponse: true, isStale: true, t };

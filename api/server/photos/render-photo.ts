@@ -9,7 +9,7 @@ const THUMB_LONG_EDGE_PX = 320;
 const THUMB_QUALITY = 70;
 
 // A progressive JPEG is decoded whole, at 6 bytes a pixel, which each thread's allocator then keeps.
-const MAX_PROGRESSIVE_PIXELS = 5_000_000;
+const MAX_PROGRESSIVE_PIXELS = 13_000_000;
 // Progressive photos, and any over this size, are rendered one at a time.
 const HUGE_PIXELS = 5_000_000;
 const renderAlone = pLimit(1);

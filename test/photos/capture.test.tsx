@@ -16,7 +16,7 @@ const GPS_TAGS = {
 const findEnabledButton = (name: string | RegExp) =>
   screen.findByRole('button', { name, disabled: false });
 const pressButton = async (name: string | RegExp) => userEvent.press(await findEnabledButton(name));
-const getSavedForm = async (engine) => (await engine.reports.latestDraft())?.form;
+const getSavedForm = async (engine) => (await engine.reports.list({ limit: 1 }))[0]?.form;
 
 /** Holds every resize until the returned function is called. */
 function pauseResizer({ photoResizer }) {

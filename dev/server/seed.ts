@@ -3,13 +3,7 @@ import type { Registration, SignIn } from '@tidecall/core/accounts/schemas';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
 import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
-import {
-  OTHER_REPORTER,
-  SAMPLE_PHOTO_SIZE,
-  buildBadDay,
-  buildOwnReports,
-  buildSightings,
-} from './sample-reports';
+import { OTHER_REPORTER, buildBadDay, buildOwnReports, buildSightings } from './sample-reports';
 import { TEST_LOGINS } from './test-logins';
 
 async function register(baseURL: string, registration: Registration) {

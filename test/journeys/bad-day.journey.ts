@@ -14,7 +14,8 @@ const tickBox = ({ page }: Phone, name: string) => page.getByRole('checkbox', { 
 
 async function confirmSheet(phone: Phone, label = 'Confirm') {
   await phone.tap(label);
-  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  // Closing 100 sightings takes 300 requests.
+  await expect(phone.page.getByRole('dialog')).toBeHidden({ timeout: 60_000 });
 }
 
 async function closeAs(phone: Phone, outcome: string) {
@@ -34,6 +35,7 @@ async function downloadExport(phone: Phone) {
 }
 
 test('a coordinator works through the bad day to a true export', async ({ server, openPhone }) => {
+  test.slow();
   const { nettedTurtle, whaleReports, plasticBag } = await seed(server, () => makeJpeg());
   const [whale, ...otherWhaleReports] = whaleReports;
   const { email: authId, password } = TEST_LOGINS.reviewer;

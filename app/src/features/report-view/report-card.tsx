@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { PressableCard } from '../../components/card';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
@@ -7,6 +7,9 @@ import type { ReportFacts } from './report-facts';
 import { StatusTile } from './status-tile';
 import { useReportWords } from './use-report-words';
 import { useTimeWords } from './use-time-words';
+
+// With large text, the thumbnail wraps below the title rather than breaking its words.
+const TITLE_MIN_WIDTH = 100;
 
 interface IconLineProps {
   icon: IconName;
@@ -37,13 +40,17 @@ interface Props {
 /** One row of a list of reports. */
 export function ReportCard({ facts, badges, thumbnail, children, onPress }: Props) {
   const { status, animal, place } = useReportWords()(facts);
+  const { fontScale } = useWindowDimensions();
   const seen = useTimeWords()(facts.observedAt);
   return (
     <View className="px-4 pb-3">
       <PressableCard className="gap-2.5 p-3.5" onPress={onPress}>
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
           <StatusTile status={facts.status} group={facts.group} />
-          <View className="flex-1">
+          <View
+            className="shrink grow basis-[6.25rem]"
+            style={{ minWidth: TITLE_MIN_WIDTH * fontScale }}
+          >
             <Text variant="heading">{status}</Text>
             <Text variant="small">{animal}</Text>
           </View>

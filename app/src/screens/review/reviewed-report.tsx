@@ -47,7 +47,7 @@ function StepButtons({ from, onPress }: { from: State; onPress: (step: Step) => 
         />
       )}
       <Button
-        className="grow-[99] basis-[11rem] px-2"
+        className="shrink grow-[99] basis-[11rem] px-2"
         label={t(`review.move.${getStepName(nextStep)}`)}
         onPress={() => onPress(nextStep)}
       />

@@ -53,5 +53,3 @@ export function getLocalFacts(report: StoredReport): ReportFacts {
   const record = getCurrentRecord(report);
   return record ? getFieldFacts(record, refCode) : getFormFacts(form, refCode);
 }
-
-export { getLocalFacts as factsOfLocal };

@@ -1,4 +1,4 @@
-import { answer, expectScreen, openCapture, openDetails, submit } from './support/flow';
+import { answer, openCapture, openDetails, submit } from './support/flow';
 import { expect, test } from './support/journey';
 import { makeLibraryPhoto, pickFromLibrary } from './support/photos';
 import { waitForSubmittedReport } from './support/submitted-report';
@@ -74,16 +74,4 @@ test('Submit scrolls to an unanswered position question', async ({ server, openP
   await phone.tap('Submit');
   await expect(phone.text('Answer the question about the position first')).toBeInViewport();
   expect(await server.database.query('select from reports')).toEqual([]);
-});
-
-test('Continue returns to Details after a restart on the emergency panel', async ({
-  openPhone,
-}) => {
-  const phone = await openPhone();
-  await openDetails(phone, 'injured');
-  await phone.tap('Hotline');
-  await expectScreen(phone, 'Injured');
-  await phone.page.reload();
-  await phone.tap('Continue to report');
-  await expectScreen(phone, 'Details');
 });

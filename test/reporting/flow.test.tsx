@@ -100,6 +100,13 @@ test('a change into an incident offers the call, and Confirmation flags it until
   expect(screen.getByText('Call now')).toBeOnTheScreen();
 });
 
+test('Continue returns to Details after a restart on the emergency panel', async () => {
+  const { renderPath } = await createSignedInApp('mei');
+  await renderPath('/report/emergency?status=injured&from=details');
+  await pressControls('Continue to report');
+  expect(await screen.findByText('Details')).toBeOnTheScreen();
+});
+
 test('an unknown whale suggests the call, with advice', async () => {
   await openDraft('details');
   await pressControls(/^Species/);

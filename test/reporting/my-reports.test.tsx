@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { SECOND_MS } from '@tidecall/core/time';
 import { RefreshControl } from 'react-native';
+import { manualClock } from '../support/manual-clock';
+import { httpAnswer } from '../support/model-adapter';
 import { pressControls } from '../support/press';
 import { renderApp } from '../support/render-app';
 import { keptPhoto, sampleForm } from '../support/sample-forms';
@@ -70,10 +73,11 @@ test('a TLS failure that a wrong date can explain asks the reporter to set it', 
 
 test('a stalled upload offers "Send now"', async () => {
   const { device, detailPath } = await createAppWithQueuedIncident();
-  const { queue } = (await renderWithHungUploads(detailPath, device)).engine;
+  const clock = manualClock(Date.now());
+  await renderWithHungUploads(detailPath, { ...device, clock });
   await screen.findByText('Sending…');
-  const transfers = queue.getState().transfers.map((each) => ({ ...each, isStalled: true }));
-  act(() => queue.setState({ transfers }));
+  await act(() => clock.advance(20 * SECOND_MS));
+  await screen.findByText('Sending has stalled.');
   expect(screen.getByText('Send now')).toBeOnTheScreen();
 });
 
@@ -115,10 +119,7 @@ test('a report that needs a newer app is counted in My Reports', async () => {
   submitReport(sightingBody());
   const httpAdapter = async (request) => {
     const response = await device.httpAdapter(request);
-    return {
-      ...response,
-      data: JSON.parse(JSON.stringify(response.data ?? null).replace('"sighting"', '"beached"')),
-    };
+    return { ...response, data: response.data.replace('"sighting"', '"beached"') };
   };
   await renderApp('/my-reports', { ...device, httpAdapter });
   expect(await screen.findByText(/^1 report needs a newer Tidecall/)).toBeOnTheScreen();
@@ -194,4 +195,15 @@ test('an open case offers notifications, and never prompts by itself', async () 
   await pressControls('Notify me about this report');
   await waitFor(() => expect(screen.queryByText('Notify me about this report')).toBeNull());
   expect(device.notifications.phone.prompts).toBe(1);
+});
+
+test('an account deleted on another phone can be erased from this one', async () => {
+  const { device } = await createAppWithReport();
+  const httpAdapter = async (request) => {
+    const code = request.url.endsWith('/auth/refresh') ? 'account_deleted' : 'not_signed_in';
+    return httpAnswer(request, 401, { error: { code, message: code } });
+  };
+  const { engine } = await renderApp('/my-reports', { ...device, httpAdapter });
+  await pressControls('Erase them from this phone');
+  await waitFor(() => expect(engine.session.getState().user).toBeNull());
 });

@@ -15,7 +15,9 @@ export function ReportScroll({ report, children }: PropsWithChildren<{ report: L
   const scrollRef = useRef<ScrollView>(null);
   const messageId = findLatestMessage(report.server)?.id;
   const isFocused = useIsFocused();
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [messageId, isFocused]);
+  useEffect(() => {
+    if (isFocused) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [messageId, isFocused]);
   useMarkSeen(report);
   return (
     <ScreenScroll ref={scrollRef}>

@@ -5,6 +5,8 @@ import { phoneNotifications } from './phone-notifications';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 },
   PermissionStatus: { DENIED: 'denied' },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -90,4 +92,11 @@ test('the tap that launched the app is given, and then cleared', () => {
   phoneNotifications.onTap(listener);
   expect(listener.mock.calls).toEqual([[data]]);
   expect(expoNotifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('a scheduled notification has its id, and an interval of at least 1 second', async () => {
+  await phoneNotifications.schedule('unsent', { title: 'Not sent', body: '', path: '/' }, 0);
+  expect(expoNotifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ identifier: 'unsent', trigger: { type: 'timeInterval', seconds: 1, channelId: 'reports' } }],
+  ]);
 });

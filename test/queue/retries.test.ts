@@ -229,3 +229,13 @@ test('a paused queue sends nothing until it is resumed', async () => {
   await phone.clock.advance();
   expect(await phone.stage(report)).toBe('submitted');
 });
+
+test('a photo that arrives ends the backoff of one that the link kept cutting', async () => {
+  const phone = await startPhone();
+  phone.link.set(isLost, 'full');
+  const firstReport = await phone.submit(phone.incident());
+  await phone.clock.advance(5 * MINUTE_MS);
+  phone.link.heal();
+  await phone.submit(phone.incident());
+  expect(await phone.stage(firstReport)).toBe('submitted');
+});

@@ -8,7 +8,12 @@ import type { ReportStore } from '../reports/report-store';
 import { readReport, setMayHaveArrived } from '../reports/report-table';
 import { HANDLERS } from './handlers';
 import type { SendContext } from './handlers/handler';
-import { recordFailure, selectExistingJobIds, type StoredJob } from './job-table';
+import {
+  recordFailure,
+  resetLinkBackoffs,
+  selectExistingJobIds,
+  type StoredJob,
+} from './job-table';
 import { getStallTimeoutMs } from './scheduling';
 
 /** The delay before a retry whose backoff could not be written to the database. */
@@ -92,6 +97,8 @@ export function startAttempt(
       const context = { ...dependencies, signal, onProgress };
       const result = await HANDLERS[kind].send(report, subject, context);
       await applyResults(new Map([[reportId, result]]), ownerId);
+      // The link has carried a whole photo, so what failed on it earlier can go too.
+      if (result.action === 'store_photo') await resetLinkBackoffs(database);
       if ((await selectExistingJobIds(database, [job.id])).length === 0) return null;
     }
     throw new ApiError('server_error', { mayHaveArrived: true });

@@ -128,6 +128,13 @@ export function expediteJobs(sql: Sql, scope: FailedJobScope): Promise<void> {
   return sql.run(`UPDATE jobs SET due_at = not_before WHERE ${FAILED_JOB_SCOPES[scope]}`);
 }
 
+/** Makes the jobs that failed on the link due now, and restarts their backoff from its first step. */
+export function resetLinkBackoffs(sql: Sql): Promise<void> {
+  return sql.run(
+    `UPDATE jobs SET failures = 0, scheduled_at = 0, due_at = not_before WHERE ${FAILED_ON_LINK}`,
+  );
+}
+
 export interface JobFailure {
   reason: RetryReason;
   retryAfterMs: number;

@@ -1,5 +1,5 @@
 import { importContent } from '@tidecall/api/server/content/import-content';
-import { speciesEverExisted } from '@tidecall/api/server/content/known-species';
+import { readKnownSpecies } from '@tidecall/api/server/content/known-species';
 import { loadBundledContent } from '@tidecall/api/server/content/load-bundle';
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { contentCursor } from '@tidecall/core/content/cursor';
@@ -110,11 +110,11 @@ describe('an upgrade', () => {
 });
 
 it('remembers a species that has left the guide', async () => {
-  const existed = () => speciesEverExisted(server.context.db, 'orcinus-orca');
-  expect(await existed()).toBe(false);
+  const readOrca = () => readKnownSpecies(server.context.db, 'orcinus-orca');
+  await expect(readOrca()).rejects.toThrow();
   await publish(
     edited(BUNDLED_CONTENT, ({ species }) => species.push({ ...species[0], id: 'orcinus-orca' })),
   );
   expect((await publish(BUNDLED_CONTENT)).removed).toEqual(['orcinus-orca']);
-  expect(await existed()).toBe(true);
+  expect(await readOrca()).toMatchObject({ group: 'cetacean' });
 });

@@ -28,7 +28,7 @@ interface DrillOptions {
 }
 
 interface Phase {
-  startPhones: () => void;
+  startPhones: (options?: { signInFirst?: boolean }) => void;
   /** Resolves once `ratio` of the phase's requests have succeeded. */
   waitForRequests: (ratio: number) => Promise<unknown>;
   /** Resolves once all of the phase's alerts have arrived, or are late. */
@@ -80,9 +80,14 @@ export async function runDrill({ phoneCount, photo, nodeArguments, isQuick }: Dr
       let sending: Promise<unknown> | undefined;
       let startTime = 0;
       const phase: Phase = {
-        startPhones() {
+        startPhones({ signInFirst } = {}) {
           startTime = performance.now();
-          sending = Promise.all(phones.map((phone) => phone.sendReport(jpegs)));
+          sending = Promise.all(
+            phones.map(async (phone) => {
+              if (signInFirst) await phone.signIn();
+              await phone.sendReport(jpegs);
+            }),
+          );
         },
         waitForRequests(ratio) {
           const target = initialSuccessCount + phones.length * REQUESTS_PER_PHONE * ratio;
@@ -122,7 +127,8 @@ export async function runDrill({ phoneCount, photo, nodeArguments, isQuick }: Dr
       }),
       'hung disk': await runPhase(phoneCount / 4, async (phase) => {
         const restoreDisk = await hangDisk(site, getServerUrls(), reviewers[0]);
-        phase.startPhones();
+        // Password hashing needs the threads that a hung disk blocks.
+        phase.startPhones({ signInFirst: true });
         await phase.waitForAlerts();
         await restoreDisk();
       }),

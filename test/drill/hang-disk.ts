@@ -1,5 +1,6 @@
 import { open, rename } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 import { apiClient } from '../support/api-client';
 import type { Person } from '../support/cast';
@@ -7,6 +8,7 @@ import type { TestSite } from '../support/test-site';
 
 /** More than libuv has threads. */
 const READS_PER_SERVER = 8;
+const READ_START_DELAY_MS = 500;
 
 /**
  * Blocks the disk threads of each server in the kernel, as a hung mount does, but with no privilege:
@@ -26,6 +28,7 @@ export async function hangDisk(site: TestSite, serverUrls: string[], reviewer: P
     ),
   );
   const readsSettled = Promise.allSettled(reads);
+  await sleep(READ_START_DELAY_MS);
 
   return async function restoreDisk() {
     const fifo = await open(path, 'r+');

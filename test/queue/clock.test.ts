@@ -88,12 +88,12 @@ describe.each([
   });
 });
 
-/** The app was last online a week ago, so nothing shows that its clock has lost two days. */
+/** The clock lost 8 minutes while the app was closed. Its token is valid, so the record goes first. */
 async function startUnnoticedSlowPhone() {
   const phone = await startPhone();
   await phone.relaunch({ inBackground: true });
-  await phone.clock.advance(7 * DAY_MS);
-  phone.setClockAhead(-2 * DAY_MS);
+  await phone.clock.advance(10 * MINUTE_MS);
+  phone.setClockAhead(-8 * MINUTE_MS);
   await phone.relaunch();
   return { phone, trueTime: phone.clock.now() };
 }
@@ -115,6 +115,15 @@ test('a misdated record that is acknowledged first gets a correction', async () 
   const corrected = applyCorrections(phone.getServerReport(report));
   expectTimeNear(corrected.observedAt, trueTime);
   expectTimeNear(corrected.entries[0].photos[0].takenAt, trueTime);
+});
+
+test('a misdated record is corrected also if it is edited before any response', async () => {
+  const { phone, trueTime } = await startUnnoticedSlowPhone();
+  phone.link.set(losesAnswer, 'record');
+  const report = await phone.submit(phone.incident());
+  await phone.edit(report, { count: '2' });
+  await phone.sendNow();
+  expectTrueTimes(phone.getServerReport(report), trueTime);
 });
 
 test('a time that nothing can establish is sent as an estimate', async () => {

@@ -30,6 +30,8 @@ export interface AccountState {
   session: StoreApi<SessionState>;
   get(): Account;
   update(change: Partial<Account>): Promise<void>;
+  /** Resolves once the latest `update` has been written, or has failed. */
+  waitUntilSaved(): Promise<void>;
   /** Does nothing unless `credentialId` is still the current one. */
   updateCurrent(
     credentialId: string | undefined,
@@ -45,10 +47,11 @@ export function loadAccountState(preferences: Preferences): AccountState {
     accountDeleted: account.current?.accountDeleted ?? false,
   });
   const session = createStore(getSessionState);
+  let saved = Promise.resolve();
 
   function update(change: Partial<Account>) {
     account = { ...account, ...change };
-    const saved = preferences.set(ACCOUNT, account);
+    saved = preferences.set(ACCOUNT, account);
     if (!isEqual(getSessionState(), session.getState())) session.setState(getSessionState());
     return saved;
   }
@@ -57,6 +60,7 @@ export function loadAccountState(preferences: Preferences): AccountState {
     session,
     get: () => account,
     update,
+    waitUntilSaved: () => saved.catch(() => undefined),
     async updateCurrent(credentialId, change) {
       const { current } = account;
       if (!current || current.credentialId !== credentialId) return;

@@ -43,6 +43,8 @@ export function createPendingRevocations(dependencies: Dependencies): PendingRev
 
   async function revokeAll() {
     const pending = (await credentials.list()).filter(isPending);
+    // Otherwise a kill could leave a revoked credential stored as the current one.
+    await account.waitUntilSaved();
     const results = await Promise.allSettled(pending.map(revokeCredential));
     return results.every(({ status }) => status === 'fulfilled');
   }

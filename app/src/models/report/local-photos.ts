@@ -62,6 +62,15 @@ export function addLocalPhotos(
   return { ...report, localPhotos: [...report.localPhotos, ...newCopies] };
 }
 
+/** Gives each local photo that the server's record lists the stamp that it has there. */
+export function adoptServerStamps(report: StoredReport): StoredReport {
+  const localPhotos = report.localPhotos.map((photo) => {
+    const listedPhoto = report.server?.photos.find(({ id }) => id === photo.id);
+    return listedPhoto ? toDraftPhoto(listedPhoto, [photo]) : photo;
+  });
+  return { ...report, localPhotos };
+}
+
 /**
  * Keeps only the photos that the server or an update lists, with the stamps listed there. Call it
  * with no `pending`.

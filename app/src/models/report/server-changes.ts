@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
-import { listAllPhotos } from '@tidecall/core/reports/current-report';
+import { applyCorrections, listAllPhotos } from '@tidecall/core/reports/current-report';
 import { hasReached, isAcknowledged } from '@tidecall/core/reports/state-machine';
 import { STORED_LEVELS } from '@tidecall/core/reports/vocabulary';
 import { getCorrectedRecord, getSubmittedRecord, rebaseForms, toForm } from './current-record';
-import { applyRetention, pruneLocalPhotos } from './local-photos';
+import { adoptServerStamps, applyRetention, pruneLocalPhotos } from './local-photos';
 import { findByFileName } from './merge';
 import { queueRecord, type ChangeContext } from './reporter-changes';
 import { reconcileUpdates, requeueRevisions } from './restore';
@@ -70,6 +70,11 @@ function hasPendingEdits(report: StoredReport): boolean {
   );
 }
 
+function wasTimeEdited(copy: ServerCopy): boolean {
+  const hasEdit = copy.edits.some(({ changedFields }) => changedFields.includes('observedAt'));
+  return hasEdit || applyCorrections(copy).observedAt !== copy.observedAt;
+}
+
 /** Queues an edit if the record was sent before the phone knew that its clock is wrong. */
 function queueTimeCorrection(sent: StoredReport, confirmed: StoredReport, context: SyncContext) {
   const [sentRecord, storedRecord] = [getSubmittedRecord(sent), getSubmittedRecord(confirmed)];
@@ -111,9 +116,13 @@ function reconcile(report: StoredReport, copy: ServerCopy, context: SyncContext)
     pendingUpdates: reconcileUpdates(report, copy),
   };
   if (!pending) return pruneLocalPhotos(rebased);
-  if (!isConfirmation && hasPendingEdits(rebased)) return rebased;
-  const confirmed = pruneLocalPhotos({ ...rebased, pending: null, refusal: null });
-  return isConfirmation ? queueTimeCorrection(report, confirmed, context) : confirmed;
+  const hasEditsLeft = !isConfirmation && hasPendingEdits(rebased);
+  const next = hasEditsLeft
+    ? rebased
+    : pruneLocalPhotos({ ...rebased, pending: null, refusal: null });
+  // A first copy has the times of an earlier submission of this phone, unless an edit changed them.
+  const hasOwnTimes = isConfirmation || (!server && !wasTimeEdited(copy));
+  return hasOwnTimes ? queueTimeCorrection(report, adoptServerStamps(next), context) : next;
 }
 
 /** Merges the server's copy into `report`. A response that another has overtaken is ignored. */

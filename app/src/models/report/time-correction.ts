@@ -57,15 +57,13 @@ export function estimateTrueTime(reading: ClockReading, sample: ClockSample | nu
   const latest = sample.serverTime - awakeMs;
   const byLaterOffset = reading.deviceTime + sample.serverTime - sample.deviceTime;
   const hasRunSteadily = Math.abs(byLaterOffset - latest) <= MAX_DRIFT_MS;
-  if (hasRunSteadily || isNear(byLaterOffset, earliest)) {
-    return { time: byLaterOffset, isUncertain: false };
-  }
+  if (hasRunSteadily) return { time: byLaterOffset, isUncertain: false };
 
   // No launch lasts MAX_REPORT_AGE_MS, so such a gap within one is a clock change.
   const lowerBound = isSameLaunch ? Math.max(earliest, latest - MAX_REPORT_AGE_MS) : earliest;
+  const matchesUptime = isNear(byLaterOffset, earliest) || isNear(byLaterOffset, latest);
   // A clock that is now right was probably set by the network, when the signal returned.
-  const wasSetMeanwhile =
-    isNear(sample.deviceTime, sample.serverTime) && !isNear(byLaterOffset, latest);
+  const wasSetMeanwhile = !matchesUptime && isNear(sample.deviceTime, sample.serverTime);
   const candidates = wasSetMeanwhile
     ? [byEarlierOffset, byLaterOffset]
     : [byLaterOffset, byEarlierOffset];

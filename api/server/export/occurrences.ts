@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { isOccurrence } from '@tidecall/core/reports/findings';
 import type { ReportFilter } from '@tidecall/core/reports/request-schemas';
 import pLimit from 'p-limit';
@@ -30,6 +31,15 @@ async function redactNotes(db: Database, reports: StoredReport[]): Promise<Store
   });
 }
 
+/** Concurrent exports would keep the event loop busy, so it gets as much idle time as they take. */
+async function readBatch(db: Database, filter: ReportFilter, after: SortKey | undefined) {
+  const startTime = performance.now();
+  const reports = await findReports(db, { ...filter, after, limit: BATCH_SIZE });
+  const batch = await redactNotes(db, reports);
+  if (limitConcurrency.pendingCount > 0) await delay(performance.now() - startTime);
+  return batch;
+}
+
 /**
  * Yields the reports that match `filter` and were occurrences, newest first, with redacted notes.
  * Each batch is a query of its own, so a slow or vanished reader holds no connection.
@@ -37,9 +47,7 @@ async function redactNotes(db: Database, reports: StoredReport[]): Promise<Store
 export async function* iterateOccurrences(db: Database, filter: ReportFilter) {
   let after: SortKey | undefined;
   do {
-    const batch = await limitConcurrency(async () =>
-      redactNotes(db, await findReports(db, { ...filter, after, limit: BATCH_SIZE })),
-    );
+    const batch = await limitConcurrency(() => readBatch(db, filter, after));
     yield* batch.filter(({ outcome }) => isOccurrence(outcome));
     after = batch[BATCH_SIZE - 1];
   } while (after);

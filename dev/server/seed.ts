@@ -1,3 +1,5 @@
+import { readServedContent } from '@tidecall/api/server/content/editions';
+import { importContent } from '@tidecall/api/server/content/import-content';
 import type { RunningServer } from '@tidecall/api/server/start-server';
 import type { Registration, SignIn } from '@tidecall/core/accounts/schemas';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
@@ -5,6 +7,11 @@ import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { OTHER_REPORTER, buildBadDay, buildOwnReports, buildSightings } from './sample-reports';
 import { TEST_LOGINS } from './test-logins';
+
+const SAMPLE_OPERATOR = {
+  name: { en: 'Sample operator', 'zh-Hant': '示例營運者', 'zh-Hans': '示例运营方' },
+  email: 'sample-operator@example.org',
+};
 
 async function register(baseURL: string, registration: Registration) {
   const api = axios.create({ baseURL, adapter: 'fetch' });
@@ -27,12 +34,15 @@ async function sendReport(api: AxiosInstance, submission: Submission, renderPhot
   }
 }
 
-/** Gives an empty database the test logins and the sample reports, and returns the bad day's. */
+/** Gives an empty database the test logins and the samples, and returns the bad day's reports. */
 export async function seed(
-  { url, context: { db } }: Pick<RunningServer, 'url' | 'context'>,
+  { url, context }: Pick<RunningServer, 'url' | 'context'>,
   renderPhoto: PhotoRenderer,
 ) {
+  const { db } = context;
   if (await db.selectFrom('users').select('id').executeTakeFirst()) return undefined;
+
+  await importContent(context, { ...(await readServedContent(db)), operator: SAMPLE_OPERATOR });
 
   const [reporter, reviewer, otherReporter] = await Promise.all([
     register(url, TEST_LOGINS.reporter),

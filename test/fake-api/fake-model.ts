@@ -1,7 +1,9 @@
 import { ACCESS_TOKEN_LIFE_MS } from '@tidecall/core/accounts/token-life';
-import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
+import { BUNDLED_CONTENT, BUNDLE_VERSION } from '@tidecall/core/content/bundled';
 import { changesSince } from '@tidecall/core/content/changes-since';
 import { contentCursor } from '@tidecall/core/content/cursor';
+import { deltaBetween, touchedIds } from '@tidecall/core/content/delta';
+import { retireUnlistedSpecies } from '@tidecall/core/content/retired-species';
 import {
   contentQuerySchema,
   type Content,
@@ -28,11 +30,16 @@ export function createFakeModel({
 }: FakeModelOptions = {}) {
   const editions = [BUNDLED_CONTENT];
 
-  function readKnownSpecies(speciesId: string | null, field = 'speciesId') {
+  const listKnownSpecies = () => editions.flatMap(({ species }) => species);
+
+  /** If `group` is given, some edition must have had the species in it. */
+  function readKnownSpecies(speciesId: string | null, field = 'speciesId', group?: string) {
     if (speciesId === null) return undefined;
-    const found = editions.flatMap(({ species }) => species).findLast(({ id }) => id === speciesId);
-    if (!found) throw new Refusal('validation_failed', { [field]: 'unknown_species' });
-    return found;
+    const versions = listKnownSpecies().filter(({ id }) => id === speciesId);
+    if (!versions.some((species) => !group || species.group === group)) {
+      throw new Refusal('validation_failed', { [field]: 'unknown_species' });
+    }
+    return versions.at(-1);
   }
 
   const tables = { ...createAccountTables(), ...createReportTables() };
@@ -62,10 +69,14 @@ export function createFakeModel({
     getContent(since?: unknown): ContentChanges {
       parse(contentQuerySchema, { since });
       const held = editions.find((edition) => contentCursor(edition) === since);
-      return changesSince(editions.at(-1)!, held);
+      const served = editions.at(-1)!;
+      const operatorIds = touchedIds(deltaBetween(BUNDLED_CONTENT, served));
+      return changesSince(served, held, { bundleVersion: BUNDLE_VERSION, operatorIds });
     },
 
-    publishContent: (content: Content) => void editions.push(content),
+    publishContent(content: Content): void {
+      editions.push(retireUnlistedSpecies(content, listKnownSpecies()));
+    },
 
     /** A backup of the accounts, sessions, reports and photos. */
     takeSnapshot: () => structuredClone(tables),

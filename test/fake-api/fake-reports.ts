@@ -1,7 +1,7 @@
 import type { Profile } from '@tidecall/core/accounts/schemas';
 import type { Report, ReportPage } from '@tidecall/core/reports/answer-schemas';
-import { listAllPhotos } from '@tidecall/core/reports/current-report';
-import { isOutOfOrder, planUpdate } from '@tidecall/core/reports/entry-rules';
+import { applyCorrections, listAllPhotos } from '@tidecall/core/reports/current-report';
+import { correctsAnimal, isOutOfOrder, planUpdate } from '@tidecall/core/reports/entry-rules';
 import { entryRequestSchema, type EntryRequest } from '@tidecall/core/reports/entry-schemas';
 import {
   photoUploadSchema,
@@ -94,7 +94,7 @@ export function createFakeReports(
       if (plan.action === 'bad_time') {
         throw new Refusal('validation_failed', { observedAt: plan.reason });
       }
-      store.readKnownSpecies(sent.speciesId);
+      store.readKnownSpecies(sent.speciesId, 'speciesId', sent.group);
       if (row) store.reviseReport(row, sent, plan);
       const report = serialiseForReporter(row ?? store.createReport(user.id, sent, plan));
       return { created: !row, report };
@@ -114,7 +114,10 @@ export function createFakeReports(
       if (entry.kind === 'update') {
         const plan = planUpdate(row.report, entry, now());
         if (!plan.ok) throw new Refusal('validation_failed', plan.fields);
-        store.readKnownSpecies(entry.correctedFields?.speciesId ?? null, 'correctedFields');
+        if (correctsAnimal(entry)) {
+          const corrected = { ...applyCorrections(row.report), ...entry.correctedFields };
+          store.readKnownSpecies(corrected.speciesId, 'correctedFields', corrected.group);
+        }
         store.addUpdate(row, plan.update);
       } else {
         store.appendEntry(row, entry, user.id);

@@ -61,7 +61,7 @@ export const createReportTables = () => ({
 /** What each write does to the fake's tables. Who may write is decided elsewhere. */
 export function createReportStore(
   { rows, tombstones }: ReturnType<typeof createReportTables>,
-  readKnownSpecies: (speciesId: string | null, field?: string) => Species | undefined,
+  readKnownSpecies: (id: string | null, field?: string, group?: string) => Species | undefined,
   now: () => Date,
 ) {
   const alerts: Alert[] = [];

@@ -1,7 +1,10 @@
+import { BUNDLE_VERSION } from '@tidecall/core/content/bundled';
 import { changesSince } from '@tidecall/core/content/changes-since';
 import { contentCursor } from '@tidecall/core/content/cursor';
-import { NO_CONTENT } from '@tidecall/core/content/delta';
-import type { Content, ContentChanges } from '@tidecall/core/content/schemas';
+import { EMPTY_DELTA, NO_CONTENT } from '@tidecall/core/content/delta';
+import { retireUnlistedSpecies } from '@tidecall/core/content/retired-species';
+import type { Content, ContentChanges, Operator, Species } from '@tidecall/core/content/schemas';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
 interface ServedContent {
@@ -18,7 +21,27 @@ async function readEdition(db: Database, cursor?: string | null): Promise<Conten
     .select('content')
     .where('cursor', '=', cursor)
     .executeTakeFirst();
-  return row?.content;
+  // An edition that 1.0.0 stored has only the record lists.
+  return row && { ...NO_CONTENT, ...row.content };
+}
+
+async function listSpeciesOfAllEditions(db: Database): Promise<Species[]> {
+  const { rows } = await sql<{ species: Species }>`
+    select distinct on (species ->> 'id') species
+    from content_editions, jsonb_array_elements(content -> 'species') as species
+    order by species ->> 'id', species ->> 'updatedAt' desc
+  `.execute(db);
+  return rows.map(({ species }) => species);
+}
+
+export async function readServedContent(db: Database): Promise<Content> {
+  const { cursor } = await readState(db).executeTakeFirstOrThrow();
+  return (await readEdition(db, cursor)) ?? NO_CONTENT;
+}
+
+/** Null until `import-content` has set one. */
+export async function readOperator(db: Database): Promise<Operator | null> {
+  return (await readServedContent(db)).operator;
 }
 
 export async function keepEdition(db: Database, content: Content): Promise<string> {
@@ -49,21 +72,28 @@ export async function lockServedContent(trx: Database): Promise<ServedContent> {
   return { content: (await readEdition(trx, cursor)) ?? NO_CONTENT, operatorIds };
 }
 
+/** Serves `content`, with `retiredSpecies` derived from the earlier editions. */
 export async function serveContent(
   trx: Database,
   { content, operatorIds }: ServedContent,
 ): Promise<void> {
-  const cursor = await keepEdition(trx, content);
+  const previous = await readServedContent(trx);
+  const edition = retireUnlistedSpecies(content, [
+    ...(await listSpeciesOfAllEditions(trx)),
+    ...previous.retiredSpecies,
+    ...previous.species,
+  ]);
+  const cursor = await keepEdition(trx, edition);
   await trx.updateTable('contentState').set({ cursor, operatorIds }).execute();
 }
 
 /** Everything, if `since` is missing or names an edition that this database never saw. */
 export async function readChanges(db: Database, since?: string): Promise<ContentChanges> {
-  const { cursor } = await readState(db).executeTakeFirstOrThrow();
-  if (cursor === since) return { ...NO_CONTENT, removed: [], cursor, complete: false };
+  const { cursor, operatorIds } = await readState(db).executeTakeFirstOrThrow();
+  if (cursor === since) return { ...EMPTY_DELTA, cursor, complete: false };
   const [served = NO_CONTENT, held] = await Promise.all([
     readEdition(db, cursor),
     readEdition(db, since),
   ]);
-  return changesSince(served, held);
+  return changesSince(served, held, { bundleVersion: BUNDLE_VERSION, operatorIds });
 }

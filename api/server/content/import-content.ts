@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { deltaBetween, inReadingOrder, touchedIds } from '@tidecall/core/content/delta';
-import type { Content, ContentDelta } from '@tidecall/core/content/schemas';
+import type { ContentDelta } from '@tidecall/core/content/schemas';
 import type { ServerContext } from '../context';
+import type { ContentFile } from './content-file';
 import { lockServedContent, serveContent } from './editions';
 
 /** A record keeps its date if nothing else in it differs from an earlier one. */
-function dated<Dated extends { updatedAt: string }>(
+function setUpdateTimes<Dated extends { updatedAt: string }>(
   records: Dated[],
   earlier: Dated[],
   now: Date,
@@ -20,17 +21,27 @@ function dated<Dated extends { updatedAt: string }>(
   );
 }
 
-/** Serves `wanted` in place of all the content, and answers with what that changed. */
+/** Serves `file` in place of all the content, and answers with what that changed. */
 export function importContent(
   { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
-  wanted: Content,
+  file: ContentFile,
 ): Promise<ContentDelta> {
   return db.transaction().execute(async (trx) => {
     const { content: served, operatorIds } = await lockServedContent(trx);
     const content = inReadingOrder({
-      species: dated(wanted.species, [...served.species, ...BUNDLED_CONTENT.species], clock()),
-      tips: wanted.tips,
-      contacts: dated(wanted.contacts, [...served.contacts, ...BUNDLED_CONTENT.contacts], clock()),
+      ...served,
+      operator: file.operator === undefined ? served.operator : file.operator,
+      species: setUpdateTimes(
+        file.species,
+        [...served.species, ...BUNDLED_CONTENT.species],
+        clock(),
+      ),
+      tips: file.tips,
+      contacts: setUpdateTimes(
+        file.contacts,
+        [...served.contacts, ...BUNDLED_CONTENT.contacts],
+        clock(),
+      ),
     });
 
     const changes = deltaBetween(served, content);

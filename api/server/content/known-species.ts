@@ -1,4 +1,6 @@
 import type { Species } from '@tidecall/core/content/schemas';
+import type { ReportFields } from '@tidecall/core/reports/report-fields';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { createValidationError } from '../http/api-error';
 
@@ -22,4 +24,27 @@ export async function readKnownSpecies(
       createValidationError({ [field]: 'unknown_species' }, { [field]: speciesId }),
     );
   return { group, presence: presence ?? undefined };
+}
+
+/**
+ * As `readKnownSpecies`, but also throws a 422 unless some edition of the guide had the species in
+ * `group`. A queued report may predate the operator's change of a species' group.
+ */
+export async function readSpeciesOfGroup(
+  db: Database,
+  { speciesId, group }: Pick<ReportFields, 'speciesId' | 'group'>,
+  field = 'speciesId',
+): Promise<KnownSpecies | undefined> {
+  const species = await readKnownSpecies(db, speciesId, field);
+  if (species && species.group !== group) {
+    const fragment = JSON.stringify({ species: [{ id: speciesId, group }] });
+    await db
+      .selectFrom('contentEditions')
+      .select('cursor')
+      .where(sql<boolean>`content @> ${fragment}`)
+      .executeTakeFirstOrThrow(() =>
+        createValidationError({ [field]: 'unknown_species' }, { speciesId, group }),
+      );
+  }
+  return species;
 }

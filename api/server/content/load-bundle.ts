@@ -11,7 +11,7 @@ export function loadBundledContent(db: Database, bundle = BUNDLED_CONTENT): Prom
     // A fresh install holds the bundle as it is, whatever the operator has done to it here.
     await keepEdition(trx, bundle);
     await serveContent(trx, {
-      content: carryOver({ ...theirs, removed: operatorIds }, bundle),
+      content: carryOver({ ...theirs, operator: content.operator, removed: operatorIds }, bundle),
       operatorIds,
     });
   });

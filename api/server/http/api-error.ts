@@ -52,7 +52,7 @@ const PROBLEM_MESSAGES: Record<FieldProblem, string> = {
   duplicate_photo: 'repeats a photo id',
   not_a_jpeg: 'is not a complete JPEG',
   too_many_pixels: 'exceeds the pixel limit',
-  unknown_species: 'is not a species id of the guide',
+  unknown_species: 'is not a species id of the guide, or its species is not in `group`',
   phone_invalid: 'is not a phone number',
   phone_too_short: 'has too few digits',
   phone_too_long: 'has too many digits',

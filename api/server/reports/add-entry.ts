@@ -1,5 +1,10 @@
 import type { Report, ReviewerReport } from '@tidecall/core/reports/answer-schemas';
-import { isOutOfOrder, listUnlistedPhotoIds, planUpdate } from '@tidecall/core/reports/entry-rules';
+import {
+  correctsAnimal,
+  isOutOfOrder,
+  listUnlistedPhotoIds,
+  planUpdate,
+} from '@tidecall/core/reports/entry-rules';
 import type {
   EntryRequest,
   ReviewerEntryRequest,
@@ -8,7 +13,7 @@ import type {
 import { diffReportFields } from '@tidecall/core/reports/report-fields';
 import { needsResponse } from '@tidecall/core/reports/urgency';
 import { enqueueAlertCheck, suppressAlert } from '../alerts/alert-check';
-import { readKnownSpecies } from '../content/known-species';
+import { readKnownSpecies, readSpeciesOfGroup } from '../content/known-species';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
@@ -60,7 +65,9 @@ async function storeUpdate(trx: Database, report: StoredReport, sent: UpdateRequ
   const reportId = report.id;
 
   const fields = { ...getCurrentFields(report), ...update.correctedFields };
-  const species = await readKnownSpecies(trx, fields.speciesId, 'correctedFields');
+  const species = correctsAnimal(update)
+    ? await readSpeciesOfGroup(trx, fields, 'correctedFields')
+    : await readKnownSpecies(trx, fields.speciesId);
   await insertEntries(trx, [{ ...update, reportId, byUserId: report.userId, at }]);
   await updateReports(trx, [reportId], {
     ...fields,

@@ -6,7 +6,7 @@ import type { Submission } from '@tidecall/core/reports/request-schemas';
 import { listEditedFields, planSubmission } from '@tidecall/core/reports/revision-rules';
 import { needsResponse } from '@tidecall/core/reports/urgency';
 import { enqueueAlertCheck, suppressAlert } from '../alerts/alert-check';
-import { readKnownSpecies } from '../content/known-species';
+import { readSpeciesOfGroup } from '../content/known-species';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
@@ -34,7 +34,7 @@ async function buildColumns(
   { sent, revision, observedAt, now }: AcceptedSubmission,
   entries: StoredReport['entries'],
 ) {
-  const species = await readKnownSpecies(trx, sent.speciesId);
+  const species = await readSpeciesOfGroup(trx, sent);
   return {
     ...pickReportFields(sent),
     revision,

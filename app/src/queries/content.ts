@@ -1,14 +1,31 @@
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
+import { findReportedSpecies } from '@tidecall/core/content/retired-species';
 import type { Content } from '@tidecall/core/content/schemas';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { openContentCache } from '../engine/content/content-cache';
+import { openContentCache, readSavedContent } from '../engine/content/content-cache';
 import { scheduleRefreshes } from '../engine/content/refresh-schedule';
 import { useAppActive } from '../hooks/use-app-active';
 import { useDevice, useEngine } from '../providers/services';
+import type { EngineDevice } from '../services/device-services';
 
 /** Starts as the bundled copy, so a hotline and tips never wait for the database or the network. */
 export const useContent = create<Content>(() => BUNDLED_CONTENT);
+
+/** Null while the server names no operator. */
+export const useOperator = () => useContent(({ operator }) => operator);
+
+/** The species that a report names, even if it has since left the guide. */
+export const useReportedSpecies = (speciesId: string | null | undefined) =>
+  useContent((content) => findReportedSpecies(content, speciesId));
+
+/** For when the engine fails to open. If the saved copy is unreadable too, `useContent` is unchanged. */
+export function restoreSavedContent(device: EngineDevice): Promise<void> {
+  return readSavedContent(device).then(
+    (content) => useContent.setState(content),
+    () => undefined,
+  );
+}
 
 /** Feeds `useContent` from the phone's copy, and keeps that fresh while the app is in front. */
 export function useContentUpkeep(): void {

@@ -15,14 +15,17 @@ import { ALL_DAY } from './vocabulary';
 
 const updatedAt = '2027-01-07T00:00:00.000Z';
 
+/** Raised by each release that changes the content, so that an app can recognise an older server. */
+export const BUNDLE_VERSION = 2;
+
 /** What the app ships with and the server starts from. Reports and operators rely on its ids. */
 export const BUNDLED_CONTENT: Content = {
   species: [...RESIDENTS, ...TURTLES, ...VISITING_DOLPHINS, ...VISITING_WHALES].map(
     (entry, index) => ({
       id: entry.scientificName.toLowerCase().replace(/ /g, '-'),
-      ...entry,
       order: (index + 1) * 10,
       updatedAt,
+      ...entry,
     }),
   ),
   tips: [...SIGHTING_TIPS, ...LIVE_STRANDED_TIPS, ...INJURED_TIPS, ...ENTANGLED_TIPS, ...DEAD_TIPS],
@@ -41,4 +44,6 @@ export const BUNDLED_CONTENT: Content = {
       updatedAt,
     },
   ],
+  operator: null,
+  retiredSpecies: [],
 };

@@ -1,16 +1,16 @@
 import { DEFAULT_REGION } from '../position/regions';
 import { STATUSES, isIncident } from '../reports/vocabulary';
 import { idsOf } from './delta';
-import type { Content } from './schemas';
+import type { RecordLists } from './schemas';
 
-function repeatedIds(content: Content): string[] {
+function repeatedIds(content: RecordLists): string[] {
   const seen = new Set<string>();
   const repeated = new Set<string>();
   for (const id of idsOf(content)) (seen.has(id) ? repeated : seen).add(id);
   return [...repeated].map((id) => `"${id}" is the id of more than one record`);
 }
 
-function speciesProblems({ species }: Content): string[] {
+function speciesProblems({ species }: RecordLists): string[] {
   const listed = new Set(species.map(({ id }) => id));
   return species.flatMap(({ id, lookAlikeIds, lengthMinM, lengthMaxM }) => [
     ...lookAlikeIds
@@ -20,7 +20,7 @@ function speciesProblems({ species }: Content): string[] {
   ]);
 }
 
-function misplacedGears({ tips }: Content): string[] {
+function misplacedGears({ tips }: RecordLists): string[] {
   return tips
     .filter(
       ({ gears, status, groups }) =>
@@ -29,7 +29,7 @@ function misplacedGears({ tips }: Content): string[] {
     .map(({ id }) => `tips "${id}", gears: only a tip for entangled turtles can have them`);
 }
 
-function missingHotlines({ contacts }: Content): string[] {
+function missingHotlines({ contacts }: RecordLists): string[] {
   const covered = contacts
     .filter(({ region }) => region === DEFAULT_REGION)
     .flatMap(({ appliesTo }) => appliesTo);
@@ -39,7 +39,7 @@ function missingHotlines({ contacts }: Content): string[] {
     : [];
 }
 
-function findEmptySections({ species, tips }: Content): string[] {
+function findEmptySections({ species, tips }: RecordLists): string[] {
   const statusesWithoutTips = STATUSES.filter(
     (status) => !tips.some((tip) => tip.status === status),
   );
@@ -48,7 +48,7 @@ function findEmptySections({ species, tips }: Content): string[] {
 }
 
 /** What is wrong across records that are each well formed, in words for the operator. */
-export function inconsistenciesOf(content: Content): string[] {
+export function inconsistenciesOf(content: RecordLists): string[] {
   return [repeatedIds, speciesProblems, misplacedGears, missingHotlines, findEmptySections].flatMap(
     (check) => check(content),
   );

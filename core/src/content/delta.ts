@@ -1,19 +1,21 @@
 import stableStringify from 'fast-json-stable-stringify';
 import { STATUSES } from '../reports/vocabulary';
-import type { Content, ContentDelta } from './schemas';
+import type { Content, ContentDelta, RecordLists } from './schemas';
 import { TIP_KINDS } from './vocabulary';
 
 interface Identified {
   id: string;
 }
 
-export const NO_CONTENT: Content = { species: [], tips: [], contacts: [] };
+const NO_RECORDS: RecordLists = { species: [], tips: [], contacts: [] };
+export const NO_CONTENT: Content = { ...NO_RECORDS, operator: null, retiredSpecies: [] };
+export const EMPTY_DELTA: ContentDelta = { ...NO_RECORDS, removed: [] };
 
-export function recordsOf({ species, tips, contacts }: Content): Identified[] {
+export function recordsOf({ species, tips, contacts }: RecordLists): Identified[] {
   return [...species, ...tips, ...contacts];
 }
 
-export function idsOf(content: Content): string[] {
+export function idsOf(content: RecordLists): string[] {
   return recordsOf(content).map(({ id }) => id);
 }
 
@@ -22,7 +24,10 @@ export function touchedIds(delta: ContentDelta): string[] {
   return [...idsOf(delta), ...delta.removed];
 }
 
-export function filterRecords(content: Content, keep: (record: Identified) => boolean): Content {
+export function filterRecords(
+  content: RecordLists,
+  keep: (record: Identified) => boolean,
+): RecordLists {
   return {
     species: content.species.filter(keep),
     tips: content.tips.filter(keep),
@@ -34,7 +39,8 @@ export function filterRecords(content: Content, keep: (record: Identified) => bo
 const byId = (a: Identified, b: Identified) => (a.id < b.id ? -1 : 1);
 
 /** The same records come out in the same order, however they were gathered. */
-export function inReadingOrder({ species, tips, contacts }: Content): Content {
+export function inReadingOrder(content: Content): Content {
+  const { species, tips, contacts, operator, retiredSpecies } = content;
   return {
     species: [...species].sort((a, b) => a.order - b.order || byId(a, b)),
     tips: [...tips].sort(
@@ -45,6 +51,8 @@ export function inReadingOrder({ species, tips, contacts }: Content): Content {
         byId(a, b),
     ),
     contacts: [...contacts].sort(byId),
+    operator,
+    retiredSpecies: [...retiredSpecies].sort(byId),
   };
 }
 
@@ -52,8 +60,12 @@ export function inReadingOrder({ species, tips, contacts }: Content): Content {
 export function deltaBetween(before: Content, after: Content): ContentDelta {
   const earlier = new Set(recordsOf(before).map((record) => stableStringify(record)));
   const remaining = new Set(idsOf(after));
+  const hasChanged = (key: keyof Content) =>
+    stableStringify(before[key]) !== stableStringify(after[key]);
   return {
     ...filterRecords(after, (record) => !earlier.has(stableStringify(record))),
+    ...(hasChanged('operator') && { operator: after.operator }),
+    ...(hasChanged('retiredSpecies') && { retiredSpecies: after.retiredSpecies }),
     removed: idsOf(before).filter((id) => !remaining.has(id)),
   };
 }
@@ -61,7 +73,10 @@ export function deltaBetween(before: Content, after: Content): ContentDelta {
 export function applyDelta(content: Content, delta: ContentDelta): Content {
   const touched = new Set(touchedIds(delta));
   const kept = filterRecords(content, ({ id }) => !touched.has(id));
+  const { operator = content.operator, retiredSpecies = content.retiredSpecies } = delta;
   return inReadingOrder({
+    operator,
+    retiredSpecies,
     species: [...kept.species, ...delta.species],
     tips: [...kept.tips, ...delta.tips],
     contacts: [...kept.contacts, ...delta.contacts],

@@ -26,6 +26,15 @@ function planCorrection(report: Report, update: UpdateRequest, now: Date): Updat
   return { ok: true, update: { ...update, correctedFields: { ...correctedFields, observedAt } } };
 }
 
+/**
+ * True if the species must be checked against the group. Other updates skip that check, because a
+ * report that 1.0.0 stored may fail it.
+ */
+export function correctsAnimal(update: Pick<UpdateRequest, 'correctedFields'>): boolean {
+  const { group, speciesId } = update.correctedFields ?? {};
+  return group !== undefined || speciesId !== undefined;
+}
+
 /** True if a restore has lost the update before `entry`, which the phone must send again first. */
 export function isOutOfOrder(entries: readonly { id: string }[], entry: EntryRequest): boolean {
   const previousId = entry.kind === 'update' ? entry.previousUpdateId : undefined;

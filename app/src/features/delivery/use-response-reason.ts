@@ -2,11 +2,11 @@ import { getResponseReason, type ResponseReason } from '@tidecall/core/reports/u
 import { getCurrentRecord } from '../../models/report/current-record';
 import type { StoredReport } from '../../models/report/stored-report';
 import { listAcceptedUpdates } from '../../models/report/updates';
-import { useContent } from '../../queries/content';
+import { useReportedSpecies } from '../../queries/content';
 
 /** Why `report`, with its queued edits and updates, needs a response. Undefined if it needs none. */
 export function useResponseReason(report: StoredReport): ResponseReason | undefined {
   const record = getCurrentRecord(report) ?? report.form;
-  const species = useContent().species.find(({ id }) => id === record.speciesId);
+  const species = useReportedSpecies(record.speciesId);
   return getResponseReason({ ...record, entries: listAcceptedUpdates(report) }, species);
 }

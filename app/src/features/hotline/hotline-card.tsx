@@ -15,11 +15,20 @@ interface CallProps extends HotlineNeed {
   onCall?: () => void;
 }
 
+/** Renders nothing unless the line that "Call now" dials has closing hours. */
+export function AllDayCallButton({ onCall, ...need }: CallProps) {
+  const { t } = useTranslation();
+  const phone = useHotline(need).allDayContact?.phone;
+  if (!phone) return null;
+  const label = t('hotline.callAllDay', { phone: formatPhone(phone) });
+  return <CallButton variant="secondary" phone={phone} label={label} onCall={onCall} />;
+}
+
 /** The line's number, hours and name, and a button for the 24-hour line if this one closes. */
 export function HotlineDetails({ onCall, ...need }: CallProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { contact, isFallback, allDayContact } = useHotline(need);
+  const { contact, isFallback } = useHotline(need);
   const hours = contact.hours === ALL_DAY ? t('hotline.allDay') : contact.hours;
   return (
     <>
@@ -36,14 +45,7 @@ export function HotlineDetails({ onCall, ...need }: CallProps) {
           {inLanguage(contact.name, language)}
         </Text>
       </View>
-      {allDayContact && (
-        <CallButton
-          variant="secondary"
-          phone={allDayContact.phone}
-          label={t('hotline.callAllDay', { phone: formatPhone(allDayContact.phone) })}
-          onCall={onCall}
-        />
-      )}
+      <AllDayCallButton {...need} onCall={onCall} />
       {isFallback && <Notice tone="warning" message={t('hotline.fallback')} />}
     </>
   );

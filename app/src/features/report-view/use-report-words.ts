@@ -1,3 +1,4 @@
+import { findReportedSpecies } from '@tidecall/core/content/retired-species';
 import { inLanguage } from '@tidecall/core/language';
 import { describePosition } from '@tidecall/core/position/describe';
 import { GROUP_NAMES, STATUS_NAMES } from '@tidecall/core/reports/status-names';
@@ -7,16 +8,16 @@ import { useLanguage } from '../../hooks/use-language';
 import { useContent } from '../../queries/content';
 import type { ReportFacts } from './report-facts';
 
-/** Returns a look-up of common names, which gives undefined for an id that the guide lacks. */
+/** Returns a look-up of common names, which gives undefined for an id that the guide never had. */
 export function useSpeciesName() {
   const language = useLanguage();
-  const { species } = useContent();
+  const content = useContent();
   return useCallback(
     (speciesId: string | null) => {
-      const commonName = species.find(({ id }) => id === speciesId)?.commonName;
+      const commonName = findReportedSpecies(content, speciesId)?.commonName;
       return commonName && inLanguage(commonName, language);
     },
-    [language, species],
+    [language, content],
   );
 }
 

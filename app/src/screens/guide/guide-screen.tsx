@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Species } from '@tidecall/core/content/schemas';
-import { searchSpecies } from '@tidecall/core/content/search-species';
+import { findFieldMark, searchSpecies } from '@tidecall/core/content/search-species';
 import { SPECIES_GROUPS, type SpeciesGroup } from '@tidecall/core/reports/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,6 @@ import { Screen } from '../../components/screen';
 import { SearchBox } from '../../components/search-box';
 import { useContent } from '../../queries/content';
 import { SpeciesCard } from './species-card';
-
-const renderCard = ({ item }: { item: Species }) => (
-  <View className="px-4 pb-3">
-    <SpeciesCard species={item} />
-  </View>
-);
 
 export function GuideScreen() {
   const { t } = useTranslation();
@@ -35,7 +28,11 @@ export function GuideScreen() {
     <Screen title={t('guide.title')}>
       <FlashList
         data={found}
-        renderItem={renderCard}
+        renderItem={({ item }) => (
+          <View className="px-4 pb-3">
+            <SpeciesCard species={item} fieldMark={findFieldMark(item, query)} />
+          </View>
+        )}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         // A widened search must not scroll the box away to keep a card in its place.

@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
 import { useDevice } from '../../providers/services';
-import { useContent } from '../../queries/content';
+import { useReportedSpecies } from '../../queries/content';
 
 const TICK_INTERVAL_MS = 20 * SECOND_MS;
 
@@ -38,7 +38,7 @@ export function CaseBadges({ report }: { report: ReviewerReport }) {
   const { t } = useTranslation();
   const { state, history, findings, linkedCount } = report;
   const corrected = applyCorrections(report);
-  const species = useContent().species.find(({ id }) => id === corrected.speciesId);
+  const species = useReportedSpecies(corrected.speciesId);
   const reason = getResponseReason(corrected, species);
   const isClosed = state === 'closed';
   const handlerName = isAcknowledged(state) && !isClosed && history.at(-1)?.byName;

@@ -18,7 +18,7 @@ import { StaleNotice } from '../../features/report-view/stale-notice';
 import { useLanguage } from '../../hooks/use-language';
 import { countReports, type SpeciesSummary } from '../../models/review/species-summary';
 import { useDevice } from '../../providers/services';
-import { useContent } from '../../queries/content';
+import { useReportedSpecies } from '../../queries/content';
 import { useCanReview, useYearSummary } from '../../queries/review';
 import { ReviewersOnly } from './reviewers-only';
 
@@ -77,7 +77,7 @@ function SpeciesCard({ summary }: { summary: SpeciesSummary }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { speciesId, group } = summary;
-  const species = useContent().species.find(({ id }) => id === speciesId);
+  const species = useReportedSpecies(speciesId);
   const unidentifiedName =
     group === 'unknown'
       ? t('reportView.unknownAnimal')

@@ -1,20 +1,23 @@
-import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
-import { chooseContact } from '@tidecall/core/content/choose-contact';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { useHotline } from '../../features/hotline/use-hotline';
 
-/** Shown when the database won't open or a screen throws. It needs nothing stored, and still gives the hotline. */
+/** Shown when the database won't open or a screen throws. It needs no engine, and still gives the hotline. */
 export function FailureScreen({ retry }: { retry: () => void }) {
   const { t } = useTranslation();
   useEffect(() => hideSplash(), []);
-  const { phone } = chooseContact(BUNDLED_CONTENT.contacts, {
-    region: null,
-    status: 'injured',
-  }).contact;
+  const { contact, allDayContact } = useHotline({});
+  const phone = allDayContact
+    ? t('safety.eitherLine', {
+        phone: contact.phone,
+        hours: contact.hours,
+        allDayPhone: allDayContact.phone,
+      })
+    : contact.phone;
   return (
     <ScrollView className="bg-page" contentContainerClassName="grow justify-center px-4 py-12">
       <EmptyState

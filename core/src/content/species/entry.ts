@@ -3,7 +3,10 @@ import type { Species } from '../schemas';
 import { trilingual, type Trilingual } from '../trilingual';
 
 /** A species as it is written here. Its id and its place in the guide are derived. */
-export type SpeciesEntry = Omit<Species, 'id' | 'order' | 'updatedAt'>;
+export type SpeciesEntry = Omit<Species, 'id' | 'order' | 'updatedAt'> & {
+  /** Set on an entry that has changed since the first release. */
+  updatedAt?: string;
+};
 
 export function fieldMarks(...marks: Parameters<typeof trilingual>[]): Trilingual {
   const lines = (language: Language) =>

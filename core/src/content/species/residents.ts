@@ -5,7 +5,7 @@ export const RESIDENTS: SpeciesEntry[] = [
   {
     scientificName: 'Sousa chinensis',
     commonName: trilingual('Chinese white dolphin', '中華白海豚', '中华白海豚'),
-    otherNames: ['Indo-Pacific humpback dolphin', 'Pink dolphin'],
+    otherNames: ['Indo-Pacific humpback dolphin', 'Pink dolphin', '粉紅海豚', '粉红海豚'],
     group: 'cetacean',
     taxonId: 220226,
     idFeatures: fieldMarks(
@@ -33,6 +33,7 @@ export const RESIDENTS: SpeciesEntry[] = [
       'grampus-griseus',
     ],
     imageKeys: [],
+    updatedAt: '2027-01-09T00:00:00.000Z',
   },
   {
     scientificName: 'Neophocaena phocaenoides',

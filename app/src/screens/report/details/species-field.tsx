@@ -6,7 +6,7 @@ import { Icon } from '../../../components/icon';
 import { SpeciesPicture } from '../../../features/content/species-picture';
 import { useDraft } from '../../../features/draft/use-draft';
 import { useLanguage } from '../../../hooks/use-language';
-import { useContent } from '../../../queries/content';
+import { useContent, useReportedSpecies } from '../../../queries/content';
 import { PickerField } from '../../../components/picker-field';
 import { SpeciesSheet } from './species-sheet';
 
@@ -17,9 +17,10 @@ export function SpeciesField({ error }: { error?: string }) {
   const { species } = useContent();
   const [isOpen, setOpen] = useState(false);
   const chosen = species.find(({ id }) => id === form.speciesId);
+  const commonName = useReportedSpecies(form.speciesId)?.commonName;
   const name = form.speciesHint
     ? t(`details.speciesHint.${form.speciesHint}`)
-    : inLanguage(chosen?.commonName ?? GROUP_NAMES.unknown, language);
+    : inLanguage(commonName ?? GROUP_NAMES.unknown, language);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { findReportedSpecies } from '@tidecall/core/content/retired-species';
 import {
   useMutation,
   useQuery,
@@ -97,11 +98,11 @@ function useOpenReports(): LocalReport[] | undefined {
 }
 
 function useNeedsResponse(): (report: LocalReport) => boolean {
-  const allSpecies = useContent(({ species }) => species);
+  const content = useContent();
   return (report) => {
     const record = getCurrentRecord(report);
     if (!record || isClosed(report)) return false;
-    const species = allSpecies.find(({ id }) => id === record.speciesId);
+    const species = findReportedSpecies(content, record.speciesId);
     return needsResponse({ ...record, entries: listAcceptedUpdates(report) }, species);
   };
 }

@@ -34,6 +34,16 @@ describe.each([
     expect(phone.model.inspect.alerts()).toHaveLength(1);
   });
 
+  test('the time is true after an hour offline and a restart', async () => {
+    const { phone, trueTime } = await startSkewedPhone();
+    phone.link.set(isLost);
+    const report = await phone.submit(phone.incident());
+    await phone.clock.advance(HOUR_MS + SECOND_MS / 2);
+    await phone.relaunch();
+    await phone.sendNow();
+    expectTimeNear(phone.getServerReport(report).observedAt, trueTime);
+  });
+
   test('an offset that an earlier launch learned saves the second request', async () => {
     const { phone } = await startSkewedPhone();
     await phone.refresh();
@@ -65,6 +75,7 @@ describe.each([
     const [identity, form] = [phone.engine.reports.newIdentity(), phone.incident()];
     await phone.engine.reports.saveDraft(identity, form);
     phone.setClockAhead(0);
+    await phone.relaunch();
     expectTrueTimes(phone.getServerReport(await phone.submit(form, identity)), trueTime);
   });
 

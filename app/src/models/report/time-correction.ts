@@ -68,7 +68,7 @@ export function estimateTrueTime(reading: ClockReading, sample: ClockSample | nu
     ? [byEarlierOffset, byLaterOffset]
     : [byLaterOffset, byEarlierOffset];
   const [best, alternative] = candidates.filter(
-    (time) => time >= lowerBound && time <= latest + CLOCK_TOLERANCE_MS,
+    (time) => time >= lowerBound - CLOCK_TOLERANCE_MS && time <= latest + CLOCK_TOLERANCE_MS,
   );
   if (best !== undefined) return { time: best, isUncertain: !isNear(best, alternative ?? best) };
   return { time: latest, isUncertain: !isNear(latest, earliest) };
@@ -93,7 +93,9 @@ export function hasTimeChanged(sent: { observedAt: string }, rebuilt: typeof sen
 export function wasValidWhenEntered(report: StoredReport, time: string, current: ClockReading) {
   const reading = report.clockReadings[time];
   if (!reading || !checkObservedAt(time, new Date(reading.deviceTime)).ok) return false;
-  return reading.launchId === current.launchId || current.deviceTime < reading.deviceTime;
+  if (reading.launchId === current.launchId || current.deviceTime < reading.deviceTime) return true;
+  const corrected = createTimeCorrector(report, null).correctTime(time);
+  return checkObservedAt(corrected.time, new Date(current.deviceTime)).ok;
 }
 
 /** Converts the device times of `report`. A time with no clock reading is already true. */

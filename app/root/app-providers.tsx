@@ -6,6 +6,7 @@ import { openEngine } from '../src/engine/create-engine';
 import { restoreLanguage } from '../src/features/language/language-choice';
 import { i18n } from '../src/locales/i18n';
 import { ServicesContext } from '../src/providers/services';
+import { restoreSavedContent } from '../src/queries/content';
 import { QueryProvider } from '../src/queries/query-provider';
 import { FailureScreen } from '../src/screens/shell/failure-screen';
 import type { DeviceServices } from '../src/services/device-services';
@@ -21,7 +22,10 @@ async function openServices(device: DeviceServices) {
 export function AppProviders({ device, children }: PropsWithChildren<{ device: DeviceServices }>) {
   const [services, setServices] = useState<ContextType<typeof ServicesContext> | 'failed'>(null);
   const open = useCallback(() => {
-    void openServices(device).then(setServices, () => setServices('failed'));
+    void openServices(device).then(setServices, () => {
+      setServices('failed');
+      return restoreSavedContent(device);
+    });
   }, [device]);
   useEffect(open, [open]);
 

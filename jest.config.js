@@ -1,5 +1,3 @@
-import { WORKER_COUNT } from './test/support/worker-count.js';
-
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -12,15 +10,21 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
 ];
 
-// Component tests run twice, once with each phone's preset.
+// Only the device adapters branch on the platform, so the screens' tests need one preset.
+const TEST_PATTERNS = {
+  ios: ['**/*.test.tsx'],
+  android: ['**/services/**/*.test.tsx', '**/google-map.test.tsx'],
+};
+
 export default {
-  maxWorkers: WORKER_COUNT,
+  // On a cold cache, each further worker would compile the same modules again.
+  maxWorkers: 1,
   testTimeout: 180_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/core', '<rootDir>/test'],
-    testMatch: ['**/*.test.tsx'],
+    testMatch: TEST_PATTERNS[platform],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
     transform: {
       '\\.[jt]sx?$': [

@@ -1,14 +1,22 @@
-// Runs every suite. The preview, which only the journeys need, is exported while the others run.
+// Runs every suite, as concurrently as their needs allow.
 import { execa } from 'execa';
 import { buildPreview } from './support/preview-build';
 
-async function runScript(name: string) {
-  const { failed } = await execa('npm', ['run', name], { stdio: 'inherit', reject: false });
+/** A buffered script prints when it ends, so that two suites' output does not interleave. */
+async function runScript(name: string, { isBuffered = false } = {}) {
+  const { failed, all } = await execa('npm', ['run', name], {
+    stdio: isBuffered ? 'pipe' : 'inherit',
+    all: isBuffered,
+    reject: false,
+  });
+  if (isBuffered) console.log(all);
   if (failed) process.exitCode = 1;
 }
 
-await Promise.all([
-  buildPreview(),
-  runScript('test:node').then(() => runScript('test:components')),
-]);
-await runScript('test:journeys');
+/** Both start servers, and together they would exceed PostgreSQL's default connection limit. */
+async function runDatabaseSuites() {
+  await Promise.all([runScript('test:node'), buildPreview()]);
+  await runScript('test:journeys');
+}
+
+await Promise.all([runDatabaseSuites(), runScript('test:components', { isBuffered: true })]);

@@ -1,6 +1,7 @@
 import type { RequestHandler } from 'express';
 import { startAlertWarnings } from './alerts/warnings';
 import { loadBundledContent } from './content/load-bundle';
+import { startOperatorWarning } from './content/operator-warning';
 import { closeContext, openContext, type ServerContext, type ServerParts } from './context';
 import { createApp } from './http/app';
 import { listen } from './http/listen';
@@ -34,7 +35,7 @@ export async function startServer(
     await loadBundledContent(context.db);
     const worker = await startWorker(context);
     closers.push(() => worker.stop(), startAlertWarnings(context));
-    closers.push(startPhotoMaintenance(context));
+    closers.push(startPhotoMaintenance(context), startOperatorWarning(context));
     const listener = await listen(createApp(context, middleware), settings);
     closers.push(listener.close);
     return { url: listener.url, context, close };

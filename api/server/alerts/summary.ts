@@ -1,9 +1,11 @@
-import { speciesSchema, type Species } from '@tidecall/core/content/schemas';
+import { NO_CONTENT } from '@tidecall/core/content/delta';
+import { findReportedSpecies } from '@tidecall/core/content/retired-species';
+import { speciesSchema, type Content } from '@tidecall/core/content/schemas';
 import { reportSchema, type Report, type UpdateEntry } from '@tidecall/core/reports/answer-schemas';
 import { getLatestPosition, listUpdates } from '@tidecall/core/reports/current-report';
 import type { State } from '@tidecall/core/reports/vocabulary';
 import { z } from 'zod';
-import { readChanges } from '../content/editions';
+import { readServedContent } from '../content/editions';
 import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
 import { serialiseForReporter } from '../reports/serialise-report';
@@ -56,14 +58,14 @@ function findLatestMessageTime({ entries, history }: Report): Date | undefined {
   return times.length > 0 ? new Date(Math.max(...times)) : undefined;
 }
 
-function createSnapshot(stored: StoredReport, guide: Species[]): ReportSnapshot {
+function createSnapshot(stored: StoredReport, content: Content): ReportSnapshot {
   const report = serialiseForReporter(stored);
   return {
     summary: summarySchema.parse({
       ...stored,
       ...getLatestPosition(report),
       observedAt: stored.observedAt.toISOString(),
-      speciesName: guide.find(({ id }) => id === stored.speciesId)?.commonName,
+      speciesName: findReportedSpecies(content, stored.speciesId)?.commonName,
     }),
     state: stored.state,
     updates: listUpdates(report).map(({ change, observedAt }) => ({ change, observedAt })),
@@ -77,6 +79,7 @@ export async function readReportSnapshots(
   reportIds: string[],
 ): Promise<Map<string, ReportSnapshot>> {
   const reports = await selectReports(db).where('id', '=', anyOf(reportIds)).execute();
-  const guide = reports.some(({ speciesId }) => speciesId) ? (await readChanges(db)).species : [];
-  return new Map(reports.map((report) => [report.id, createSnapshot(report, guide)]));
+  const hasSpecies = reports.some(({ speciesId }) => speciesId);
+  const content = hasSpecies ? await readServedContent(db) : NO_CONTENT;
+  return new Map(reports.map((report) => [report.id, createSnapshot(report, content)]));
 }

@@ -103,6 +103,25 @@ describe.concurrent('no alert is lost or doubled', () => {
     context.expect(await countAlerts(server, [first, await submitWithRetry()])).toEqual([1, 1]);
   });
 
+  test('when PostgreSQL ends a wait for a lock, as it must for a silent connection', async (context) => {
+    const { server, submitWithRetry } = await startRelayedServer(context, {
+      DATABASE_TIMEOUT_SECONDS: '2',
+    });
+    const { query } = server.database;
+
+    await query('begin; lock table alerts in share mode');
+    const report = await submitWithRetry();
+    const findWaiter = `select pid from pg_locks where relation = 'alerts'::regclass and not granted
+      and database = (select oid from pg_database where datname = current_database())`;
+    const { pid } = await until('the job waits', async () => (await query(findWaiter))[0]);
+    await until('its wait ends', async () =>
+      (await query(findWaiter)).every((row) => row.pid !== pid),
+    );
+    await query('rollback');
+
+    context.expect(await countAlerts(server, [report])).toEqual([1]);
+  });
+
   test('when a mail fails during a database outage', async (context) => {
     const { server, submitWithRetry } = await startRelayedServer(context);
     const { database } = server;

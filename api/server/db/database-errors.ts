@@ -1,7 +1,7 @@
 import { DatabaseError } from 'pg';
 
-// Connection trouble, a deadlock, exhausted resources, a shutdown.
-const PASSING_SQL_STATE = /^(08|40|53|57)/;
+// Connection trouble, a deadlock, exhausted resources, a lock timeout, a shutdown.
+const PASSING_SQL_STATE = /^(08|40|53|55P03|57)/;
 // pg's own errors carry no code.
 const LOST_CONNECTION =
   /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|connect ENOENT|Connection terminated|not queryable|trying to connect/;

@@ -24,6 +24,8 @@ export function openPool(settings: DatabaseSettings, size: number, logger: Logge
     keepAliveInitialDelayMillis: timeoutMs,
     // Without it, PostgreSQL keeps the locks of a transaction whose connection has gone silent.
     idle_in_transaction_session_timeout: timeoutMs,
+    // Shorter, or each silent connection that waits for such a lock would hold it in its turn.
+    lock_timeout: timeoutMs * 0.75,
   });
   enforceResponseTimeout(pool, timeoutMs);
   // The pool replaces a lost connection. Without a listener, its error event would end the process.

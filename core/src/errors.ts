@@ -44,6 +44,7 @@ export const FIELD_PROBLEMS = [
   'phone_too_long',
   'email_invalid',
   'password_too_short',
+  'password_wrong',
   'taken',
   'code_wrong',
   'too_many_updates',

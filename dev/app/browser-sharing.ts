@@ -11,6 +11,8 @@ export const browserSharing: Sharing = {
     Object.assign(document.createElement('a'), { href, download: `${baseName}.${type}` }).click();
     URL.revokeObjectURL(href);
   },
+  // A download belongs to the browser.
+  deleteSharedFiles: async () => undefined,
   shareText: async (message) => showToast(`A phone would share:\n${message}`),
   openMapsApp: async (position) =>
     showToast(`A phone would open its maps app at ${formatDecimalDegrees(position)}`),

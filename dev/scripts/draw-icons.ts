@@ -1,4 +1,4 @@
-// Redraws app/assets from the mark: npx tsx dev/scripts/draw-icons.ts
+// Redraws app/assets and api/assets from the mark: npx tsx dev/scripts/draw-icons.ts
 import { fileURLToPath } from 'node:url';
 
 import { MARK, MARK_VARIANTS } from '@tidecall/app/src/art/mark';
@@ -18,3 +18,6 @@ const icons = {
 for (const [name, image] of Object.entries(icons)) {
   await image.toFile(fileURLToPath(new URL(`../../app/assets/${name}.png`, import.meta.url)));
 }
+await renderDrawing(MARK, 120).toFile(
+  fileURLToPath(new URL('../../api/assets/mark.png', import.meta.url)),
+);

@@ -25,7 +25,7 @@ test('a freed number can be registered by its owner, and the other account can m
   expect((await register()).id).not.toBe(mistyper.id);
   await expect(admin(`reset-code ${mistyper.id}`)).rejects.toThrow('no login');
 
-  await mistyper.put('/me', { phone: '61230003' });
+  await mistyper.put('/me', { phone: '61230003', currentPassword: mistyper.password });
   const credentials = { login: '61230003', password: mistyper.password };
   expect((await server.nobody.post('/auth/login', credentials)).body.user.id).toBe(mistyper.id);
 });

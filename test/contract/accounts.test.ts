@@ -96,8 +96,35 @@ describeContract('accounts', (api) => {
     const { body } = await send('PUT', '/me', { language: 'zh-Hans', role: 'reviewer' });
     const expected = { displayName, language: 'zh-Hans', role: 'reporter' };
     expect(profileSchema.parse(body)).toMatchObject(expected);
-    const taken = await send('PUT', '/me', { email: api.reporter.email });
-    expect(taken).toMatchObject(refusal(409, 'login_taken'));
+  });
+
+  test.each([
+    [{ email: 'moved@example.org' }, 'required'],
+    [{ email: null, currentPassword: '' }, 'required'],
+    [{ email: 'moved@example.org', currentPassword: 'mistyped' }, 'password_wrong'],
+  ])('a change of login by %j is refused as %s', async (change, currentPassword) => {
+    expect(await api.reporter.send('PUT', '/me', change)).toMatchObject(
+      refusal(422, 'validation_failed', { currentPassword }),
+    );
+  });
+
+  test('a change of phone number needs the password only if that is the login', async () => {
+    const fisher = await api.signUp({ email: undefined, phone: '+85261230001' });
+    const change = { phone: '+85261230002' };
+    expect((await api.stranger.send('PUT', '/me', change)).status).toBe(200);
+    expect((await fisher.send('PUT', '/me', change)).status).toBe(422);
+    const { body } = await fisher.send('PUT', '/me', {
+      ...change,
+      currentPassword: fisher.password,
+    });
+    expect(body.authId).toBe(change.phone);
+  });
+
+  test("a change to another account's login is 409", async () => {
+    const change = { email: api.reporter.email, currentPassword: api.stranger.password };
+    expect(await api.stranger.send('PUT', '/me', change)).toMatchObject(
+      refusal(409, 'login_taken'),
+    );
   });
 
   test('PUT /me/device takes a platform and a token', async () => {

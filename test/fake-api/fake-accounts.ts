@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { RESET_CODE_DIGITS } from '@tidecall/core/accounts/limits';
-import { loginOf } from '@tidecall/core/accounts/login';
+import { changesLogin, loginOf } from '@tidecall/core/accounts/login';
 import {
   credentialsSchema,
   passwordResetSchema,
@@ -144,7 +144,14 @@ export function createFakeAccounts(
 
     changeProfile(token: string | undefined, body: unknown): Profile {
       const profile = authenticate(token);
-      const changed = { ...profile, ...parse(profileChangeSchema, body) };
+      const { currentPassword, ...fields } = parse(profileChangeSchema, body);
+      const needsPassword = currentPassword || changesLogin(profile, fields);
+      if (needsPassword && currentPassword !== accounts.get(profile.id)!.password) {
+        throw new Refusal('validation_failed', {
+          currentPassword: currentPassword ? 'password_wrong' : 'required',
+        });
+      }
+      const changed = { ...profile, ...fields };
       const authId = loginOf(changed);
       if (authId !== profile.authId && byLogin(authId)) {
         throw new Refusal('login_taken', { [changed.email ? 'email' : 'phone']: 'taken' });

@@ -27,6 +27,7 @@ test('a fisher registers with no e-mail, edits his details and signs in again', 
 
   await tap('Edit details');
   await field('E-mail (optional)').fill(' Kit@Example.org');
+  await field('Password').fill('spring tide');
   await tap('Save');
   await expect(text('From now on, sign in with kit@example.org')).toBeVisible();
 

@@ -36,6 +36,7 @@ function buildValidBody(
     '/auth/logout': { refreshToken },
     '/auth/forgot-password': { login },
     '/auth/reset-password': { login, password, code: '12345678' },
+    '/delete-account': { login, password: 'mistyped' },
     '/me/device': { platform: 'ios', token: 'ab12' },
     '/reports': incidentBody(),
     '/reports/{id}/state': { id: randomUUID(), from: 'queued', to: 'acknowledged' },
@@ -66,6 +67,8 @@ const encodeHeaders = (values: object) =>
 
 function encodeBody({ json, rawBody }: Operation, body: object) {
   if (rawBody?.mediaType === 'multipart/form-data') return appendFields(new FormData(), body);
+  if (rawBody?.mediaType === 'application/x-www-form-urlencoded')
+    return appendFields(new URLSearchParams(), body);
   return rawBody ? 'a chunk' : json && body;
 }
 
@@ -123,9 +126,10 @@ test.for(OPERATIONS_WITH_INPUT)(
 
         expect(Object.keys(paths[path][method].responses)).toContain(String(status));
         if (method === 'head') return;
-        const schema = status < 400 ? responses[status] : errorAnswerSchema;
+        const schema = status in responses ? responses[status] : errorAnswerSchema;
         if (schema && typeof schema !== 'string') expect(schema.parse(body)).toEqual(body);
-        if (status === 422) expect(Object.keys(body.error.fields)).not.toEqual([]);
+        if (status === 422 && schema === errorAnswerSchema)
+          expect(Object.keys(body.error.fields)).not.toEqual([]);
       },
     );
     await fc.assert(respondsAsDocumented, { seed: 1, numRuns: fields.length * RUNS_PER_FIELD });

@@ -50,6 +50,13 @@ test.each(Object.keys(RATES) as Rate[])('past %s, 429 says how long to wait', as
   expect((await sendRequest()).status).toBe(status);
 });
 
+test('a change of login shares the limit on wrong passwords', async () => {
+  await sendWrongPassword();
+  await setRemainingPoints('passwordsByLoginAndAddress', 0);
+  const change = { email: 'moved@example.org', currentPassword: password };
+  expect(await mei.send('PUT', '/me', change)).toMatchObject(refusal(429, 'rate_limited'));
+});
+
 async function logInVia({ nobody }: TestServer, forwardedFor: string) {
   const headers = { 'x-forwarded-for': forwardedFor };
   return (await nobody.send('POST', '/auth/login', { login, password }, headers)).status;

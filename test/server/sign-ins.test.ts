@@ -1,3 +1,4 @@
+import { issueResetCode } from '@tidecall/api/server/accounts/reset-codes';
 import { DAY_MS, MINUTE_MS } from '@tidecall/core/time';
 import jwt from 'jsonwebtoken';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -62,6 +63,27 @@ describe('tokens', () => {
   });
 });
 
+describe('a change of login', () => {
+  const changeEmail = ({ id, password, put }: Person) =>
+    put('/me', { email: `${id}@example.org`, currentPassword: password });
+
+  test("is mailed to the old address, in its owner's language", async () => {
+    const wen = await server.signUp('wen');
+    await changeEmail(wen);
+    expect(await server.mail.waitFor(({ to }) => to === wen.email)).toMatchObject({
+      subject: '你的海讯登录名已更改',
+      text: expect.stringContaining(wen.id),
+    });
+  });
+
+  test('leaves no copy of the old address', async () => {
+    const mei = await server.signUp('mei');
+    await changeEmail(mei);
+    await server.jobsSettled();
+    expect(await dumpAllRows(server.database)).not.toContain(mei.email);
+  });
+});
+
 describe('a reset code', () => {
   const WRONG_CODE_ERROR = refusal(422, 'validation_failed', { code: 'code_wrong' });
   const resetPassword = ({ email }: Pick<Person, 'email'>, code: string) =>
@@ -121,13 +143,51 @@ describe('a reset code', () => {
     const mei = await server.signUp('mei');
     const olderCode = await requestResetCode(mei);
     await requestResetCode(mei);
+    await server.jobsSettled();
     expect(await resetPassword(mei, olderCode)).toMatchObject(WRONG_CODE_ERROR);
+  });
+
+  async function requestRefusedCode({ email }: Person) {
+    server.mail.refused.add(email!);
+    await postAuth('forgot-password', { login: email });
+    await server.jobsSettled();
+  }
+
+  async function retryMail() {
+    await server.advanceClock(MINUTE_MS);
+    await server.jobsSettled();
+  }
+
+  test('stays valid while SMTP refuses a newer one', async () => {
+    const mei = await server.signUp('mei');
+    const code = await requestResetCode(mei);
+    await requestRefusedCode(mei);
+    await retryMail();
+    expect((await resetPassword(mei, code)).status).toBe(200);
+  });
+
+  test("from the operator stays valid when an earlier request's mail is retried", async () => {
+    const mei = await server.signUp('mei');
+    await requestRefusedCode(mei);
+    const code = await issueResetCode(server.context, mei.id);
+    server.mail.refused.delete(mei.email!);
+    await retryMail();
+    expect((await resetPassword(mei, code)).status).toBe(200);
+  });
+
+  test('works if its mail is accepted on a retry', async () => {
+    const mei = await server.signUp('mei');
+    await requestRefusedCode(mei);
+    server.mail.refused.delete(mei.email!);
+    await retryMail();
+    const { text } = await server.mail.waitFor(({ to }) => to === mei.email);
+    expect((await resetPassword(mei, /\d{8}/.exec(text)![0])).status).toBe(200);
   });
 
   test('is invalidated by a change of e-mail address', async () => {
     const mei = await server.signUp('mei');
     const code = await requestResetCode(mei);
-    await mei.put('/me', { email: 'moved@example.org' });
+    await mei.put('/me', { email: 'moved@example.org', currentPassword: mei.password });
     const moved = { ...mei, email: 'moved@example.org' };
     expect(await resetPassword(moved, code)).toMatchObject(WRONG_CODE_ERROR);
   });

@@ -40,6 +40,11 @@ const TABLE: [route: string, statuses: number[], call?: Call][] = [
   ['GET /health', anyone(200)],
   ['GET /health/alerts', anyone(200)],
   ['GET /open/{id}', anyone(200)],
+  ['GET /privacy', anyone(200)],
+  ['GET /delete-account', anyone(200)],
+  // A token is no substitute for the password.
+  ['POST /delete-account', anyone(422)],
+  ['GET /assets/{name}', anyone(200), (who) => who.get('/assets/mark.png')],
   ['GET /content', anyone(200)],
   ['POST /auth/register', anyone(201), (who) => who.post('/auth/register', aRegistration())],
   ['POST /auth/login', anyone(200), (who) => who.post('/auth/login', { login, password })],

@@ -6,7 +6,7 @@ export type ApiClient = ReturnType<typeof apiClient>;
 export function apiClient(url: string, accessToken?: string) {
   /** Sends a string or a form as it is, and anything else as JSON. */
   async function send(method: string, path: string, body?: unknown, headers = {}) {
-    const isForm = body instanceof FormData;
+    const isForm = body instanceof FormData || body instanceof URLSearchParams;
     const response = await fetch(url + path, {
       method,
       headers: {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PasswordReset, SignIn } from '@tidecall/core/accounts/schemas';
 import type { ServerContext } from '../context';
 import { lockUser } from '../db/locks';
@@ -20,7 +21,7 @@ export async function requestReset({ db, rates }: ServerContext, login: string, 
   const user = await findUser(db, 'login', login);
   if (!user?.email) return;
   const options = { key: `reset:${user.id}`, maxAttempts: MAIL_ATTEMPTS };
-  await enqueue(db, mailResetCodeJob.with({ userId: user.id }, options));
+  await enqueue(db, mailResetCodeJob.with({ userId: user.id, requestId: randomUUID() }, options));
 }
 
 export async function resetPassword(

@@ -1,9 +1,7 @@
 import { loginOf } from '@tidecall/core/accounts/login';
-import type { Profile, ProfileChange } from '@tidecall/core/accounts/schemas';
+import type { Profile } from '@tidecall/core/accounts/schemas';
 import type { Selectable } from 'kysely';
 import type { Database } from '../db/database';
-import { violates } from '../db/database-errors';
-import { lockUser } from '../db/locks';
 import type { Tables } from '../db/tables';
 import { ApiError } from '../http/api-error';
 
@@ -19,33 +17,16 @@ export function findUser(db: Database, by: 'id' | 'login', value: string) {
   return db.selectFrom('users').selectAll().where(by, '=', value).executeTakeFirst();
 }
 
-export async function readProfile(db: Database, userId: string): Promise<Profile> {
+export async function readUser(db: Database, userId: string): Promise<User> {
   const user = await findUser(db, 'id', userId);
   if (!user) throw new ApiError('not_signed_in');
-  return toProfile(user);
+  return user;
+}
+
+export async function readProfile(db: Database, userId: string): Promise<Profile> {
+  return toProfile(await readUser(db, userId));
 }
 
 export function loginTaken({ email }: Pick<User, 'email'>): ApiError {
   return new ApiError('login_taken', { fields: { [email ? 'email' : 'phone']: 'taken' } });
-}
-
-export function changeProfile(db: Database, userId: string, change: ProfileChange) {
-  return db.transaction().execute(async (trx): Promise<Profile> => {
-    const before = await lockUser(trx, userId);
-    const after = { ...before, ...change };
-    if (loginOf(after) !== loginOf(before)) {
-      after.login = loginOf(after);
-      // A code that went to the old address must not open the account.
-      await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
-    }
-    await trx
-      .updateTable('users')
-      .set({ ...change, login: after.login })
-      .where('id', '=', userId)
-      .execute()
-      .catch((error: unknown) => {
-        throw violates(error, 'users_login_key') ? loginTaken(after) : error;
-      });
-    return toProfile(after);
-  });
 }

@@ -13,17 +13,39 @@ export async function forgiveWrongPasswords(rates: Rates, login: string, address
   await rates.clear('passwordsByLogin', login);
 }
 
-async function findByCredentials(
-  { db, rates }: ServerContext,
+/** Every check of a password goes through here, so that all count against the same limits. */
+export async function verifyPassword(
+  { rates }: ServerContext,
   { login, password }: Credentials,
+  passwordHash: string | undefined,
   address: string,
-): Promise<User | undefined> {
+): Promise<boolean> {
+  await rates.spend('loginsByAddress', address);
   // The tighter limit comes first, so one address can't use up the other and lock a reviewer out.
   await rates.spend('passwordsByLoginAndAddress', `${login} ${address}`);
   await rates.spend('passwordsByLogin', login);
-  const user = await findUser(db, 'login', login);
-  if (!(await isPasswordOf(user?.passwordHash, password))) return undefined;
+  if (!(await isPasswordOf(passwordHash, password))) return false;
   await forgiveWrongPasswords(rates, login, address);
+  return true;
+}
+
+async function findByCredentials(
+  context: ServerContext,
+  credentials: Credentials,
+  address: string,
+): Promise<User | undefined> {
+  const user = await findUser(context.db, 'login', credentials.login);
+  const isVerified = await verifyPassword(context, credentials, user?.passwordHash, address);
+  return isVerified ? user : undefined;
+}
+
+export async function verifyCredentials(
+  context: ServerContext,
+  credentials: Credentials,
+  address: string,
+): Promise<User> {
+  const user = await findByCredentials(context, credentials, address);
+  if (!user) throw new ApiError('wrong_credentials');
   return user;
 }
 
@@ -32,10 +54,7 @@ export async function logIn(
   credentials: Credentials,
   address: string,
 ): Promise<SignIn> {
-  await context.rates.spend('loginsByAddress', address);
-  const user = await findByCredentials(context, credentials, address);
-  if (!user) throw new ApiError('wrong_credentials');
-  return startSession(context, user);
+  return startSession(context, await verifyCredentials(context, credentials, address));
 }
 
 /** Registering again with the same login and password signs in: the first answer may be lost. */

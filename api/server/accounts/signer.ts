@@ -19,6 +19,7 @@ export function createSigner(secret: string, clock: () => Date) {
   const key = createSecretKey(secret, 'utf8');
   // Callers choose what is digested, so that key must not be the one that signs tokens.
   const digestKey = createHmac('sha256', key).update('digests').digest();
+  const digitsKey = createHmac('sha256', key).update('digits').digest();
   const seconds = () => Math.floor(clock().getTime() / SECOND_MS);
 
   function read<Claims>(schema: z.ZodType<Claims>, token: string): Claims | undefined {
@@ -44,5 +45,10 @@ export function createSigner(secret: string, clock: () => Date) {
     readRefreshToken: (token: string) => read(refreshClaims, token),
     /** A one-way stand-in for text that must be recognised but not kept. */
     digest: (text: string) => createHmac('sha256', digestKey).update(text).digest('base64url'),
+    /** The same `seed` gives the same digits, which are unpredictable without the secret. */
+    deriveDigits(seed: string, digitCount: number): string {
+      const value = createHmac('sha256', digitsKey).update(seed).digest().readBigUInt64BE();
+      return String(value).padStart(digitCount, '0').slice(-digitCount);
+    },
   };
 }

@@ -19,7 +19,14 @@ export interface Tables extends AlertTables, ReportTables {
   sessions: { id: string; userId: string; generation: Generated<number>; expiresAt: Instant };
   deletedSessions: { id: string; expiresAt: Instant };
   devices: PushDevice & { userId: string; sessionId: string };
-  resetCodes: { userId: string; codeHash: string; triesLeft: number; expiresAt: Instant };
+  resetCodes: {
+    id: Generated<number>;
+    userId: string;
+    codeHash: string;
+    triesLeft: number;
+    expiresAt: Instant;
+  };
+  loginChangeNotices: { id: string; userId: string; email: string; language: Profile['language'] };
   contentEditions: { cursor: string; content: ColumnType<Content, string, never> };
   contentState: { cursor: string | null; operatorIds: string[] };
   knownSpecies: Pick<Species, 'id' | 'group'> & {

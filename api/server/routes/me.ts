@@ -3,9 +3,11 @@ import {
   profileSchema,
   pushDeviceSchema,
 } from '@tidecall/core/accounts/schemas';
+import { changeProfile } from '../accounts/change-profile';
 import { deleteAccount } from '../accounts/delete-account';
 import { registerDevice } from '../accounts/devices';
-import { changeProfile, readProfile } from '../accounts/profile';
+import { readProfile } from '../accounts/profile';
+import { callerAddress } from '../http/caller-address';
 import { defineOperation } from '../http/operation';
 
 export const ME_OPERATIONS = [
@@ -26,9 +28,9 @@ export const ME_OPERATIONS = [
     access: 'signed in',
     json: profileChangeSchema,
     responses: { 200: profileSchema },
-    errors: ['login_taken'],
-    async handle({ context, caller, body, response }) {
-      response.json(await changeProfile(context.db, caller.userId, body));
+    errors: ['login_taken', 'rate_limited'],
+    async handle({ context, caller, body, request, response }) {
+      response.json(await changeProfile(context, caller.userId, body, callerAddress(request)));
     },
   }),
   defineOperation({

@@ -6,6 +6,7 @@ import { EXPORT_OPERATIONS } from './export';
 import { HEALTH_OPERATIONS } from './health';
 import { ME_OPERATIONS } from './me';
 import { OPEN_APP_OPERATIONS } from './open-app';
+import { PAGE_OPERATIONS } from './pages';
 import { PHOTO_OPERATIONS } from './photos';
 import { REPORT_OPERATIONS } from './reports';
 import { REVIEW_OPERATIONS } from './review';
@@ -26,4 +27,5 @@ export const OPERATIONS: Operation[] = [
   ...HEALTH_OPERATIONS,
   ...ALERT_HEALTH_OPERATIONS,
   ...OPEN_APP_OPERATIONS,
+  ...PAGE_OPERATIONS,
 ];

@@ -5,9 +5,18 @@ export function tidyEmail(text: string): string {
   return text.normalize('NFKC').replaceAll('。', '.').trim().toLowerCase();
 }
 
+interface LoginFields {
+  email?: string | null;
+  phone: string;
+}
+
 /** Many fishers have no e-mail, so their phone number is their login. */
-export function loginOf(account: { email?: string | null; phone: string }): string {
+export function loginOf(account: LoginFields): string {
   return account.email ?? account.phone;
+}
+
+export function changesLogin(account: LoginFields, change: Partial<LoginFields>): boolean {
+  return loginOf({ ...account, ...change }) !== loginOf(account);
 }
 
 /** A login as typed, in the form that `loginOf` gives. */

@@ -66,7 +66,12 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
-export const profileChangeSchema = z.object({ displayName, phone, email, language }).partial();
+const currentPassword = storableString
+  .max(MAX_PASSWORD_LENGTH, problem('too_long'))
+  .describe('Required if the change alters the login');
+export const profileChangeSchema = z
+  .object({ displayName, phone, email, language, currentPassword })
+  .partial();
 export type ProfileChange = z.output<typeof profileChangeSchema>;
 
 export const pushDeviceSchema = z.object({

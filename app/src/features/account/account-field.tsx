@@ -16,7 +16,18 @@ const KINDS = {
   login: { autoComplete: 'username', inputMode: 'email', ...AS_TYPED },
   code: { autoComplete: 'one-time-code', inputMode: 'numeric' },
   password: { autoComplete: 'new-password', ...AS_TYPED },
+  currentPassword: { autoComplete: 'current-password', ...AS_TYPED },
 } satisfies Record<string, TextInputProps>;
+
+const LABEL_KEYS = {
+  displayName: 'account.fields.displayName',
+  phone: 'account.fields.phone',
+  email: 'account.fields.email',
+  login: 'credentials.login',
+  code: 'account.fields.code',
+  password: 'credentials.password',
+  currentPassword: 'credentials.password',
+} as const;
 
 interface Props<Typed extends FieldValues, Clean> extends Partial<TextFieldProps> {
   form: {
@@ -43,11 +54,12 @@ export function AccountField<Typed extends FieldValues, Clean>({
   } = useController({ control: form.control, name });
   const [revealed, setRevealed] = useState(false);
   const kind: keyof typeof KINDS = name;
+  const isPassword = kind === 'password' || kind === 'currentPassword';
 
   return (
     <TextField
       ref={ref}
-      label={t(`account.fields.${kind}`)}
+      label={t(LABEL_KEYS[kind])}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
@@ -55,9 +67,9 @@ export function AccountField<Typed extends FieldValues, Clean>({
       enterKeyHint={next ? 'next' : 'done'}
       submitBehavior={next ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={next ? () => form.setFocus(next) : form.submit}
-      secureTextEntry={kind === 'password' && !revealed}
+      secureTextEntry={isPassword && !revealed}
       trailing={
-        kind === 'password' && (
+        isPassword && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
             label={t(revealed ? 'account.hidePassword' : 'account.showPassword')}

@@ -7,14 +7,15 @@ import { useSession } from '../../queries/session';
  * showing, since nothing may come between a person and "Call now". Submit asks for itself.
  */
 export function useReturnToSignIn() {
-  const { expired } = useSession();
+  const { user, expired, accountDeleted } = useSession();
+  const hasEnded = expired || (accountDeleted && !user);
   const place = useSegments().join('/');
   const asked = useRef(false);
 
   useEffect(() => {
-    if (!expired) asked.current = false;
-    if (!expired || asked.current || place === '(tabs)' || /^(report|$)/.test(place)) return;
+    if (!hasEnded) asked.current = false;
+    if (!hasEnded || asked.current || place === '(tabs)' || /^(report|$)/.test(place)) return;
     asked.current = true;
     if (!place.startsWith('(auth)')) router.push('/sign-in');
-  }, [expired, place]);
+  }, [hasEnded, place]);
 }

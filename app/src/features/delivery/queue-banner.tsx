@@ -22,6 +22,12 @@ const ICONS: Partial<Record<QueueMessage['reason'], IconName>> = {
   no_link: 'cloud-offline',
   signIn: 'person-circle',
   signalBack: 'person-circle',
+  ownerSignIn: 'person-circle',
+};
+const LINK_PATHS: Partial<Record<QueueMessage['reason'], '/sign-in' | '/profile'>> = {
+  signIn: '/sign-in',
+  signalBack: '/sign-in',
+  ownerSignIn: '/profile',
 };
 
 /** Says, above every screen, what has not gone and why. */
@@ -63,14 +69,13 @@ function Banner({ tone, subject, count, reason }: QueueMessage) {
   );
   // A stray tap must not take anyone out of a report or a sign-in.
   const isLink = segment !== 'report' && segment !== '(auth)';
-  const needsSignIn = reason === 'signIn' || reason === 'signalBack';
   return (
     <View role="status">
       {isLink ? (
         <Pressable
           role="link"
           className={clsx(row, 'min-h-12 active:opacity-70')}
-          onPress={() => router.navigate(needsSignIn ? '/sign-in' : '/my-reports')}
+          onPress={() => router.navigate(LINK_PATHS[reason] ?? '/my-reports')}
         >
           {content}
           <Icon name="chevron-forward" size={18} colour={colour} />

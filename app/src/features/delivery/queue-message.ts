@@ -22,6 +22,7 @@ export interface QueueMessage {
     | 'signIn'
     | 'signalBack'
     | 'unclaimed'
+    | 'ownerSignIn'
     | 'storageFull'
     | 'correct'
     | 'look';
@@ -46,6 +47,13 @@ export function getQueueMessage(summary: QueueSummary, canSend: boolean): QueueM
       reason: 'storageFull',
     };
   }
+  if (!subject && summary.unsentOfOthers > 0)
+    return {
+      tone: 'warning',
+      subject: 'unsent',
+      count: summary.unsentOfOthers,
+      reason: 'ownerSignIn',
+    };
   if (!subject) return null;
   if (subject === 'refused') return { tone: 'warning', subject, count, reason: 'correct' };
   if (subject === 'notices') return { tone: 'warning', subject, count, reason: 'look' };

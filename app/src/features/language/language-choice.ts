@@ -1,40 +1,17 @@
-import { LANGUAGES, type Language } from '@tidecall/core/language';
-import { z } from 'zod';
+import type { Language } from '@tidecall/core/language';
 import type { Engine } from '../../engine/create-engine';
 import { i18n } from '../../locales/i18n';
-import { getSenderId } from '../../models/session-state';
 
-const CHOICE = {
-  key: 'language',
-  // `owedTo` is the account whose profile has yet to hear of a choice made with no signal.
-  schema: z.object({ language: z.enum(LANGUAGES), owedTo: z.string().nullable() }),
-};
-
-export async function restoreLanguage({ preferences }: Engine) {
-  const choice = preferences.get(CHOICE);
-  if (choice) await i18n.changeLanguage(choice.language);
+export async function restoreLanguage({ languageChoice }: Engine) {
+  const language = languageChoice.get();
+  if (language && language !== i18n.language) await i18n.changeLanguage(language);
 }
 
-async function speak({ preferences }: Engine, language: Language, owedTo: string | null) {
-  await Promise.all([
-    preferences.set(CHOICE, { language, owedTo }),
-    language === i18n.language || i18n.changeLanguage(language),
-  ]);
-}
-
-/** Brings the phone and the profile to one language. The profile's wins, unless the phone's is the newer choice. */
 export async function matchProfileLanguage(engine: Engine) {
-  const state = engine.session.getState();
-  if (!state.user || !getSenderId(state)) return;
-  const choice = engine.preferences.get(CHOICE);
-  if (choice?.owedTo === state.user.id && choice.language !== state.user.language) {
-    await engine.session.updateProfile({ language: choice.language });
-  } else {
-    await speak(engine, state.user.language, null);
-  }
+  await engine.languageChoice.sync().finally(() => restoreLanguage(engine));
 }
 
 export async function chooseLanguage(engine: Engine, language: Language) {
-  await speak(engine, language, engine.session.getState().user?.id ?? null);
+  await Promise.all([engine.languageChoice.set(language), restoreLanguage(engine)]);
   await matchProfileLanguage(engine);
 }

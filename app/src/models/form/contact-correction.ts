@@ -1,5 +1,5 @@
-// The sign-in and registration forms are prefilled from a waiting report's contact fields. These
-// functions carry a correction made there back to the report.
+// A name or number given at sign-in or registration may correct the contact fields of a waiting
+// report. These functions carry that correction back to it.
 import type { Profile } from '@tidecall/core/accounts/schemas';
 import { parsePhone } from '@tidecall/core/phone';
 import type { ReportForm } from './report-form';

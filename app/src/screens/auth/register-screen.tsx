@@ -2,6 +2,8 @@ import { registrationSchema } from '@tidecall/core/accounts/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
+import { goBack } from '../../components/go-back';
+import { Notice } from '../../components/notice';
 import { AccountField } from '../../features/account/account-field';
 import { useAccountForm } from '../../features/account/use-account-form';
 import { useLanguage } from '../../hooks/use-language';
@@ -25,11 +27,23 @@ function RegisterForm({ report, finish }: SignInErrand) {
       password: '',
     },
     (registration) =>
-      session.register({ ...registration, language }).then(() => finish(withRegisteredContact)),
+      session
+        .register({ ...registration, language }, report?.id)
+        .then(() => finish(withRegisteredContact)),
   );
 
   return (
     <AuthFrame title={t('register.title')} submitLabel={t('register.submit')} form={form}>
+      {(report !== null || typed.phone !== '') && (
+        <Notice message={t('register.existing.message')}>
+          <Button
+            variant="quiet"
+            className="-my-3"
+            label={t('register.existing.signIn')}
+            onPress={goBack}
+          />
+        </Notice>
+      )}
       <AccountField form={form} name="displayName" next="phone" />
       <AccountField form={form} name="phone" next="email" hint={t('account.phoneHint')} />
       <AccountField form={form} name="email" next="password" hint={t('account.emailHint')} />

@@ -1,4 +1,5 @@
 import { passwordResetSchema, resetRequestSchema } from '@tidecall/core/accounts/schemas';
+import { inLanguage } from '@tidecall/core/language';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,11 @@ import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
 import { AccountField } from '../../features/account/account-field';
+import { OperatorCard } from '../../features/account/operator-card';
 import { useAccountForm } from '../../features/account/use-account-form';
+import { useLanguage } from '../../hooks/use-language';
 import { useEngine } from '../../providers/services';
+import { useOperator } from '../../queries/content';
 import { showToast } from '../../stores/toast';
 import { AuthFrame } from './auth-frame';
 import { useSignInErrand } from './use-sign-in-errand';
@@ -33,15 +37,25 @@ function AskForCode({ login, onAsked }: { login: string; onAsked: (login: string
   );
 }
 
+function NoEmailNotice() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const operator = useOperator();
+  const message = operator
+    ? t('reset.askOperator', { name: inLanguage(operator.name, language) })
+    : t('reset.noEmail');
+  return <Notice message={message} />;
+}
+
 function SetNewPassword({ login, onBack }: { login: string; onBack: () => void }) {
   const { t } = useTranslation();
   const { session } = useEngine();
-  const { finish } = useSignInErrand();
+  const { report, finish } = useSignInErrand();
   const form = useAccountForm(
     passwordResetSchema.omit({ login: true }),
     { code: '', password: '' },
     async (reset) => {
-      await session.resetPassword({ ...reset, login });
+      await session.resetPassword({ ...reset, login }, report?.id);
       showToast(t('reset.done'));
       await finish();
     },
@@ -49,10 +63,11 @@ function SetNewPassword({ login, onBack }: { login: string; onBack: () => void }
 
   return (
     <AuthFrame title={t('reset.title')} submitLabel={t('reset.submit')} form={form} onBack={onBack}>
-      <Notice
-        icon={isEmail(login) ? 'mail' : undefined}
-        message={isEmail(login) ? t('reset.mailed', { login }) : t('reset.noEmail')}
-      />
+      {isEmail(login) ? (
+        <Notice icon="mail" message={t('reset.mailed', { login })} />
+      ) : (
+        <NoEmailNotice />
+      )}
       <AccountField form={form} name="code" next="password" />
       <AccountField
         form={form}
@@ -60,6 +75,7 @@ function SetNewPassword({ login, onBack }: { login: string; onBack: () => void }
         label={t('reset.newPassword')}
         hint={t('account.passwordHint')}
       />
+      <OperatorCard />
     </AuthFrame>
   );
 }

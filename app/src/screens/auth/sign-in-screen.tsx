@@ -6,33 +6,13 @@ import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
 import { AccountField } from '../../features/account/account-field';
+import { DeletedAccountNotice } from '../../features/account/deleted-account-notice';
 import { useAccountForm } from '../../features/account/use-account-form';
-import { CallNowButton } from '../../features/hotline/hotline-card';
-import { useErrorWords } from '../../hooks/use-error-words';
+import { AllDayCallButton, CallNowButton } from '../../features/hotline/hotline-card';
 import { useEngine } from '../../providers/services';
-import { useSession, useWipeDeletedAccount } from '../../queries/session';
+import { useSession } from '../../queries/session';
 import { AuthFrame } from './auth-frame';
 import { useSignInErrand, type SignInErrand } from './use-sign-in-errand';
-
-function DeletedAccountNotice() {
-  const { t } = useTranslation();
-  const { forError } = useErrorWords();
-  const wipe = useWipeDeletedAccount();
-  return (
-    <Notice
-      tone="warning"
-      title={t('errors.account_deleted')}
-      message={forError(wipe.error) ?? t('signIn.deleted.message')}
-    >
-      <Button
-        variant="alarm"
-        label={t('signIn.deleted.wipe')}
-        busy={wipe.isPending}
-        onPress={() => wipe.mutate()}
-      />
-    </Notice>
-  );
-}
 
 function SignInForm({ report, continueTo, finish }: SignInErrand) {
   const { t } = useTranslation();
@@ -40,8 +20,9 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
   const { user, expired, accountDeleted } = useSession();
   const form = useAccountForm(
     credentialsSchema,
-    { login: user?.authId ?? report?.form.contactPhone ?? '', password: '' },
-    (credentials) => session.signIn(credentials).then(() => finish()),
+    // The report's number is no default: it is not the login of an account that has an e-mail.
+    { login: user?.authId ?? '', password: '' },
+    (credentials) => session.signIn(credentials, report?.id).then(() => finish()),
   );
 
   // A user who submits while signed out probably has no account, and must not scroll to make one.
@@ -57,11 +38,14 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
 
   return (
     <AuthFrame title={t('common.signIn')} submitLabel={t('common.signIn')} form={form}>
-      {accountDeleted && <DeletedAccountNotice />}
+      {!report && <DeletedAccountNotice />}
       {report ? (
         <Notice tone="warning" title={t('signIn.toSend')} message={t('signIn.keptMeanwhile')}>
           {isIncident(report.form.status) && (
-            <CallNowButton status={report.form.status} pin={report.form.pin} />
+            <>
+              <CallNowButton status={report.form.status} pin={report.form.pin} />
+              <AllDayCallButton status={report.form.status} pin={report.form.pin} />
+            </>
           )}
         </Notice>
       ) : (
@@ -70,7 +54,7 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
         )
       )}
       {showsRegisterFirst && <View className="border-b border-line pb-4">{registerButton}</View>}
-      <AccountField form={form} name="login" next="password" />
+      <AccountField form={form} name="login" next="password" hint={t('credentials.loginHint')} />
       <AccountField form={form} name="password" autoComplete="current-password" />
       <Button
         variant="quiet"

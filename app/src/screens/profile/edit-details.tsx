@@ -1,29 +1,46 @@
 import { profileChangeSchema, type Profile } from '@tidecall/core/accounts/schemas';
 import { formatPhone } from '@tidecall/core/phone';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
 import { AccountField } from '../../features/account/account-field';
 import { SubmitBar } from '../../features/account/submit-bar';
 import { useAccountForm } from '../../features/account/use-account-form';
+import { isLoginEdited, omitUnchangedFields } from '../../models/profile-change';
 import { useEngine } from '../../providers/services';
 import { showToast } from '../../stores/toast';
 
-/** The form outlives its sheet, so a stray tap outside loses nothing that was typed. */
+/** The form outlives its sheet, so a stray tap outside loses nothing typed but the password. */
 export function EditDetails({ user }: { user: Profile }) {
   const { t } = useTranslation();
   const { session } = useEngine();
   const [open, setOpen] = useState(false);
   const form = useAccountForm(
     profileChangeSchema,
-    { displayName: user.displayName, phone: formatPhone(user.phone), email: user.email ?? '' },
+    {
+      displayName: user.displayName,
+      phone: formatPhone(user.phone),
+      email: user.email ?? '',
+      currentPassword: '',
+    },
     async (change) => {
-      const { authId } = await session.updateProfile(change);
+      const { authId } = await session.updateProfile(omitUnchangedFields(user, change));
       showToast(authId === user.authId ? t('profile.saved') : t('profile.newLogin', { authId }));
-      setOpen(false);
+      closeSheet();
     },
   );
+  const typed = useWatch({ control: form.control });
+  // The server also asks for it if another phone has made the number the login.
+  const showsPassword =
+    isLoginEdited(user, typed) ||
+    Boolean(typed.currentPassword || form.formState.errors.currentPassword);
+
+  function closeSheet() {
+    form.resetField('currentPassword');
+    setOpen(false);
+  }
 
   return (
     <>
@@ -36,7 +53,7 @@ export function EditDetails({ user }: { user: Profile }) {
       {open && (
         <Sheet
           title={t('profile.edit')}
-          onClose={() => setOpen(false)}
+          onClose={closeSheet}
           footer={<SubmitBar label={t('common.save')} form={form} />}
         >
           <AccountField form={form} name="displayName" next="phone" />
@@ -44,8 +61,16 @@ export function EditDetails({ user }: { user: Profile }) {
           <AccountField
             form={form}
             name="email"
+            next={showsPassword ? 'currentPassword' : undefined}
             hint={t(user.role === 'reviewer' ? 'account.reviewerEmailHint' : 'account.emailHint')}
           />
+          {showsPassword && (
+            <AccountField
+              form={form}
+              name="currentPassword"
+              hint={t('account.currentPasswordHint')}
+            />
+          )}
         </Sheet>
       )}
     </>

@@ -9,41 +9,42 @@ import { useEngine } from '../../providers/services';
 import { showToast } from '../../stores/toast';
 
 interface Props {
-  kind: 'signOut' | 'deleteAccount';
   icon: IconName;
-  act: () => Promise<void>;
+  label: string;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  /** Closing the sheet aborts `signal`. */
+  onConfirm: (signal: AbortSignal) => Promise<void>;
 }
 
-function ConfirmedRow({ kind, icon, act }: Props) {
-  const { t } = useTranslation();
+function ConfirmedRow({ icon, label, onConfirm, ...sheet }: Props) {
   const { forError } = useErrorWords();
-  const [asking, setAsking] = useState(false);
-  const action = useMutation({ mutationFn: act });
-  const destructive = kind === 'deleteAccount';
+  // Non-null while the sheet is open.
+  const [controller, setController] = useState<AbortController | null>(null);
+  const action = useMutation({ mutationFn: onConfirm });
 
-  function ask() {
+  function openSheet() {
     action.reset();
-    setAsking(true);
+    setController(new AbortController());
+  }
+
+  function closeSheet() {
+    controller?.abort();
+    setController(null);
   }
 
   return (
     <>
-      <ListRow
-        icon={icon}
-        label={t(`profile.${kind}.label`)}
-        destructive={destructive}
-        onPress={ask}
-      />
-      {asking && (
+      <ListRow icon={icon} label={label} destructive={sheet.destructive} onPress={openSheet} />
+      {controller && (
         <ConfirmSheet
-          title={t(`profile.${kind}.question`)}
-          message={t(`profile.${kind}.message`)}
-          confirmLabel={t(`profile.${kind}.confirm`)}
-          destructive={destructive}
+          {...sheet}
           busy={action.isPending}
           error={forError(action.error)}
-          onConfirm={() => action.mutate()}
-          onClose={() => setAsking(false)}
+          onConfirm={() => action.mutate(controller.signal)}
+          onClose={closeSheet}
         />
       )}
     </>
@@ -51,15 +52,45 @@ function ConfirmedRow({ kind, icon, act }: Props) {
 }
 
 export function SignOutRow() {
-  const { session } = useEngine();
-  return <ConfirmedRow kind="signOut" icon="log-out-outline" act={() => session.signOut()} />;
-}
-
-export function DeleteAccountRow() {
   const { t } = useTranslation();
   const { session } = useEngine();
-  async function deleteAccount() {
-    showToast(t(`profile.deleteAccount.${await session.deleteAccount()}`));
+  return (
+    <ConfirmedRow
+      icon="log-out-outline"
+      label={t('profile.signOut.label')}
+      title={t('profile.signOut.question')}
+      message={t('profile.signOut.message')}
+      confirmLabel={t('profile.signOut.confirm')}
+      onConfirm={() => session.signOut()}
+    />
+  );
+}
+
+export function DeleteAccountRow({ isReviewer }: { isReviewer: boolean }) {
+  const { t } = useTranslation();
+  const { session } = useEngine();
+  const paragraphs = [
+    t('deleteAccount.erased'),
+    t('deleteAccount.kept'),
+    ...(isReviewer ? [t('deleteAccount.reviewer')] : []),
+    t('profile.deleteAccount.unsent', { warning: t('deleteAccount.irreversible') }),
+  ];
+
+  async function deleteAccount(signal: AbortSignal) {
+    const result = await session.deleteAccount(signal);
+    if (result === 'deleted') showToast(t('deleteAccount.deleted'));
+    if (result === 'unconfirmed') showToast(t('profile.deleteAccount.unconfirmed'));
   }
-  return <ConfirmedRow kind="deleteAccount" icon="trash-outline" act={deleteAccount} />;
+
+  return (
+    <ConfirmedRow
+      destructive
+      icon="trash-outline"
+      label={t('deleteAccount.label')}
+      title={t('profile.deleteAccount.question')}
+      message={paragraphs.join('\n\n')}
+      confirmLabel={t('deleteAccount.confirm')}
+      onConfirm={deleteAccount}
+    />
+  );
 }

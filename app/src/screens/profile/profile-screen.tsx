@@ -6,6 +6,8 @@ import { Card } from '../../components/card';
 import { ListRow } from '../../components/list-row';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { Heading, Text } from '../../components/text';
+import { DeletedAccountNotice } from '../../features/account/deleted-account-notice';
+import { OperatorCard } from '../../features/account/operator-card';
 import { LanguagePicker } from '../../features/language/language-picker';
 import { useSession } from '../../queries/session';
 import { AccountId } from './account-id';
@@ -37,6 +39,7 @@ export function ProfileScreen() {
   return (
     <Screen title={t('tabs.profile')}>
       <ScreenScroll>
+        <DeletedAccountNotice />
         {user && !expired ? <IdentityCard user={user} /> : <SignInCard expired={expired} />}
         <Card>
           <LanguagePicker />
@@ -50,8 +53,9 @@ export function ProfileScreen() {
             onPress={() => router.push('/privacy')}
           />
           {user && <SignOutRow />}
-          {user && !expired && <DeleteAccountRow />}
+          {user && !expired && <DeleteAccountRow isReviewer={user.role === 'reviewer'} />}
         </Card>
+        <OperatorCard />
         <Text variant="caption" colour="muted" className="px-4 text-center">
           {t('profile.about', { version: Constants.expoConfig?.version })}
         </Text>

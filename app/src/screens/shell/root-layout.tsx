@@ -9,6 +9,7 @@ import { DoubleTapGuard, guardAgainstDoubleTap } from '../../components/double-t
 import { ToastHost } from '../../components/toast-host';
 import { useProfileUpkeep } from '../../features/account/use-profile-upkeep';
 import { useReturnToSignIn } from '../../features/account/use-return-to-sign-in';
+import { useSharedFileCleanup } from '../../features/account/use-shared-file-cleanup';
 import { AlertsHost } from '../../features/alerts/alerts-host';
 import { useQueueLifecycle } from '../../features/background/use-queue-lifecycle';
 import { AdoptQuestion } from '../../features/delivery/adopt-question';
@@ -28,6 +29,7 @@ export function RootLayout() {
   useProfileUpkeep();
   useContentUpkeep();
   useReturnToSignIn();
+  useSharedFileCleanup();
 
   return (
     <DoubleTapGuard>

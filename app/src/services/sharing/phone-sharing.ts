@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -9,11 +9,23 @@ const FILE_TYPES = {
   jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
 };
 
+// On Android the receiving app may read a file after the share sheet has closed, so it must stay.
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+
 export const phoneSharing: Sharing = {
   async shareFile({ uri, headers }, baseName, type) {
-    const destination = new File(Paths.cache, `${baseName}.${type}`);
+    getSharedDirectory().create({ idempotent: true });
+    const destination = new File(getSharedDirectory(), `${baseName}.${type}`);
     const file = await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
     await shareAsync(file.uri, FILE_TYPES[type]);
+  },
+
+  async deleteSharedFiles() {
+    const sharedName = getSharedDirectory().name;
+    for (const entry of Paths.cache.list()) {
+      // Release 1.0.0 wrote its exports directly into the cache directory.
+      if (entry.name === sharedName || entry.name.endsWith('.csv')) entry.delete();
+    }
   },
 
   async shareText(message) {

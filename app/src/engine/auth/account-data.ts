@@ -1,0 +1,54 @@
+import type { Database } from '../../services/database/database';
+import type { Preferences } from '../../services/database/preferences';
+import type { ReportOwnership } from '../reports/report-ownership';
+import { ACCOUNT, type AccountState } from './account-state';
+
+/** Hides or wipes what the phone holds of a deleted account. */
+export interface AccountData {
+  /** For an account that was deleted elsewhere: signs it out, and lists it for `wipeHidden`. */
+  hide(userId: string): Promise<void>;
+  wipeHidden(): Promise<void>;
+  /** Idempotent. Ownerless reports stay, since they may be someone else's. */
+  wipe(userId: string): Promise<void>;
+}
+
+interface Dependencies {
+  account: AccountState;
+  database: Database;
+  ownership: ReportOwnership;
+  preferences: Preferences;
+}
+
+export function createAccountData(dependencies: Dependencies): AccountData {
+  const { account, database, ownership, preferences } = dependencies;
+  /** The write-ahead log holds deleted rows until it is truncated. */
+  const truncateLog = () => database.all('PRAGMA wal_checkpoint(TRUNCATE)');
+
+  async function wipeUser(userId: string) {
+    // Matching on values covers every feature's preferences, with no list of keys to keep in step.
+    const ids = [userId, ...(await ownership.listOwnedIds(userId))];
+    await preferences.removeWhere(
+      (key, json) => key !== ACCOUNT.key && ids.some((id) => json.includes(id)),
+    );
+    await ownership.wipeOwned(userId);
+    const deletedUserIds = account.get().deletedUserIds.filter((id) => id !== userId);
+    await account.update({ deletedUserIds });
+    await truncateLog();
+  }
+
+  return {
+    async hide(userId) {
+      const { current, deletedUserIds } = account.get();
+      if (current?.user.id !== userId) return;
+      // The release is queued first and not awaited, so no autosave can run between the two.
+      await Promise.all([
+        ownership.releaseEdited(userId),
+        account.update({ current: null, deletedUserIds: [...deletedUserIds, userId] }),
+      ]);
+    },
+    async wipeHidden() {
+      for (const userId of account.get().deletedUserIds) await wipeUser(userId);
+    },
+    wipe: wipeUser,
+  };
+}

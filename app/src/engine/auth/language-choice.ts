@@ -1,0 +1,47 @@
+import { LANGUAGES, type Language } from '@tidecall/core/language';
+import { z } from 'zod';
+import { coalesce } from '../../lib/coalesce';
+import { getSenderId } from '../../models/session-state';
+import type { Preferences } from '../../services/database/preferences';
+import type { Session } from './session';
+
+const NEXT_USER = 'next';
+const CHOICE = {
+  key: 'language',
+  // `owedTo` is the id of the account whose profile lacks this choice, `NEXT_USER`, or null.
+  schema: z.object({ language: z.enum(LANGUAGES), owedTo: z.string().nullable() }),
+};
+
+/** The language of the phone, kept in step with that of the profile. */
+export interface LanguageChoice {
+  /** Undefined until someone has chosen one or signed in. */
+  get(): Language | undefined;
+  /** `get` sees it at once. While signed out, it is a choice for whoever signs in next. */
+  set(language: Language): Promise<void>;
+  /** Sends a choice that the profile lacks. With no such choice, takes the profile's language. */
+  sync(): Promise<void>;
+}
+
+export function createLanguageChoice(preferences: Preferences, session: Session): LanguageChoice {
+  const getLanguage = () => preferences.get(CHOICE)?.language;
+
+  async function syncLanguage() {
+    const { user, expired } = session.getState();
+    if (!user || expired) return;
+    const choice = preferences.get(CHOICE);
+    if (choice?.owedTo !== user.id && choice?.owedTo !== NEXT_USER)
+      return preferences.set(CHOICE, { language: user.language, owedTo: null });
+
+    // Sent even if the stored profile agrees: a request whose response was lost may have changed it.
+    const { language } = choice;
+    await session.updateProfile({ language });
+    if (getLanguage() === language) await preferences.set(CHOICE, { language, owedTo: null });
+  }
+
+  return {
+    get: getLanguage,
+    set: (language) =>
+      preferences.set(CHOICE, { language, owedTo: getSenderId(session.getState()) ?? NEXT_USER }),
+    sync: coalesce(syncLanguage),
+  };
+}

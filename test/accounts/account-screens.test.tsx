@@ -1,0 +1,57 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeDevice } from '../support/fake-device';
+import { httpAnswer } from '../support/model-adapter';
+import { pressControls } from '../support/press';
+import { renderApp } from '../support/render-app';
+import { sampleForm } from '../support/sample-forms';
+import { createSignedInApp } from '../support/signed-in-app';
+
+test('Cancel stops an account deletion that waits on a slow link', async () => {
+  const { device } = await createSignedInApp('mei');
+  let releaseRequests;
+  const released = new Promise((resolve) => (releaseRequests = resolve));
+  const httpAdapter = (request) => released.then(() => device.httpAdapter(request));
+  const { engine } = await renderApp('/profile', { ...device, httpAdapter });
+  const deleteAccount = jest.spyOn(engine.session, 'deleteAccount');
+
+  await pressControls('Delete account and data', 'Delete for good', 'Cancel');
+  releaseRequests();
+  expect(await act(() => deleteAccount.mock.results[0].value)).toBe('cancelled');
+});
+
+test("a reviewer's sign-out deletes their exports", async () => {
+  const { device, renderPath } = await createSignedInApp('rosa');
+  await renderPath('/profile');
+  await device.sharing.shareFile({ uri: '/export/reports.csv' }, 'reports', 'csv');
+  await pressControls('Sign out', 'Yes, sign out');
+  await waitFor(() => expect(device.sharing.phone.sharedFiles).toEqual([]));
+});
+
+test('editing the name sends only the name', async () => {
+  const { getRequestBodies, renderPath } = await createSignedInApp('mei');
+  await renderPath('/profile');
+  await pressControls('Edit details');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Mei Ling');
+  await pressControls('Save');
+  await waitFor(() => expect(getRequestBodies('put /me')).toEqual([{ displayName: 'Mei Ling' }]));
+});
+
+test('a signed-out Submit assumes no login, and warns before a second account', async () => {
+  const { engine, renderPath } = await createSignedInApp('mei');
+  await engine.session.signOut();
+  const identity = engine.reports.newIdentity();
+  await engine.reports.submit(identity, sampleForm({ contactPhone: '9123 4567' }));
+  await renderPath(`/sign-in?reportId=${identity.id}`);
+  expect(await screen.findByLabelText('E-mail or phone')).toHaveDisplayValue('');
+  await pressControls('Create an account');
+  await screen.findByText(/A second account won’t have your earlier reports/);
+});
+
+test('a refused request for a reset code gives the true wait', async () => {
+  const error = { code: 'rate_limited', message: '' };
+  const httpAdapter = async (request) =>
+    httpAnswer(request, 429, { error }, { 'retry-after': '3421' });
+  await renderApp('/reset-password?login=mei@example.org', createFakeDevice({ httpAdapter }));
+  await pressControls('Get a code');
+  await screen.findByText('Too many tries. Try again in 58 minutes.');
+});

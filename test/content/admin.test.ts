@@ -1,10 +1,14 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import {
+  NO_OPERATOR_WARNING,
+  startOperatorWarning,
+} from '@tidecall/api/server/content/operator-warning';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { runAdmin } from '../admin/run-admin';
 import { startTestServer, type TestServer } from '../support/test-server';
-import { edited } from './edited';
+import { OPERATOR, edited } from './edited';
 
 let server: TestServer;
 let folder: string;
@@ -22,6 +26,28 @@ async function exportEditImport(edit) {
   await writeFile(file, JSON.stringify(edited(JSON.parse(await readFile(file, 'utf8')), edit)));
   return runAdmin(server.context, `import-content ${file}`);
 }
+
+const countWarnings = () =>
+  server.logs.filter((line) => JSON.parse(line).msg === NO_OPERATOR_WARNING).length;
+
+it('warns at start-up and on import while there is no operator', async () => {
+  expect(await exportEditImport(() => {})).toContain(NO_OPERATOR_WARNING);
+  await expect.poll(countWarnings).toBe(1);
+});
+
+it('removes the operator that a file sets to null', async () => {
+  await exportEditImport((file) => (file.operator = OPERATOR));
+  expect(await exportEditImport((file) => (file.operator = null))).toMatch(/^Removed the operator/);
+  expect((await served()).operator).toBeUndefined();
+});
+
+it('serves an imported operator, and stops warning', async () => {
+  expect(await exportEditImport((file) => (file.operator = OPERATOR))).toBe('Saved the operator');
+  expect((await served()).operator).toEqual(OPERATOR);
+  const stopWarning = startOperatorWarning(server.context);
+  await stopWarning();
+  expect(countWarnings()).toBe(1);
+});
 
 it('imports an edited export, says what changed, and changes nothing the second time', async () => {
   const printed = await exportEditImport(({ contacts, tips }) => {

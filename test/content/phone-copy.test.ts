@@ -2,12 +2,13 @@ import { importContent } from '@tidecall/api/server/content/import-content';
 import { loadBundledContent } from '@tidecall/api/server/content/load-bundle';
 import { openContentCache } from '@tidecall/app/src/engine/content/content-cache';
 import { openEngine } from '@tidecall/app/src/engine/create-engine';
-import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
-import { NO_CONTENT } from '@tidecall/core/content/delta';
+import { BUNDLED_CONTENT, BUNDLE_VERSION } from '@tidecall/core/content/bundled';
+import { EMPTY_DELTA } from '@tidecall/core/content/delta';
+import { findReportedSpecies } from '@tidecall/core/content/retired-species';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createNodeDevice } from '../support/node-device';
 import { startTestServer, type TestServer } from '../support/test-server';
-import { edited, withHotline } from './edited';
+import { OPERATOR, edited, withHotline, withOrca } from './edited';
 import { restoreFirstBackup } from './first-backup';
 
 let server: TestServer;
@@ -27,14 +28,18 @@ const publish = (content) => importContent(server.context, content);
 const noSignal = (response) => response.socket.destroy();
 
 /** Starts the app, lets it try one refresh, and gives what it then shows. */
-async function launch({ bundle, answer, isRejected = Boolean(answer) } = {}) {
+async function launch({
+  bundle = BUNDLED_CONTENT,
+  version = BUNDLE_VERSION,
+  answer,
+  isRejected = Boolean(answer),
+} = {}) {
   intercept = answer;
   let shown;
-  const cache = openContentCache(
-    await openEngine({ ...device }),
-    (content) => (shown = content),
-    bundle,
-  );
+  const cache = openContentCache(await openEngine({ ...device }), (content) => (shown = content), {
+    content: bundle,
+    version,
+  });
   if (isRejected) await expect(cache.refresh()).rejects.toThrow();
   else await cache.refresh();
   return shown;
@@ -59,7 +64,7 @@ it('takes changes and removals one after another, and keeps them with no signal'
   expect(await launch()).toEqual(BUNDLED_CONTENT);
 });
 
-const empty = { ...NO_CONTENT, removed: [], cursor: 'f'.repeat(32), complete: false };
+const empty = { ...EMPTY_DELTA, cursor: 'f'.repeat(32), complete: false };
 it.each([
   ['a server error', (response) => response.sendStatus(500)],
   ['a Wi-Fi login page', (response) => response.send('<html>Sign in</html>')],
@@ -100,10 +105,49 @@ it('shows an upgrade’s new text with the operator’s changes, before and afte
 });
 
 it('stops offering a species that an older server would refuse', async () => {
-  const bundle = edited(BUNDLED_CONTENT, ({ species }) =>
-    species.push({ ...species[0], id: 'orcinus-orca' }),
+  const shown = await launch({ bundle: withOrca(BUNDLED_CONTENT), version: BUNDLE_VERSION + 1 });
+  expect(shown.species).toEqual(BUNDLED_CONTENT.species);
+});
+
+const otherBundle = edited(BUNDLED_CONTENT, ({ tips }) => {
+  tips[0].text.en = 'Reworded';
+  tips.at(-1).id = 'added-tip';
+});
+const newerApp = { bundle: otherBundle, version: BUNDLE_VERSION + 1 };
+
+it('keeps its reworded, added and withdrawn tips against an older server', async () => {
+  expect(await launch(newerApp)).toEqual(otherBundle);
+});
+
+it('returns to its newer tip when an older server’s operator undoes an edit', async () => {
+  await publish(edited(BUNDLED_CONTENT, ({ tips }) => (tips[0].text.en = 'Edited')));
+  expect((await launch(newerApp)).tips[0].text.en).toBe('Edited');
+  await publish(BUNDLED_CONTENT);
+  expect(await launch(newerApp)).toEqual(otherBundle);
+});
+
+it('takes all of a newer server’s content', async () => {
+  expect(await launch({ bundle: otherBundle, version: BUNDLE_VERSION - 1 })).toEqual(
+    BUNDLED_CONTENT,
   );
-  expect(await launch({ bundle })).toEqual(BUNDLED_CONTENT);
+});
+
+it('keeps the operator through other changes and with no signal, until it is removed', async () => {
+  await publish({ ...BUNDLED_CONTENT, operator: OPERATOR });
+  await launch();
+  await publish({ ...withHotline(BUNDLED_CONTENT, '55500100'), operator: OPERATOR });
+  await launch();
+  expect((await launch({ answer: noSignal })).operator).toEqual(OPERATOR);
+  await publish(BUNDLED_CONTENT);
+  expect((await launch()).operator).toBeNull();
+});
+
+it('names a species that was added and removed before the app was installed', async () => {
+  await publish(withOrca(BUNDLED_CONTENT));
+  await publish(BUNDLED_CONTENT);
+  const shown = await launch();
+  expect(shown.species).toEqual(BUNDLED_CONTENT.species);
+  expect(findReportedSpecies(shown, 'orcinus-orca').commonName.en).toBe('Killer whale');
 });
 
 it('falls back to the bundle when its copy is unreadable, and then mends it', async () => {

@@ -3,12 +3,17 @@ import { describe, expect, it } from 'vitest';
 import { formatContentFile, readContentFile } from './content-file';
 
 const exported = formatContentFile(BUNDLED_CONTENT);
+const firstTipId = BUNDLED_CONTENT.tips[0].id;
 
 function readEdited(edit) {
   const file = JSON.parse(exported);
   edit(file);
   return readContentFile(Buffer.from(JSON.stringify(file)));
 }
+
+const name = { en: 'Sample operator', 'zh-Hant': '示例', 'zh-Hans': '示例' };
+const addContact = ({ contacts }, changes) =>
+  contacts.push({ ...contacts[0], id: 'second-line', phone: '55500100', ...changes });
 
 describe('a content file', () => {
   it('reads the same with a BOM, Windows line ends and trailing commas', () => {
@@ -29,6 +34,9 @@ describe('a content file', () => {
     [{ phone: ' (+852) 5550-0100 ' }, { phone: '+85255500100' }],
     [{ phone: '(852) 5550 0100' }, { phone: '+85255500100' }],
     [{ hours: '0:00 – 24:00' }, { hours: '00:00-24:00' }],
+    [{ hours: '24 Hours' }, { hours: '00:00-24:00' }],
+    [{ hours: '24小時' }, { hours: '00:00-24:00' }],
+    [{ phone: '\u202A+852 1823\u202C' }, { phone: '+8521823' }],
     [{ hours: '10:00-24:00' }, { hours: '10:00-24:00' }],
     [{ updatedAt: undefined }, { phone: '1823' }],
   ])('reads a contact with %o', (typed, read) => {
@@ -36,6 +44,39 @@ describe('a content file', () => {
       read,
     );
   });
+
+  it('removes invisible characters and line breaks from names', () => {
+    const { species } = readEdited(({ species: [dolphin] }) => {
+      dolphin.commonName.en = '\u202EChinese\u00A0white\ndol\u00ADphin\u200B \u0007';
+      dolphin.commonName['zh-Hant'] = '中華\u200D白海豚\uFEFF';
+      dolphin.scientificName = 'Sousa\u2060\tchinensis';
+    });
+    expect(species[0]).toEqual({ ...BUNDLED_CONTENT.species[0], updatedAt: '' });
+  });
+
+  it('reads an operator with one contact left blank', () => {
+    const operator = { name, email: ' team＠example.org ', phone: '' };
+    expect(readEdited((file) => (file.operator = operator)).operator).toEqual({
+      name,
+      email: 'team@example.org',
+    });
+  });
+
+  it('accepts a 24-hour line that shows only beside a line with office hours', () => {
+    const { contacts } = readEdited((file) =>
+      addContact(file, { id: 'direct', hours: '09:00-18:00' }),
+    );
+    expect(contacts).toHaveLength(2);
+  });
+
+  it.each(['000', '12345', '5550010', '555001000', '+852', '+0123456', '+8525550010'])(
+    'is refused with the undialable number %s',
+    (phone) => {
+      expect(() => readEdited((file) => (file.contacts[0].phone = phone))).toThrow(
+        `phone: "${phone}" can't be dialled`,
+      );
+    },
+  );
 
   it.each([
     [
@@ -57,18 +98,20 @@ describe('a content file', () => {
     ],
     ['none with region "hong-kong" applies to dead', (file) => file.contacts[0].appliesTo.pop()],
     [
-      'none with region "hong-kong" applies to live_stranded',
-      (file) => (file.contacts[0].region = 'macau'),
+      'contacts "second-line", region: "hongkong" is unknown: expected "hong-kong"',
+      (file) => addContact(file, { region: 'HongKong' }),
     ],
     [
-      'tips "sighting-do-dolphin-speed": Unrecognized key: "gear"',
-      (file) => (file.tips[0].gear = ['hook']),
+      '"second-line", appliesTo: it would never show, because each of its statuses goes to "hong-kong-hotline"',
+      (file) => addContact(file, {}),
     ],
-    ['tips "sighting-do-dolphin-speed", gears: only', (file) => (file.tips[0].gears = ['hook'])],
-    [
-      'tips "sighting-do-dolphin-speed", text.en: bad_characters',
-      (file) => (file.tips[0].text.en = 'a\0b'),
-    ],
+    ['commonName.en: required', (file) => (file.species[0].commonName.en = '\u200B\u3164')],
+    ['operator: needs an email or a phone', (file) => (file.operator = { name, email: '' })],
+    ['operator.email: Invalid email', (file) => (file.operator = { name, email: 'team@' })],
+    ['operator.phone: "5550010" can', (file) => (file.operator = { name, phone: '5550010' })],
+    [`tips "${firstTipId}": Unrecognized key: "gear"`, (file) => (file.tips[0].gear = ['hook'])],
+    [`tips "${firstTipId}", gears: only`, (file) => (file.tips[0].gears = ['hook'])],
+    [`tips "${firstTipId}", text.en: bad_characters`, (file) => (file.tips[0].text.en = 'a\0b')],
     ['tips number 2, id: required', (file) => delete file.tips[1].id],
     ['tips: none has the status injured', (file) => (file.tips = [])],
     ['species: the list is empty', (file) => (file.species = [])],

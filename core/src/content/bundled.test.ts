@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { LANGUAGES } from '../language';
-import { BUNDLED_CONTENT } from './bundled';
+import { BUNDLED_CONTENT, BUNDLE_VERSION } from './bundled';
 import { inconsistenciesOf } from './consistency';
+import { contentCursor } from './cursor';
 import { inReadingOrder } from './delta';
 import { contentSchema } from './schemas';
 
@@ -21,6 +22,13 @@ describe('the bundled content', () => {
     expect(contentSchema.parse(BUNDLED_CONTENT)).toEqual(BUNDLED_CONTENT);
     expect(inconsistenciesOf(BUNDLED_CONTENT)).toEqual([]);
     expect(inReadingOrder(BUNDLED_CONTENT)).toEqual(BUNDLED_CONTENT);
+  });
+
+  it('changes only together with its version', () => {
+    expect(
+      [BUNDLE_VERSION, contentCursor(BUNDLED_CONTENT)],
+      'If this BUNDLE_VERSION has been released, raise it. Then update the expected cursor',
+    ).toEqual([2, '2eba59a4867b65862d4664272d8d9490']);
   });
 
   it('lists 20 cetaceans and 5 turtles, starting with those that people meet', () => {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { BUNDLED_CONTENT } from './bundled';
 import { contentCursor } from './cursor';
 import {
-  NO_CONTENT,
+  EMPTY_DELTA,
   applyDelta,
   carryOver,
   deltaBetween,
@@ -19,6 +19,8 @@ const contents = fc.record({
   species: someOf(BUNDLED_CONTENT.species),
   tips: someOf(BUNDLED_CONTENT.tips),
   contacts: fc.subarray(BUNDLED_CONTENT.contacts),
+  operator: fc.constantFrom(null, { email: 'a@example.org' }, { email: 'b@example.org' }),
+  retiredSpecies: fc.shuffledSubarray(BUNDLED_CONTENT.species.slice(3, 5)),
 });
 
 describe('a delta', () => {
@@ -28,7 +30,8 @@ describe('a delta', () => {
         const delta = deltaBetween(before, after);
         expect(applyDelta(before, delta)).toEqual(inReadingOrder(after));
         expect(applyDelta(after, delta)).toEqual(inReadingOrder(after));
-        expect(contentCursor(before) === contentCursor(after)).toBe(touchedIds(delta).length === 0);
+        const isEmpty = JSON.stringify(delta) === JSON.stringify(EMPTY_DELTA);
+        expect(contentCursor(before) === contentCursor(after)).toBe(isEmpty);
       }),
       { seed: 1823 },
     );
@@ -44,7 +47,7 @@ describe('a delta', () => {
   });
 
   it('leaves no link to a species that it removes from a later bundle', () => {
-    const { species } = carryOver({ ...NO_CONTENT, removed: ['chelonia-mydas'] }, BUNDLED_CONTENT);
+    const { species } = carryOver({ ...EMPTY_DELTA, removed: ['chelonia-mydas'] }, BUNDLED_CONTENT);
     expect(JSON.stringify(species)).not.toContain('chelonia-mydas');
   });
 });

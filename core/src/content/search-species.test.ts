@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { BUNDLED_CONTENT } from './bundled';
-import { searchSpecies } from './search-species';
+import { findFieldMark, searchSpecies } from './search-species';
 
 const { species } = BUNDLED_CONTENT;
 const found = (query) => searchSpecies(species, query).map(({ id }) => id);
@@ -16,7 +16,9 @@ describe('searchSpecies', () => {
         'S. chinensis',
         'ｓｏｕｓａ',
         'pink dolphin',
-        'dolphin, white',
+        'dolphin, chinese white',
+        '粉紅海豚',
+        '粉红色海豚',
         '中華白海豚',
         '中华　白海豚',
         '「白海豚」',
@@ -44,9 +46,60 @@ describe('searchSpecies', () => {
     expect(found(query)).toEqual(found(stem));
   });
 
+  it.each([
+    'no dorsal fin',
+    'Dolphin without a dorsal fin',
+    '沒有背鰭',
+    '没有 背鳍',
+    '冇背鰭的海豚',
+  ])('finds only the finless porpoise by the field mark "%s"', (query) =>
+    expect(found(query)).toEqual(['neophocaena-phocaenoides']),
+  );
+
+  it.each([
+    ['no beak', ['neophocaena-phocaenoides', 'grampus-griseus', 'pseudorca-crassidens']],
+    ['turtle with a hooked beak', ['eretmochelys-imbricata']],
+    ['black whale', ['pseudorca-crassidens', 'globicephala-macrorhynchus']],
+    ['疤痕', ['grampus-griseus']],
+  ])('finds by the description "%s"', (query, expectedIds) => {
+    expect(found(query)).toEqual(expectedIds);
+  });
+
+  it('does not find a species by a feature that it lacks', () => {
+    expect(found('dorsal fin')).not.toContain('neophocaena-phocaenoides');
+  });
+
+  it.each(['Cetaceans', 'Dolphins, whales', 'whales and dolphins', '海豚或鯨魚', '鯨豚', '鲸类'])(
+    'finds all 20 cetaceans by the group name "%s"',
+    (query) => expect(found(query)).toHaveLength(20),
+  );
+
+  it.each(['whale', '鯨'])('lists no dolphin for "%s"', (query) => {
+    expect(found(query)).not.toContain('sousa-chinensis');
+  });
+
+  it('puts a name match before a field-mark match that the guide lists earlier', () => {
+    expect(found('spotted')).toEqual(['stenella-attenuata', 'sousa-chinensis']);
+  });
+
+  it.each([
+    ['沒有背鰭', '完全沒有背鰭'],
+    ['finless', undefined],
+  ])('gives for "%s" the matching field mark %s', (query, expected) => {
+    expect(findFieldMark(species[1], query)).toBe(expected);
+  });
+
+  it('finds a species by each of its field marks, in each language', () => {
+    for (const entry of species) {
+      for (const mark of Object.values(entry.idFeatures).join('\n').split('\n')) {
+        expect(searchSpecies([entry], mark), mark).toEqual([entry]);
+      }
+    }
+  });
+
   it('gives everything for a blank query, and nothing for an animal that is not listed', () => {
     expect(found('  ')).toHaveLength(species.length);
-    expect(found('shark (.*')).toEqual([]);
+    expect(found('walrus (.*')).toEqual([]);
   });
 
   it('finds a species by any piece of any of its names', () => {

@@ -11,6 +11,8 @@ const SYNONYMS: [variants: RegExp, replacement: string][] = [
   [/gray/g, 'grey'],
   [/[沒没]有?|[冇无]/g, '無'],
   [/([鯨鲸])[魚鱼]/g, '$1'],
+  [/[烏乌]([龜龟])/g, '海$1'],
+  [/的/g, ' '],
   [/([紅红白黑灰綠绿])色/g, '$1'],
 ];
 const STOP_WORDS = new Set(['a', 'an', 'and', 'has', 'or', 'the', 'with']);
@@ -18,7 +20,7 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'has', 'or', 'the', 'with']);
 /** Words that count as part of each member's name. Not every turtle's name says that it is one. */
 const GROUP_WORDS: Record<SpeciesGroup, string> = {
   cetacean: 'cetaceans, marine mammals',
-  turtle: 'sea turtles, 海龜, 海龟, 烏龜, 乌龟',
+  turtle: 'sea turtles, 海龜, 海龟',
 };
 
 /** Matched only as a whole query, so that "whale" or 鯨 does not list the dolphins. */
@@ -68,7 +70,10 @@ function listDescriptiveTerms(species: Species, query: string): string[] {
   const terms = splitTerms(query);
   const isQuery = (label: string) => splitTerms(label).join('') === terms.join('');
   if (species.group === 'cetacean' && CETACEAN_LABELS.some(isQuery)) return [];
-  const names = [...listNames(species), GROUP_WORDS[species.group]].join(' ');
+  // Most people describe a porpoise as a dolphin.
+  const names = [...listNames(species), GROUP_WORDS[species.group]]
+    .join(' ')
+    .replace(/porpoise/i, '$& dolphin 海豚');
   return terms.filter((term) => !containsTerm(names, term));
 }
 

@@ -58,6 +58,7 @@ const PROBLEM_MESSAGES: Record<FieldProblem, string> = {
   phone_too_long: 'has too many digits',
   email_invalid: 'is not an e-mail address',
   password_too_short: 'is below the minimum length',
+  password_wrong: "is not the account's password",
   taken: 'is already in use',
   code_wrong: 'is wrong or has expired',
   too_many_updates: `would exceed the limit of ${MAX_UPDATES} updates`,

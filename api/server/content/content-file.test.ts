@@ -49,7 +49,7 @@ describe('a content file', () => {
     const { species } = readEdited(({ species: [dolphin] }) => {
       dolphin.commonName.en = '\u202EChinese\u00A0white\ndol\u00ADphin\u200B \u0007';
       dolphin.commonName['zh-Hant'] = '中華\u200D白海豚\uFEFF';
-      dolphin.scientificName = 'Sousa\u2060\tchinensis';
+      dolphin.scientificName = '\u001B[3mSousa\u2060\tchinensis';
     });
     expect(species[0]).toEqual({ ...BUNDLED_CONTENT.species[0], updatedAt: '' });
   });

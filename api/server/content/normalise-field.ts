@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 type Normaliser = (text: string) => unknown;
 
 // Variation selectors and the joiner inside an emoji change what is drawn, so they stay.
@@ -6,7 +8,10 @@ const INVISIBLE_CHARACTER =
 
 const foldWidth = (text: string) => text.normalize('NFKC').trim();
 
-const normaliseName: Normaliser = (text) => text.replace(/(?!\s)\p{Cc}/gu, '').replace(/\s+/g, ' ');
+const normaliseName: Normaliser = (text) =>
+  stripVTControlCharacters(text)
+    .replace(/(?!\s)\p{Cc}/gu, '')
+    .replace(/\s+/g, ' ');
 
 const parseNumber: Normaliser = (text) =>
   /^-?\d+(\.\d+)?$/.test(foldWidth(text)) ? Number(foldWidth(text)) : text;

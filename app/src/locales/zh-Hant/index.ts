@@ -1,3 +1,4 @@
+import legal from '@tidecall/core/legal/zh-Hant';
 import account from './account.json';
 import chart from './chart.json';
 import delivery from './delivery.json';
@@ -13,6 +14,7 @@ export default {
   ...delivery,
   ...flow,
   ...guide,
+  ...legal,
   ...position,
   ...review,
   ...shell,

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Language } from '@tidecall/core/language';
 import { z } from 'zod';
 import { defineJob } from '../jobs/job';
-import { NoSuchMailbox } from '../mail/mailer';
+import { ignoreMissingMailbox } from '../mail/mailer';
 import { findUser } from './profile';
-import { issueResetCode, RESET_CODE_MINUTES as MINUTES } from './reset-codes';
+import { RESET_CODE_MINUTES as MINUTES, revokeEarlierCodes, storeResetCode } from './reset-codes';
 
 const WORDS: Record<Language, { subject: string; before: string; after: string }> = {
   en: {
@@ -23,18 +24,24 @@ const WORDS: Record<Language, { subject: string; before: string; after: string }
   },
 };
 
-/** The code is made here, so that it never waits in the queue. */
+/** The code is derived from `requestId`, so it never waits in the queue and a retry mails the same one. */
 export const mailResetCodeJob = defineJob(
   'mail_reset_code',
-  z.object({ userId: z.uuid() }),
-  async ({ userId }, context) => {
+  // A job that release 1.0.0 queued has no `requestId`.
+  z.object({ userId: z.uuid(), requestId: z.uuid().optional() }),
+  async ({ userId, requestId = randomUUID() }, context) => {
     const user = await findUser(context.db, 'id', userId);
     if (!user?.email) return;
+    const { id, code, isValid } = await storeResetCode(
+      context,
+      userId,
+      `${requestId} ${user.email}`,
+    );
+    if (!isValid) return;
     const { subject, before, after } = WORDS[user.language];
-    const text = [before, await issueResetCode(context, userId), after].join('\n\n');
-    await context.mailer.send({ to: user.email, subject, text }).catch((error: unknown) => {
-      if (!(error instanceof NoSuchMailbox)) throw error;
-    });
+    await context.mailer
+      .send({ to: user.email, subject, text: [before, code, after].join('\n\n') })
+      .then(() => revokeEarlierCodes(context.db, userId, id), ignoreMissingMailbox);
   },
   'accounts',
 );

@@ -1,3 +1,4 @@
+import { mailLoginChangeJob } from '../accounts/login-change-mail';
 import { mailResetCodeJob } from '../accounts/reset-mail';
 import { checkReportsJob } from '../alerts/alert-check';
 import { LEGACY_JOBS } from '../alerts/legacy-jobs';
@@ -14,5 +15,6 @@ export const JOBS = [
   ...LEGACY_JOBS,
   ...REPORTER_PUSH_JOBS,
   mailResetCodeJob,
+  mailLoginChangeJob,
   photoCleanupJob,
 ];

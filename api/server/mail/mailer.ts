@@ -20,6 +20,10 @@ export const MAIL_CONNECTIONS = { alerts: 5, accounts: 2 };
 /** The mailbox is unknown or disabled, so a retry cannot succeed. */
 export class NoSuchMailbox extends Error {}
 
+export function ignoreMissingMailbox(error: unknown): void {
+  if (!(error instanceof NoSuchMailbox)) throw error;
+}
+
 /** Any other 5xx reply. A retry succeeds only after someone has corrected a configuration. */
 export class MailRejected extends Error {}
 

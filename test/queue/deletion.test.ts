@@ -1,8 +1,10 @@
+import { rememberActivity } from '@tidecall/app/src/features/draft/days-activity';
+import { rememberStep } from '@tidecall/app/src/features/draft/draft-step';
 import { getDeletionEffect } from '@tidecall/app/src/models/report/sync-status';
 import { SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { hangs, isLost, losesAnswer } from '../link/scripted-link';
-import { startPhone } from './test-phone';
+import { startPhone, type TestPhone } from './test-phone';
 
 test('deleting a draft removes its files and tells nobody', async () => {
   const phone = await startPhone();
@@ -137,18 +139,98 @@ test.each([
   expect(phone.device.files.kept.size).toBe(0);
 });
 
+test('an account deletion that is cancelled on a slow link changes nothing', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  phone.link.set(({ deliver }) => phone.clock.sleep(SECOND_MS).then(deliver), 'get /me');
+  const controller = new AbortController();
+  const deletion = phone.engine.session.deleteAccount(controller.signal);
+  await phone.clock.advance();
+  controller.abort();
+  await phone.clock.advance(SECOND_MS);
+
+  expect(await deletion).toBe('cancelled');
+  expect([await phone.listed(), phone.link.sent('delete /me')]).toEqual([[report.id], []]);
+});
+
+test('deleting the account keeps an incident that was submitted while signed out', async () => {
+  const phone = await startPhone({ signedIn: false });
+  const report = await phone.submit(phone.incident());
+  await phone.signIn('mei');
+  await phone.engine.session.deleteAccount();
+  expect([await phone.stage(report), phone.device.files.kept.size]).toEqual(['needs_sign_in', 2]);
+});
+
+async function deleteOnAnotherPhone(phone: TestPhone) {
+  await (await startPhone({ world: phone })).engine.session.deleteAccount();
+}
+
 test.each([
-  { cause: 'was deleted on another phone', isDeleted: true, fileCount: 0 },
-  { cause: 'only had its session ended', isDeleted: false, fileCount: 2 },
-])('a wipe leaves $fileCount files if the account $cause', async ({ isDeleted, fileCount }) => {
+  ['here', (phone) => phone.engine.session.deleteAccount()],
+  [
+    'elsewhere, and then here',
+    (phone) => deleteOnAnotherPhone(phone).then(() => phone.engine.session.deleteAccount()),
+  ],
+  [
+    'elsewhere, and wiped here',
+    async (phone) => {
+      await deleteOnAnotherPhone(phone);
+      await expect(phone.refresh()).rejects.toThrow('account_deleted');
+      await phone.engine.session.wipeDeletedAccount();
+    },
+  ],
+])('the phone holds nothing of an account that was deleted %s', async (_, deleteAccount) => {
+  const phone = await startPhone({ signedIn: false });
+  const { database, reports } = phone.engine;
+  const declined = await phone.submit(phone.sighting());
+  const mei = await phone.signIn('mei');
+  await reports.decline([declined.id]);
+  const { id, form } = await phone.submit(phone.incident(1, { activity: 'fishing' }));
+  await rememberActivity(phone.engine, form, new Date(form.observedAt));
+  await rememberStep(phone.engine.preferences, id, 'details');
+
+  await deleteAccount(phone);
+  await phone.clock.advance();
+
+  const stored = JSON.stringify([
+    await database.all('SELECT * FROM preferences'),
+    await database.all('SELECT * FROM reports'),
+    await phone.device.tokens.read(),
+  ]);
+  expect([mei.id, mei.email, id].filter((text) => stored.includes(text))).toEqual([]);
+  expect(phone.device.files.kept.size).toBe(0);
+});
+
+test('an account deleted on another phone is hidden, and its wipe is offered until done', async () => {
+  const phone = await startPhone();
+  await phone.submit(phone.incident());
+  await deleteOnAnotherPhone(phone);
+  await expect(phone.refresh()).rejects.toThrow('account_deleted');
+  expect([phone.engine.session.getState().user, await phone.listed()]).toEqual([null, []]);
+
+  await phone.signIn('kit');
+  await phone.relaunch();
+  expect(phone.engine.session.getState().accountDeleted).toBe(true);
+});
+
+test('an incident whose sending reveals the deletion can be sent from a new account', async () => {
+  const phone = await startPhone();
+  await deleteOnAnotherPhone(phone);
+  const report = await phone.submit(phone.incident());
+  expect(await phone.stage(report)).toBe('needs_sign_in');
+
+  await phone.signIn('kit');
+  await phone.engine.reports.adopt([report.id]);
+  await phone.clock.advance();
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('a session that the server has merely lost offers no wipe, and hides nothing', async () => {
   const phone = await startPhone();
   const { session } = phone.engine;
-  await phone.submit(phone.incident());
-  if (isDeleted) await (await startPhone({ world: phone })).engine.session.deleteAccount();
-  else phone.model.endSignIns(session.getState().user!.id);
-  await expect(phone.refresh()).rejects.toThrow();
-  expect(session.getState()).toMatchObject({ expired: true, accountDeleted: isDeleted });
-
+  const report = await phone.submit(phone.incident());
+  phone.model.endSignIns(session.getState().user!.id);
+  await expect(phone.refresh()).rejects.toThrow('not_signed_in');
   await session.wipeDeletedAccount();
-  expect(phone.device.files.kept.size).toBe(fileCount);
+  expect([session.getState().accountDeleted, await phone.listed()]).toEqual([false, [report.id]]);
 });

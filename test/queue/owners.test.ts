@@ -1,7 +1,9 @@
+import { getQueueMessage } from '@tidecall/app/src/features/delivery/queue-message';
 import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
 import { isLost } from '../link/scripted-link';
 import { startPhone } from './test-phone';
+import { registrationOf } from './world';
 
 test('drafts and the queue wait, unseen and unsent, while someone else is signed in', async () => {
   const phone = await startPhone();
@@ -39,6 +41,39 @@ test('a request that meets a 401 during a switch is not repeated as the next per
     user: { displayName: 'kit' },
     expired: false,
   });
+});
+
+/** `isKnown` is whether the phone learns that the session has ended before Submit, or by it. */
+async function submitWithEndedSession(isKnown: boolean) {
+  const phone = await startPhone();
+  phone.model.endSignIns(phone.engine.session.getState().user!.id);
+  if (isKnown) await expect(phone.refresh()).rejects.toThrow('not_signed_in');
+  return { phone, report: await phone.submit(phone.incident()) };
+}
+
+test.each([
+  { isKnown: true, signsOut: true },
+  { isKnown: true, signsOut: false },
+  { isKnown: false, signsOut: true },
+])('the next user sees only that an ended session’s incident waits: %j', async (order) => {
+  const { phone, report } = await submitWithEndedSession(order.isKnown);
+  if (order.signsOut) await phone.engine.session.signOut();
+  await phone.signIn('kit');
+  await phone.engine.reports.adopt([report.id]);
+  await phone.clock.advance();
+  expect([await phone.listed(), phone.model.inspect.reports()]).toEqual([[], []]);
+  expect(getQueueMessage(phone.summary(), true)).toMatchObject({ count: 1, reason: 'ownerSignIn' });
+
+  await phone.signIn('mei');
+  expect(await phone.stage(report)).toBe('submitted');
+});
+
+test('whoever answers a Submit by signing in sends it, although another’s session had ended', async () => {
+  const { phone, report } = await submitWithEndedSession(true);
+  const kit = await phone.engine.session.register(registrationOf('kit'), report.id);
+  await phone.engine.reports.adopt([report.id]);
+  await phone.clock.advance();
+  expect(phone.getServerReport(report).userId).toBe(kit.id);
 });
 
 async function submittedWhileSignedOut() {

@@ -56,7 +56,7 @@ async function saveOrSubmit(run: SimulationRun, expected: ExpectedReport) {
   if (!form) return;
 
   const method = random.isOneIn(4) ? 'saveDraft' : 'submit';
-  const senderId = phone.getSenderId();
+  const viewerId = phone.getSession().user?.id ?? null;
   const taps = random.isOneIn(5) ? [1, 2] : [1];
   const outcome = await phone.tryAction(({ reports }) =>
     Promise.all(taps.map(() => reports[method](expected, form, expected.form))),
@@ -68,7 +68,7 @@ async function saveOrSubmit(run: SimulationRun, expected: ExpectedReport) {
   if (!isSaved) return;
 
   expected.form = form;
-  if (method === 'submit' || expected.submittedForms.length === 0) expected.ownerId ??= senderId;
+  if (method === 'submit' || expected.submittedForms.length === 0) expected.ownerId ??= viewerId;
   if (method === 'submit') expected.submittedForms.push(form);
   expectedReports.set(expected.id, expected);
 }

@@ -6,8 +6,10 @@ import { prepareDatabase, type Database } from '../services/database/database';
 import { loadPreferences, type Preferences } from '../services/database/preferences';
 import type { EngineDevice } from '../services/device-services';
 import type { PhotoFiles } from '../services/files/photo-files';
+import { createAccountData } from './auth/account-data';
 import { createCurrentUserAuthoriser, loadAccountState } from './auth/account-state';
 import { createCredentialStore } from './auth/credential-store';
+import { createLanguageChoice, type LanguageChoice } from './auth/language-choice';
 import { createPendingRevocations } from './auth/pending-revocations';
 import { createSession, type Session } from './auth/session';
 import { createQueue, type Queue } from './queue/queue';
@@ -28,6 +30,7 @@ export interface Engine {
   files: PhotoFiles;
   api: TidecallApi;
   session: Session;
+  languageChoice: LanguageChoice;
   reports: Reports;
   queue: Queue;
 }
@@ -70,18 +73,23 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
   const ownership = createReportOwnership(database, store, sweeper);
 
   const account = loadAccountState(preferences);
+  const accountData = createAccountData({ account, database, ownership, preferences });
   const credentials = createCredentialStore(device.tokens, createOpenRoutes(transport), clock);
-  const api = createHttpApi(transport, createCurrentUserAuthoriser(account, credentials));
+  const api = createHttpApi(
+    transport,
+    createCurrentUserAuthoriser(account, credentials, accountData.hide),
+  );
   const revocations = createPendingRevocations({
     account,
     credentials,
     createApi: (id) => createHttpApi(transport, credentials.createAuthoriser(id)),
-    wipeReports: ownership.wipeOwned,
+    wipeUserData: accountData.wipe,
   });
 
   const shared = { account, api, clock, database, preferences, random, serverClock, store };
-  const session = createSession({ ...shared, credentials, ownership, revocations });
-  const reports = createReports(shared);
+  const session = createSession({ ...shared, accountData, credentials, ownership, revocations });
+  const languageChoice = createLanguageChoice(preferences, session);
+  const reports = createReports({ ...shared, ownership });
   const uploader = createPhotoUploader({ api, clock, files });
   const queue = createQueue({
     ...shared,
@@ -92,5 +100,5 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
     sweeper,
     uploader,
   });
-  return { database, preferences, files, api, session, reports, queue };
+  return { database, preferences, files, api, session, languageChoice, reports, queue };
 }

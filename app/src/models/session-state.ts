@@ -7,7 +7,7 @@ export interface SessionState {
    * in view, but nothing is sent until someone signs in.
    */
   expired: boolean;
-  /** The session expired because the account was deleted elsewhere. */
+  /** The phone holds hidden data of an account that was deleted elsewhere. */
   accountDeleted: boolean;
 }
 

@@ -12,15 +12,16 @@ const signInSchema = z.object({
   credentialId: z.string(),
   user: profileSchema,
   expired: z.boolean(),
-  accountDeleted: z.boolean().optional(),
 });
 const accountSchema = z.object({
   current: signInSchema.nullable(),
   /** Ids of the credentials whose account is to be deleted, until the server confirms it. */
   pendingDeletions: z.array(z.string()),
+  /** Accounts that were deleted elsewhere, and whose data has not been wiped from this phone. */
+  deletedUserIds: z.array(z.string()).default([]),
 });
 type Account = z.infer<typeof accountSchema>;
-const ACCOUNT = { key: 'account', schema: accountSchema };
+export const ACCOUNT = { key: 'account', schema: accountSchema };
 
 /**
  * Who is signed in. The database decides this and the keychain does not, since iOS keeps the
@@ -40,11 +41,15 @@ export interface AccountState {
 }
 
 export function loadAccountState(preferences: Preferences): AccountState {
-  let account = preferences.get(ACCOUNT) ?? { current: null, pendingDeletions: [] };
+  let account = preferences.get(ACCOUNT) ?? {
+    current: null,
+    pendingDeletions: [],
+    deletedUserIds: [],
+  };
   const getSessionState = (): SessionState => ({
     user: account.current?.user ?? null,
     expired: account.current?.expired ?? false,
-    accountDeleted: account.current?.accountDeleted ?? false,
+    accountDeleted: account.deletedUserIds.length > 0,
   });
   const session = createStore(getSessionState);
   let saved = Promise.resolve();
@@ -73,6 +78,7 @@ export function loadAccountState(preferences: Preferences): AccountState {
 export function createCurrentUserAuthoriser(
   account: AccountState,
   credentials: CredentialStore,
+  onAccountDeleted: (userId: string) => Promise<void>,
 ): Authorise {
   return async (request) => {
     const { current } = account.get();
@@ -80,10 +86,11 @@ export function createCurrentUserAuthoriser(
     try {
       return await credentials.createAuthoriser(current.credentialId)(request);
     } catch (error) {
-      if (failedWith(error, 'not_signed_in', 'account_deleted')) {
-        const expiry = { expired: true, accountDeleted: error.code === 'account_deleted' };
-        // If this is not saved, the next launch gets the same refusal.
-        await account.updateCurrent(current.credentialId, expiry).catch(() => undefined);
+      // If either is not saved, the next launch gets the same refusal.
+      if (failedWith(error, 'not_signed_in')) {
+        await account.updateCurrent(current.credentialId, { expired: true }).catch(() => undefined);
+      } else if (failedWith(error, 'account_deleted')) {
+        await onAccountDeleted(current.user.id).catch(() => undefined);
       }
       throw error;
     }

@@ -16,11 +16,11 @@ interface Dependencies {
   account: AccountState;
   credentials: CredentialStore;
   createApi: (credentialId: string) => TidecallApi;
-  wipeReports: (userId: string) => Promise<void>;
+  wipeUserData: (userId: string) => Promise<void>;
 }
 
 export function createPendingRevocations(dependencies: Dependencies): PendingRevocations {
-  const { account, createApi, credentials, wipeReports } = dependencies;
+  const { account, createApi, credentials, wipeUserData } = dependencies;
   const mutex = new Mutex();
   const excludedIds = new Set<string>();
   const isPending = ({ id }: Credential) =>
@@ -30,7 +30,7 @@ export function createPendingRevocations(dependencies: Dependencies): PendingRev
     const api = createApi(id);
     const isDeletion = account.get().pendingDeletions.includes(id);
     // The app may have been killed before it finished the wipe.
-    if (isDeletion) await wipeReports(userId);
+    if (isDeletion) await wipeUserData(userId);
     await (isDeletion ? api.deleteAccount() : api.logout(refreshToken)).catch((error: unknown) => {
       // An earlier attempt succeeded, and only its response was lost.
       if (!failedWith(error, 'not_signed_in', 'account_deleted')) throw error;

@@ -1,7 +1,9 @@
+import { MAX_REPORT_AGE_MS } from '@tidecall/core/reports/limits';
 import type { Job, Retry } from '../../models/report/job';
-import { getSenderId, type SessionState } from '../../models/session-state';
+import { getSenderId } from '../../models/session-state';
 import type { Sql } from '../../services/database/database';
-import { countBacklog, type BacklogCounts } from '../reports/report-table';
+import type { AccountState } from '../auth/account-state';
+import { countBacklog, countUnsentOfOthers, type BacklogCounts } from '../reports/report-table';
 import { countJobs, selectNextRetry } from './job-table';
 
 export interface Transfer extends Pick<Job, 'reportId' | 'kind' | 'subject'> {
@@ -11,6 +13,8 @@ export interface Transfer extends Pick<Job, 'reportId' | 'kind' | 'subject'> {
 }
 
 export interface QueueSummary extends BacklogCounts {
+  /** Hidden records that wait for their owner to sign in, and that the server would still accept. */
+  unsentOfOthers: number;
   /** The jobs of the signed-in user. 0 when nobody can send. */
   jobCount: number;
   /** The next retry, with its reason. */
@@ -33,6 +37,7 @@ export const EMPTY_SUMMARY: QueueSummary = {
   photosLeft: 0,
   deletions: 0,
   notices: 0,
+  unsentOfOthers: 0,
   jobCount: 0,
   retry: null,
   transfers: [],
@@ -41,10 +46,18 @@ export const EMPTY_SUMMARY: QueueSummary = {
 };
 
 /** The part of the summary that comes from the database. */
-export async function readSummary(sql: Sql, session: SessionState): Promise<Partial<QueueSummary>> {
+export async function readSummary(
+  sql: Sql,
+  account: AccountState,
+  now: number,
+): Promise<Partial<QueueSummary>> {
+  const session = account.session.getState();
   const senderId = getSenderId(session);
+  const excludedOwnerIds = account.get().deletedUserIds.concat(session.user?.id ?? []);
+  const oldestAccepted = new Date(now - MAX_REPORT_AGE_MS).toISOString();
   return {
     ...(await countBacklog(sql, session.user?.id ?? null, session.expired)),
+    unsentOfOthers: await countUnsentOfOthers(sql, excludedOwnerIds, oldestAccepted),
     jobCount: await countJobs(sql, senderId),
     retry: await selectNextRetry(sql, senderId, -1),
   };

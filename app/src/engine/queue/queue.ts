@@ -85,7 +85,7 @@ export function createQueue(dependencies: Dependencies): Queue {
 
   const updateSummary = coalesce(async () => {
     const before = getState();
-    const counts = await readSummary(database, account.session.getState()).catch(
+    const counts = await readSummary(database, account, clock.now()).catch(
       (error: unknown) => void classifyError(error, 'the queue summary'),
     );
     if (!counts || isEqual(before, { ...before, ...counts })) return;

@@ -1,12 +1,23 @@
 import type { Database } from '../../services/database/database';
 import type { FileSweeper } from './file-sweeper';
 import type { ReportStore } from './report-store';
-import { selectOwnedIds } from './report-table';
+import { selectOwnedIds, selectIdsDeclinedBy } from './report-table';
 
-/** The operations on all of one account's reports. */
+/** What happens to reports when an account ends, or another takes its place. */
 export interface ReportOwnership {
-  /** What was entered here while signed out counts as this user's, unless they declined it. */
-  wipeOwnerless(userId: string): Promise<void>;
+  /** Records that the form of `reportId` was saved in this launch. */
+  markEdited(reportId: string): void;
+  /** Makes the unsent reports that `userId` edited in this launch ownerless, so they stay in view. */
+  releaseEdited(userId: string): Promise<void>;
+  /** Records that `reportId` was first submitted while nobody could send it. */
+  markProvisional(reportId: string): void;
+  /**
+   * Call at each sign-in and sign-out. If `claimedId` is provisional it becomes ownerless, so that
+   * whoever answers its Submit by signing in can adopt it. The others stay with their owner.
+   */
+  endProvisionalOwnership(claimedId?: string): Promise<void>;
+  listOwnedIds(userId: string): Promise<string[]>;
+  /** Deletes the reports and files of `userId`, and removes that id from all other reports. */
   wipeOwned(userId: string): Promise<void>;
   transfer(fromUserId: string, toUserId: string): Promise<void>;
 }
@@ -16,22 +27,42 @@ export function createReportOwnership(
   store: ReportStore,
   sweeper: FileSweeper,
 ): ReportOwnership {
+  const editedIds = new Set<string>();
+  const provisionalIds = new Set<string>();
+
   return {
-    async wipeOwnerless(userId) {
-      await store.change(await selectOwnedIds(database, null), (report) => {
-        if (!report?.declinedBy.includes(userId)) return { action: 'delete' };
+    markEdited: (reportId) => void editedIds.add(reportId),
+    releaseEdited: (userId) =>
+      store.change([...editedIds], (report) =>
+        report?.ownerId === userId && !report.server && !report.deleted
+          ? { action: 'save', report: { ...report, ownerId: null } }
+          : { action: 'none' },
+      ),
+
+    markProvisional: (reportId) => void provisionalIds.add(reportId),
+    async endProvisionalOwnership(claimedId) {
+      const isProvisional = claimedId !== undefined && provisionalIds.has(claimedId);
+      provisionalIds.clear();
+      if (!isProvisional) return;
+      await store.change([claimedId], (report) =>
+        report && !report.deleted
+          ? { action: 'save', report: { ...report, ownerId: null } }
+          : { action: 'none' },
+      );
+    },
+
+    listOwnedIds: (userId) => selectOwnedIds(database, userId),
+
+    async wipeOwned(userId) {
+      await store.change(await selectIdsDeclinedBy(database, userId), (report) => {
+        if (!report) return { action: 'none' };
         const declinedBy = report.declinedBy.filter((id) => id !== userId);
         return { action: 'save', report: { ...report, declinedBy } };
       });
-    },
-
-    async wipeOwned(userId) {
       const ids = await selectOwnedIds(database, userId);
       await store.change(ids, () => ({ action: 'delete' }));
       // Only the first time: a retry may run while the next user is taking a photo.
       if (ids.length > 0) await sweeper.purge();
-      // The write-ahead log still holds the old rows.
-      await database.all('PRAGMA wal_checkpoint(TRUNCATE)');
     },
 
     async transfer(fromUserId, toUserId) {

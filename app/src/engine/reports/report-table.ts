@@ -172,6 +172,12 @@ export function selectOwnedIds(sql: Sql, ownerId: string | null) {
   return selectIds(sql, 'owner_id IS ?', [ownerId]);
 }
 
+export function selectIdsDeclinedBy(sql: Sql, userId: string) {
+  return selectIds(sql, "? IN (SELECT value FROM json_each(reports.json, '$.declinedBy'))", [
+    userId,
+  ]);
+}
+
 export function selectIdsReceivedAfter(sql: Sql, ownerId: string, instant: string) {
   return selectIds(sql, 'owner_id = ? AND received_at > ?', [ownerId, instant]);
 }
@@ -227,4 +233,15 @@ export async function countBacklog(sql: Sql, viewerId: string | null, isExpired:
     [viewerId, Number(isExpired)],
   );
   return counts;
+}
+
+/** Counts the unsent records created after `instant`, of every owner but `excludedOwnerIds`. */
+export async function countUnsentOfOthers(sql: Sql, excludedOwnerIds: string[], instant: string) {
+  const ids = await selectIds(
+    sql,
+    `backlog = 'record' AND created_at > ?2 AND owner_id IS NOT NULL
+       AND owner_id NOT IN (SELECT value FROM json_each(?1))`,
+    [JSON.stringify(excludedOwnerIds), instant],
+  );
+  return ids.length;
 }

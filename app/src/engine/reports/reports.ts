@@ -19,6 +19,7 @@ import { addClockReadings } from '../../models/report/time-correction';
 import { discardUpdate, listAcceptedUpdates, queueUpdate } from '../../models/report/updates';
 import { getSenderId } from '../../models/session-state';
 import type { Random } from '../../services/random/random';
+import type { ReportOwnership } from './report-ownership';
 import {
   createReportRefresh,
   type RefreshDependencies,
@@ -85,8 +86,13 @@ function hasUpdate({ pendingUpdates, server }: StoredReport, updateId: string): 
   return updates.some(({ id }) => id === updateId);
 }
 
-export function createReports(dependencies: RefreshDependencies & { random: Random }): Reports {
-  const { account, database, random, serverClock, store } = dependencies;
+interface Dependencies extends RefreshDependencies {
+  ownership: ReportOwnership;
+  random: Random;
+}
+
+export function createReports(dependencies: Dependencies): Reports {
+  const { account, database, ownership, random, serverClock, store } = dependencies;
   const getViewerId = () => account.session.getState().user?.id ?? null;
   const getCurrentSenderId = () => getSenderId(account.session.getState());
   const isVisible = ({ deleted, ownerId }: StoredReport, viewerId: string | null) =>
@@ -113,14 +119,15 @@ export function createReports(dependencies: RefreshDependencies & { random: Rand
     edit: (report: StoredReport, reading: ClockReading) => StoredReport,
   ) {
     const [edited, base] = [cloneForm(typedForm), previousForm && cloneForm(previousForm)];
-    const senderId = getCurrentSenderId();
+    const viewerId = getViewerId();
     const createdAt = new Date(serverClock.getTime()).toISOString();
+    ownership.markEdited(identity.id);
     return editReports(
       [identity.id],
       (report, reading) => {
         const form = base ? mergeForms({ base, edited, target: report.form }) : edited;
         // Editing a draft adopts it. A queued report would then be sent, so it needs a Submit.
-        const ownerId = report.ownerId ?? (report.pending ? null : senderId);
+        const ownerId = report.ownerId ?? (report.pending ? null : viewerId);
         return edit({ ...report, form, ownerId }, reading);
       },
       createReport(identity, edited, createdAt),
@@ -141,12 +148,14 @@ export function createReports(dependencies: RefreshDependencies & { random: Rand
     saveDraft: (...formArguments) => saveForm(formArguments, (report) => report),
 
     async submit(identity, form, previousForm) {
-      const senderId = getCurrentSenderId();
+      const viewerId = getViewerId();
+      const needsSignIn = getCurrentSenderId() === null;
       let result: SubmitResult | undefined;
       await saveForm([identity, form, previousForm], (report, reading) => {
         const outcome = submitForm(report, reading, random.uuid);
-        result = outcome.ok ? { ok: true, needsSignIn: senderId === null } : outcome;
-        return outcome.ok ? { ...outcome.report, ownerId: report.ownerId ?? senderId } : report;
+        result = outcome.ok ? { ok: true, needsSignIn } : outcome;
+        if (needsSignIn && !report.baseForm) ownership.markProvisional(report.id);
+        return outcome.ok ? { ...outcome.report, ownerId: report.ownerId ?? viewerId } : report;
       });
       return requireResult(result, identity.id);
     },

@@ -1,9 +1,11 @@
+import { readReportSnapshots } from '@tidecall/api/server/alerts/summary';
 import { importContent } from '@tidecall/api/server/content/import-content';
 import { loadBundledContent } from '@tidecall/api/server/content/load-bundle';
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { contentCursor } from '@tidecall/core/content/cursor';
 import { EMPTY_DELTA, NO_CONTENT, applyDelta, idsOf } from '@tidecall/core/content/delta';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { sightingBody } from '../support/samples';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { OPERATOR, edited, withHotline, withOrca } from './edited';
 import { restoreFirstBackup } from './first-backup';
@@ -123,6 +125,14 @@ describe('a species that the operator added', () => {
     await publish(BUNDLED_CONTENT);
     await start();
     expect((await changes()).retiredSpecies).toMatchObject([{ id: 'orcinus-orca' }]);
+  });
+
+  it('keeps its name in an alert once it is removed', async () => {
+    await publish(BUNDLED_CONTENT);
+    const report = sightingBody({ speciesId: 'orcinus-orca' });
+    await (await server.signUp('mei')).post('/reports', report);
+    const snapshots = await readReportSnapshots(server.context.db, [report.id]);
+    expect(snapshots.get(report.id).summary.speciesName.en).toBe('Killer whale');
   });
 
   it('is no longer retired once it is added again', async () => {

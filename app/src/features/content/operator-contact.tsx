@@ -7,25 +7,25 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { useLanguage } from '../../hooks/use-language';
+import { useDevice } from '../../providers/services';
 import { useOperator } from '../../queries/content';
 import { showToast } from '../../stores/toast';
-import { CallButton } from '../hotline/call-button';
 
-/** The operator's name, with buttons to write or call. Renders nothing while there is none. */
+/**
+ * The operator's name, with buttons to write or call. Each copies its contact if no app opens.
+ * Renders nothing while there is no operator.
+ */
 export function OperatorContact() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { dialer } = useDevice();
   const operator = useOperator();
   if (!operator) return null;
   const { name, email, phone } = operator;
 
-  async function composeEmail(address: string) {
-    try {
-      await openURL(`mailto:${address}`);
-    } catch {
-      await setStringAsync(address);
-      showToast(t('operator.emailCopied'));
-    }
+  async function copyContact(contact: string) {
+    await setStringAsync(contact);
+    showToast(t('operator.copied', { contact }));
   }
 
   return (
@@ -43,10 +43,17 @@ export function OperatorContact() {
           variant="secondary"
           icon="mail"
           label={email}
-          onPress={() => void composeEmail(email)}
+          onPress={() => void openURL(`mailto:${email}`).catch(() => copyContact(email))}
         />
       )}
-      {phone && <CallButton variant="secondary" phone={phone} label={formatPhone(phone)} />}
+      {phone && (
+        <Button
+          variant="secondary"
+          icon="call"
+          label={formatPhone(phone)}
+          onPress={() => void dialer.dial(phone).catch(() => copyContact(phone))}
+        />
+      )}
     </View>
   );
 }

@@ -43,6 +43,20 @@ describe('a picked photo with GPS', () => {
     expect(draft.submit().submission).toMatchObject({ ...exact, photos: [exact] });
   });
 
+  it('only proposes a pin while a question is open', () => {
+    const draft = createDraft();
+    draft.receiveFix(100, HOME, 8);
+    draft.pickPhoto(-7200, OFF_LAMMA);
+    expect(draft.getPlaceQuestion()).toMatchObject({ doubt: 'photo_gps', pin: OFF_LAMMA });
+  });
+
+  it('replaces the pin of an earlier photo with a 3.5 km error', () => {
+    const draft = createDraft();
+    draft.pickPhoto(-100, { ...moveNorth(OFF_LAMMA, 300), accuracyM: 3500 });
+    draft.pickPhoto(-90, { ...OFF_LAMMA, accuracyM: 5 });
+    expect(draft.submit().submission).toMatchObject({ ...OFF_LAMMA, locationEstimated: false });
+  });
+
   it('asks, once for each place, before it moves a pin placed by hand', () => {
     const draft = createDraft();
     draft.placePin(OFF_TAI_O);

@@ -90,11 +90,17 @@ it('new evidence never makes a questioned position the pin', () => {
   });
 });
 
-it('new evidence closes a place question only by being a sound position itself', () => {
+it('a photo never closes a place question', () => {
+  assertAfterEveryAction(({ before, after, action }) => {
+    if (getPlaceQuestion(before) && ['shot', 'pick'].includes(action.kind))
+      expect(getPlaceQuestion(after)).not.toBeNull();
+  });
+});
+
+it('a fix closes a place question only by becoming the pin, as in a report made on the spot', () => {
   assertAfterEveryAction(({ before, after, action, findSource }) => {
     const hasClosed = getPlaceQuestion(before) && !getPlaceQuestion(after);
-    if (hasClosed && NEW_EVIDENCE.includes(action.kind))
-      expect(findSource(after.pin)).toMatchObject(action);
+    if (hasClosed && action.kind === 'fix') expect(findSource(after.pin)).toMatchObject(action);
   });
 });
 
@@ -189,6 +195,22 @@ it('the pin’s radius covers where a moving boat was when the report began', ()
     if (draft.getPlaceQuestion()) draft.answerYes();
     const { pin } = draft.form;
     expect(pin.accuracyM).toBeGreaterThanOrEqual(metresBetween(pin, OFF_TAI_O));
+  });
+  fc.assert(property, OPTIONS);
+});
+
+it('the pin is the same whether the place or the time is answered first', () => {
+  const property = fc.property(fc.nat(20), fc.integer({ min: 2, max: 60 }), (speedMps, minutes) => {
+    const [placeFirst, timeFirst] = [createDraft(), createDraft()];
+    for (const draft of [placeFirst, timeFirst]) {
+      draft.receiveFix(1, OFF_TAI_O, 8, { speedMps });
+      draft.pickPhoto(null);
+    }
+    placeFirst.answerYes();
+    placeFirst.setTime(-minutes * 60);
+    timeFirst.setTime(-minutes * 60);
+    timeFirst.answerYes();
+    expect(placeFirst.form.pin).toEqual(timeFirst.form.pin);
   });
   fc.assert(property, OPTIONS);
 });

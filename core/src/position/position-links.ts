@@ -15,6 +15,8 @@ const SHIFTED_MAP =
 const ROUTE = /\/(?:dir|directions)\b|[?&]saddr=/i;
 const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
 const PAIR = `(${NUMBER}), ?(${NUMBER})`;
+// geo:0,0 is a placeholder for a search by name.
+const GEO_PAIR = `geo:(?![0.]+,[0.]+(?:$|[?;]))${PAIR}`;
 
 const compilePatterns = (patterns: string[]) => patterns.map((pattern) => new RegExp(pattern, 'i'));
 
@@ -34,12 +36,13 @@ const MARKER_PATTERNS = compilePatterns([
   // Apple Maps drops a pin at `ll` when `q` labels it.
   String.raw`maps\.apple\.com(?=.*[?&]q=).*[?&]ll=${PAIR}`,
   `^(?!.*[?&]z(?:oom)?=).*[?&]lat=(${NUMBER})&(?:lon|lng)=(${NUMBER})`,
-  // geo:0,0 is a placeholder for a search by name.
-  `^geo:(?![0.]+,[0.]+(?:$|[?;]))${PAIR}`,
+  // With a zoom and no label, a geo: link is a view.
+  `^(?:(?=.*[?&]q=)|(?!.*[?&]z=))${GEO_PAIR}`,
 ]);
 
 const VIEW_CENTRE_PATTERNS = compilePatterns([
   `/@${PAIR}`,
+  `^${GEO_PAIR}`,
   String.raw`#(?:map=)?[\d.]+/(${NUMBER})/(${NUMBER})`,
   `[?&](?:ll|center|cp)=(${NUMBER})[,~] ?(${NUMBER})`,
   `[?&]lat=(${NUMBER})&(?:lon|lng)=(${NUMBER})`,

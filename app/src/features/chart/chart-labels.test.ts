@@ -1,8 +1,10 @@
 import { LANGUAGES } from '@tidecall/core/language';
 import { HONG_KONG_PLACES, removeQualifier } from '@tidecall/core/position/places';
 import { expect, it } from 'vitest';
-import { MAX_SCALE, overlaps } from '../../models/chart/camera';
+import { MAX_SCALE, overlaps, PIN_SIZE } from '../../models/chart/camera';
+import { project } from '../../models/chart/projection';
 import { layOutLabels } from './chart-labels';
+import { scalePoint } from './chart-paths';
 
 const listTexts = (scale, language = 'en') =>
   layOutLabels(scale, language, 1).map(({ text }) => text);
@@ -32,4 +34,25 @@ it.each([
 ])('overlaps no names at scale %d in %s with text scale %d', (scale, language, textScale) => {
   const labels = layOutLabels(scale, language, textScale);
   expect(labels.filter((a) => labels.some((b) => a !== b && overlaps(a.box, b.box)))).toEqual([]);
+});
+
+it.each([
+  ['Tai Long Wan (Sai Kung)', 'Tai Long Wan'],
+  ['Po Toi', 'Po Toi'],
+  ['Shek O Beach', 'Rocky Bay Beach'],
+])('with the pin on %s, shows "%s" clear of it', (placeName, text) => {
+  const scale = MAX_SCALE / 2;
+  const pinPoint = project(HONG_KONG_PLACES.find(({ name }) => name.en === placeName));
+  const { x, y } = scalePoint(pinPoint, scale);
+  const { box } = layOutLabels(scale, 'en', 1, pinPoint).find((label) => label.text === text);
+  const pinAxis = { left: x - 1, right: x + 1, top: y - PIN_SIZE.height, bottom: y };
+  expect(overlaps(box, pinAxis)).toBe(false);
+});
+
+it('omits a covered area’s name that would have to move off its area', () => {
+  const offRepulseBay = project({ lat: 22.22, lng: 114.19 });
+  expect(listTexts(0.5)).toContain('Hong Kong Island');
+  expect(layOutLabels(0.5, 'en', 1, offRepulseBay).map(({ text }) => text)).not.toContain(
+    'Hong Kong Island',
+  );
 });

@@ -8,8 +8,8 @@ import {
   type Place,
   type PlaceKind,
 } from '@tidecall/core/position/places';
-import { overlaps, type Box } from '../../models/chart/camera';
-import { METRES_PER_UNIT, project, type Point } from '../../models/chart/projection';
+import { overlaps, PIN_SIZE, type Box } from '../../models/chart/camera';
+import { METRES_PER_UNIT, project, type Point, type Size } from '../../models/chart/projection';
 import { scalePoint } from './chart-paths';
 
 /** A `land` or `water` name is centred on its area. A `point` name stands beside a dot. */
@@ -121,34 +121,57 @@ function listCandidates(metresPerDp: number, language: Language): Candidate[] {
   return [...toCandidates('land', LANDS), ...places, ...toCandidates('water', SEAS)];
 }
 
-function listBoxOptions(kind: LabelKind, { x, y }: Point, width: number, height: number): Box[] {
-  const offsetX = width / 2 + GAP_DP;
-  const offsetY = height / 2 + GAP_DP / 2;
+function getCentredBox({ x, y }: Point, { width, height }: Size): Box {
+  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+function listBoxOptions(kind: LabelKind, { x, y }: Point, size: Size): Box[] {
+  const offsetX = size.width / 2 + GAP_DP;
+  const offsetY = size.height / 2 + GAP_DP / 2;
   const sides = [
     { x, y: y + offsetY },
     { x: x + offsetX, y },
     { x: x - offsetX, y },
-    // Last, since a pin on the dot would cover it.
     { x, y: y - offsetY },
   ];
-  return (kind === 'point' ? sides : [{ x, y }]).map((centre) => ({
-    left: centre.x - width / 2,
-    right: centre.x + width / 2,
-    top: centre.y - height / 2,
-    bottom: centre.y + height / 2,
-  }));
+  return (kind === 'point' ? sides : [{ x, y }]).map((centre) => getCentredBox(centre, size));
 }
 
 function getDotBox({ x, y }: Point): Box {
   return { left: x - GAP_DP, top: y - GAP_DP, right: x + GAP_DP, bottom: y + GAP_DP };
 }
 
+function getPinBox({ x, y }: Point): Box {
+  const { width, height } = PIN_SIZE;
+  return { left: x - width / 2, top: y - height, right: x + width / 2, bottom: y };
+}
+
+/** Where a name goes if the pin covers its usual positions: beside the pin, or below it for an area. */
+function listBoxOptionsAroundPin(kind: LabelKind, point: Point, size: Size, pinBox: Box): Box[] {
+  if (kind !== 'point') {
+    // Moved by more than its own height, the name would stand on another area.
+    if (pinBox.bottom - point.y > size.height / 2) return [];
+    return [getCentredBox({ x: point.x, y: pinBox.bottom + (size.height + GAP_DP) / 2 }, size)];
+  }
+  const offsetX = (size.width + GAP_DP) / 2;
+  return [
+    { x: Math.max(pinBox.right, point.x + GAP_DP) + offsetX, y: point.y },
+    { x: Math.min(pinBox.left, point.x - GAP_DP) - offsetX, y: point.y },
+  ].map((centre) => getCentredBox(centre, size));
+}
+
 function addSideMargins(box: Box): Box {
   return { ...box, left: box.left - 2 * GAP_DP, right: box.right + 2 * GAP_DP };
 }
 
-/** Places every name that fits at `scale`. `textScale` is 1 at the phone's default text size. */
-export function layOutLabels(scale: number, language: Language, textScale: number): ChartLabel[] {
+/** Places every name that fits at `scale`, clear of the pin. `textScale` is 1 at the default text size. */
+export function layOutLabels(
+  scale: number,
+  language: Language,
+  textScale: number,
+  pinPoint?: Point | null,
+): ChartLabel[] {
+  const pinBox = pinPoint && getPinBox(scalePoint(pinPoint, scale));
   const fontSize = FONT_SIZE * textScale;
   const characterWidth = language === 'en' ? fontSize * LATIN_CHARACTER_WIDTH_EM : fontSize;
   const labels: ChartLabel[] = [];
@@ -160,12 +183,15 @@ export function layOutLabels(scale: number, language: Language, textScale: numbe
   });
   for (const { kind, text, point, dotBox } of candidates) {
     if (!isFree(dotBox)) continue;
-    const options = listBoxOptions(
-      kind,
-      point,
-      text.length * characterWidth,
-      fontSize * LINE_HEIGHT_EM,
-    ).filter(isFree);
+    const size = { width: text.length * characterWidth, height: fontSize * LINE_HEIGHT_EM };
+    const uncovered = listBoxOptions(kind, point, size).filter(
+      (box) => !pinBox || !overlaps(box, pinBox),
+    );
+    const boxes =
+      pinBox && uncovered.length === 0
+        ? listBoxOptionsAroundPin(kind, point, size, pinBox)
+        : uncovered;
+    const options = boxes.filter(isFree);
     const coversNoOtherDot = (option: Box) =>
       candidates.every(
         (other) => other.dotBox === dotBox || !overlaps(addSideMargins(option), other.dotBox),

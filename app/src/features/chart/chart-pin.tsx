@@ -1,10 +1,10 @@
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useEffect } from 'react';
 import { useChartColours } from '../../hooks/use-chart-colours';
-import { toScreen } from '../../models/chart/camera';
+import { PIN_SIZE, toScreen } from '../../models/chart/camera';
 import { METRES_PER_UNIT, project, type Point } from '../../models/chart/projection';
 import type { Spot } from '../../models/position/pin';
-import { PIN_SIZE, PinGlyph } from './pin-glyph';
+import { PinGlyph } from './pin-glyph';
 import type { ChartCamera } from './use-chart-camera';
 
 // A larger circle is drawn at this size and stretched.

@@ -4,7 +4,7 @@ import { FONT_FAMILY, STATUS_COLOURS } from '../../config/theme';
 import { useChartColours } from '../../hooks/use-chart-colours';
 import { useLanguage } from '../../hooks/use-language';
 import { CHART_BOX, overlaps, type Box, type Camera } from '../../models/chart/camera';
-import { project, type Size } from '../../models/chart/projection';
+import { project, type Point, type Size } from '../../models/chart/projection';
 import type { MapTrack } from '../../services/map/map-surface';
 import { layOutLabels, type ChartLabel } from './chart-labels';
 import {
@@ -135,12 +135,15 @@ function isLegible(box: Box, { left, top, right, bottom }: Box): boolean {
 export interface SheetContent {
   textScale: number;
   tracks?: MapTrack[];
+  /** Names keep clear of it. `ChartPin` draws it. */
+  pinPoint: Point | null;
 }
 
 /** The chart as seen by one camera, drawn once. */
 export const ChartSheet = memo(function ChartSheet({
   textScale,
   tracks,
+  pinPoint,
   isStill,
   x,
   y,
@@ -152,8 +155,8 @@ export const ChartSheet = memo(function ChartSheet({
   const colours = useChartColours();
   const language = useLanguage();
   const labels = useMemo(
-    () => layOutLabels(scale, language, textScale),
-    [scale, language, textScale],
+    () => layOutLabels(scale, language, textScale, pinPoint),
+    [scale, language, textScale, pinPoint],
   );
   const view = getViewBox(viewport);
   const grid = <Path d={buildGridPath(scale)} stroke={colours.grid} strokeWidth={0.5} />;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -48,7 +48,13 @@ function SizedChart({
   const trackPoints = tracks?.flatMap(({ points }) => points);
   const camera = useChartCamera(openingCamera(pin, markers, size, trackPoints), limits, size);
   const { drawn, live, jumpTo } = camera;
-  const pinPoint = pin ? project(pin) : null;
+  const { lat, lng } = pin ?? {};
+  // A new object would redraw the sheet.
+  const pinPoint = useMemo(
+    () => (lat === undefined || lng === undefined ? null : project({ lat, lng })),
+    [lat, lng],
+  );
+  const content = { textScale, tracks, pinPoint };
 
   function isInView(point: Point, inset: number) {
     const { x, y } = toScreen(point, live.get(), size);
@@ -90,9 +96,9 @@ function SizedChart({
           >
             <View aria-hidden className="pointer-events-none flex-1">
               {isStill ? (
-                <ChartSheet {...drawn} {...size} textScale={textScale} tracks={tracks} isStill />
+                <ChartSheet {...drawn} {...size} {...content} isStill />
               ) : (
-                <MovingSheet camera={camera} textScale={textScale} tracks={tracks} />
+                <MovingSheet camera={camera} {...content} />
               )}
               {pin && <ChartPin pin={pin} camera={camera} dragged={draggedPin} />}
             </View>

@@ -1,7 +1,6 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useChartColours } from '../../hooks/use-chart-colours';
-
-export const PIN_SIZE = { width: 30, height: 40 };
+import { PIN_SIZE } from '../../models/chart/camera';
 
 /** Its tip is at the middle of its lower edge. */
 export function PinGlyph() {

@@ -1,9 +1,8 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fromScreen, toScreen, within, zoomedAbout } from '../../models/chart/camera';
+import { fromScreen, PIN_SIZE, toScreen, within, zoomedAbout } from '../../models/chart/camera';
 import type { Point } from '../../models/chart/projection';
-import { PIN_SIZE } from './pin-glyph';
 import type { ChartCamera } from './use-chart-camera';
 
 const TAP_SLOP_DP = 10;

@@ -109,7 +109,8 @@ export function TypedPositionSheet({ text, onChangeText, onPlace, onClose }: Pro
     <Sheet
       title={t('typedPosition.title')}
       onClose={onClose}
-      footer={hasPlaces ? undefined : button}
+      // With the keyboard open, a footer would show the button for only one of two readings.
+      footer={hasPlaces || plotterSpot ? undefined : button}
     >
       {/* A minimum height keeps the box from moving as results come and go. */}
       <View className={hasPlaces ? 'min-h-[460px] gap-4' : 'min-h-96 gap-4'}>
@@ -154,7 +155,8 @@ export function TypedPositionSheet({ text, onChangeText, onPlace, onClose }: Pro
           </Text>
         )}
         {spot && !plotterSpot && <SpotWarnings spot={spot} />}
-        {spot && <PinEcho spot={spot} />}
+        {spot && (plotterSpot ? <PositionReadout position={spot} /> : <PinEcho spot={spot} />)}
+        {plotterSpot && button}
       </View>
     </Sheet>
   );

@@ -22,6 +22,8 @@ export interface Limits extends Box {
   minScale: number;
 }
 
+/** In dp. */
+export const PIN_SIZE = { width: 30, height: 40 };
 // 5 m to the dp. Any closer would suggest a precision that the coastline lacks.
 export const MAX_SCALE = METRES_PER_UNIT / 5;
 // The opening view reaches from the pin past its nearest place, within these limits.

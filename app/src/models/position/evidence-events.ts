@@ -59,8 +59,10 @@ function placePin(form: ReportForm, pin: Pin): ReportForm {
   return confirmPin({ ...declineCandidates(answered, keys), pin });
 }
 
+/** While a place question is open, a photo's GPS only proposes a pin: the reporter has to answer. */
 function addPhoto(form: ReportForm, added: NewPhoto): ReportForm {
-  const evidence = { ...added.evidence, fileName: added.photo.fileName };
+  const setsPin = added.evidence.setsPin && getPlaceQuestion(form) === null;
+  const evidence = { ...added.evidence, setsPin, fileName: added.photo.fileName };
   const photos = [...form.photos, stampNewPhoto(added)];
   return updateEvidence({ ...form, photos }, { photos: [...form.pinEvidence.photos, evidence] });
 }

@@ -43,8 +43,8 @@ function hasUnlocatedPhoto({ pinEvidence }: ReportForm): boolean {
 }
 
 /** When the phone was first with the animal. A report made on the spot begins then. */
-function getSightingStart({ observedAt, pinEvidence: { begunAt } }: ReportForm): number {
-  const seenAt = Date.parse(observedAt);
+function getSightingStart(form: ReportForm, seenAt = Date.parse(form.observedAt)): number {
+  const { begunAt } = form.pinEvidence;
   return isSameSighting(seenAt, begunAt) ? Math.min(seenAt, begunAt) : seenAt;
 }
 
@@ -103,16 +103,26 @@ export function listCandidates(form: ReportForm): Candidate[] {
     .filter(({ key }) => !form.pinEvidence.declined.includes(key));
 }
 
-/** Whether "When seen" has moved to another sighting since a measured pin was confirmed. */
-function isConfirmedForOtherTime(pin: Pin, { observedAt, pinEvidence }: ReportForm): boolean {
-  const seenAt = Date.parse(observedAt);
-  const isMeasured = pin.source === 'fix' || pin.source === 'photo';
-  return isMeasured && !isSameSighting(seenAt, pinEvidence.pinConfirmedFor ?? seenAt);
+/** A measured pin becomes an estimate if "When seen" moves from the time that it was confirmed for. */
+function reassessConfirmedPin(pin: Pin, form: ReportForm): Pin {
+  const seenAt = Date.parse(form.observedAt);
+  const { fix, pinConfirmedFor = seenAt } = form.pinEvidence;
+  if (pin.source === 'photo' && !isSameSighting(seenAt, pinConfirmedFor)) return markEstimated(pin);
+  if (pin.source !== 'fix') return pin;
+
+  const sightingStart = getSightingStart(form);
+  const confirmedFix = { ...pin, at: getSightingStart(form, pinConfirmedFor) };
+  if (!isApartInTime(confirmedFix, sightingStart)) return pin;
+  if (!fix || pin.accuracyM === null) return markEstimated(pin);
+  const driftRadiusM = widenForDrift(fix, sightingStart, 0).accuracyM ?? 0;
+  return markEstimated({ ...pin, accuracyM: Math.max(pin.accuracyM, driftRadiusM) });
 }
 
-/** The pin that the reporter confirmed, or else the first candidate with no doubt. */
+/** The pin that the reporter confirmed, or else a candidate with no doubt: an exact photo's, or the first. */
 export function derivePin(form: ReportForm): Pin | null {
-  const { pin } = form;
-  if (pin?.confirmed) return isConfirmedForOtherTime(pin, form) ? markEstimated(pin) : pin;
-  return listCandidates(form).find(({ doubt }) => doubt === null)?.pin ?? null;
+  if (form.pin?.confirmed) return reassessConfirmedPin(form.pin, form);
+  const pins = listCandidates(form)
+    .filter(({ doubt }) => doubt === null)
+    .map(({ pin }) => pin);
+  return pins.find(({ source, estimated }) => source === 'photo' && !estimated) ?? pins[0] ?? null;
 }

@@ -10,7 +10,7 @@ const getTabNames = () => screen.getAllByRole('tab').map((tab) => tab.props.acce
 async function signInAs(name: string, role: 'reporter' | 'reviewer') {
   const model = createFakeModel();
   const registration = registrationOf(name);
-  const { user, accessToken } = model.register(registration);
+  const { user } = model.register(registration);
   if (role === 'reviewer') model.grantReviewer(user.id);
   const { engine } = await renderApp(
     '/sign-in',
@@ -20,7 +20,7 @@ async function signInAs(name: string, role: 'reporter' | 'reviewer') {
   await userEvent.paste(screen.getByLabelText('Password'), registration.password);
   await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findAllByRole('tab');
-  return { model, engine, accessToken };
+  return { model, engine };
 }
 
 test('only a reviewer has the Review tab', async () => {
@@ -31,8 +31,8 @@ test('only a reviewer has the Review tab', async () => {
 });
 
 test('an ended sign-in returns to the sign-in screen, but not over Start', async () => {
-  const { model, engine, accessToken } = await signInAs('mei', 'reporter');
-  model.deleteAccount(accessToken);
+  const { model, engine } = await signInAs('mei', 'reporter');
+  model.endSignIns(engine.session.getState().user.id);
   await act(() => expect(engine.session.refreshProfile()).rejects.toThrow('not_signed_in'));
   expect(screen.queryByLabelText('Password')).toBeNull();
 

@@ -33,7 +33,7 @@ function renderOperator({ language, operator }: PageContext): string {
   if (!operator) return '';
   const { name, email, phone } = operator;
   return `<section>
-<h2>${WORDING[language].operator}</h2>
+<h2>${WORDING[language].privacy.operator}</h2>
 ${renderParagraphs(inLanguage(name, language))}
 ${email ? renderLink(`mailto:${email}`, email) : ''}
 ${phone ? renderLink(`tel:${phone}`, formatPhone(phone)) : ''}

@@ -61,6 +61,7 @@ nav a[aria-current] { background: var(--accent); border-color: var(--accent); co
 section, form { padding: 1rem; border: 1px solid var(--line); border-radius: 1.5rem;
   background: var(--card); box-shadow: 0 8px 18px rgba(13, 95, 168, .07) }
 section, .field { display: grid; gap: .5rem }
+section a + a { margin-top: -.5rem }
 label { font-weight: 700 }
 small { color: var(--muted); font-size: .9375rem }
 input, button { width: 100%; min-height: 3.5rem; padding: 0 1rem; border-radius: 1rem; font: inherit }

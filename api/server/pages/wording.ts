@@ -6,7 +6,6 @@ import sharedZhHant from '@tidecall/core/legal/zh-Hant';
 const en = {
   ...sharedEn,
   languageName: 'English',
-  operator: 'This service is run by',
   enterCredentials: 'Enter your login and your password.',
   forgotPassword: 'Forgot your password? Reset it from the sign-in screen of the Tidecall app.',
   phoneCopies:
@@ -19,7 +18,6 @@ export const WORDING: Record<Language, typeof en> = {
   'zh-Hant': {
     ...sharedZhHant,
     languageName: '繁體中文',
-    operator: '本服務的營運者',
     enterCredentials: '請輸入登入名稱和密碼。',
     forgotPassword: '忘記密碼？請在海訊應用程式的登入畫面重設。',
     phoneCopies:
@@ -28,7 +26,6 @@ export const WORDING: Record<Language, typeof en> = {
   'zh-Hans': {
     ...sharedZhHans,
     languageName: '简体中文',
-    operator: '本服务的运营方',
     enterCredentials: '请输入登录名和密码。',
     forgotPassword: '忘记密码？请在海讯应用的登录界面重置。',
     phoneCopies:

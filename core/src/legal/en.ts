@@ -2,6 +2,7 @@
 export default {
   privacy: {
     title: 'Privacy notice',
+    operator: 'This service is run by',
     collected: {
       title: 'What is collected',
       text: 'Your name, phone number, language and any e-mail you give. Each report’s position, time, photos, notes and updates, and the team’s messages to you. If you allow notifications, your phone’s address for them. Your location is read only while you make a report or an update.',

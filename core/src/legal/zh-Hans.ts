@@ -3,6 +3,7 @@ import type en from './en';
 export default {
   privacy: {
     title: '隐私声明',
+    operator: '本服务的运营方',
     collected: {
       title: '收集哪些信息',
       text: '你的姓名、电话号码、语言和你提供的电子邮箱；每份报告的位置、时间、照片、备注和更新，以及团队给你的消息；如果你允许通知，还有你手机的通知标识码。应用只会在你填写报告或更新时读取位置。',

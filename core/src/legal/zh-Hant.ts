@@ -3,6 +3,7 @@ import type en from './en';
 export default {
   privacy: {
     title: '私隱聲明',
+    operator: '本服務的營運者',
     collected: {
       title: '收集甚麼資料',
       text: '你的姓名、電話號碼、語言和你提供的電郵；每份報告的位置、時間、相片、備註和更新，以及團隊給你的訊息；如你允許通知，還有你手機的通知識別碼。程式只會在你填寫報告或更新時讀取位置。',

@@ -54,7 +54,10 @@ export async function startRealBackend(): Promise<Backend & { close(): Promise<v
     },
     async countAlerts({ refCode }) {
       await server.jobsSettled();
-      return server.mail.received.filter(({ subject }) => subject.includes(refCode)).length;
+      // Alerts that wait together are sent as one mail, which names each report in its text.
+      return server.mail.received.filter(({ subject, text }) =>
+        `${subject} ${text}`.includes(refCode),
+      ).length;
     },
     close: server.close,
   };

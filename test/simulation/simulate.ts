@@ -170,8 +170,9 @@ export async function simulate(seed: number, backend: Backend, fault: PlantedFau
   let loggedError: unknown;
   console.error = (...values) => (loggedError ??= values.find((value) => value instanceof Error));
   try {
-    for (const phone of run.phones) changeLink(run, phone);
     await createReport(run);
+    await editOnBothPhones(run);
+    for (const phone of run.phones) changeLink(run, phone);
     for (let stepIndex = 0; stepIndex < STEPS_PER_RUN; stepIndex += 1) {
       await run.random.pickWeighted(STEPS)(run);
       await checkInvariants(run);

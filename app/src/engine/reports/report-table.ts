@@ -68,7 +68,7 @@ function toColumns(report: StoredReport): Record<string, SqlValue> {
     unseen_change: Number(report.unseenChange),
     file_names: JSON.stringify(listFileNames(report)),
     json: JSON.stringify(storedReportSchema.parse(report)),
-    ...(!isQueued(report) && { may_have_arrived: 0 }),
+    ...(!report.pending && { may_have_arrived: 0 }),
   };
 }
 
@@ -221,7 +221,7 @@ export async function countBacklog(sql: Sql, viewerId: string | null, isExpired:
     `SELECT total(backlog = 'record') AS unsent,
        total(backlog = 'record' AND incident) AS unsentIncidents,
        total(backlog = 'record' AND (?2 OR owner_id IS NULL)) AS needSignIn,
-       total(may_have_arrived) AS mayHaveArrived,
+       total(backlog = 'record' AND may_have_arrived) AS mayHaveArrived,
        total(updates_left) AS updates,
        total(updates_left * incident) AS incidentUpdates,
        total(backlog = 'refused') AS refused,

@@ -36,7 +36,7 @@ function isSampledAfter(reading: ClockReading, sample: ClockSample | null): samp
 
 /** Whether the device clock had kept pace with the uptime since the response before `reading`. */
 function hasCurrentOffset({ deviceTime, earliestTime, offsetMs }: ClockReading): boolean {
-  return earliestTime !== null && isNear(deviceTime + offsetMs, earliestTime);
+  return earliestTime !== null && Math.abs(deviceTime + offsetMs - earliestTime) <= MAX_DRIFT_MS;
 }
 
 /**

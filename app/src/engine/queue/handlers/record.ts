@@ -4,7 +4,7 @@ import { subtractPhotos } from '../../../models/report/merge';
 import { buildSubmission } from '../../../models/report/requests';
 import { getQueuedSubmission } from '../../../models/report/stored-report';
 import { hasTimeChanged, needsClockSample } from '../../../models/report/time-correction';
-import { failedWith } from '../../../services/api/api-error';
+import { ApiError, failedWith } from '../../../services/api/api-error';
 import { fetchReport, isRefusal, type JobHandler } from './handler';
 
 export const recordHandler: JobHandler = {
@@ -25,12 +25,17 @@ export const recordHandler: JobHandler = {
   async send(report, submissionId, { api, serverClock, signal }) {
     const submission = buildSubmission(report, serverClock.getSample());
     if (submission?.submissionId !== submissionId) return { action: 'none' };
+    let isStored = false;
     try {
       const copy = await api.submitReport(submission, signal);
       // A response that waited while the app was suspended does not give the server's time.
       if (!needsClockSample(report, serverClock.getSample())) return { action: 'store_copy', copy };
+      isStored = true;
       return await fetchReport(api, report.id, signal);
     } catch (error) {
+      if (isStored && error instanceof ApiError) {
+        throw new ApiError(error.code, { ...error, mayHaveArrived: true });
+      }
       if (failedWith(error, 'report_deleted')) return { action: 'delete_report' };
       // The acknowledged copy turns this edit into a correction.
       if (failedWith(error, 'already_acknowledged')) return fetchReport(api, report.id, signal);

@@ -32,7 +32,7 @@ export function OperatorContact() {
     <View className="gap-2">
       <View>
         <Text variant="small" colour="muted">
-          {t('operator.label')}
+          {t('privacy.operator')}
         </Text>
         <Text selectable variant="strong">
           {inLanguage(name, language)}

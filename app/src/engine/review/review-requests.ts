@@ -64,6 +64,8 @@ export interface SightingsDecision {
   /** As the reviewer saw them. */
   sightings: ReviewerReport[];
   findings: FindingsPatch;
+  /** Called after each batch with the number of `sightings` closed or skipped so far. */
+  onProgress?: (processedCount: number) => void;
 }
 
 function skipIfWithdrawn(error: unknown): ReviewerReport[] {
@@ -78,7 +80,7 @@ function skipIfWithdrawn(error: unknown): ReviewerReport[] {
 export async function closeSightings(
   api: TidecallApi,
   random: Random,
-  { sightings, findings }: SightingsDecision,
+  { sightings, findings, onProgress }: SightingsDecision,
 ) {
   const patch = parseRequest(findingsPatchSchema, findings);
   if (!patch.outcome) throw new ApiError('validation_failed', { fields: { outcome: 'required' } });
@@ -99,6 +101,7 @@ export async function closeSightings(
     const batch = sightings.slice(start, start + SIGHTINGS_BATCH_SIZE);
     const results = batch.map((sighting) => closeSighting(sighting).catch(skipIfWithdrawn));
     closedReports.push(...(await Promise.all(results)).flat());
+    onProgress?.(start + batch.length);
   }
   return closedReports;
 }

@@ -50,6 +50,13 @@ test('an incident reaches the server with the gear chosen on Details, and with h
   expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Success);
 });
 
+test('a second status for an open case offers an update instead of a new report', async () => {
+  const { model } = await submitHookedTurtle();
+  await pressControls('Done', /^Dead/, /^Same animal\? Send an update/, 'Seems dead', 'Send');
+  await screen.findByText('Update sent');
+  expect(model.inspect.reports()).toMatchObject([{ entries: [{ change: 'seems_dead' }] }]);
+});
+
 test('the call script gives the gear, the time and the position', async () => {
   const { observedAt, pinEvidence } = sampleForm({}, Date.now() - DAY_MS);
   const pin = { ...FIX, source: 'typed', estimated: false, confirmed: true };
@@ -115,7 +122,7 @@ test('an unknown whale suggests the call, with advice', async () => {
   await screen.findByText('Please call the hotline too');
   expect(screen.getByText('Call now')).toBeOnTheScreen();
   expect(screen.getByText(/^Don’t follow it/)).toBeOnTheScreen();
-  expect(screen.queryByText(/no need to call/)).toBeNull();
+  expect(screen.queryByText(/isn’t an emergency/)).toBeNull();
 });
 
 test('"Log another" begins a new sighting with the same species and activity', async () => {

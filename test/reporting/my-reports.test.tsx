@@ -143,9 +143,8 @@ test('an edit after acknowledgement is sent as a correction', async () => {
   await pressControls('Edit report');
   fireEvent.changeText(await screen.findByLabelText('How many?'), '7');
   await pressControls('Submit');
-  await waitFor(() =>
-    expect(model.inspect.reports()[0].entries).toMatchObject([{ correctedFields: { count: 7 } }]),
-  );
+  await screen.findByText('Update sent');
+  expect(model.inspect.reports()[0].entries).toMatchObject([{ correctedFields: { count: 7 } }]);
 });
 
 test('an update’s words are kept when its screen is left', async () => {

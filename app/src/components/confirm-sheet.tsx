@@ -8,6 +8,8 @@ import { Text } from './text';
 interface Props {
   title: string;
   message: string;
+  /** Stands out above `message`. */
+  warning?: string;
   confirmLabel: string;
   destructive?: boolean;
   busy?: boolean;
@@ -19,6 +21,7 @@ interface Props {
 export function ConfirmSheet({
   title,
   message,
+  warning,
   confirmLabel,
   destructive,
   busy,
@@ -40,6 +43,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       <Text>{message}</Text>
       {error !== undefined && <Notice tone="danger" message={error} />}
     </Sheet>

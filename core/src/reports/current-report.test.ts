@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { applyCorrections, findLatestUpdate, getLatestPosition } from './current-report';
+import {
+  applyCorrections,
+  findLatestUpdate,
+  getLatestPosition,
+  listCorrectedPhotos,
+} from './current-report';
 
 const SUBMITTED = {
   count: 1,
@@ -71,6 +76,25 @@ test.each([
   ],
 ])('the latest position after %s', (_, entries, expected) => {
   expect(getLatestPosition(buildReport(entries))).toMatchObject(expected);
+});
+
+test.each([
+  ['of the pin after a move replaces', '03:00', ['lat'], SUBMITTED.lat],
+  ['of the pin before a move keeps', '01:30', ['lat'], 22.2],
+  ['of the count after a move keeps', '03:00', ['count'], 22.2],
+])('an edit %s the update’s position', (_, time, changedFields, expectedLat) => {
+  const edit = { at: `2027-01-07T${time}:00.000Z`, changedFields };
+  const report = buildReport([buildUpdate({ lat: 22.2, lng: 114.2 })], [edit]);
+  expect(getLatestPosition(report).lat).toBe(expectedLat);
+});
+
+test('the corrected photos include those of a correction, and not of another update', () => {
+  const entries = [
+    buildUpdate({ photos: ['moved'] }),
+    { ...buildCorrection({}), photos: ['added'] },
+  ];
+  const report = { ...buildReport(entries), photos: ['original'] };
+  expect(listCorrectedPhotos(report)).toEqual(['original', 'added']);
 });
 
 test('the latest update is neither a correction nor a message', () => {

@@ -52,7 +52,13 @@ function getReportedPosition(report: ReportFields & WithEntries): TrackPoint {
   return { lat, lng, accuracyM, locationEstimated, observedAt };
 }
 
-function listUpdatePositions(updates: UpdateEntry[]): TrackPoint[] {
+/** An update that the server has stored, or one that is still on the phone. */
+type PositionSource = Pick<
+  UpdateEntry,
+  'lat' | 'lng' | 'accuracyM' | 'observedAt' | 'correctedFields'
+>;
+
+function listUpdatePositions(updates: PositionSource[]): TrackPoint[] {
   return updates.flatMap(({ lat, lng, accuracyM, observedAt }) =>
     lat === null || lng === null
       ? []
@@ -65,14 +71,35 @@ export function listTrackPoints(report: ReportFields & WithEntries): TrackPoint[
   return [getReportedPosition(report), ...listUpdatePositions(listUpdates(report))];
 }
 
-/** The position that the reporter gave last, in the report, a correction or an update. */
+export function includesCoordinate(fieldNames: readonly string[]): boolean {
+  return fieldNames.includes('lat') || fieldNames.includes('lng');
+}
+
+/** The updates that were stored after the last edit of the report's coordinates. */
+export function listUpdatesSincePinEdit(report: WithEntries): UpdateEntry[] {
+  const pinEdits = report.edits?.filter(({ changedFields }) => includesCoordinate(changedFields));
+  return listUpdates(report).filter(({ at }) => !pinEdits?.some((edit) => edit.at > at));
+}
+
+/** The last position in `updates`. Undefined if there is none, or a later correction moves the pin. */
+export function findUpdatedPosition(updates: PositionSource[]): TrackPoint | undefined {
+  const correctionIndex = updates
+    .map(({ correctedFields }) => includesCoordinate(Object.keys(correctedFields ?? {})))
+    .lastIndexOf(true);
+  return listUpdatePositions(updates.slice(Math.max(0, correctionIndex))).at(-1);
+}
+
+/** The position that the reporter gave last, in the report, an edit, a correction or an update. */
 export function getLatestPosition(report: ReportFields & WithEntries): TrackPoint {
-  const reported = getReportedPosition(report);
-  return listUpdates(report).reduce((latest, update) => {
-    const { lat, lng } = update.correctedFields ?? {};
-    const correctsPosition = lat !== undefined || lng !== undefined;
-    return listUpdatePositions([update])[0] ?? (correctsPosition ? reported : latest);
-  }, reported);
+  return findUpdatedPosition(listUpdatesSincePinEdit(report)) ?? getReportedPosition(report);
+}
+
+/** The report's own photos, then those that its corrections added. */
+export function listCorrectedPhotos(
+  report: WithEntries & { photos: readonly ReportPhoto[] },
+): ReportPhoto[] {
+  const corrections = listUpdates(report).filter(({ change }) => change === 'correction');
+  return listAllPhotos({ photos: report.photos, entries: corrections });
 }
 
 /** The report's own photos, then those of its updates. */

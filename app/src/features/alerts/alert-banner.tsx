@@ -1,4 +1,5 @@
 import type { Report } from '@tidecall/core/reports/answer-schemas';
+import { isIncident } from '@tidecall/core/reports/vocabulary';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -24,7 +25,8 @@ export function AlertBanner({ report, others, onDismiss }: Props) {
   const { t } = useTranslation();
   const { status, animal, place } = useReportWords()(getRecordFacts(report));
   const title = t('alerts.banner.title', { status, animal });
-  const lead = [t('alerts.banner.label'), useTimeWords()(report.observedAt)];
+  const label = t(`alerts.banner.${isIncident(report.status) ? 'incident' : 'sighting'}`);
+  const lead = [label, useTimeWords()(report.observedAt)];
   if (others > 0) lead.push(t('alerts.banner.others', { number: others }));
 
   useEffect(() => {
@@ -35,7 +37,7 @@ export function AlertBanner({ report, others, onDismiss }: Props) {
   return (
     <View
       role="alert"
-      aria-label={t('alerts.banner.label')}
+      aria-label={label}
       className="mx-2 mt-1 flex-row items-center rounded-2xl"
       style={{ backgroundColor: STATUS_COLOURS[report.status] }}
     >

@@ -17,10 +17,10 @@ function UpdateNotices({ report }: { report: LocalReport }) {
   const discard = useDiscardUpdate(report.id);
   const statuses = listUpdateStatuses(report);
   const refused = statuses.filter(({ stage }) => stage === 'refused');
-  const latest = statuses
-    .filter(({ stage, update }) => stage !== 'refused' && update.change !== 'correction')
-    .at(-1);
+  const latest = statuses.findLast(({ stage }) => stage !== 'refused');
   const isSent = latest?.stage === 'sent';
+  // A queued correction has the notice of an unsent edit.
+  const showsLatest = isSent ? !isClosed(report) : latest?.update.change !== 'correction';
   return (
     <>
       {refused.map(({ update, refusal }) => (
@@ -42,7 +42,7 @@ function UpdateNotices({ report }: { report: LocalReport }) {
           />
         </Notice>
       ))}
-      {latest && !(isSent && isClosed(report)) && (
+      {latest && showsLatest && (
         <Notice
           tone={isSent ? 'neutral' : 'warning'}
           icon={isSent ? 'checkmark-done' : 'cloud-upload'}

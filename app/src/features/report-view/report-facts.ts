@@ -5,6 +5,7 @@ import type { ReportForm } from '../../models/form/report-form';
 import type { Spot } from '../../models/position/pin';
 import { getCurrentRecord } from '../../models/report/current-record';
 import type { StoredReport } from '../../models/report/stored-report';
+import { findLocalUpdatedPosition } from '../../models/report/updated-position';
 import { getCasePosition, type AnimalCase } from '../../models/review/animal-case';
 
 type DraftFields = Pick<ReportForm, 'group' | 'setting' | 'activity' | 'count'>;
@@ -47,9 +48,11 @@ function getFormFacts({ pin, ...form }: ReportForm, refCode: string): ReportFact
   return { ...form, refCode, spot: pin && pickSpot(pin), locationEstimated };
 }
 
-/** What was submitted, whatever an edit in progress says. */
+/** What was submitted, with the latest position, whatever an edit in progress says. */
 export function getLocalFacts(report: StoredReport): ReportFacts {
   const { form, refCode } = report;
   const record = getCurrentRecord(report);
-  return record ? getFieldFacts(record, refCode) : getFormFacts(form, refCode);
+  if (!record) return getFormFacts(form, refCode);
+  const { observedAt } = record;
+  return getFieldFacts({ ...record, ...findLocalUpdatedPosition(report), observedAt }, refCode);
 }

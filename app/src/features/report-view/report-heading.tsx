@@ -1,4 +1,5 @@
 import type { Report } from '@tidecall/core/reports/answer-schemas';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,10 @@ import { StateBadge, type Standing } from './state-badge';
 import { StatusTile } from './status-tile';
 import { useReportWords } from './use-report-words';
 import { useTimeWords } from './use-time-words';
+
+export function appendGear(animal: string, { gear }: ReportFacts, t: TFunction): string {
+  return gear ? `${animal} · ${t(`reportView.gears.${gear}`)}` : animal;
+}
 
 interface Props {
   facts: ReportFacts;
@@ -28,7 +33,7 @@ export function ReportHeading({ facts, standing, record, children }: Props) {
         <StatusTile status={facts.status} group={facts.group} />
         <View className="flex-1">
           <Heading className="text-xl">{status}</Heading>
-          <Text>{facts.gear ? `${animal} · ${t(`reportView.gears.${facts.gear}`)}` : animal}</Text>
+          <Text>{appendGear(animal, facts, t)}</Text>
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">

@@ -6,7 +6,7 @@ import type { LocalReport } from '../../models/report/stored-report';
 import { getDeletionEffect } from '../../models/report/sync-status';
 import { useDeleteReport, useRefreshReport } from '../../queries/own-reports';
 
-function useDeletionParagraphs(report: LocalReport): string[] {
+function useDeletionText(report: LocalReport): { message: string; warning?: string } {
   const { t } = useTranslation();
   const hasAlerted = useResponseReason(report) !== undefined;
   const { outcome, unsentPhotoCount, unsentUpdateCount } = getDeletionEffect(report);
@@ -18,18 +18,18 @@ function useDeletionParagraphs(report: LocalReport): string[] {
   switch (outcome) {
     case 'draft':
     case 'unsent':
-      return [t(`myReports.delete.${outcome}`)];
-    case 'erased':
-      return [
-        t(hasAlerted ? 'myReports.delete.erasedIncident' : 'myReports.delete.erased'),
-        t('myReports.delete.unlessAcknowledged'),
-      ];
-    case 'anonymised':
-      return [
+      return { message: t(`myReports.delete.${outcome}`) };
+    case 'erased': {
+      const effect = t(hasAlerted ? 'myReports.delete.erasedIncident' : 'myReports.delete.erased');
+      return { message: `${effect}\n\n${t('myReports.delete.unlessAcknowledged')}` };
+    }
+    case 'anonymised': {
+      const losses = [
         ...describeUnsent('unsentPhotos', unsentPhotoCount),
         ...describeUnsent('unsentUpdates', unsentUpdateCount),
-        t('myReports.delete.anonymised'),
       ];
+      return { message: t('myReports.delete.anonymised'), warning: losses.join('\n') || undefined };
+    }
   }
 }
 
@@ -49,7 +49,7 @@ export function DeleteSheet({ report, onDeleted, onClose }: Props) {
     <ConfirmSheet
       destructive
       title={t('myReports.delete.title')}
-      message={useDeletionParagraphs(report).join('\n\n')}
+      {...useDeletionText(report)}
       confirmLabel={t('myReports.delete.confirm')}
       busy={isPending}
       error={useErrorWords().forError(error)}

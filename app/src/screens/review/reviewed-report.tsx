@@ -1,4 +1,5 @@
 import type { Coordinates } from '@tidecall/core/position/coordinates';
+import { listCorrectedPhotos } from '@tidecall/core/reports/current-report';
 import type { Findings } from '@tidecall/core/reports/findings';
 import { nextReviewerState, type Step } from '@tidecall/core/reports/state-machine';
 import type { State } from '@tidecall/core/reports/vocabulary';
@@ -130,7 +131,7 @@ export function ReviewedReport({ report, refreshError }: Props) {
           />
         )}
         <CaseOverview animalCase={animalCase} />
-        <ReportPhotos photos={report.photos} />
+        <ReportPhotos photos={listCorrectedPhotos(report)} />
         <ReporterCard report={report} onMessage={() => setSheet('message')} />
         <ReportPlace facts={facts} tracks={tracks}>
           {facts.spot && <MapsAppButton position={facts.spot} name={report.refCode} />}

@@ -13,6 +13,7 @@ import { NoteField } from '../../components/note-field';
 import { Notice } from '../../components/notice';
 import { Screen, ScreenScroll } from '../../components/screen';
 import { PhotoAttachments } from '../../features/photos/photo-attachments';
+import { getLocalFacts } from '../../features/report-view/report-facts';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { useFormScroll } from '../../hooks/use-form-scroll';
 import {
@@ -125,7 +126,7 @@ function UpdateEditor({ report }: { report: LocalReport }) {
             </View>
             <UpdatePosition
               position={draft.position}
-              reportPosition={report.form.pin}
+              reportPosition={getLocalFacts(report).spot}
               onChange={(position) => setFields({ position })}
             />
           </Card>

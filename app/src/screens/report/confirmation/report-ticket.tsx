@@ -9,6 +9,7 @@ import { Heading, Text } from '../../../components/text';
 import { PositionReadout } from '../../../features/position/position-readout';
 import { Detail } from '../../../features/report-view/report-details';
 import { getLocalFacts } from '../../../features/report-view/report-facts';
+import { appendGear } from '../../../features/report-view/report-heading';
 import { useReportWords } from '../../../features/report-view/use-report-words';
 import type { LocalReport } from '../../../models/report/stored-report';
 import { showToast } from '../../../stores/toast';
@@ -35,7 +36,7 @@ export function ReportTicket({ report }: { report: LocalReport }) {
         <View className="flex-1">
           <Heading className="text-white">{status}</Heading>
           <Text variant="small" className="text-white">
-            {animal}
+            {appendGear(animal, facts, t)}
           </Text>
         </View>
       </View>

@@ -6,20 +6,31 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
 import { openStoredDraft } from '../../../features/draft/load-draft';
+import { startUpdate } from '../../../features/draft/open-report';
 import { useDraft } from '../../../features/draft/use-draft';
+import { getLocalFacts } from '../../../features/report-view/report-facts';
 import { useTimeWords } from '../../../features/report-view/use-time-words';
 import { useLanguage } from '../../../hooks/use-language';
 import { withPanelChoices } from '../../../models/form/form-changes';
 import type { LocalReport } from '../../../models/report/stored-report';
 import { useEngine } from '../../../providers/services';
-import { useUnfinishedReports } from '../../../queries/own-reports';
+import { useOpenIncidents, useUnfinishedReports } from '../../../queries/own-reports';
 import { showToast } from '../../../stores/toast';
 import { OfferCard } from '../start/offer-card';
 
-// An older draft is unlikely to be about the same animal, and its position would be stale.
-const MAX_DRAFT_AGE_MS = 12 * HOUR_MS;
+// An older report is unlikely to be about the same animal, and its position would be stale.
+const MAX_REPORT_AGE_MS = 12 * HOUR_MS;
 
-/** Offers to continue a recent draft, whose code the hotline may have, in place of the new one. */
+function openUpdate({ id }: LocalReport) {
+  // Report detail replaces the flow, so that Send returns to the page that shows the update.
+  router.replace(`/my-reports/${id}`);
+  startUpdate(id);
+}
+
+/**
+ * Offers a recent report, whose code the hotline may have, in place of the new one: a draft to
+ * continue, or else an open case to update.
+ */
 export function ResumeOffer() {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -29,13 +40,14 @@ export function ResumeOffer() {
   const [isAnswered, setAnswered] = useState(stage !== 'untouched');
   // Leaving the panel declines: only what is chosen here can be carried over to the earlier draft.
   useFocusEffect(useCallback(() => () => setAnswered(true), []));
+  const isRecent = ({ id, createdAt }: LocalReport) =>
+    id !== identity.id && form.pinEvidence.begunAt - Date.parse(createdAt) < MAX_REPORT_AGE_MS;
   const earlierDraft = useUnfinishedReports()?.find(
-    ({ id, baseForm, createdAt }) =>
-      id !== identity.id &&
-      baseForm === null &&
-      form.pinEvidence.begunAt - Date.parse(createdAt) < MAX_DRAFT_AGE_MS,
+    (report) => report.baseForm === null && isRecent(report),
   );
-  if (!earlierDraft || isAnswered) return null;
+  const openCase = useOpenIncidents()?.find(isRecent);
+  const earlierReport = earlierDraft ?? openCase;
+  if (!earlierReport || isAnswered) return null;
 
   async function resume(report: LocalReport) {
     const opened = openStoredDraft(engine, report);
@@ -48,19 +60,19 @@ export function ResumeOffer() {
     await engine.reports.remove(identity.id).catch(() => undefined);
   }
 
-  const { status, observedAt } = earlierDraft.form;
+  const { status, observedAt } = getLocalFacts(earlierReport);
   const summary = [
     inLanguage(STATUS_NAMES[status], language),
     formatTime(observedAt),
-    earlierDraft.refCode,
+    earlierReport.refCode,
   ];
   return (
     <OfferCard
-      icon="create"
+      icon={earlierDraft ? 'create' : 'megaphone'}
       tone="warning"
-      title={t('emergency.resume.title')}
+      title={t(earlierDraft ? 'emergency.resume.title' : 'emergency.resume.update')}
       message={summary.join(' · ')}
-      onPress={() => void resume(earlierDraft)}
+      onPress={() => (earlierDraft ? void resume(earlierDraft) : openUpdate(earlierReport))}
     >
       <IconButton
         icon="close"

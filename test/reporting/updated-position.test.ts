@@ -34,3 +34,13 @@ test.each([
     expect(getLatestPosition(phone.getServerReport(report)).lat).toBe(expectedLat);
   },
 );
+
+test('an update’s photo without a position takes the latest one', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  await ACTIONS.move(phone, report);
+  await phone.sendUpdate(report, { photos: [{ ...phone.photo(), lat: null, lng: null }] });
+  expect(phone.getServerReport(report).entries.at(-1).photos).toMatchObject([
+    { lat: UPDATE_POSITION.lat, locationEstimated: true },
+  ]);
+});

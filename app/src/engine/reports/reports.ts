@@ -16,6 +16,7 @@ import {
   type StoredReport,
 } from '../../models/report/stored-report';
 import { addClockReadings } from '../../models/report/time-correction';
+import { findLocalUpdatedPosition } from '../../models/report/updated-position';
 import { discardUpdate, listAcceptedUpdates, queueUpdate } from '../../models/report/updates';
 import { getSenderId } from '../../models/session-state';
 import type { Random } from '../../services/random/random';
@@ -174,7 +175,8 @@ export function createReports(dependencies: Dependencies): Reports {
         result = { ok: true };
         if (hasUpdate(report, draft.id)) return report;
         const now = new Date(reading.deviceTime);
-        const parsed = toUpdateRequest(draft, { now, reportPosition: getCurrentRecord(report) });
+        const reportPosition = findLocalUpdatedPosition(report) ?? getCurrentRecord(report);
+        const parsed = toUpdateRequest(draft, { now, reportPosition });
         const isFull = listAcceptedUpdates(report).length >= MAX_UPDATES;
         if (parsed.ok && !isFull) return queueUpdate(report, parsed.request, draft.photos);
         result = parsed.ok ? { ok: false, problems: { id: 'too_many_updates' } } : parsed;

@@ -79,6 +79,24 @@ test('tus-js-client uploads part of a photo, and resumes it on another server', 
   expect((await mei.read(report)).state).toBe('submitted');
 });
 
+test.each([
+  ['a trailing slash in its endpoint', { endpoint: `${server.url}/uploads/` }],
+  ['X-HTTP-Method-Override', { endpoint: `${server.url}/uploads`, overridePatchMethod: true }],
+])('tus-js-client uploads with %s', async (_name, options) => {
+  const report = incidentBody();
+  await mei.submit(report);
+  await new Promise((onSuccess, onError) => {
+    new Upload(JPEG, {
+      ...options,
+      headers: { Authorization: `Bearer ${mei.accessToken}` },
+      metadata: { reportId: report.id, photoId: report.photos[0].id },
+      onSuccess,
+      onError,
+    }).start();
+  });
+  expect((await mei.read(report)).state).toBe('submitted');
+});
+
 test('a cut PATCH keeps its bytes, and the finished upload leaves only the photo', async () => {
   const { tus, report, path, listFiles, startStalledPatch } = await createUpload();
   (await startStalledPatch()).destroy();

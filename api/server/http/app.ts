@@ -8,6 +8,7 @@ import { logRequests } from '../middleware/log-requests';
 import { rejectOversizedBody } from '../middleware/reject-oversized-body';
 import { createDocsRouter } from '../routes/docs';
 import { OPERATIONS } from '../routes/operations';
+import { applyMethodOverride } from '../routes/uploads';
 import { ApiError } from './api-error';
 import { createOperationsRouter } from './operation';
 
@@ -25,6 +26,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
     compression({ threshold: ONE_PACKET_BYTES }),
     express.json({ limit: MAX_JSON_BYTES }),
   );
+  app.use('/uploads', applyMethodOverride);
   app.use(createOperationsRouter(context, OPERATIONS), createDocsRouter(OPERATIONS));
   app.use(() => {
     throw new ApiError('not_found');

@@ -1,4 +1,5 @@
 import { CHUNK_CONTENT_TYPE, TUS_VERSION } from '@tidecall/core/uploads';
+import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import { defineOperation } from '../http/operation';
 import { MAX_PHOTO_BYTES } from '../limits/sizes';
@@ -7,6 +8,14 @@ import { handleUploadRequest } from '../uploads/handle-upload';
 const uploadPathSchema = z.object({ uploadId: z.string() });
 const tusHeadersSchema = z.object({ 'Tus-Resumable': z.literal(TUS_VERSION) });
 const COMMON_ERRORS = ['photo_not_listed', 'report_deleted', 'unsupported_version'] as const;
+
+/** tus 1.0 lets a client that cannot send PATCH send a POST with `X-HTTP-Method-Override`. */
+export const applyMethodOverride: RequestHandler = (request, _response, next) => {
+  if (request.method === 'POST' && request.get('X-HTTP-Method-Override') === 'PATCH') {
+    request.method = 'PATCH';
+  }
+  next();
+};
 
 export const UPLOAD_OPERATIONS = [
   defineOperation({

@@ -96,8 +96,10 @@ export async function handleUploadRequest(
   if (offset === length) await store.finishUpload(uploadId);
 
   response.setHeader('Upload-Offset', offset);
-  // Relative, so that it keeps the scheme and the path prefix of a proxy.
-  if (request.method === 'POST') response.setHeader('Location', `uploads/${uploadId}`);
+  if (request.method === 'POST') {
+    // Relative, so that it keeps the scheme and the path prefix of a proxy.
+    response.setHeader('Location', request.path.endsWith('/') ? uploadId : `uploads/${uploadId}`);
+  }
   if (request.method === 'HEAD') {
     response.set({ 'Upload-Length': length, 'Upload-Metadata': Metadata.stringify(metadata) });
   }

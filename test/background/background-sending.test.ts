@@ -213,6 +213,13 @@ describe("iOS's upload session", () => {
     expect(app.system.listHeldUploads()).toHaveLength(1);
   });
 
+  test('has time to start its tasks before the run time is released', async () => {
+    const app = await submitOffline('ios');
+    await app.leaveFor(app.system.background.runTimeLimit.durationMs + SECOND_MS);
+    expect(app.system.listHeldUploads()).toHaveLength(1);
+    expect(app.system.hasRunTime()).toBe(true);
+  });
+
   test('is cancelled on a return to the app', async () => {
     const app = await submitOffline('ios');
     await app.leaveFor(MINUTE_MS);

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tidecall/core/time';
+import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import type { BackgroundExecution } from '../../services/background/background';
 import type { EngineDevice } from '../../services/device-services';
 import type { Engine } from '../create-engine';
@@ -6,6 +6,8 @@ import { handOffBacklog } from './hand-off';
 
 // Android counts from the start of its service, so a backlog in the foreground restarts it.
 const RENEWAL_INTERVAL_MS = MINUTE_MS;
+// iOS creates an upload task on another thread and does not say when. A suspension would stop that.
+const UPLOAD_START_DELAY_MS = 3 * SECOND_MS;
 
 /** The local notification that an incident is unsent. The system shows it, so a kill cannot stop it. */
 export interface UnsentWarning {
@@ -74,11 +76,11 @@ export function startBackgroundSending(
     if (suspension) return;
     suspension = new AbortController();
     const { signal } = suspension;
-    if (uploadSession) {
-      await queue.pause();
-      await handOffBacklog({ engine, device, uploadSession, signal, onServerReached: resume });
-    }
-    if (!signal.aborted) releaseLease();
+    if (!uploadSession) return releaseLease();
+    cancelLeaseTimer?.();
+    await queue.pause();
+    await handOffBacklog({ engine, device, uploadSession, signal, onServerReached: resume });
+    if (!signal.aborted) cancelLeaseTimer = clock.after(UPLOAD_START_DELAY_MS, releaseLease);
   }
 
   function resume() {

@@ -162,6 +162,13 @@ describe('after a restore', () => {
     expect(headlines(sent)).toEqual(['Injured']);
   });
 
+  test('an edit sent again as closed alerts nobody', async () => {
+    const sent = await report(injured);
+    await revise(sent, { status: 'dead', lastKnownState: 'closed' });
+    await acknowledge(sent);
+    expect(headlines(sent)).toEqual(['Injured']);
+  });
+
   test('an update sent again as closed alerts nobody', async () => {
     const sent = await report(injured);
     await sendUpdate(sent, { change: 'moved', lat: 22.2, lng: 114.2, lastKnownState: 'closed' });

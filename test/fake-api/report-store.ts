@@ -202,7 +202,8 @@ export function createReportStore(
     if (changedFields.length > 0) {
       report.edits.push({ revision, at, changedFields, previousStatus: before.status });
     }
-    alertIfChanged(row);
+    row.lastKnownState = sent.lastKnownState ?? row.lastKnownState;
+    if (sent.lastKnownState !== 'closed') alertIfChanged(row);
   }
 
   function appendEntry(row: ReportRow, fields: any, authorId: string | null) {

@@ -99,6 +99,39 @@ test('a closed case that waits to be sent again does not tell its reporter to ca
   expect(phone.summary()).toMatchObject({ unsent: 1, unsentIncidents: 0 });
 });
 
+test('a closed case stays closed for its reporter once it is sent again', async () => {
+  const phone = await startPhone();
+  const snapshot = phone.model.takeSnapshot();
+  const report = await submitAndClose(phone);
+  await restoreAndRefresh(phone, snapshot);
+  await phone.refresh();
+
+  expect(await phone.delivery(report)).toEqual({ stage: 'acknowledged', state: 'closed' });
+});
+
+test('a case that was open in the backup stays closed for its reporter', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  const snapshot = phone.model.takeSnapshot();
+  phone.closeReport(report.id);
+  await phone.refresh();
+  await restoreAndRefresh(phone, snapshot);
+
+  expect(await phone.delivery(report)).toEqual({ stage: 'acknowledged', state: 'closed' });
+});
+
+test('a closed case alerts nobody after a second restore', async () => {
+  const phone = await startPhone();
+  const [firstSnapshot, secondSnapshot] = [phone.model.takeSnapshot(), phone.model.takeSnapshot()];
+  await submitAndClose(phone);
+  const alerts = phone.model.inspect.alerts();
+  await restoreAndRefresh(phone, firstSnapshot);
+  await restoreAndRefresh(phone, secondSnapshot);
+
+  expect(phone.model.inspect.reports()).toHaveLength(1);
+  expect(phone.model.inspect.alerts()).toEqual(alerts);
+});
+
 test('a lost report that the server refuses stays on the phone, with its files', async () => {
   const phone = await startPhone();
   const snapshot = phone.model.takeSnapshot();

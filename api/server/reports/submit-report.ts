@@ -47,6 +47,10 @@ async function buildColumns(
   };
 }
 
+function alertUnlessClosed(trx: Database, { id, lastKnownState }: Submission): Promise<void> {
+  return lastKnownState === 'closed' ? suppressAlert(trx, id) : enqueueAlertCheck(trx, [id]);
+}
+
 async function createReport(trx: Database, userId: string, accepted: AcceptedSubmission) {
   const { sent, now } = accepted;
   const row: CompleteRow<'reports'> = {
@@ -66,8 +70,7 @@ async function createReport(trx: Database, userId: string, accepted: AcceptedSub
   while (!(await insertReport(trx, row))) row.refCode = makeRefCode(randomBytes);
   await upsertPhotos(trx, { reportId: sent.id, entryId: null }, sent.photos, []);
   await submitIfComplete(trx, row, now);
-  if (sent.lastKnownState === 'closed') await suppressAlert(trx, sent.id);
-  else await enqueueAlertCheck(trx, [sent.id]);
+  await alertUnlessClosed(trx, sent);
 }
 
 /** The reference code may already have been read out on the hotline, so no edit changes it. */
@@ -75,7 +78,8 @@ async function reviseReport(trx: Database, stored: StoredReport, accepted: Accep
   const { sent, revision, now } = accepted;
   const reportId = stored.id;
   const columns = await buildColumns(trx, accepted, stored.entries);
-  await updateReports(trx, [reportId], columns);
+  const lastKnownState = sent.lastKnownState ?? stored.lastKnownState;
+  await updateReports(trx, [reportId], { ...columns, lastKnownState });
 
   const previousPhotos = stored.photos.filter(({ entryId }) => entryId === null);
   const removedPhotoIds = previousPhotos
@@ -96,7 +100,7 @@ async function reviseReport(trx: Database, stored: StoredReport, accepted: Accep
     await insertEdit(trx, { reportId, revision, changedFields, previousStatus, at: now });
   }
   await submitIfComplete(trx, stored, now);
-  await enqueueAlertCheck(trx, [reportId]);
+  await alertUnlessClosed(trx, sent);
   return removedPhotoIds;
 }
 

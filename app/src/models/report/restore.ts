@@ -5,6 +5,7 @@ import { toListedPhoto } from './local-photos';
 import { discardEdits, queueDifference, type ChangeContext } from './reporter-changes';
 import {
   createPendingSubmission,
+  getLastKnownState,
   type PendingSubmission,
   type PendingUpdate,
   type ServerCopy,
@@ -16,14 +17,14 @@ import { omitCorrections } from './updates';
 
 /** `report.pendingUpdates` less those that `copy` has, after those that the server has lost. */
 export function reconcileUpdates(report: StoredReport, copy: ServerCopy | null): PendingUpdate[] {
-  const { correctionIds, pending, pendingUpdates, server } = report;
+  const { correctionIds, pendingUpdates, server } = report;
   const listedPhotoIds = copy ? listAllPhotos(copy).map(({ id }) => id) : [];
 
   function toPendingUpdate({ at, byName, photos, ...fields }: UpdateEntry): PendingUpdate {
     const request = {
       ...fields,
       photos: photos.filter(({ id }) => !listedPhotoIds.includes(id)).map(toListedPhoto),
-      lastKnownState: (pending?.lostCopy ?? server)?.state,
+      lastKnownState: getLastKnownState(report),
     };
     return { request, refusal: null };
   }
@@ -45,12 +46,12 @@ function unsubmitRefusedEdit(report: StoredReport): StoredReport {
 }
 
 function createResubmission(
-  { pending, server }: StoredReport,
+  { pending, server, wasClosed }: StoredReport,
   { createId, now }: ChangeContext,
 ): PendingSubmission {
   const lostCopy = server && {
     revision: server.revision,
-    state: server.state,
+    state: wasClosed ? 'closed' : server.state,
     unknownValues: server.unknownValues,
   };
   return {

@@ -9,6 +9,7 @@ import { queueRecord, type ChangeContext } from './reporter-changes';
 import { reconcileUpdates, requeueRevisions } from './restore';
 import {
   createReport,
+  isClosed,
   isEditACorrection,
   isQueued,
   type ServerCopy,
@@ -140,5 +141,6 @@ export function applyServerCopy(
   if (!next.pending) next = pruneClockReadings(next);
   if (clockSample) next = applyRetention(report, next, clockSample.serverTime);
   const unseenChange = report.unseenChange || hasReviewerActivity(copy, report.server);
-  return { ...next, refCode: copy.refCode, unseenChange };
+  const wasClosed = isClosed(report) && copy.state !== 'closed';
+  return { ...next, refCode: copy.refCode, unseenChange, wasClosed };
 }

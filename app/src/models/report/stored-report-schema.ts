@@ -84,6 +84,8 @@ const storedFieldsSchema = z.object({
   baseForm: reportFormSchema.nullable(),
   /** The server's latest response. Null before the first, and after the server loses the report. */
   server: serverCopySchema.nullable(),
+  /** The case was closed, and `server` is open only because it was restored from a backup. */
+  wasClosed: z.boolean().default(false),
   pending: pendingSubmissionSchema.nullable(),
   /** Why the server refused `pending`, which then waits for another Submit. May name no field. */
   refusal: formProblemsSchema.nullable(),

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { listUpdates } from '@tidecall/core/reports/current-report';
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
+import type { State } from '@tidecall/core/reports/vocabulary';
 import type { ReportForm } from '../form/report-form';
 import type { Retry } from './job';
 import type { PendingSubmission, StoredReport } from './stored-report-schema';
@@ -35,6 +36,7 @@ export function createReport(
     form,
     baseForm: null,
     server: null,
+    wasClosed: false,
     pending: null,
     refusal: null,
     updateDraft: null,
@@ -94,8 +96,12 @@ export function hasUnsubmittedEdits({ baseForm, form, refusal, server }: StoredR
   return baseForm !== null && !isSameForm(form, baseForm);
 }
 
-export function isClosed({ pending, server }: StoredReport): boolean {
-  return (pending?.lostCopy ?? server)?.state === 'closed';
+export function getLastKnownState({ pending, server, wasClosed }: StoredReport): State | undefined {
+  return wasClosed ? 'closed' : (pending?.lostCopy ?? server)?.state;
+}
+
+export function isClosed(report: StoredReport): boolean {
+  return getLastKnownState(report) === 'closed';
 }
 
 export function isEditable(report: StoredReport): boolean {

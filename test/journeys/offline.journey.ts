@@ -60,7 +60,7 @@ test('Check 6: the probe ends a 10-minute backoff with the connectivity flag unc
   await phone.page.reload();
   phone.cutLink();
   await fileReport(phone, 'dead');
-  await expect(phone.text(/Next try in (30|2\d) s/)).toBeVisible();
+  await expect(phone.text(/Next try in (30|2\d)\ss/)).toBeVisible();
   await clock.fastForward(30 * SECOND_MS);
   await expect(phone.text('Next try in 2 min')).toBeVisible();
   await clock.fastForward(2 * MINUTE_MS);

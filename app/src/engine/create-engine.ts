@@ -19,7 +19,7 @@ import { createReportOwnership } from './reports/report-ownership';
 import { createReportStore } from './reports/report-store';
 import { reindexReports } from './reports/report-table';
 import { createReports, type Reports } from './reports/reports';
-import { createServerClock } from './server-clock';
+import { createServerClock, type ServerClock } from './server-clock';
 import { createPhotoUploader } from './uploads/photo-uploader';
 
 /** All that the app does without a screen. Nothing in it imports React or React Native. */
@@ -29,6 +29,7 @@ export interface Engine {
   /** Keep photos through these, not the device's own, so that no sweep races a capture. */
   files: PhotoFiles;
   api: TidecallApi;
+  serverClock: ServerClock;
   session: Session;
   languageChoice: LanguageChoice;
   reports: Reports;
@@ -100,5 +101,15 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
     sweeper,
     uploader,
   });
-  return { database, preferences, files, api, session, languageChoice, reports, queue };
+  return {
+    database,
+    preferences,
+    files,
+    api,
+    serverClock,
+    session,
+    languageChoice,
+    reports,
+    queue,
+  };
 }

@@ -68,7 +68,7 @@ function AdoptSheet({ reports, onClose }: { reports: LocalReport[]; onClose: () 
 
 function WaitingReport({ report }: { report: LocalReport }) {
   const language = useLanguage();
-  const timeWords = useTimeWords();
+  const timeWords = useTimeWords('device');
   const { status, observedAt, contactName } = getCurrentRecord(report) ?? report.form;
   return (
     <View accessible className="flex-row items-center gap-3 rounded-2xl bg-sunken p-3">

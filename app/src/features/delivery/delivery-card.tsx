@@ -33,7 +33,7 @@ interface Props {
 function DeliveryHeadline({ report }: Props) {
   const { t } = useTranslation();
   const { clock } = useDevice();
-  const formatTime = useTimeWords();
+  const formatTime = useTimeWords('device');
   const needsResponse = useResponseReason(report) !== undefined;
   const { server, serverCheckedAt } = report;
   const isCheckOverdue = needsResponse && clock.now() - (serverCheckedAt ?? 0) > MAX_CHECK_AGE_MS;

@@ -29,9 +29,12 @@ export function NextTry({ reportId, retry }: { reportId: string; retry: Retry | 
   const activity = useQueueSummary(({ transfers }) => {
     const ownTransfers = transfers.filter((transfer) => transfer.reportId === reportId);
     if (ownTransfers.length === 0) return null;
-    return ownTransfers.some(({ isStalled }) => isStalled) ? 'stalled' : 'tryingNow';
+    return ownTransfers.some(({ isStalled }) => isStalled) ? 'stalled' : 'sending';
   });
   if (!retry && activity !== 'stalled') return null;
+  const activityText = retry
+    ? t('delivery.tryingAgain', { why: t(`delivery.retryReason.${retry.reason}`) })
+    : t('delivery.stalled');
   return (
     <View className="gap-2">
       {retry?.reason === 'wrong_date' && (
@@ -43,7 +46,7 @@ export function NextTry({ reportId, retry }: { reportId: string; retry: Retry | 
         />
       )}
       <Text variant="small" colour="muted">
-        {activity ? t(`delivery.${activity}`) : retry && <Countdown retry={retry} />}
+        {retry && !activity ? <Countdown retry={retry} /> : activityText}
       </Text>
       <Button
         variant="secondary"

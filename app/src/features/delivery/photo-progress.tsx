@@ -23,8 +23,11 @@ function getUploadStep({ stored, retry }: PhotoStatus, isSending: boolean) {
 function PhotoProgress({ photo, number }: { photo: PhotoStatus; number: number }) {
   const { t } = useTranslation();
   const progress = useQueueSummary(({ transfers }) => {
-    const transfer = transfers.find(({ subject, isStalled }) => subject === photo.id && !isStalled);
-    return transfer && (transfer.kind === 'full' ? transfer.progress : 0);
+    const ownTransfers = transfers.filter(({ subject }) => subject === photo.id);
+    // The full photo starts beside a stalled preview, and counts only once it makes progress.
+    const transfer = ownTransfers.find((each) => each.progress > 0) ?? ownTransfers[0];
+    if (!transfer || transfer.isStalled) return undefined;
+    return transfer.kind === 'full' ? transfer.progress : 0;
   });
   const step = getUploadStep(photo, progress !== undefined);
   const percent = Math.round(100 * Math.max(STORED_PROGRESS[photo.stored], progress ?? 0));

@@ -7,6 +7,7 @@ const LOOKS = {
   refused: { tone: 'danger', icon: 'alert-circle' },
   needs_sign_in: { tone: 'warning', icon: 'log-in' },
   not_sent: { tone: 'warning', icon: 'cloud-offline' },
+  not_confirmed: { tone: 'warning', icon: 'time' },
   queued: { tone: 'info', icon: 'cloud-upload' },
   photos_lost: { tone: 'warning', icon: 'warning' },
   submitted: { tone: 'info', icon: 'paper-plane' },

@@ -15,6 +15,7 @@ import {
   type LocalReport,
   type PhotoFault,
 } from './stored-report';
+import { createTimeCorrector } from './time-correction';
 
 /** How far a report has got. Only the server's own response takes it past `not_sent`. */
 export type SyncStatus =
@@ -64,6 +65,7 @@ export function getState(report: LocalReport): State {
 export function getBadgeState(report: LocalReport, session: SessionState) {
   const status = getSyncStatus(report, session);
   if (status.stage === 'acknowledged') return status.state;
+  if (status.stage === 'not_sent' && status.mayHaveArrived) return 'not_confirmed';
   if (status.stage !== 'received') return status.stage;
   const { photoCount, photosLost, photosSent } = status;
   return photosLost > 0 && photosSent + photosLost === photoCount ? 'photos_lost' : 'queued';
@@ -112,7 +114,7 @@ export interface UpdateStatus {
   photos: PhotoStatus[];
 }
 
-/** Every update, sent or not, oldest first. */
+/** Every update, sent or not, oldest first, with its time on the server's clock. */
 export function listUpdateStatuses(report: LocalReport): UpdateStatus[] {
   const listPhotos = (photos: { id: string }[]) =>
     photos
@@ -124,8 +126,9 @@ export function listUpdateStatuses(report: LocalReport): UpdateStatus[] {
     refusal: null,
     photos: listPhotos(update.photos),
   }));
+  const { correctTime } = createTimeCorrector(report, null);
   const unsent = report.pendingUpdates.map(({ request, refusal }): UpdateStatus => ({
-    update: request,
+    update: { ...request, observedAt: correctTime(request.observedAt).time },
     stage: refusal ? 'refused' : 'queued',
     refusal,
     photos: listPhotos(request.photos),

@@ -22,7 +22,7 @@ interface QuestionProps {
 
 function TimeQuestionNotice({ question, hasStoppedSubmit, onJustNow, onEarlier }: QuestionProps) {
   const { t } = useTranslation();
-  const time = useTimeWords()(question.takenAt);
+  const time = useTimeWords('device')(question.takenAt);
   return (
     <View className="gap-1.5">
       {hasStoppedSubmit && <FieldError message={t('whenSeen.answerFirst')} />}
@@ -56,7 +56,7 @@ export function TimeField({ error }: { error?: string }) {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const { form, updateForm } = useDraft();
-  const formatTime = useTimeWords();
+  const formatTime = useTimeWords('device');
   const [isOpen, setOpen] = useState(false);
   const question = getTimeQuestion(form);
 

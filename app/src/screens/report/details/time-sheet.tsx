@@ -34,7 +34,7 @@ export function TimeSheet({ initialTime, needsAnswer, onSetTime, onClose }: Prop
   const minTime = now - MAX_REPORT_AGE_MS;
   // A reset camera clock can be thousands of steps away.
   const time = chosenTime ?? (needsAnswer && initialTime < minTime ? now : initialTime);
-  const timeLabel = useTimeWords()(new Date(time).toISOString());
+  const timeLabel = useTimeWords('device')(new Date(time).toISOString());
   useAnnouncement(timeLabel);
 
   function closeSheet(isAnswered: boolean) {

@@ -15,7 +15,7 @@ import { RefCode } from '../ref-code';
 export function CallScript() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatTime = useTimeWords();
+  const formatTime = useTimeWords('device');
   const { form, identity } = useDraft();
   const { status, group, gear, setting } = form;
   const what = [

@@ -29,7 +29,7 @@ export function UnfinishedCard({ report }: { report: LocalReport }) {
   const discardEdits = useDiscardEdits(id);
   const saveUpdateDraft = useSaveUpdateDraft(id);
   const status = inLanguage(STATUS_NAMES[form.status], useLanguage());
-  const seen = useTimeWords()(form.observedAt);
+  const seen = useTimeWords('device')(form.observedAt);
 
   const part = getUnfinishedPart(report);
   const closeSheet = { onSuccess: () => setDiscarding(false) };

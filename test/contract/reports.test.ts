@@ -10,6 +10,8 @@ import { describeContract } from './describe-contract';
 
 const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
 
+const NEWER_FIELDS = { gear: 'net', speciesHint: 'unlisted', timeEstimated: true } as const;
+
 /** Every value differs from that of `sightingBody`. */
 const CHANGED_FIELDS: ReportFields = {
   status: 'entangled',
@@ -156,6 +158,22 @@ describeContract('POST /reports', (api) => {
       ...CHANGED_FIELDS,
       edits: [{ revision: 2, previousStatus: 'sighting', changedFields }],
     });
+  });
+
+  async function editInOldFormat(changes: Partial<ReportFields>) {
+    const report = incidentBody({ group: 'turtle', ...NEWER_FIELDS });
+    await api.reporter.submit(report);
+    const { gear, speciesHint, timeEstimated, ...sent } = report;
+    return (await api.reporter.submit({ ...sent, ...changes, revision: 2 })).body;
+  }
+
+  test('an edit in the format of 1.0.0 keeps the newer fields', async () => {
+    expect(await editInOldFormat({ count: 2 })).toMatchObject({ count: 2, ...NEWER_FIELDS });
+  });
+
+  test('an edit in the format of 1.0.0 resets the newer fields that it outdates', async () => {
+    const edited = await editInOldFormat({ group: 'cetacean', observedAt: fromNow(-DAY_MS) });
+    expect(edited).toMatchObject({ gear: null, speciesHint: null, timeEstimated: false });
   });
 
   test('a body in the format of 1.0.0 gets defaults for the newer fields', async () => {

@@ -10,7 +10,11 @@ import {
   submissionSchema,
   viewQuerySchema,
 } from '@tidecall/core/reports/request-schemas';
-import { improvesOn, planSubmission } from '@tidecall/core/reports/revision-rules';
+import {
+  improvesOn,
+  keepOmittedFields,
+  planSubmission,
+} from '@tidecall/core/reports/revision-rules';
 import { getUrgencyRank } from '@tidecall/core/reports/urgency';
 import { z } from 'zod';
 import type { FakeAccounts } from './fake-accounts';
@@ -95,7 +99,10 @@ export function createFakeReports(
         throw new Refusal('validation_failed', { observedAt: plan.reason });
       }
       store.readKnownSpecies(sent.speciesId, 'speciesId', sent.group);
-      if (row) store.reviseReport(row, sent, plan);
+      if (row) {
+        const edit = keepOmittedFields(applyCorrections(row.report), sent, Object.keys(body!));
+        store.reviseReport(row, edit, plan);
+      }
       const report = serialiseForReporter(row ?? store.createReport(user.id, sent, plan));
       return { created: !row, report };
     },

@@ -58,6 +58,17 @@ test("the retry of a first submission does not undo the other phone's edit", asy
   expect(phone.getServerReport(report)).toMatchObject({ count: 4, state: 'submitted' });
 });
 
+test("the retry of an applied edit does not undo the other phone's later one", async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  phone.link.set(losesAnswer);
+  await phone.edit(report, { count: '2' });
+  await editOnOtherPhone(phone, report, () => ({ count: '4' }));
+  await phone.sendNow();
+  expect(phone.getServerReport(report).count).toBe(4);
+  expect(await phone.local(report)).toMatchObject({ form: { count: '4' }, pending: null });
+});
+
 test('a stale edit does not bring back a photo that the other phone removed', async () => {
   const phone = await startPhone();
   const report = await phone.submit(phone.incident(2));

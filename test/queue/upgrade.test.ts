@@ -100,6 +100,14 @@ describe('edits-1.sqlite', () => {
     expect(serverReport).toMatchObject({ notes: 'queued edit', photos });
   });
 
+  test('gets other submission ids on a second phone', async () => {
+    const phones = [await openFixture('edits-1.sqlite'), await openFixture('edits-1.sqlite')];
+    const [firstId, secondId] = phones.map(
+      ({ storedReports }) => storedReports[0].pending!.submissionId,
+    );
+    expect(secondId).not.toBe(firstId);
+  });
+
   test('has its late edit sent as a correction', async () => {
     const { photos, serverReport } = await sendEdit('late edit');
     expect(serverReport).toMatchObject({

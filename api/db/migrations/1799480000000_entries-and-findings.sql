@@ -57,6 +57,7 @@ create index reports_by_former_user on reports (former_user_id) where former_use
 create table report_edits (
   report_id uuid not null references reports on delete cascade,
   revision integer not null,
+  submission_id uuid,
   changed_fields text[] not null,
   previous_status text not null,
   at timestamptz(3) not null,

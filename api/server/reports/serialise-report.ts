@@ -59,8 +59,9 @@ function serialiseStateChange(change: StateChange, role: Role): StateChange {
   return { id, reportId, from, to, skipped, byUserId, byName, note, at: formatInstant(change.at) };
 }
 
-function serialiseEdit({ revision, changedFields, previousStatus, at }: ReportEdit): ReportEdit {
-  return { revision, changedFields, previousStatus, at: formatInstant(at) };
+function serialiseEdit(edit: ReportEdit): ReportEdit {
+  const { revision, submissionId, changedFields, previousStatus } = edit;
+  return { revision, submissionId, changedFields, previousStatus, at: formatInstant(edit.at) };
 }
 
 function serialiseEntry(entry: StoredEntry, photos: StoredPhoto[], role: Role): Entry {

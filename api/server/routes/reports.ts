@@ -30,9 +30,12 @@ export const REPORT_OPERATIONS = [
     json: submissionSchema,
     responses: { 200: reportSchema, 201: reportSchema },
     errors: ['not_found', 'already_acknowledged', 'report_deleted', 'rate_limited'],
-    async handle({ context, caller, body, response }) {
+    async handle({ context, caller, body, request, response }) {
       await context.rates.spend('reportsByUser', caller.userId);
-      const { created, report } = await submitReport(context, caller.userId, body);
+      const { created, report } = await submitReport(context, caller.userId, {
+        sent: body,
+        sentNames: Object.keys(request.body),
+      });
       response.status(created ? 201 : 200).json(report);
     },
   }),

@@ -119,6 +119,7 @@ export type EntryKind = Entry['kind'];
 
 export const reportEditSchema = z.object({
   revision: z.int(),
+  submissionId: z.uuid().nullable(),
   at: z.iso.datetime(),
   changedFields: z.array(z.enum([...REPORT_FIELD_NAMES, 'photos'])),
   previousStatus: z.enum(STATUSES),

@@ -1,6 +1,12 @@
 import type { ReportEdit } from './answer-schemas';
 import { checkObservedAt } from './observed-at';
-import { listChangedFields, type ReportFields } from './report-fields';
+import {
+  REPORT_FIELD_NAMES,
+  listChangedFields,
+  pickReportFields,
+  type ReportFieldName,
+  type ReportFields,
+} from './report-fields';
 import type { Submission } from './request-schemas';
 import { isAcknowledged } from './state-machine';
 import { STORED_LEVELS, type PhotoKind, type State, type StoredLevel } from './vocabulary';
@@ -46,6 +52,26 @@ export function planSubmission(
   const time = checkObservedAt(sent.observedAt, now);
   if (!time.ok) return { action: 'bad_time', reason: time.reason };
   return { action: stored ? 'revise' : 'create', revision, observedAt: time.observedAt };
+}
+
+/** Each field that the 1.0.0 app cannot send, with the fields that it qualifies. */
+const QUALIFIED_FIELDS: Partial<Record<ReportFieldName, ReportFieldName[]>> = {
+  gear: ['status', 'group'],
+  speciesHint: ['group', 'speciesId'],
+  timeEstimated: ['observedAt'],
+};
+
+/** `sent` with the stored value of each such field that is not in `sentNames` and still applies. */
+export function keepOmittedFields(
+  stored: ReportFields,
+  sent: Submission,
+  sentNames: string[],
+): Submission {
+  const isUnchanged = (name: ReportFieldName) => sent[name] === stored[name];
+  const keptNames = REPORT_FIELD_NAMES.filter(
+    (name) => !sentNames.includes(name) && QUALIFIED_FIELDS[name]?.every(isUnchanged),
+  );
+  return { ...sent, ...pickReportFields(stored, keptNames) };
 }
 
 type EditableReport = ReportFields & { photos: readonly { id: string }[] };

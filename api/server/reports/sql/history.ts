@@ -21,6 +21,7 @@ export const HISTORY = selectChildRows<StateChange>('stateChanges', 'seq', {
 
 export const EDITS = selectChildRows<ReportEdit>('reportEdits', 'revision', {
   revision: true,
+  submissionId: true,
   changedFields: true,
   previousStatus: true,
   at: true,

@@ -17,7 +17,6 @@ interface OldRecord extends Record<string, unknown> {
 }
 
 interface OldReport {
-  id: string;
   createdAt: string;
   revision: number;
   outbid?: number;
@@ -75,7 +74,7 @@ function toPatch(record: OldRecord, report: OldReport) {
   };
 }
 
-function toPendingSubmission(record: OldRecord, report: OldReport) {
+function toPendingSubmission(record: OldRecord, report: OldReport, submissionId: string) {
   const isGearAsked = record.status === 'entangled' && record.group === 'turtle';
   const initialRecord = {
     ...record,
@@ -86,8 +85,7 @@ function toPendingSubmission(record: OldRecord, report: OldReport) {
   };
   return {
     ...toPatch(record, report),
-    // Any uuid will do that no other submission has.
-    submissionId: report.id,
+    submissionId,
     // The time of Submit was not stored. This is the latest known time near it.
     submittedAt: report.server?.updatedAt ?? report.createdAt,
     initialRecord: report.server ? null : initialRecord,
@@ -104,7 +102,7 @@ function toClockReadings({ observedAt, photos }: OldRecord) {
   return Object.fromEntries(times.map((time) => [time, reading]));
 }
 
-function migrateReport(report: OldReport) {
+function migrateReport(report: OldReport, submissionId: string) {
   const { lateEdit, outbid, outgoing, revision, snapshot, submittedPhotos, ...unchanged } = report;
   const { server } = report;
   // The queue turns a late edit into a correction when the server refuses it again.
@@ -114,7 +112,7 @@ function migrateReport(report: OldReport) {
   return {
     ...unchanged,
     baseForm: snapshot,
-    pending: unsentRecord && toPendingSubmission(unsentRecord, report),
+    pending: unsentRecord && toPendingSubmission(unsentRecord, report, submissionId),
     updateDraft: null,
     pendingUpdates: [],
     // The last copy of a file is the one that an edit sends.
@@ -131,10 +129,20 @@ function migrateReport(report: OldReport) {
   };
 }
 
+// A version 4 UUID. It is random because a second phone may hold an edit of the same report.
+const RANDOM_UUID = `lower(printf('%s-%s-4%.3s-8%.3s-%s', hex(randomblob(4)), hex(randomblob(2)),
+  hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(6))))`;
+
 export async function migrateReportsToPatches(sql: Sql): Promise<void> {
-  const rows = await sql.all<{ id: string; json: string }>('SELECT id, json FROM reports');
-  for (const { id, json } of rows) {
-    const migratedJson = JSON.stringify(migrateReport(JSON.parse(json)));
+  const rows = await sql.all<{ id: string; json: string; submissionId: string }>(
+    `SELECT id, json, ${RANDOM_UUID} AS submissionId FROM reports`,
+  );
+  for (const { id, json, submissionId } of rows) {
+    const migratedJson = JSON.stringify(migrateReport(JSON.parse(json), submissionId));
     await sql.run('UPDATE reports SET json = ? WHERE id = ?', [migratedJson, id]);
+    await sql.run("UPDATE jobs SET subject = ? WHERE report_id = ? AND kind = 'record'", [
+      submissionId,
+      id,
+    ]);
   }
 }

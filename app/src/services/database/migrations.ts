@@ -69,7 +69,7 @@ const ADD_UPDATES_AND_PATCHES = `
   ALTER TABLE jobs RENAME COLUMN trouble TO retry_reason;
   ALTER TABLE jobs ADD COLUMN scheduled_at INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE jobs ADD COLUMN best_progress REAL NOT NULL DEFAULT 0;
-  UPDATE jobs SET scheduled_at = due_at, subject = iif(kind = 'record', report_id, subject);
+  UPDATE jobs SET scheduled_at = due_at;
 
   UPDATE preferences SET key = 'queue.remindedReportIds' WHERE key = 'outbox.remindedOf';
   UPDATE preferences SET key = 'reports.fullyFetchedFor' WHERE key = 'reports.restoredFor';

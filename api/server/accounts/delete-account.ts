@@ -3,10 +3,11 @@ import type { ServerContext } from '../context';
 import { lockUser } from '../db/locks';
 import { dropJobsOfUser } from '../jobs/job';
 import { cleanUpPhotos } from '../photos/photo-cleanup';
-import { deleteReportsOfUser } from '../reports/delete-report';
+import { deleteReportsOfUser, redactLinkedTeamNotes } from '../reports/delete-report';
 import { recordDeletedSessions } from './sessions';
 
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  await redactLinkedTeamNotes(context, userId);
   const reportIdsWithPhotos = await context.db.transaction().execute(async (trx) => {
     const reportIds = await deleteReportsOfUser(trx, await lockUser(trx, userId), context.clock());
     await recordDeletedSessions(trx, userId, context.clock());

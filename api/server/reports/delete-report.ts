@@ -7,13 +7,15 @@ import type { Database } from '../db/database';
 import { asUser, lockReport } from '../db/locks';
 import { cleanUpPhotos, schedulePhotoCleanup } from '../photos/photo-cleanup';
 import { findOwnReport } from './read-report';
-import { redactText, type PersonalDetails } from './redact-text';
+import { redactPerson, redactText, type PersonalDetails } from './redact-text';
 import { eraseEntryTexts, listEntryTexts, updateEntry } from './sql/entries';
 import { eraseStateNotes, updateStateChange } from './sql/history';
 import { deletePhotosOfReports } from './sql/photos';
 import {
   deleteReports,
   insertEarlyTombstone,
+  listLinkedReportIdsOfUser,
+  lockLinkedReports,
   lockReportsOfUser,
   removeSubmittedFields,
   updateReports,
@@ -38,6 +40,14 @@ function collectPersonalDetails(
   };
 }
 
+/** The current, the submitted and each corrected version of a report's fields. */
+function listFieldSets({ contactName, contactPhone, submittedFields, entries }: StoredReport) {
+  const corrections = entries.map((entry) =>
+    entry.kind === 'update' ? entry.correctedFields : null,
+  );
+  return [{ contactName, contactPhone }, submittedFields, ...corrections];
+}
+
 function anonymiseFields(fields: Partial<ReportFields>, details: PersonalDetails) {
   const { contactName, contactPhone, notes, ...otherFields } = fields;
   return notes === undefined ? otherFields : { ...otherFields, notes: redactText(notes, details) };
@@ -45,15 +55,8 @@ function anonymiseFields(fields: Partial<ReportFields>, details: PersonalDetails
 
 /** Removes the contact fields and the visible link to `owner`, and redacts every text. */
 async function anonymiseReport(trx: Database, report: StoredReport, owner: Person, at: Date) {
-  const { id: reportId, contactName, contactPhone, submittedFields } = report;
-  const corrections = report.entries.map((entry) =>
-    entry.kind === 'update' ? entry.correctedFields : null,
-  );
-  const details = collectPersonalDetails(owner, [
-    { contactName, contactPhone },
-    submittedFields,
-    ...corrections,
-  ]);
+  const { id: reportId, submittedFields } = report;
+  const details = collectPersonalDetails(owner, listFieldSets(report));
   const redact = (text: string | null) => text && redactText(text, details);
   const unlinkOwner = (userId: string | null) => (userId === owner.id ? null : userId);
 
@@ -102,6 +105,32 @@ export async function deleteReport(context: ServerContext, userId: string, repor
     return report.photos.length > 0;
   });
   if (hasPhotos) await cleanUpPhotos(context, [reportId]);
+}
+
+/**
+ * Removes the names, numbers and address of `userId` from the team notes of every report that is
+ * linked to one of theirs, since a case's notes are written on its lead. It runs in its own
+ * transaction, because other people's reports can't be locked after `lockUser` without a deadlock.
+ */
+export function redactLinkedTeamNotes({ db, clock }: ServerContext, userId: string): Promise<void> {
+  return asUser(db, userId, async (trx) => {
+    const ownIds = await listLinkedReportIdsOfUser(trx, userId);
+    if (ownIds.length === 0) return;
+
+    const reports = await lockLinkedReports(trx, ownIds);
+    const person = await readProfile(trx, userId);
+    const ownReports = reports.filter(({ id }) => ownIds.includes(id));
+    const details = collectPersonalDetails(person, ownReports.flatMap(listFieldSets));
+    for (const { id: reportId, entries } of reports) {
+      for (const entry of entries) {
+        if (entry.kind !== 'note' || entry.text === null) continue;
+        const text = redactPerson(entry.text, details, person.email);
+        if (text === entry.text) continue;
+        await updateEntry(trx, { reportId, id: entry.id }, { text });
+        await updateReports(trx, [reportId], { updatedAt: clock() });
+      }
+    }
+  });
 }
 
 /**

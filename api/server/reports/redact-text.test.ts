@@ -7,6 +7,7 @@ const DETAILS = { names: ['Chan Tai Man', '陳大文'], phones: ['+85291230001',
 test.each([
   ['Called Chan Tai Man.', 'Called […].'],
   ['CHAN Tai-man, or chan taiman', '[…], or […]'],
+  ['Ask Tai-man CHAN about it', 'Ask […] about it'],
   ['Chan, Tai Man is here', '[…] is here'],
   ['多謝陳大文！（在大澳）', '多謝[…]！（在大澳）'],
   ['我是Chan Tai Man，陳 大文', '我是[…]，[…]'],
@@ -44,6 +45,13 @@ test('a one-word name is kept where it is an ordinary word', () => {
   const details = { names: ['Sandy'], phones: [] };
   expect(redactText('On a sandy spit. Ask for Sandy', details)).toBe(
     'On a sandy spit. Ask for […]',
+  );
+});
+
+test('a name is removed with its surname first, unless those are ordinary words', () => {
+  const details = { names: ['May Green'], phones: [] };
+  expect(redactText('GREEN, May says that the green may be algae', details)).toBe(
+    '[…] says that the green may be algae',
   );
 });
 

@@ -76,8 +76,15 @@ function findKnownPhone(text: string, phone: string): TextRange[] {
   const digits = [...phone.replace('+', '')];
   const subscriberDigits = digits.splice(-SUBSCRIBER_DIGIT_COUNT).join(SEPARATOR);
   const leadingDigits = digits.map((digit) => `(?:0?${digit}${SEPARATOR})?`).join('');
-  const pattern = `(?<!\\d)${leadingDigits}${subscriberDigits}(?!\\d)`;
+  const pattern = `\\+?(?<!\\d)${leadingDigits}${subscriberDigits}(?!\\d)`;
   return findMatches(text, new RegExp(pattern, 'g'));
+}
+
+function findNameParts(text: string, parts: string[]): TextRange[] {
+  const separator = String.raw`[\s,.·・'’_-]{0,2}`;
+  const latinBoundary = String.raw`(?:(?<!\p{sc=Latin})|(?!\p{sc=Latin}))`;
+  const pattern = `${latinBoundary}${parts.join(separator)}${latinBoundary}`;
+  return findMatches(text, new RegExp(pattern, 'giu'));
 }
 
 function findWholeName(text: string, name: string): TextRange[] {
@@ -85,33 +92,56 @@ function findWholeName(text: string, name: string): TextRange[] {
   // One character identifies nobody, and is part of many words.
   if (parts.join('').length < 2) return [];
 
-  const separator = String.raw`[\s,.·・'’_-]{0,2}`;
-  const latinBoundary = String.raw`(?:(?<!\p{sc=Latin})|(?!\p{sc=Latin}))`;
-  const pattern = `${latinBoundary}${parts.join(separator)}${latinBoundary}`;
-  return findMatches(text, new RegExp(pattern, 'giu')).filter(
+  const isCapitalised = ({ start }: TextRange) => /\p{Lu}/u.test(text.charAt(start));
+  if (parts.length === 1) {
     // In lower case, a one-word name such as "May" or "Sandy" is an ordinary word.
-    ({ start, end }) =>
-      parts.length > 1 || /\p{Lu}/u.test(text.charAt(start)) || text.slice(start, end) === parts[0],
-  );
+    return findNameParts(text, parts).filter(
+      (range) => isCapitalised(range) || text.slice(range.start, range.end) === parts[0],
+    );
+  }
+
+  // In Latin letters the surname is written first or last: Chan Tai Man is also Tai Man Chan.
+  const rotations = [1, -1].map((offset) => [...parts.slice(offset), ...parts.slice(0, offset)]);
+  return [
+    ...findNameParts(text, parts),
+    ...rotations.flatMap((rotation) => findNameParts(text, rotation)).filter(isCapitalised),
+  ];
 }
 
-/** Replaces phone numbers, e-mail addresses and each of `names` as a whole. All else is unchanged. */
-export function redactText(text: string, { names, phones }: PersonalDetails): string {
-  if (text === '') return text;
-  const foldedText = foldWidth(text);
-  const ranges = [
-    ...findMatches(foldedText, EMAIL),
-    ...findInternationalPhones(foldedText),
-    ...findRegionalPhones(foldedText),
-    ...[...new Set(phones)].filter(Boolean).flatMap((phone) => findKnownPhone(foldedText, phone)),
-    ...[...new Set(names)].flatMap((name) => findWholeName(foldedText, name)),
-  ].sort((first, second) => first.start - second.start);
+function findPersonalDetails(text: string, { names, phones }: PersonalDetails): TextRange[] {
+  return [
+    ...[...new Set(phones)].filter(Boolean).flatMap((phone) => findKnownPhone(text, phone)),
+    ...[...new Set(names)].flatMap((name) => findWholeName(text, name)),
+  ];
+}
 
+function redactRanges(text: string, ranges: TextRange[]): string {
   let redactedText = '';
   let index = 0;
-  for (const { start, end } of ranges) {
+  for (const { start, end } of ranges.toSorted((first, second) => first.start - second.start)) {
     if (start >= index) redactedText += text.slice(index, start) + REDACTION_MARK;
     index = Math.max(index, end);
   }
   return redactedText + text.slice(index);
+}
+
+/** Replaces phone numbers, e-mail addresses and each of `details.names` as a whole. */
+export function redactText(text: string, details: PersonalDetails): string {
+  if (text === '') return text;
+  const foldedText = foldWidth(text);
+  return redactRanges(text, [
+    ...findMatches(foldedText, EMAIL),
+    ...findInternationalPhones(foldedText),
+    ...findRegionalPhones(foldedText),
+    ...findPersonalDetails(foldedText, details),
+  ]);
+}
+
+/** Replaces only `details` and `email`. Other people's numbers and addresses stay. */
+export function redactPerson(text: string, details: PersonalDetails, email: string | null): string {
+  const foldedText = foldWidth(text);
+  const emailRanges = findMatches(foldedText, EMAIL).filter(
+    ({ start, end }) => foldedText.slice(start, end).toLowerCase() === email,
+  );
+  return redactRanges(text, [...emailRanges, ...findPersonalDetails(foldedText, details)]);
 }

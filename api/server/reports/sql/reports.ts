@@ -95,6 +95,17 @@ export async function lockOwners(trx: Database, reportIds: string[]): Promise<vo
   await trx.selectFrom('users').select('id').where('id', 'in', ownerIds).forKeyShare().execute();
 }
 
+/** The reports of `userId` that have a lead or are one, including those that they have anonymised. */
+export async function listLinkedReportIdsOfUser(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('reports')
+    .select('id')
+    .where((eb) => eb('userId', '=', userId).or('formerUserId', '=', userId))
+    .where(LINKED_COUNT, '>', 0)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** Locks and lists the reports of `userId`, including those that they have anonymised. */
 export function lockReportsOfUser(trx: Database, userId: string) {
   return trx

@@ -90,6 +90,8 @@ describeContract('GET /reports', (api) => {
       ['speciesId=chelonia-mydas', [foundToBeTurtle]],
       ['speciesId=sousa-chinensis', []],
       ['speciesId=physeter-macrocephalus&group=cetacean,unknown', [rare]],
+      [`updatesSince=${day}T00:00:00Z`, [correctedToLive]],
+      ['updatesSince=2100-01-01T00:00:00Z', []],
       ['needsResponse=0', [foundToBeTurtle, afterMidnight]],
       ['needsResponse=1&status=sighting', [rare, whale]],
     ])('%s follows them', async (query, expected) => {

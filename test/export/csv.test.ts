@@ -152,6 +152,7 @@ test.each([
   ['injured', { condition: 'advanced' }, 'dead'],
   ['injured', { outcome: 'carcass_left', condition: 'unknown' }, 'dead'],
   ['injured', { outcome: 'died' }, 'alive'],
+  ['dead', { outcome: 'died' }, 'dead'],
   ['dead', { outcome: 'released' }, 'alive'],
   ['dead', { outcome: 'not_found' }, 'dead'],
 ])('an animal reported as %s with the findings %j was %s', async (status, findings, expected) => {

@@ -7,12 +7,12 @@ import type {
 import { applyCorrections, listTrackPoints } from '@tidecall/core/reports/current-report';
 import { findingsPatchSchema, leadRequestSchema } from '@tidecall/core/reports/entry-schemas';
 import { diffFindings, isOccurrence } from '@tidecall/core/reports/findings';
-import { MAX_NEARBY_REPORTS } from '@tidecall/core/reports/limits';
 import { planLink, planLinkSteps } from '@tidecall/core/reports/link-rules';
 import {
   listCompatibleGroups,
   listSearchCentres,
   rankNearbyReports,
+  selectNearbyIds,
 } from '@tidecall/core/reports/nearby';
 import {
   reportFilterSchema,
@@ -122,12 +122,11 @@ export function createFakeReview(
           reportId: report.id,
         })),
       );
-      const nearbyRows = rankNearbyReports(listSearchCentres(row.report), positions).map(
-        requireRow,
-      );
-      const rows = new Set([store.getLead(row), ...store.listMembers(row), ...nearbyRows]);
-      rows.delete(row);
-      return { items: [...rows].slice(0, MAX_NEARBY_REPORTS).map(serialiseForReviewer) };
+      const members = new Set([store.getLead(row), ...store.listMembers(row)]);
+      const linkedIds = [...members].map(({ report }) => report.id);
+      const rankedIds = rankNearbyReports(listSearchCentres(row.report), positions);
+      const ids = selectNearbyIds(row.report.id, linkedIds, rankedIds);
+      return { items: ids.map(requireRow).map(serialiseForReviewer) };
     },
 
     exportReports(token: Token, query: unknown): ReviewerReport[] {

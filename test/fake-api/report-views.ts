@@ -1,6 +1,6 @@
 import type { Report, ReviewerReport } from '@tidecall/core/reports/answer-schemas';
-import { applyCorrections } from '@tidecall/core/reports/current-report';
-import type { ReportFilter } from '@tidecall/core/reports/request-schemas';
+import { applyCorrections, listUpdates } from '@tidecall/core/reports/current-report';
+import type { ReportQuery } from '@tidecall/core/reports/request-schemas';
 import type { ReportRow, ReportStore } from './report-store';
 
 const copyReport = (report: Report): Report => JSON.parse(JSON.stringify(report));
@@ -48,7 +48,8 @@ export function createReportViews(
   }
 
   /** Newest first. */
-  function filterRows(filter: ReportFilter, { followsFindings = true } = {}): ReportRow[] {
+  function filterRows(filter: Partial<ReportQuery>, { followsFindings = true } = {}): ReportRow[] {
+    const { updatesSince } = filter;
     return store
       .listRows()
       .reverse()
@@ -64,6 +65,7 @@ export function createReportViews(
           ['refCode', 'speciesId', 'needsResponse'].every(
             (name) => filter[name] === undefined || filter[name] === report[name],
           ) &&
+          (!updatesSince || listUpdates(report).some(({ at }) => at >= updatesSince)) &&
           report.observedAt >= (filter.from ?? report.observedAt) &&
           report.observedAt <= (filter.to ?? report.observedAt)
         );

@@ -6,6 +6,7 @@ import {
   listTracks,
   planLinks,
 } from '@tidecall/app/src/models/review/animal-case';
+import { getAlertKey, listBannerReports } from '@tidecall/app/src/models/review/banner-alerts';
 import { summariseBySpecies } from '@tidecall/app/src/models/review/species-summary';
 import { buildTimeline } from '@tidecall/app/src/models/review/timeline';
 import { EMPTY_FINDINGS } from '@tidecall/core/reports/findings';
@@ -192,5 +193,34 @@ describe('summariseBySpecies', () => {
     expect(summaries[0].months.map(({ sightings }) => sightings)).toEqual([
       4, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 2,
     ]);
+  });
+});
+
+describe('the banner', () => {
+  const buildUpdatedReport = (updateMinute: number) =>
+    buildReport({
+      state: 'acknowledged',
+      history: [buildStep(5, 'acknowledged')],
+      entries: [buildUpdate(updateMinute)],
+    });
+
+  test('puts an update on a live animal ahead of a new carcass', () => {
+    const [carcass, updated] = [buildReport({ status: 'dead' }), buildUpdatedReport(6)];
+    expect(listBannerReports([carcass], [updated])).toEqual([updated, carcass]);
+  });
+
+  test('omits an update that arrived before the latest step', () => {
+    expect(listBannerReports([], [buildUpdatedReport(4)])).toEqual([]);
+  });
+
+  test('has a new key after an update', () => {
+    const report = buildReport();
+    expect(getAlertKey({ ...report, entries: [buildUpdate(2)] })).not.toBe(getAlertKey(report));
+  });
+
+  test('keeps its key after a message', () => {
+    const report = buildReport();
+    const entries = [buildMessage(2, 'On our way')];
+    expect(getAlertKey({ ...report, entries })).toBe(getAlertKey(report));
   });
 });

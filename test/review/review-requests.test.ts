@@ -74,6 +74,17 @@ describe('closeSightings', () => {
     ]);
   });
 
+  test('reports its progress after each batch', async () => {
+    const submitted = await Promise.all(Array.from({ length: 6 }, submitSighting));
+    const processedCounts = [];
+    await closeSightings(api, device.random, {
+      sightings: submitted.map(({ report }) => report),
+      findings: { outcome: 'sighting_accepted' },
+      onProgress: (count) => processedCounts.push(count),
+    });
+    expect(processedCounts).toEqual([5, 6]);
+  });
+
   test.each([
     ['was edited', (body) => mei.post('/reports', { ...body, revision: 2, count: 9 })],
     [

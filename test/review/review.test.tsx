@@ -109,6 +109,16 @@ describe('a report’s page', () => {
     expect(await screen.findByText(`${refCode}: your change may not be saved`)).toBeOnTheScreen();
   });
 
+  test('keeps edited findings if the reviewer declines to discard them', async () => {
+    const { renderPath, submitReport } = await createReviewerApp();
+    await renderPath(`/review/${submitReport().id}`);
+    await pressText('Add findings');
+    fireEvent.changeText(screen.getByLabelText('Case number'), 'CM27-01');
+    await pressLabel('Close');
+    await pressText('Keep editing');
+    expect(screen.getByLabelText('Case number')).toHaveDisplayValue('CM27-01');
+  });
+
   test('keeps a team note apart from a message', async () => {
     const { renderPath, submitReport, getEntries } = await createReviewerApp();
     await renderPath(`/review/${submitReport().id}`);

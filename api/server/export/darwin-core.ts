@@ -22,6 +22,8 @@ function formatHongKongTime(instant: Date): string {
 function isAlive({ status, outcome, findings: { condition } }: StoredReport): boolean {
   if (condition && condition !== 'unknown') return condition === 'alive';
   if (DEAD_OUTCOMES.some((value) => value === outcome)) return false;
+  // Linked reports share the outcome, and a report of the carcass was made after the death.
+  if (outcome === 'died' || outcome === 'euthanised') return status !== 'dead';
   if (LIVE_OUTCOMES.some((value) => value === outcome)) return true;
   return outcome === 'sighting_accepted' || status !== 'dead';
 }

@@ -3,11 +3,11 @@ import type {
   ReportPage,
   ReviewerReportPage,
 } from '@tidecall/core/reports/answer-schemas';
-import { MAX_NEARBY_REPORTS } from '@tidecall/core/reports/limits';
 import {
   listCompatibleGroups,
   listSearchCentres,
   rankNearbyReports,
+  selectNearbyIds,
 } from '@tidecall/core/reports/nearby';
 import type { ReportQuery } from '@tidecall/core/reports/request-schemas';
 import { getUrgencyRank } from '@tidecall/core/reports/urgency';
@@ -64,8 +64,7 @@ export async function listNearbyReports(db: Database, id: string): Promise<Nearb
     listLinkedIds(db, report.leadId ?? id),
     ...centres.map((centre) => listPositionsAround(db, centre, groups)),
   ]);
-  const ids = new Set([...linkedIds, ...rankNearbyReports(centres, positions.flat())]);
-  ids.delete(id);
-  const reports = await findReportsById(db, [...ids].slice(0, MAX_NEARBY_REPORTS));
+  const rankedIds = rankNearbyReports(centres, positions.flat());
+  const reports = await findReportsById(db, selectNearbyIds(id, linkedIds, rankedIds));
   return { items: reports.map(serialiseForReviewer) };
 }

@@ -1,16 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReviewerReport } from '@tidecall/core/reports/answer-schemas';
-import { applyCorrections } from '@tidecall/core/reports/current-report';
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
+import { getAlertKey } from '../models/review/banner-alerts';
 import { useEngine } from '../providers/services';
 
 const MAX_ALERT_KEYS = 2000;
 const QUERY_KEY = ['noticed-alerts'];
 const NOTICED_ALERTS = { key: 'noticed-alerts', schema: z.array(z.string()) };
-
-// The status is part of the key, so a report whose status changes raises the banner again.
-const getAlertKey = (report: ReviewerReport) => `${report.id}:${applyCorrections(report).status}`;
 
 /** The alerts that this phone's reviewer has seen. They persist, so a restart repeats none. */
 export function useNoticedAlerts() {

@@ -8,8 +8,9 @@ import {
 } from '@tanstack/react-query';
 import type { ReviewerReport } from '@tidecall/core/reports/answer-schemas';
 import type { FindingsPatch, ReviewerEntryRequest } from '@tidecall/core/reports/entry-schemas';
+import { MAX_PAGE_SIZE } from '@tidecall/core/reports/limits';
 import type { ReportFilter } from '@tidecall/core/reports/request-schemas';
-import { SECOND_MS, hongKongClock } from '@tidecall/core/time';
+import { HOUR_MS, SECOND_MS, hongKongClock } from '@tidecall/core/time';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import type { Engine } from '../engine/create-engine';
@@ -37,6 +38,7 @@ import { useSession } from './session';
 const reviewKeys = {
   all: ['review'],
   list: (query: ListQuery | null) => ['review', 'list', query],
+  recentlyUpdated: ['review', 'recently-updated'],
   report: (id: string) => ['review', 'report', id],
   nearby: (id: string) => ['review', 'nearby', id],
   summary: (year: number) => ['review', 'summary', year],
@@ -46,6 +48,7 @@ const reviewKeys = {
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 // Live animals sort first, so this bound on polling costs none of them its banner.
 const MAX_UNANSWERED_PAGES = 10;
+const MAX_UPDATE_AGE_MS = HOUR_MS;
 const NO_REPORTS: ReviewerReport[] = [];
 
 export function useCanReview(): boolean {
@@ -105,6 +108,26 @@ export function useUnanswered(): ReviewerReport[] {
       void fetchNextPage({ cancelRefetch: false });
   }, [canLoadMore, pageCount, fetchNextPage]);
   return enabled && data ? data.items : NO_REPORTS;
+}
+
+/** Acknowledged reports that need a response and have a recent update, most urgent first. */
+export function useRecentlyUpdated(): ReviewerReport[] {
+  const { api, serverClock } = useEngine();
+  const { data } = useQuery({
+    queryKey: reviewKeys.recentlyUpdated,
+    queryFn({ signal }) {
+      const query: ListQuery = {
+        state: ['acknowledged', 'responded', 'closed'],
+        needsResponse: true,
+        updatesSince: new Date(serverClock.getTime() - MAX_UPDATE_AGE_MS).toISOString(),
+        order: 'urgency',
+        limit: MAX_PAGE_SIZE,
+      };
+      return api.listReviewerReports(query, signal);
+    },
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  return data?.items ?? NO_REPORTS;
 }
 
 export function useRefreshReviewOnPush() {

@@ -2,7 +2,7 @@ import type { Coordinates } from '../position/coordinates';
 import { metresBetween } from '../position/distance';
 import type { Report } from './answer-schemas';
 import { applyCorrections, getLatestPosition, listUpdates } from './current-report';
-import { NEARBY_DISTANCE_M, NEARBY_INTERVAL_MS } from './limits';
+import { MAX_NEARBY_REPORTS, NEARBY_DISTANCE_M, NEARBY_INTERVAL_MS } from './limits';
 import { ANIMAL_GROUPS, type AnimalGroup } from './vocabulary';
 
 type Observation<Time = string> = Coordinates & { observedAt: Time };
@@ -34,4 +34,23 @@ export function rankNearbyReports(
   );
   matches.sort((first, second) => first.separation - second.separation);
   return [...new Set(matches.map(({ reportId }) => reportId))];
+}
+
+/**
+ * At most MAX_NEARBY_REPORTS ids: `linkedIds` (the lead, then by arrival), then `rankedIds`. Links that
+ * would fill the list yield up to half of it, and keep their first id and the newest ones.
+ */
+export function selectNearbyIds(
+  reportId: string,
+  linkedIds: readonly string[],
+  rankedIds: readonly string[],
+): string[] {
+  const linked = linkedIds.filter((id) => id !== reportId);
+  const unlinked = rankedIds.filter((id) => id !== reportId && !linkedIds.includes(id));
+  if (linked.length < MAX_NEARBY_REPORTS)
+    return [...linked, ...unlinked].slice(0, MAX_NEARBY_REPORTS);
+
+  const closest = unlinked.slice(0, MAX_NEARBY_REPORTS / 2);
+  const newestCount = MAX_NEARBY_REPORTS - closest.length - 1;
+  return [...linked.slice(0, 1), ...linked.slice(-newestCount), ...closest];
 }

@@ -199,6 +199,9 @@ export const viewQuerySchema = z.object({
 
 export const reportQuerySchema = reportFilterSchema.extend({
   ...viewQuerySchema.shape,
+  updatesSince: allowBlank(instant).describe(
+    'Only reports with an update that arrived at or after this instant',
+  ),
   order: allowBlank(z.enum(['newest', 'urgency'], problem('invalid'))),
   cursor: allowBlank(z.string().max(200)),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),

@@ -25,7 +25,7 @@ export interface SortKey {
   rank?: number;
 }
 
-interface PageRequest extends ReportFilter, Pick<ReportQuery, 'order'> {
+interface PageRequest extends ReportFilter, Pick<ReportQuery, 'order' | 'updatesSince'> {
   ownerId?: string;
   /** The last report of the previous page. */
   after?: SortKey;
@@ -84,7 +84,7 @@ function buildCursorCondition({ receivedAt, seq, rank = 0 }: SortKey, order: Pag
 
 /** One short index scan for each partition, so that a rare combination costs no more than a common one. */
 function selectPageIds(request: PageRequest): RawBuilder<string> {
-  const { from, to, refCode, speciesId, ownerId, after, order, limit } = request;
+  const { from, to, refCode, speciesId, ownerId, updatesSince, after, order, limit } = request;
   // An owner's filter must not reveal the findings.
   const groupColumn = sql.ref(ownerId ? 'reports.group' : 'effectiveGroup');
   const speciesColumn = sql.ref(ownerId ? 'speciesId' : 'effectiveSpeciesId');
@@ -97,6 +97,10 @@ function selectPageIds(request: PageRequest): RawBuilder<string> {
     to && sql`observed_at <= ${to} and received_at <= ${estimateArrival(to, 'max')}`,
     refCode && sql`ref_code = ${refCode}`,
     ownerId && sql`user_id = ${ownerId}`,
+    updatesSince &&
+      sql`id = any(array(
+        select report_id from report_entries where kind = 'update' and at >= ${updatesSince}
+      ))`,
     after && buildCursorCondition(after, order),
   ].flatMap((condition) => condition || []);
   const matches = sql.join(conditions, sql` and `);
@@ -105,8 +109,8 @@ function selectPageIds(request: PageRequest): RawBuilder<string> {
   const arrival = order === 'urgency' ? sql`received_at, seq` : sql`received_at desc, seq desc`;
   const pageOrder = order === 'urgency' ? sql`part.rank, ${arrival}` : arrival;
 
-  // These two filters have selective indexes of their own.
-  if (refCode || ownerId) {
+  // These filters have selective indexes of their own.
+  if (refCode || ownerId || updatesSince) {
     return sql`select id from reports
       join ${partitions} on true
       where ${matches} order by ${pageOrder} limit ${limit}`;

@@ -1,4 +1,5 @@
-import { useRefreshReviewOnPush, useUnanswered } from '../../queries/review';
+import { listBannerReports } from '../../models/review/banner-alerts';
+import { useRecentlyUpdated, useRefreshReviewOnPush, useUnanswered } from '../../queries/review';
 import { useNoticedAlerts } from '../../queries/review-alerts';
 import { AlertBanner } from './alert-banner';
 import { FailureBanner } from './failure-banner';
@@ -6,10 +7,8 @@ import { FailureBanner } from './failure-banner';
 /** Mounted for as long as one reviewer is signed in. */
 export function ReviewerAlerts() {
   const { isNoticed, markNoticed } = useNoticedAlerts();
-  // A report that was closed before a restore alerts nobody when its phone sends it again.
-  const newReports = useUnanswered().filter(
-    (report) => !isNoticed(report) && report.lastKnownState !== 'closed',
-  );
+  const reports = listBannerReports(useUnanswered(), useRecentlyUpdated());
+  const newReports = reports.filter((report) => !isNoticed(report));
   useRefreshReviewOnPush();
 
   const [mostUrgent] = newReports;

@@ -28,10 +28,16 @@ export function DecisionSheet({ decision, sightings, onClose }: Props) {
   );
   const [speciesId, setSpeciesId] = useState<string | null>(null);
   const [countText, setCountText] = useState('');
+  const [processedCount, setProcessedCount] = useState(0);
 
   async function closeSightings() {
+    setProcessedCount(0);
     const findings = { outcome, speciesId: speciesId ?? undefined, count: readCount(countText) };
-    const { length: number } = await mutation.mutateAsync({ sightings, findings });
+    const { length: number } = await mutation.mutateAsync({
+      sightings,
+      findings,
+      onProgress: setProcessedCount,
+    });
     const skipped = sightings.length - number;
     showToast(
       skipped > 0
@@ -45,7 +51,12 @@ export function DecisionSheet({ decision, sightings, onClose }: Props) {
       title={t(`review.sightings.${decision}.title`, { number: sightings.length })}
       subject={{ name: t('review.sightings.title'), path: '/review/sightings' }}
       mutation={mutation}
-      submitLabel={t('review.confirm')}
+      hasEdits={speciesId !== null || countText !== ''}
+      submitLabel={
+        mutation.isPending
+          ? t('review.sightings.progress', { number: processedCount, total: sightings.length })
+          : t('review.confirm')
+      }
       onSubmit={closeSightings}
       onClose={onClose}
     >

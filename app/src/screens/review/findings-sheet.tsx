@@ -76,6 +76,8 @@ export function FindingsSheet({
   const [edits, setEdits] = useState<Partial<Findings>>({});
   const [countText, setCountText] = useState<string>();
   const findings = { ...report.findings, ...edits };
+  const count = countText === undefined ? undefined : (readCount(countText) ?? null);
+  const patch = diffFindings(report.findings, { ...edits, count });
 
   const getLabelProps = (name: keyof Findings) => ({
     label: t(`findings.fields.${name}`),
@@ -87,18 +89,14 @@ export function FindingsSheet({
     onChange: (value: Findings[Name]) => setEdits({ ...edits, [name]: value }),
   });
 
-  function saveFindings() {
-    const count = countText === undefined ? undefined : (readCount(countText) ?? null);
-    return mutation.mutateAsync(diffFindings(report.findings, { ...edits, count }));
-  }
-
   return (
     <ActionSheet
       title={t('reportView.timeline.findings')}
       subject={getRequestSubject(report)}
       mutation={mutation}
+      hasEdits={Object.keys(patch).length > 0}
       submitLabel={t('common.save')}
-      onSubmit={saveFindings}
+      onSubmit={() => mutation.mutateAsync(patch)}
       onClose={onClose}
     >
       <Text variant="small" colour="muted">

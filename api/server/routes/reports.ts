@@ -33,7 +33,7 @@ export const REPORT_OPERATIONS = [
     async handle({ context, caller, body, request, response }) {
       await context.rates.spend('reportsByUser', caller.userId);
       const { created, report } = await submitReport(context, caller.userId, {
-        sent: body,
+        ...body,
         sentNames: Object.keys(request.body),
       });
       response.status(created ? 201 : 200).json(report);

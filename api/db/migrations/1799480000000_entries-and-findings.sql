@@ -90,6 +90,7 @@ create table report_entries (
 create index report_entries_by_user on report_entries (by_user_id);
 create index report_entries_by_observation on report_entries (observed_at, lat, lng, report_id)
   where lat is not null;
+create index report_updates_by_arrival on report_entries (at, report_id) where kind = 'update';
 
 alter table report_photos
   -- Null for a photo of the report itself.

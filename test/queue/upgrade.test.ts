@@ -1,8 +1,8 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openEngine } from '@tidecall/app/src/engine/create-engine';
-import { getSyncStatus } from '@tidecall/app/src/models/report/sync-status';
+import { getSyncStatus, listUpdateStatuses } from '@tidecall/app/src/models/report/sync-status';
 import { prepareDatabase } from '@tidecall/app/src/services/database/database';
 import { MIGRATIONS } from '@tidecall/app/src/services/database/migrations';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -12,11 +12,12 @@ import { createNodeDevice } from '../support/node-device';
 import { keptPhoto } from '../support/sample-forms';
 import { createWorld, registrationOf } from './world';
 
+const FIXTURES_DIRECTORY = join(import.meta.dirname, 'fixtures');
 const SCHEMA_QUERY = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 
 async function openFixture(fileName: string) {
   const directory = mkdtempSync(join(tmpdir(), 'tidecall-phone-'));
-  copyFileSync(join(import.meta.dirname, 'fixtures', fileName), join(directory, fileName));
+  copyFileSync(join(FIXTURES_DIRECTORY, fileName), join(directory, fileName));
   const world = createWorld();
   const device = createNodeDevice({
     clock: world.clock,
@@ -77,6 +78,35 @@ describe.each(MIGRATIONS.map((_, index) => `phone-${index + 1}.sqlite`))('%s', (
       'photo to come': 'submitted',
     });
     expect(queue.getState()).toMatchObject({ jobCount: 0, unsent: 1, needSignIn: 1 });
+  });
+});
+
+const updateFixtures = readdirSync(FIXTURES_DIRECTORY).filter((name) =>
+  name.startsWith('updates-'),
+);
+
+describe.each(updateFixtures)('%s', (fileName) => {
+  test('opens with every update at its stage, and the draft of the next', async () => {
+    const [report] = (await openFixture(fileName)).storedReports;
+    expect(listUpdateStatuses(report)).toMatchObject([
+      { stage: 'sent', update: { correctedFields: { count: 2 } } },
+      { stage: 'sent', update: { text: 'partly uploaded' }, photos: [{ stored: 'preview' }] },
+      { stage: 'refused', update: { text: 'refused' } },
+      { stage: 'queued', update: { correctedFields: { gear: 'hook' } } },
+      { stage: 'queued', update: { text: 'queued', lat: 22.2 } },
+    ]);
+    expect(report.updateDraft).toMatchObject({ text: '未寫完 🐢', photos: [{}] });
+  });
+
+  test('has its corrections, updates and photos sent', async () => {
+    const { getServerReport, queue, storedReports } = await openFixture(fileName);
+    await queue.drainOnce();
+    const serverReport = getServerReport(storedReports[0]);
+    expect(serverReport).toMatchObject({ count: 2, gear: 'hook' });
+    expect(serverReport.entries.filter(({ text }) => text)).toMatchObject([
+      { text: 'partly uploaded', photos: [{ stored: 'full' }] },
+      { text: 'queued' },
+    ]);
   });
 });
 

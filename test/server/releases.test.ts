@@ -7,40 +7,77 @@ import { sightingBody } from '../support/samples';
 import { createTestDatabase, type TestDatabase } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
 import { createTestSite } from '../support/test-site';
+import { createTusClient } from '../uploads/tus-client';
 
 const RELEASES_DIRECTORY = join(import.meta.dirname, 'releases');
+const VERSIONS = await readdir(RELEASES_DIRECTORY);
 
-test.each(await readdir(RELEASES_DIRECTORY))(
-  'a backup of %s restores, migrates and serves',
-  async (version) => {
-    const readFixture = (path: string) => readFile(join(RELEASES_DIRECTORY, version, path));
-    const { reporter, reports, deletedId, unsentAlert } = JSON.parse(
-      `${await readFixture('facts.json')}`,
+async function restoreBackup(version: string) {
+  const site = await createTestSite({ isMigrated: false });
+  const dump = await readFile(join(RELEASES_DIRECTORY, version, 'dump.sql'));
+  await site.database.query(`${dump}; reset all`);
+  await cp(join(RELEASES_DIRECTORY, version, 'photos'), site.photoDir, { recursive: true });
+  const server = await startTestServer({ site });
+  return {
+    url: server.url,
+    fetchToken: async (credentials: object) =>
+      (await server.nobody.post('/auth/login', credentials)).body.accessToken,
+    waitForAlert: (refCode: string) => site.mail.waitFor(({ text }) => text.includes(refCode)),
+    close: () => server.close().then(site.close),
+  };
+}
+
+test.each(VERSIONS)('a backup of %s restores, migrates and serves', async (version) => {
+  const readFixture = (path: string) => readFile(join(RELEASES_DIRECTORY, version, path));
+  const { reporter, reports, deletedId, unsentAlert } = JSON.parse(
+    `${await readFixture('facts.json')}`,
+  );
+  const server = await restoreBackup(version);
+  onTestFinished(server.close);
+
+  const kit = clientOf(server.url, await server.fetchToken(reporter));
+  expect((await kit.get('/reports?mine=1')).body.items).toMatchObject(reports);
+
+  const [queued, , acknowledged] = reports;
+  const { id, storageKey } = acknowledged.photos[0];
+  const { body: jpeg } = await kit.get(`/reports/${acknowledged.id}/photos/${id}`);
+  expect(jpeg.equals(await readFixture(`photos/${storageKey}`))).toBe(true);
+
+  await kit.upload(queued, queued.photos[0]);
+  expect((await kit.read(queued)).state).toBe('submitted');
+  expect((await kit.submit(sightingBody({ id: deletedId }))).status).toBe(410);
+  expect((await kit.get(`/reports/${deletedId}`)).status).toBe(410);
+  expect((await kit.submit(sightingBody())).status).toBe(201);
+  await server.waitForAlert(unsentAlert);
+});
+
+// 1.0.0 had no entries, findings, links or partial uploads.
+describe.each(VERSIONS.filter((version) => version !== '1.0.0'))('the cases of %s', (version) => {
+  let server;
+  let facts;
+  beforeAll(async () => {
+    facts = JSON.parse(
+      await readFile(join(RELEASES_DIRECTORY, version, 'case-facts.json'), 'utf8'),
     );
-    const site = await createTestSite({ isMigrated: false });
-    onTestFinished(site.close);
-    await site.database.query(`${await readFixture('dump.sql')}; reset all`);
-    await cp(join(RELEASES_DIRECTORY, version, 'photos'), site.photoDir, { recursive: true });
-    const server = await startTestServer({ site });
-    onTestFinished(server.close);
+    server = await restoreBackup(version);
+    return server.close;
+  });
 
-    const { accessToken } = (await server.nobody.post('/auth/login', reporter)).body;
-    const kit = clientOf(server.url, accessToken);
-    expect((await kit.get('/reports?mine=1')).body.items).toMatchObject(reports);
+  test('keep their edits, entries, findings and links', async () => {
+    const reviewer = clientOf(server.url, await server.fetchToken(facts.reviewer));
+    expect((await reviewer.get('/reports')).body.items).toMatchObject(facts.reports);
+  });
 
-    const [queued, , acknowledged] = reports;
-    const { id, storageKey } = acknowledged.photos[0];
-    const { body: jpeg } = await kit.get(`/reports/${acknowledged.id}/photos/${id}`);
-    expect(jpeg.equals(await readFixture(`photos/${storageKey}`))).toBe(true);
+  test('send the waiting alert of an update', async () => {
+    expect((await server.waitForAlert(facts.unsentUpdateAlert)).to).toBe(facts.reviewer.login);
+  });
 
-    await kit.upload(queued, queued.photos[0]);
-    expect((await kit.read(queued)).state).toBe('submitted');
-    expect((await kit.submit(sightingBody({ id: deletedId }))).status).toBe(410);
-    expect((await kit.get(`/reports/${deletedId}`)).status).toBe(410);
-    expect((await kit.submit(sightingBody())).status).toBe(201);
-    await site.mail.waitFor(({ subject }) => subject.includes(unsentAlert));
-  },
-);
+  test('resume a partial upload', async () => {
+    const { path, offset, remainingHex } = facts.partialUpload;
+    const tus = createTusClient(server.url, await server.fetchToken(facts.reporter));
+    expect((await tus.patch(path, offset, Buffer.from(remainingHex, 'hex'))).status).toBe(204);
+  });
+});
 
 describe('migrating the rows of 1.0.0', () => {
   let database: TestDatabase;

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { SECOND_MS } from '@tidecall/core/time';
+import { DAY_MS, SECOND_MS } from '@tidecall/core/time';
 import { RefreshControl } from 'react-native';
 import { manualClock } from '../support/manual-clock';
 import { httpAnswer } from '../support/model-adapter';
@@ -52,12 +52,12 @@ test('a pull brings a reviewer’s change, which is marked until its report is o
   expect(screen.queryByText('New update')).toBeNull();
 });
 
-test('an unsent incident says so, and keeps Call now and Edit', async () => {
+test('an unconfirmed incident says so, and keeps Call now and Edit', async () => {
   const { renderPath, link, device } = await createAppWithQueuedIncident();
   link.isUp = false;
   await renderPath('/my-reports');
 
-  await pressControls('Queued: not sent yet');
+  await pressControls('Queued: not confirmed yet');
   await pressControls('Call now');
   await waitFor(() => expect(device.dialer.phone.dialled).toHaveLength(1));
   await pressControls('Edit report');
@@ -79,6 +79,14 @@ test('a stalled upload offers "Send now"', async () => {
   await act(() => clock.advance(20 * SECOND_MS));
   await screen.findByText('Sending has stalled.');
   expect(screen.getByText('Send now')).toBeOnTheScreen();
+  expect(screen.queryByText('Sending…')).toBeNull();
+});
+
+test('a phone that is a day fast lists a new report as today’s', async () => {
+  const observedAt = new Date().toISOString();
+  const { device } = await createAppWithReport(sightingBody({ observedAt }));
+  await renderApp('/my-reports', { ...device, clock: manualClock(Date.now() + DAY_MS) });
+  expect(await screen.findByText(/^Today /)).toBeOnTheScreen();
 });
 
 test('a photo whose file is lost is not said to be on its way', async () => {

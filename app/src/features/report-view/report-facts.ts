@@ -5,6 +5,7 @@ import type { ReportForm } from '../../models/form/report-form';
 import type { Spot } from '../../models/position/pin';
 import { getCurrentRecord } from '../../models/report/current-record';
 import type { StoredReport } from '../../models/report/stored-report';
+import { createTimeCorrector } from '../../models/report/time-correction';
 import { findLocalUpdatedPosition } from '../../models/report/updated-position';
 import { getCasePosition, type AnimalCase } from '../../models/review/animal-case';
 
@@ -48,11 +49,12 @@ function getFormFacts({ pin, ...form }: ReportForm, refCode: string): ReportFact
   return { ...form, refCode, spot: pin && pickSpot(pin), locationEstimated };
 }
 
-/** What was submitted, with the latest position, whatever an edit in progress says. */
+/** What was submitted, with its true time and latest position, whatever an edit in progress says. */
 export function getLocalFacts(report: StoredReport): ReportFacts {
   const { form, refCode } = report;
   const record = getCurrentRecord(report);
-  if (!record) return getFormFacts(form, refCode);
-  const { observedAt } = record;
+  const { correctTime } = createTimeCorrector(report, null);
+  const observedAt = correctTime((record ?? form).observedAt).time;
+  if (!record) return getFormFacts({ ...form, observedAt }, refCode);
   return getFieldFacts({ ...record, ...findLocalUpdatedPosition(report), observedAt }, refCode);
 }

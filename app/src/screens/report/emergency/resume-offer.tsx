@@ -34,7 +34,7 @@ function openUpdate({ id }: LocalReport) {
 export function ResumeOffer() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatTime = useTimeWords();
+  const formatTime = useTimeWords('device');
   const engine = useEngine();
   const { identity, form, stage, replace, save } = useDraft();
   const [isAnswered, setAnswered] = useState(stage !== 'untouched');

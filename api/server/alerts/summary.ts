@@ -40,7 +40,7 @@ export type StoredSummary = z.input<typeof summarySchema>;
 /** An update without its text. */
 export type UpdateSummary = Pick<UpdateEntry, 'change' | 'observedAt'>;
 
-/** A report as it stands now, after its corrections and at its latest position. */
+/** A report as it stands now, after its corrections and at its latest position and time. */
 export interface ReportSnapshot {
   summary: Summary;
   state: State;
@@ -60,11 +60,13 @@ function findLatestMessageTime({ entries, history }: Report): Date | undefined {
 
 function createSnapshot(stored: StoredReport, content: Content): ReportSnapshot {
   const report = serialiseForReporter(stored);
+  const position = getLatestPosition(report);
   return {
     summary: summarySchema.parse({
       ...stored,
-      ...getLatestPosition(report),
-      observedAt: stored.observedAt.toISOString(),
+      ...position,
+      timeEstimated:
+        stored.timeEstimated && position.observedAt === stored.observedAt.toISOString(),
       speciesName: findReportedSpecies(content, stored.speciesId)?.commonName,
     }),
     state: stored.state,

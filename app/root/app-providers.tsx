@@ -32,7 +32,7 @@ export function AppProviders({ device, children }: PropsWithChildren<{ device: D
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeScope>
-        {services === 'failed' && <FailureScreen retry={open} />}
+        {services === 'failed' && <FailureScreen dialer={device.dialer} retry={open} />}
         {services && services !== 'failed' && (
           <ServicesContext value={services}>
             <QueryProvider>{children}</QueryProvider>

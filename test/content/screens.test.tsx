@@ -39,6 +39,13 @@ describe('the failure screen', () => {
     render(<AppProviders device={createFakeDevice({ openDatabase: rejectAsFull })} />);
     expect(await screen.findByText(/call 1823\./)).toBeOnTheScreen();
   });
+
+  test('dials the hotline with no engine', async () => {
+    const device = createFakeDevice({ openDatabase: rejectAsFull });
+    render(<AppProviders device={device} />);
+    fireEvent.press(await screen.findByRole('button', { name: 'Call now' }));
+    expect(device.dialer.phone.dialled).toEqual(['1823']);
+  });
 });
 
 test.each([

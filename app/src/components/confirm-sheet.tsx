@@ -32,6 +32,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const footer = (
     <>
+      {error !== undefined && <Notice tone="danger" message={error} />}
       <Button
         label={confirmLabel}
         variant={destructive ? 'alarm' : 'primary'}
@@ -45,7 +46,6 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onClose} footer={footer}>
       {warning !== undefined && <Notice tone="warning" message={warning} />}
       <Text>{message}</Text>
-      {error !== undefined && <Notice tone="danger" message={error} />}
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ export function ListRow({ icon, label, onPress, destructive }: Props) {
       className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-60"
     >
       <Icon name={icon} colour={destructive ? 'danger' : 'accent'} />
-      <Text variant="strong" colour={destructive ? 'danger' : 'ink'} className="flex-1">
+      <Text variant="strong" colour={destructive ? 'danger' : 'ink'} className="min-w-0 flex-1">
         {label}
       </Text>
       <Icon name="chevron-forward" size={18} colour="muted" />

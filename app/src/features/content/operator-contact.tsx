@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/button';
+import { ListRow } from '../../components/list-row';
 import { Text } from '../../components/text';
 import { useLanguage } from '../../hooks/use-language';
 import { useDevice } from '../../providers/services';
@@ -29,26 +29,22 @@ export function OperatorContact() {
   }
 
   return (
-    <View className="gap-2">
-      <View>
-        <Text variant="small" colour="muted">
-          {t('privacy.operator')}
-        </Text>
-        <Text selectable variant="strong">
-          {inLanguage(name, language)}
-        </Text>
-      </View>
+    <View>
+      <Text variant="small" colour="muted">
+        {t('privacy.operator')}
+      </Text>
+      <Text selectable variant="strong">
+        {inLanguage(name, language)}
+      </Text>
       {email && (
-        <Button
-          variant="secondary"
+        <ListRow
           icon="mail"
           label={email}
           onPress={() => void openURL(`mailto:${email}`).catch(() => copyContact(email))}
         />
       )}
       {phone && (
-        <Button
-          variant="secondary"
+        <ListRow
           icon="call"
           label={formatPhone(phone)}
           onPress={() => void dialer.dial(phone).catch(() => copyContact(phone))}

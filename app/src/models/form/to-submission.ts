@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { fieldProblems, type FieldProblem, type FieldProblems } from '@tidecall/core/errors';
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { checkObservedAt } from '@tidecall/core/reports/observed-at';
+import type { ReportFieldName } from '@tidecall/core/reports/report-fields';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
 import { getPlaceQuestion, getTimeQuestion } from '../position/questions';
 import { isGearAsked, type DraftPhoto, type ReportForm } from './report-form';
@@ -31,7 +32,7 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
     accuracyM: pin?.accuracyM,
     locationEstimated: pin?.estimated,
     photos: form.photos.map((photo) => withFallbackPosition(photo, pin)),
-  });
+  } satisfies Record<ReportFieldName | 'photos', unknown>);
   const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.error));
   if (getPlaceQuestion(form)) problems.pin ??= 'required';
   if (getTimeQuestion(form)) problems.observedAt = 'required';

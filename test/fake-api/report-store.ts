@@ -198,9 +198,15 @@ export function createReportStore(
     const before = { ...applyCorrections(report) };
     applySubmission(row, sent, accepted);
     const changedFields = listEditedFields(before, report);
-    const { revision, updatedAt: at } = report;
+    const { revision, submissionId, updatedAt: at } = report;
     if (changedFields.length > 0) {
-      report.edits.push({ revision, at, changedFields, previousStatus: before.status });
+      report.edits.push({
+        revision,
+        submissionId,
+        at,
+        changedFields,
+        previousStatus: before.status,
+      });
     }
     row.lastKnownState = sent.lastKnownState ?? row.lastKnownState;
     if (sent.lastKnownState !== 'closed') alertIfChanged(row);

@@ -3,7 +3,11 @@ import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { makeRefCode } from '@tidecall/core/reports/ref-code';
 import { pickReportFields } from '@tidecall/core/reports/report-fields';
 import type { Submission } from '@tidecall/core/reports/request-schemas';
-import { listEditedFields, planSubmission } from '@tidecall/core/reports/revision-rules';
+import {
+  keepOmittedFields,
+  listEditedFields,
+  planSubmission,
+} from '@tidecall/core/reports/revision-rules';
 import { needsResponse } from '@tidecall/core/reports/urgency';
 import { enqueueAlertCheck, suppressAlert } from '../alerts/alert-check';
 import { readSpeciesOfGroup } from '../content/known-species';
@@ -19,6 +23,11 @@ import { getCurrentFields, serialiseForReporter } from './serialise-report';
 import { insertEdit } from './sql/history';
 import { deletePhotos, upsertPhotos } from './sql/photos';
 import { insertReport, updateReports, type StoredReport } from './sql/reports';
+
+interface SubmissionRequest extends Submission {
+  /** The keys of the request's body, before the schema added defaults. */
+  sentNames: string[];
+}
 
 /** A submission that `planSubmission` accepted, with the revision and time that it chose. */
 interface AcceptedSubmission {
@@ -96,15 +105,21 @@ async function reviseReport(trx: Database, stored: StoredReport, accepted: Accep
     { ...columns, photos: sent.photos },
   );
   if (changedFields.length > 0) {
-    const previousStatus = stored.status;
-    await insertEdit(trx, { reportId, revision, changedFields, previousStatus, at: now });
+    await insertEdit(trx, {
+      reportId,
+      revision,
+      submissionId: columns.submissionId,
+      changedFields,
+      previousStatus: stored.status,
+      at: now,
+    });
   }
   await submitIfComplete(trx, stored, now);
   await alertUnlessClosed(trx, sent);
   return removedPhotoIds;
 }
 
-async function applySubmission(trx: Database, userId: string, sent: Submission, now: Date) {
+async function applySubmission(trx: Database, userId: string, sent: SubmissionRequest, now: Date) {
   const stored = await findOwnReport(trx, userId, sent.id);
   if (stored === 'deleted') throw new ApiError('report_deleted', { values: { id: sent.id } });
 
@@ -126,7 +141,13 @@ async function applySubmission(trx: Database, userId: string, sent: Submission, 
   if (plan.action === 'repeat') return { created: false, removedPhotoIds: [] };
 
   const accepted = { sent, revision: plan.revision, observedAt: plan.observedAt, now };
-  if (stored) return { created: false, removedPhotoIds: await reviseReport(trx, stored, accepted) };
+  if (stored) {
+    const edit = {
+      ...accepted,
+      sent: keepOmittedFields(getCurrentFields(stored), sent, sent.sentNames),
+    };
+    return { created: false, removedPhotoIds: await reviseReport(trx, stored, edit) };
+  }
   await createReport(trx, userId, accepted);
   return { created: true, removedPhotoIds: [] };
 }
@@ -134,7 +155,7 @@ async function applySubmission(trx: Database, userId: string, sent: Submission, 
 export async function submitReport(
   context: ServerContext,
   userId: string,
-  sent: Submission,
+  sent: SubmissionRequest,
 ): Promise<{ created: boolean; report: Report }> {
   const { created, removedPhotoIds, report } = await asUser(context.db, userId, async (trx) => {
     await lockReport(trx, sent.id);

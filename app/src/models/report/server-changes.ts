@@ -71,8 +71,11 @@ function hasPendingEdits(report: StoredReport): boolean {
   );
 }
 
-function wasTimeEdited(copy: ServerCopy): boolean {
-  const hasEdit = copy.edits.some(({ changedFields }) => changedFields.includes('observedAt'));
+function wasTimeEdited(copy: ServerCopy, afterRevision = 0): boolean {
+  const hasEdit = copy.edits.some(
+    ({ changedFields, revision }) =>
+      revision > afterRevision && changedFields.includes('observedAt'),
+  );
   return hasEdit || applyCorrections(copy).observedAt !== copy.observedAt;
 }
 
@@ -117,12 +120,15 @@ function reconcile(report: StoredReport, copy: ServerCopy, context: SyncContext)
     pendingUpdates: reconcileUpdates(report, copy),
   };
   if (!pending) return pruneLocalPhotos(rebased);
-  const hasEditsLeft = !isConfirmation && hasPendingEdits(rebased);
+  // `pending` may have been applied, its response lost, and the report then edited elsewhere.
+  const appliedEdit = copy.edits.find(({ submissionId }) => submissionId === pending.submissionId);
+  const hasEditsLeft = !isConfirmation && !appliedEdit && hasPendingEdits(rebased);
   const next = hasEditsLeft
     ? rebased
     : pruneLocalPhotos({ ...rebased, pending: null, refusal: null });
   // A first copy has the times of an earlier submission of this phone, unless an edit changed them.
-  const hasOwnTimes = isConfirmation || (!server && !wasTimeEdited(copy));
+  const hasOwnTimes =
+    isConfirmation || ((appliedEdit || !server) && !wasTimeEdited(copy, appliedEdit?.revision));
   return hasOwnTimes ? queueTimeCorrection(report, adoptServerStamps(next), context) : next;
 }
 

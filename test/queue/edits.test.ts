@@ -1,3 +1,4 @@
+import { getQueueMessage } from '@tidecall/app/src/features/delivery/queue-message';
 import { expect, test } from 'vitest';
 import { hangs, isLost, losesAnswer } from '../link/scripted-link';
 import { startPhone } from './test-phone';
@@ -125,4 +126,13 @@ test('a submitted sighting that is edited into an incident offline reads as not 
   phone.link.set(isLost);
   await phone.edit(report, { status: 'entangled' });
   expect(await phone.stage(report)).toBe('not_sent');
+});
+
+test('the banner counts a queued edit as an edit, not as an unsent report', async () => {
+  const phone = await startPhone();
+  const report = await phone.submit(phone.incident());
+  phone.link.set(isLost);
+  await phone.edit(report, { count: '2' });
+
+  expect(getQueueMessage(phone.summary(), true)).toMatchObject({ subject: 'edits', count: 1 });
 });

@@ -54,6 +54,10 @@ describe('the queue banner', () => {
       { unsent: 1, retry },
       { subject: 'unsent', reason: 'server' },
     ],
+    [
+      { unsent: 2, edits: 1, retry },
+      { subject: 'unsent', count: 1 },
+    ],
     [{ unsent: 1, mayHaveArrived: 1, retry }, { subject: 'unconfirmed' }],
     [{ unsent: 1, retry: { ...retry, reason: 'fault' } }, { reason: 'fault' }],
     [

@@ -28,6 +28,7 @@ export interface QueueSummary extends BacklogCounts {
 
 export const EMPTY_SUMMARY: QueueSummary = {
   unsent: 0,
+  edits: 0,
   unsentIncidents: 0,
   mayHaveArrived: 0,
   needSignIn: 0,

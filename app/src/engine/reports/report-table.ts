@@ -199,6 +199,8 @@ export async function selectReferencedFileNames(sql: Sql): Promise<Set<string>> 
 export interface BacklogCounts {
   /** Records and edits that the server has not confirmed. */
   unsent: number;
+  /** How many of `unsent` are edits of a report that the server has. */
+  edits: number;
   /** How many of `unsent` are open incidents. */
   unsentIncidents: number;
   /** How many of `unsent` the server may have, although it has not confirmed them. */
@@ -219,6 +221,7 @@ export interface BacklogCounts {
 export async function countBacklog(sql: Sql, viewerId: string | null, isExpired: boolean) {
   const [counts] = await sql.all<BacklogCounts>(
     `SELECT total(backlog = 'record') AS unsent,
+       total(backlog = 'record' AND received_at IS NOT NULL) AS edits,
        total(backlog = 'record' AND incident) AS unsentIncidents,
        total(backlog = 'record' AND (?2 OR owner_id IS NULL)) AS needSignIn,
        total(backlog = 'record' AND may_have_arrived) AS mayHaveArrived,

@@ -4,6 +4,7 @@ import type { RetryReason } from '../../models/report/job';
 
 const SUBJECTS_BY_PRIORITY = [
   'unsent',
+  'edits',
   'updates',
   'refused',
   'notices',
@@ -37,8 +38,9 @@ function getWaitReason(summary: QueueSummary, canSend: boolean): QueueMessage['r
 
 /** The highest-priority thing that has not been sent, and why. Null when there is none. */
 export function getQueueMessage(summary: QueueSummary, canSend: boolean): QueueMessage | null {
-  const subject = SUBJECTS_BY_PRIORITY.find((each) => summary[each] > 0);
-  const count = subject ? summary[subject] : 0;
+  const counts = { ...summary, unsent: summary.unsent - summary.edits };
+  const subject = SUBJECTS_BY_PRIORITY.find((each) => counts[each] > 0);
+  const count = subject ? counts[subject] : 0;
   if (summary.storageFull) {
     return {
       tone: 'danger',

@@ -20,6 +20,9 @@ test.each([
   ['Skipper 138 0013 8000', 'Skipper […]'],
   ['Call +44 7400 123456 2 hours from now', 'Call […] 2 hours from now'],
   ['Call 6123 4567 6234 5678', 'Call […] […]'],
+  ['Guests: 07400 123456, 0412 345 678, (202) 555-0113', 'Guests: […], […], […]'],
+  ['Office 0755-8888 1234 or 020 7946 0018', 'Office […] or […]'],
+  ['Mail josé@example.org or zoë.b@example.org', 'Mail […] or […]'],
   ['Mail TM.Chan+sea@Example.org.', 'Mail […].'],
   ['電郵ｔｍ＠ｅｘａｍｐｌｅ．ｏｒｇ。', '電郵[…]。'],
 ])('"%s" becomes "%s"', (text, expected) => {
@@ -36,7 +39,8 @@ test.each([
   'Seen 2027-01-09 14:30, again on 20270110 and 21012027',
   'Watched 2130-2200 in the 2026-2027 season',
   'About 2500-3000 mm and 2100-2345kg，重2500-2875公斤',
-  'Chip 985121012345678',
+  'Chip 985121012345678, tag 0412345678',
+  'Surfaced at 0730 0800 0915, and 0930-1000',
 ])('"%s" is unchanged', (text) => {
   expect(redactText(text, DETAILS)).toBe(text);
 });

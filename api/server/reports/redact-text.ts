@@ -13,7 +13,7 @@ interface TextRange {
   end: number;
 }
 
-const EMAIL = /[a-z\d][\w.+'-]{0,63}@[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}/gi;
+const EMAIL = /[\p{sc=Latin}\d][\p{sc=Latin}\d_.+'-]{0,63}@(?:[\p{sc=Latin}\d-]+\.)+[a-z]{2,}/giu;
 
 const SEPARATOR = String.raw`[ ().\-/·・\u200B-\u2015\u2212]{0,3}`;
 // Neither end of a phone number touches another digit or the other half of a decimal.
@@ -32,6 +32,15 @@ const REGIONAL_PHONE = new RegExp(
   String.raw`${NUMBER_START}${REGIONAL_PREFIX}(?:1[3-9]\d${SEPARATOR}\d|[2-9])\d{3}${SEPARATOR}\d{4}${NUMBER_END}`,
   'g',
 );
+const TRUNK_PREFIXED = String.raw`0[1-9](?:\d{1,2}[ -]\d{3,4}[ -]?\d{4}|\d{2,3} \d{3} ?\d{3})`;
+const NORTH_AMERICAN = String.raw`(?:\([2-9]\d\d\) ?|[2-9]\d\d-)[2-9]\d\d[ -]\d{4}`;
+/** A number from elsewhere, with no country code. Only its grouping tells it from a tag number. */
+const NATIONAL_PHONE = new RegExp(
+  `${NUMBER_START}(?:${TRUNK_PREFIXED}|${NORTH_AMERICAN})${NUMBER_END}`,
+  'g',
+);
+/** As in "0730 0800 0915", which is grouped like a mainland landline number. */
+const TIME_LIST = /^(?:[0-2]\d[0-5]\d[ -]?){3}$/;
 /** Eight digits that could be dialled, but that a note means as something else. */
 const NON_PHONE_PATTERNS = {
   date: /^(?:20\d\d[ -]?[01]\d[0-3]\d|[0-3]\d[01]\d20\d\d)/,
@@ -69,6 +78,12 @@ function findRegionalPhones(text: string): TextRange[] {
     ({ start, end }) =>
       parsePhone(text.slice(start, end)).ok &&
       !Object.values(NON_PHONE_PATTERNS).some((pattern) => pattern.test(text.slice(start))),
+  );
+}
+
+function findNationalPhones(text: string): TextRange[] {
+  return findMatches(text, NATIONAL_PHONE).filter(
+    ({ start, end }) => !TIME_LIST.test(text.slice(start, end)),
   );
 }
 
@@ -133,6 +148,7 @@ export function redactText(text: string, details: PersonalDetails): string {
     ...findMatches(foldedText, EMAIL),
     ...findInternationalPhones(foldedText),
     ...findRegionalPhones(foldedText),
+    ...findNationalPhones(foldedText),
     ...findPersonalDetails(foldedText, details),
   ]);
 }

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
@@ -9,6 +8,7 @@ import { Heading, Text } from '../../components/text';
 import { DeletedAccountNotice } from '../../features/account/deleted-account-notice';
 import { OperatorCard } from '../../features/account/operator-card';
 import { LanguagePicker } from '../../features/language/language-picker';
+import { useDevice } from '../../providers/services';
 import { useSession } from '../../queries/session';
 import { AccountId } from './account-id';
 import { IdentityCard } from './identity-card';
@@ -36,6 +36,7 @@ function SignInCard({ expired }: { expired: boolean }) {
 export function ProfileScreen() {
   const { t } = useTranslation();
   const { user, expired } = useSession();
+  const { appVersion } = useDevice();
   return (
     <Screen title={t('tabs.profile')}>
       <ScreenScroll>
@@ -57,7 +58,7 @@ export function ProfileScreen() {
         </Card>
         <OperatorCard />
         <Text variant="caption" colour="muted" className="px-4 text-center">
-          {t('profile.about', { version: Constants.expoConfig?.version })}
+          {t('profile.about', { version: appVersion })}
         </Text>
       </ScreenScroll>
     </Screen>

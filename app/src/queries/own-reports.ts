@@ -39,14 +39,16 @@ export function isLocalReportsQuery({ queryKey }: Query): boolean {
 }
 
 /** Refetches the local queries that a change to the reports `ids` may affect; by default, all. */
-export function invalidateLocalReports(client: QueryClient, ids?: string[]): void {
+export async function invalidateLocalReports(client: QueryClient, ids?: string[]): Promise<void> {
   function predicate(query: Query) {
     const [, , name, id] = query.queryKey;
     return isLocalReportsQuery(query) && (name !== 'report' || (ids?.includes(String(id)) ?? true));
   }
-  // Invalidation alone would reuse a first read that began before the change.
-  void client.cancelQueries({ predicate });
-  void client.invalidateQueries({ predicate });
+  // Cancelling the reads in flight would leave a screen blank for as long as the queue keeps
+  // writing. They finish, and are repeated since they may have begun before the change.
+  const refetch = () => client.invalidateQueries({ predicate }, { cancelRefetch: false });
+  if (client.isFetching({ predicate }) > 0) await refetch();
+  await refetch();
 }
 
 function useLocalQuery<Data>(

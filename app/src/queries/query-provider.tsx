@@ -28,7 +28,7 @@ export function QueryProvider({ children }: PropsWithChildren) {
   );
 
   useEffect(
-    () => reports.subscribe((ids) => invalidateLocalReports(client, ids)),
+    () => reports.subscribe((ids) => void invalidateLocalReports(client, ids)),
     [reports, client],
   );
 

@@ -1,4 +1,5 @@
 import { formatDegreesMinutes } from '@tidecall/core/position/format';
+import { DAY_MS, hongKongClock } from '@tidecall/core/time';
 import { describe, expect, test } from 'vitest';
 import { incidentBody } from '../support/samples';
 import { headlineOf, startAlertScene } from './alert-scene';
@@ -114,6 +115,17 @@ describe('an update', () => {
     expect(mail.subject).toContain('Update · Injured: Dolphin or whale · It has moved');
     expect(mail.text).toContain(formatDegreesMinutes(position));
     expect(mail.text).not.toContain('cousin');
+  });
+
+  test('gives a new position with the time at which the animal was there', async () => {
+    const observedAt = new Date(Date.now() - DAY_MS).toISOString();
+    const sent = await report({ ...injured, observedAt, timeEstimated: true });
+    const update = { change: 'moved', lat: 22.2, lng: 114.2, observedAt: new Date().toISOString() };
+    await sendUpdate(sent, update);
+    const { date, time } = hongKongClock(update.observedAt);
+    expect(mailsAbout(sent)[1].text).toContain(
+      `Seen: ${date} ${time.slice(0, 5)} (Hong Kong time)`,
+    );
   });
 
   test('alerts on a closed report', async () => {

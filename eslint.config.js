@@ -7,6 +7,7 @@ const WORKSPACES = ['core', 'api', 'app', 'dev', 'test', 'bench'];
 
 // Highest first. A layer imports only those after it.
 const LAYERS = ['screens', 'features', 'queries', 'providers', 'engine', 'services', 'models'];
+const ENTRY_PATHS = ['app/index.tsx', 'app/root', 'app/app'];
 const SHARED_DIRECTORIES = ['components', 'art', 'hooks', 'stores', 'locales', 'config'];
 
 // The features that other features import, highest first. A total order excludes cycles.
@@ -40,7 +41,7 @@ function createOrderZones(directories, message) {
 
 const APP_ZONES = [
   ...createOrderZones(
-    ['app/root', 'app/app', ...[...LAYERS, 'lib'].map(toSourcePath)],
+    [...ENTRY_PATHS, ...[...LAYERS, 'lib'].map(toSourcePath)],
     'Upward import: see LAYERS in eslint.config.js.',
   ),
   ...createOrderZones(
@@ -49,7 +50,7 @@ const APP_ZONES = [
   ),
   {
     target: SHARED_DIRECTORIES.map(toSourcePath),
-    from: ['app/root', ...LAYERS.slice(0, LAYERS.indexOf('services')).map(toSourcePath)],
+    from: [...ENTRY_PATHS, ...LAYERS.slice(0, LAYERS.indexOf('services')).map(toSourcePath)],
     message: 'Upward import: shared directories import only services, models and lib.',
   },
   {
@@ -67,7 +68,8 @@ function restrictImports(workspace, { files = `${workspace}/**`, packages = [], 
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [...others.map((other) => `@tidecall/${other}`), ...packages] },
+        // A workspace that imported itself by name would escape the zones.
+        { patterns: [...[workspace, ...others].map((name) => `@tidecall/${name}`), ...packages] },
       ],
       'import/no-restricted-paths': [
         'error',
@@ -78,7 +80,7 @@ function restrictImports(workspace, { files = `${workspace}/**`, packages = [], 
 }
 
 const BROWSER_PACKAGES = ['react-native-web', 'react-dom'];
-const REACT_PACKAGES = ['react', 'react-*', 'expo', 'expo-*', '@tanstack/react-query'];
+const REACT_PACKAGES = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@tanstack/react-query'];
 
 const NO_SWITCHES = 'Stand-ins are handed in by the entries in dev/, never picked at run time.';
 

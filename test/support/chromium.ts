@@ -3,6 +3,26 @@ import path from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These start further renderer processes for every context, and no test uses them.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // Playwright disables these too, but Chromium reads only the last --disable-features.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -24,6 +44,7 @@ export function chromiumOptions() {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
 }

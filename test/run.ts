@@ -2,6 +2,9 @@
 import { execa } from 'execa';
 import { buildPreview } from './support/preview-build';
 
+// Compilers make much short-lived garbage, which V8's default 16 MB nursery collects too often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 /** A buffered script prints when it ends, so that two suites' output does not interleave. */
 async function runScript(name: string, { isBuffered = false } = {}) {
   const { failed, all } = await execa('npm', ['run', name], {

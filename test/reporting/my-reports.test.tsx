@@ -139,7 +139,9 @@ test('Start shows an unsubmitted edit, and discarding it keeps the report', asyn
   await engine.reports.saveDraft(report, { ...form, notes: 'It has drifted east' });
   await renderPath('/');
   await pressControls('Discard changes', 'Discard');
-  await waitFor(() => expect(screen.queryByText('You didn’t submit your changes')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('You didn’t submit your changes')).not.toBeOnTheScreen(),
+  );
   expect((await engine.reports.get(report.id)).form.notes).toBe(form.notes);
 });
 
@@ -200,7 +202,9 @@ test('an open case offers notifications, and never prompts by itself', async () 
   device.notifications.phone.permission = 'unasked';
   await renderPath(detailPath);
   await pressControls('Notify me about this report');
-  await waitFor(() => expect(screen.queryByText('Notify me about this report')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Notify me about this report')).not.toBeOnTheScreen(),
+  );
   expect(device.notifications.phone.prompts).toBe(1);
 });
 

@@ -24,7 +24,7 @@ test('a dismissed banner stays away after a restart, while the tab keeps countin
   submitCarcasses(submitReport, 2);
   await renderPath('/profile');
   fireEvent.press(await screen.findByLabelText('Dismiss the alert'));
-  await waitFor(() => expect(screen.queryByLabelText('New incident')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('New incident')).not.toBeOnTheScreen());
 
   screen.unmount();
   await renderApp('/profile', { ...device });

@@ -73,7 +73,7 @@ describe('a report’s page', () => {
     Object.assign(link, { isUp: true, dropResponseForRoute: 'post /reports/:id/state' });
     await pressText('Confirm');
     await screen.findByText('Mark as responded');
-    await waitFor(() => expect(screen.queryByText('Confirm')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Confirm')).not.toBeOnTheScreen());
     const notes = model.inspect.reports()[0].history.flatMap(({ note }) => note ?? []);
     expect(notes).toEqual(['Thank you']);
     await pressText('Mark as responded');

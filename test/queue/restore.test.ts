@@ -1,8 +1,9 @@
 import { applyCorrections } from '@tidecall/core/reports/current-report';
 import { DAY_MS } from '@tidecall/core/time';
 import { expect, test } from 'vitest';
-import { isLost } from '../link/scripted-link';
+import { isLost, losesAnswer } from '../link/scripted-link';
 import { startPhone } from './test-phone';
+import { createWorld } from './world';
 
 async function restoreAndRefresh(phone, snapshot) {
   phone.model.restoreSnapshot(snapshot);
@@ -161,3 +162,25 @@ test('the reports of an account that a restore lost follow its login to the new 
   await phone.refresh();
   expect(phone.getServerReport(report)).toMatchObject({ userId: user.id, state: 'submitted' });
 });
+
+test.each(['report', 'revisions'])(
+  'another phone does not undo an edit that is sent with the lost %s',
+  async (lostPart) => {
+    const world = createWorld();
+    const [phone, otherPhone] = [await startPhone({ world }), await startPhone({ world })];
+    const emptySnapshot = world.model.takeSnapshot();
+    let report = await phone.submit(phone.sighting());
+    const snapshot = lostPart === 'report' ? emptySnapshot : world.model.takeSnapshot();
+    report = await phone.edit(report, { notes: 'Confirmed' });
+    phone.link.set(losesAnswer, 'record');
+    report = await phone.edit(report, { notes: 'Unconfirmed' });
+    await otherPhone.refresh();
+    phone.link.set(isLost, 'record');
+    await phone.edit(report, { notes: 'Latest' });
+    await restoreAndRefresh(phone, snapshot);
+    await phone.sendNow();
+    await otherPhone.refresh();
+
+    expect(world.getServerReport(report).notes).toBe('Latest');
+  },
+);

@@ -73,8 +73,10 @@ export function queueRecord(
 
   const hasNewPhotoCopy = withPhotos.localPhotos.length > report.localPhotos.length;
   if (!hasNewPhotoCopy && isEqual(addChanges(submission, base, record), submission)) return report;
+  const previous = report.pending ?? submission;
   const pending = {
-    ...addChanges(report.pending ?? submission, base, record),
+    ...addChanges(previous, base, record),
+    lostCopy: previous.lostCopy && { ...previous.lostCopy, isEdited: true },
     submissionId: submission.submissionId,
     submittedAt: submission.submittedAt,
     precedingUpdateIds: report.pendingUpdates.map(({ request }) => request.id),

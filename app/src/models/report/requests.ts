@@ -9,6 +9,7 @@ import {
   getQueuedSubmission,
   isQueued,
   listQueuedUpdates,
+  type PendingSubmission,
   type StoredReport,
 } from './stored-report';
 import { createTimeCorrector, type ClockSample } from './time-correction';
@@ -19,6 +20,15 @@ function toSubmittedPhoto(report: StoredReport, photo: DraftPhoto): ListedPhoto 
     ({ id }) => id !== photo.id && findLocalPhoto(report, id)?.fileName === photo.fileName,
   );
   return { ...toListedPhoto(photo), replacesId: replaced?.id };
+}
+
+/**
+ * A resend keeps its revision, so that another phone can tell whether it knows a later one. With an
+ * edit it takes the next, which an unconfirmed earlier version of that edit may already have had.
+ */
+function getResendRevision({ lostCopy }: PendingSubmission): number {
+  if (!lostCopy) return 0;
+  return lostCopy.isEdited ? lostCopy.revision + 1 : lostCopy.revision;
 }
 
 /** The body of `POST /reports`: the queued changes on top of the server's latest revision. */
@@ -39,8 +49,7 @@ export function buildSubmission(
     refCode: report.refCode,
     submissionId,
     baseRevision,
-    // A resend keeps its revision, so that another phone can tell whether it knows a later one.
-    revision: Math.max(baseRevision + 1, lostCopy?.revision ?? 0),
+    revision: Math.max(baseRevision + 1, getResendRevision(pending)),
     lastKnownState: lostCopy?.state,
     photos: record.photos.map((photo) => toSubmittedPhoto(report, photo)),
   };

@@ -53,6 +53,7 @@ function createResubmission(
     revision: server.revision,
     state: wasClosed ? 'closed' : server.state,
     unknownValues: server.unknownValues,
+    isEdited: pending !== null,
   };
   return {
     ...(pending ?? createPendingSubmission(createId(), now.toISOString())),

@@ -37,7 +37,13 @@ const pendingSubmissionSchema = z.object({
   precedingUpdateIds: z.array(z.string()),
   /** Set when this sends again what the server has lost: the lost copy's metadata. */
   lostCopy: z
-    .object({ revision: z.int(), state: z.enum(STATES), unknownValues: unknownValuesSchema })
+    .object({
+      revision: z.int(),
+      state: z.enum(STATES),
+      unknownValues: unknownValuesSchema,
+      /** The submission also holds an edit that the lost copy did not have. */
+      isEdited: z.boolean().optional(),
+    })
     .nullable(),
 });
 /** A patch: every submitted change that the server has not confirmed. */

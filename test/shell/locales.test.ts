@@ -1,6 +1,6 @@
-import en from '@tidecall/app/src/locales/en';
-import zhHans from '@tidecall/app/src/locales/zh-Hans';
-import zhHant from '@tidecall/app/src/locales/zh-Hant';
+import { en } from '@tidecall/app/src/locales/en';
+import { zhHans } from '@tidecall/app/src/locales/zh-Hans';
+import { zhHant } from '@tidecall/app/src/locales/zh-Hant';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 

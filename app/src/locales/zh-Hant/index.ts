@@ -8,7 +8,7 @@ import position from './position.json';
 import review from './review.json';
 import shell from './shell.json';
 
-export default {
+export const zhHant = {
   ...account,
   ...chart,
   ...delivery,

@@ -1,82 +1,96 @@
+import { isIP } from 'node:net';
+import ipaddr from 'ipaddr.js';
 import addressparser from 'nodemailer/lib/addressparser';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { OperatorError } from './operator-error';
 
 const MIN_SECRET_LENGTH = 32;
 const MAX_DATABASE_TIMEOUT_SECONDS = 3600;
+const NAMED_PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
-function must(be: string) {
-  return {
-    error: ({ input }: { input?: unknown }) =>
-      input === undefined ? `is not set. It must be ${be}` : `must be ${be}`,
-  };
+/** Reports any issue of `schema` as `expectation`, and never quotes the value, which may be secret. */
+function defineSetting<Schema extends v.GenericSchema>(expectation: string, schema: Schema) {
+  return v.message(schema, ({ input }) =>
+    input === undefined ? `is not set. It must be ${expectation}` : `must be ${expectation}`,
+  );
 }
 
-const proxyAddress = z.union([
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-]);
+function isProxyAddress(text: string): boolean {
+  const [address = '', prefixLength] = text.split('/');
+  if (!isIP(address)) return NAMED_PROXY_RANGES.includes(text);
+  return prefixLength === undefined || ipaddr.isValidCIDR(text);
+}
 
-const trustedProxies = z
-  .string()
-  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text.split(/[\s,]+/)))
-  .refine(
-    (proxies) => typeof proxies === 'number' || z.array(proxyAddress).safeParse(proxies).success,
-    must('the number of proxies in front of the server, or their addresses'),
-  );
+const integerText = v.pipe(v.string(), v.toNumber(), v.integer());
 
-const publicUrl = z
-  .url({ protocol: /^https$/, ...must('an address like https://tidecall.example.org') })
-  .regex(/^[^?#@]+$/)
-  .transform((url) => new URL(url).href.replace(/\/+$/, ''));
+const trustedProxies = v.pipe(
+  v.string(),
+  v.transform((text) => (/^\d+$/.test(text) ? Number(text) : text.split(/[\s,]+/))),
+  v.check((proxies) => typeof proxies === 'number' || proxies.every(isProxyAddress)),
+);
 
-const settingsSchema = z.object({
-  DATABASE_URL: z
-    .string(must('an address like postgres://user:password@host:5432/tidecall'))
-    .regex(/^postgres(ql)?:\/\//),
-  DATABASE_TIMEOUT_SECONDS: z.coerce
-    .number(must(`a whole number of seconds from 1 to ${MAX_DATABASE_TIMEOUT_SECONDS}`))
-    .int()
-    .min(1)
-    .max(MAX_DATABASE_TIMEOUT_SECONDS)
-    .default(10),
-  TOKEN_SECRET: z
-    .string(must(`${MIN_SECRET_LENGTH} or more random characters`))
-    .min(MIN_SECRET_LENGTH),
-  PHOTO_DIR: z.string(must('the directory that keeps the photos')),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    ...must('an address like smtps://user:password@host:465'),
-  }),
-  MAIL_FROM: z
-    .string(must('a sender like "Tidecall <alerts@example.org>"'))
-    .refine((text) => addressparser(text)[0]?.address?.includes('@')),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number(must('a port number')).int().min(0).max(65_535).default(4000),
-  TRUST_PROXY: trustedProxies.default(['loopback']),
-  PUBLIC_URL: publicUrl.optional(),
-  APNS_KEY_FILE: z.string().optional(),
-  APNS_KEY_ID: z.string().optional(),
-  APNS_TEAM_ID: z.string().optional(),
-  APNS_BUNDLE_ID: z.string().optional(),
-  APNS_ENVIRONMENT: z
-    .enum(['production', 'sandbox'], must('production or sandbox'))
-    .default('production'),
-  FCM_KEY_FILE: z.string().optional(),
+const publicUrl = v.pipe(
+  v.string(),
+  v.url(),
+  v.regex(/^https:\/\/[^?#@]+$/i),
+  v.transform((url) => new URL(url).href.replace(/\/+$/, '')),
+);
+
+const settingsSchema = v.object({
+  DATABASE_URL: defineSetting(
+    'an address like postgres://user:password@host:5432/tidecall',
+    v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//)),
+  ),
+  DATABASE_TIMEOUT_SECONDS: defineSetting(
+    `a whole number of seconds from 1 to ${MAX_DATABASE_TIMEOUT_SECONDS}`,
+    v.optional(v.pipe(integerText, v.minValue(1), v.maxValue(MAX_DATABASE_TIMEOUT_SECONDS)), '10'),
+  ),
+  TOKEN_SECRET: defineSetting(
+    `${MIN_SECRET_LENGTH} or more random characters`,
+    v.pipe(v.string(), v.minCodePoints(MIN_SECRET_LENGTH)),
+  ),
+  PHOTO_DIR: defineSetting('the directory that keeps the photos', v.string()),
+  SMTP_URL: defineSetting(
+    'an address like smtps://user:password@host:465',
+    v.pipe(v.string(), v.url(), v.regex(/^smtps?:\/\/[^/?#]/i)),
+  ),
+  MAIL_FROM: defineSetting(
+    'a sender like "Tidecall <alerts@example.org>"',
+    v.pipe(
+      v.string(),
+      v.check((text) => Boolean(addressparser(text)[0]?.address?.includes('@'))),
+    ),
+  ),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: defineSetting(
+    'a port number',
+    v.optional(v.pipe(integerText, v.minValue(0), v.maxValue(65_535)), '4000'),
+  ),
+  TRUST_PROXY: defineSetting(
+    'the number of proxies in front of the server, or their addresses',
+    v.optional(trustedProxies, 'loopback'),
+  ),
+  PUBLIC_URL: defineSetting('an address like https://tidecall.example.org', v.optional(publicUrl)),
+  APNS_KEY_FILE: v.optional(v.string()),
+  APNS_KEY_ID: v.optional(v.string()),
+  APNS_TEAM_ID: v.optional(v.string()),
+  APNS_BUNDLE_ID: v.optional(v.string()),
+  APNS_ENVIRONMENT: defineSetting(
+    'production or sandbox',
+    v.optional(v.picklist(['production', 'sandbox']), 'production'),
+  ),
+  FCM_KEY_FILE: v.optional(v.string()),
 });
-export type Settings = z.output<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const given = Object.entries(environment).map(([name, value]) => [
+  // Every key is present, so that an unset one is reported with its own message.
+  const given = Object.keys(settingsSchema.entries).map((name) => [
     name,
-    value?.trim() || undefined,
+    environment[name]?.trim() || undefined,
   ]);
-  const result = settingsSchema.safeParse(Object.fromEntries(given));
-  if (result.success) return result.data;
-  const faults = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`);
+  const result = v.safeParse(settingsSchema, Object.fromEntries(given), { abortPipeEarly: true });
+  if (result.success) return result.output;
+  const faults = result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`);
   throw new OperatorError([...faults, 'Every setting is listed in .env.example.'].join('\n'));
 }

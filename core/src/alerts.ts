@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { uuidString } from './base-schemas';
 
 /** Android notification channels: a live animal rings on the urgent one, all else on the other. */
 export const ALERT_CHANNELS = { urgent: 'live-animal', ordinary: 'reports' } as const;
@@ -7,12 +8,12 @@ export const ALERT_CHANNELS = { urgent: 'live-animal', ordinary: 'reports' } as 
  * What a push carries for the tap: at most one key, and only strings, as FCM requires. A test alert
  * and a withdrawal carry none.
  */
-export const pushDataSchema = z.object({
+export const pushDataSchema = v.object({
   /** To a reviewer: open this report in Review. */
-  reportId: z.uuid().optional(),
+  reportId: v.optional(uuidString),
   /** To a reviewer, for several alerts sent as one: open the Review tab. */
-  tab: z.literal('review').optional(),
+  tab: v.optional(v.literal('review')),
   /** To a reporter, for a reviewer's message or state note: open this report of theirs. */
-  ownReportId: z.uuid().optional(),
+  ownReportId: v.optional(uuidString),
 });
-export type PushData = z.infer<typeof pushDataSchema>;
+export type PushData = v.InferOutput<typeof pushDataSchema>;

@@ -1,4 +1,4 @@
-import type { ZodError } from 'zod';
+import type * as v from 'valibot';
 
 /** Every refusal the API gives, with its HTTP status. The app translates these codes. */
 export const ERROR_STATUS = {
@@ -58,19 +58,19 @@ export function asFieldProblem(code: unknown): FieldProblem {
   return FIELD_PROBLEMS.find((known) => known === code) ?? 'invalid';
 }
 
-/** Schema options that report `code`, or "required" when nothing was given. */
+/** A schema message that reports `code`, or "required" when nothing was given. */
 export function problem(code: FieldProblem) {
-  return {
-    error: ({ input }: { input?: unknown }): FieldProblem =>
-      input === undefined || input === null || input === '' ? 'required' : code,
-  };
+  return ({ input }: { input: unknown }): FieldProblem =>
+    input === undefined || input === null || input === '' ? 'required' : code;
 }
 
 /** The first problem of each top-level field. */
-export function fieldProblems(error: ZodError): FieldProblems {
+export function fieldProblems(issues: v.GenericIssue[]): FieldProblems {
   const fields: FieldProblems = {};
-  for (const issue of error.issues) {
-    fields[String(issue.path[0] ?? 'body')] ??= asFieldProblem(issue.message);
+  for (const { path, message } of issues) {
+    // The object reports a missing key, so the field's own message does not apply.
+    const isMissing = path?.at(-1)?.origin === 'key';
+    fields[String(path?.[0].key ?? 'body')] ??= isMissing ? 'required' : asFieldProblem(message);
   }
   return fields;
 }

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { integer, timestamp, uuidString } from './base-schemas';
 import { countCharacters } from './characters';
-import { problem } from './errors';
+import { problem, type FieldProblem } from './errors';
 import { parsePhone } from './phone';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
@@ -10,45 +11,63 @@ const MAX_UNITS_PER_CHARACTER = 16;
 const EARLIEST_INSTANT = Date.UTC(1970, 0, 1);
 const LATEST_INSTANT = Date.UTC(2200, 0, 1);
 
-export const storableString = z
-  .string(problem('invalid'))
-  .refine((text) => !UNSTORABLE.test(text), problem('bad_characters'));
+export const storableString = v.pipe(
+  v.string(problem('invalid')),
+  v.check((text) => !UNSTORABLE.test(text), problem('bad_characters')),
+);
 
 export function boundedText(maxCharacters: number) {
-  return storableString
-    .trim()
-    .refine(
+  return v.pipe(
+    storableString,
+    v.trim(),
+    v.check(
       (text) =>
         text.length <= maxCharacters ||
         (text.length <= maxCharacters * MAX_UNITS_PER_CHARACTER &&
           countCharacters(text) <= maxCharacters),
       problem('too_long'),
-    )
-    .describe(`At most ${maxCharacters} characters`);
+    ),
+    v.description(`At most ${maxCharacters} characters`),
+  );
+}
+
+export function boundedInteger(min: number, max: number, code: FieldProblem = 'invalid') {
+  return v.message(v.pipe(integer, v.minValue(min), v.maxValue(max)), problem(code));
 }
 
 /** A phone number as typed, read into E.164. Empty stays empty. */
-export const phoneOrEmpty = z
-  .string(problem('phone_invalid'))
-  .trim()
-  .transform((text, context) => {
+export const phoneOrEmpty = v.pipe(
+  v.string(problem('phone_invalid')),
+  v.trim(),
+  v.rawTransform(({ dataset: { value: text }, addIssue, NEVER }) => {
     if (text === '') return text;
     const reading = parsePhone(text);
     if (reading.ok) return reading.phone;
-    context.addIssue({ code: 'custom', message: reading.reason });
-    return text;
-  });
+    addIssue({ message: reading.reason });
+    return NEVER;
+  }),
+);
 
-export const uuid = z.uuid(problem('invalid')).toLowerCase();
+export const uuid = v.message(v.pipe(uuidString, v.toLowerCase()), problem('invalid'));
 
 /** An ISO 8601 instant with any offset, rewritten in UTC. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true, ...problem('invalid') })
-  .refine((text) => {
-    const time = Date.parse(text);
-    return time >= EARLIEST_INSTANT && time < LATEST_INSTANT;
-  }, problem('invalid'))
-  .overwrite((text) => new Date(text).toISOString());
+export const instant = v.message(
+  v.pipe(
+    timestamp,
+    v.check((text) => {
+      const time = Date.parse(text);
+      return time >= EARLIEST_INSTANT && time < LATEST_INSTANT;
+    }),
+    v.transform((text) => new Date(text).toISOString()),
+  ),
+  problem('invalid'),
+);
 
-export const latitude = z.number(problem('latitude_out_of_range')).min(-90).max(90);
-export const longitude = z.number(problem('longitude_out_of_range')).min(-180).max(180);
+export const latitude = v.message(
+  v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  problem('latitude_out_of_range'),
+);
+export const longitude = v.message(
+  v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  problem('longitude_out_of_range'),
+);

@@ -3,6 +3,7 @@ import type { ReportFields } from '@tidecall/core/reports/report-fields';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
 import { randomBytes, randomUUID } from 'node:crypto';
+import * as v from 'valibot';
 import { TEST_LOGINS } from './test-logins';
 
 export const SAMPLE_PHOTO_SIZE = { width: 800, height: 400 };
@@ -27,7 +28,7 @@ function buildSubmission({ ageMs, hasPhoto = true, ...fields }: Sample): Submiss
   const observedAt = new Date(Date.now() - ageMs).toISOString();
   const { lat, lng } = fields;
   const photo = { id: randomUUID(), takenAt: observedAt, lat, lng, ...SAMPLE_PHOTO_SIZE };
-  return submissionSchema.parse({
+  return v.parse(submissionSchema, {
     id: randomUUID(),
     refCode: makeRefCode(randomBytes),
     count: 1,

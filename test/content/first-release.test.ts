@@ -11,6 +11,7 @@ import { parseContentChanges } from '@tidecall/app/src/services/api/parse-respon
 import { BUNDLED_CONTENT, BUNDLE_VERSION } from '@tidecall/core/content/bundled';
 import { EMPTY_DELTA, NO_CONTENT, applyDelta } from '@tidecall/core/content/delta';
 import { findReportedSpecies } from '@tidecall/core/content/retired-species';
+import * as v from 'valibot';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { clientOf } from '../contract/client';
 import { startTestServer } from '../support/test-server';
@@ -83,7 +84,7 @@ describe('this app, against a 1.0.0 server', () => {
 
 it('opens a copy that the 1.0.0 app saved, over the new bundle', () => {
   const { contacts } = withHotline(firstEdition.content, '55500100');
-  const saved = savedCopySchema.parse({
+  const saved = v.parse(savedCopySchema, {
     cursor: 'f'.repeat(32),
     bundleCursor: firstEdition.cursor,
     delta: { species: [], tips: [], contacts, removed: [] },

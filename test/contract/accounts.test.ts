@@ -1,4 +1,5 @@
 import { profileSchema, signInSchema } from '@tidecall/core/accounts/schemas';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { sightingBody } from '../support/samples';
 import { aRegistration, clientOf, refusal } from './client';
@@ -11,7 +12,7 @@ describeContract('accounts', (api) => {
     const sent = aRegistration({ phone: '9123 4567', role: 'reviewer' });
     const { status, body } = await auth('register', sent);
     expect(status).toBe(201);
-    const { user, accessToken } = signInSchema.parse(body);
+    const { user, accessToken } = v.parse(signInSchema, body);
     expect(user).toMatchObject({ authId: sent.email, phone: '+85291234567', role: 'reporter' });
     expect((await clientOf(api.url, accessToken).get('/me')).body).toEqual(user);
   });
@@ -49,7 +50,7 @@ describeContract('accounts', (api) => {
   test('a refresh whose answer was lost can be repeated', async () => {
     const { refreshToken } = await api.signUp();
     await auth('refresh', { refreshToken });
-    const { accessToken } = signInSchema.parse((await auth('refresh', { refreshToken })).body);
+    const { accessToken } = v.parse(signInSchema, (await auth('refresh', { refreshToken })).body);
     expect((await clientOf(api.url, accessToken).get('/me')).status).toBe(200);
   });
 
@@ -82,7 +83,7 @@ describeContract('accounts', (api) => {
     expect((await auth('forgot-password', { login: 'nobody@example.org' })).status).toBe(204);
     expect((await auth('forgot-password', { login })).status).toBe(204);
     const reset = { login, code: await api.resetCodeOf(login), password: 'a new password' };
-    signInSchema.parse((await auth('reset-password', reset)).body);
+    v.parse(signInSchema, (await auth('reset-password', reset)).body);
 
     expect((await get('/me')).status).toBe(401);
     expect((await auth('login', reset)).status).toBe(200);
@@ -95,7 +96,7 @@ describeContract('accounts', (api) => {
     const { send, displayName } = await api.signUp();
     const { body } = await send('PUT', '/me', { language: 'zh-Hans', role: 'reviewer' });
     const expected = { displayName, language: 'zh-Hans', role: 'reporter' };
-    expect(profileSchema.parse(body)).toMatchObject(expected);
+    expect(v.parse(profileSchema, body)).toMatchObject(expected);
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { contentChangesSchema } from '@tidecall/core/content/schemas';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { OPERATOR, edited } from '../content/edited';
 import { sightingBody } from '../support/samples';
@@ -9,7 +10,7 @@ import { describeContract } from './describe-contract';
 describeContract('content, and the reports that refer to it', (api) => {
   async function content(since?: string) {
     const query = since ? `?since=${encodeURIComponent(since)}` : '';
-    return contentChangesSchema.parse((await api.nobody.get(`/content${query}`)).body);
+    return v.parse(contentChangesSchema, (await api.nobody.get(`/content${query}`)).body);
   }
 
   test('GET /content gives everything, then only what changed since its cursor', async () => {

@@ -1,5 +1,6 @@
 import { reportPageSchema } from '@tidecall/core/reports/answer-schemas';
 import { DAY_MS, hongKongClock } from '@tidecall/core/time';
+import * as v from 'valibot';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { incidentBody, sightingBody } from '../support/samples';
 import { refusal, type Client } from './client';
@@ -21,7 +22,7 @@ describeContract('GET /reports', (api) => {
 
   const idsOf = (reports: { id: string }[]) => reports.map(({ id }) => id);
   const page = async (who: Client, query: string) =>
-    reportPageSchema.parse((await who.get(`/reports?${query}`)).body);
+    v.parse(reportPageSchema, (await who.get(`/reports?${query}`)).body);
 
   test.each([
     ['no filter', '', [beforeMidnight, afterMidnight, dead]],

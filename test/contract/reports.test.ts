@@ -3,6 +3,7 @@ import { reportSchema } from '@tidecall/core/reports/answer-schemas';
 import { REF_CODE_PATTERN } from '@tidecall/core/reports/ref-code';
 import type { ReportFields } from '@tidecall/core/reports/report-fields';
 import { DAY_MS, MINUTE_MS } from '@tidecall/core/time';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { incidentBody, listedPhoto, sightingBody } from '../support/samples';
 import { buildValidationError, refusal } from './client';
@@ -42,7 +43,7 @@ describeContract('POST /reports', (api) => {
       accuracyM: undefined,
     });
     expect(status).toBe(201);
-    expect(reportSchema.strict().parse(body)).toMatchObject({
+    expect(v.parse(v.strictObject(reportSchema.entries), body)).toMatchObject({
       ...sent,
       userId: api.reporter.id,
       state: 'queued',

@@ -16,7 +16,7 @@ import {
   planSubmission,
 } from '@tidecall/core/reports/revision-rules';
 import { getUrgencyRank } from '@tidecall/core/reports/urgency';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { FakeAccounts } from './fake-accounts';
 import { parse, Refusal } from './refusal';
 import { deleteReportRow } from './report-deletion';
@@ -27,7 +27,9 @@ type Token = string | undefined;
 
 // Exceeds any `seq`, so that a rank and a `seq` make one sort key.
 const RANK_STRIDE = 1e9;
-const cursorSchema = z.object({ cursor: z.coerce.number().int().default(-Infinity) });
+const cursorSchema = v.object({
+  cursor: v.optional(v.pipe(v.string(), v.toNumber(), v.integer())),
+});
 
 export const parseReportId = (id: string) => parse(reportPathSchema, { id }).id;
 
@@ -169,7 +171,7 @@ export function createFakeReports(
       const user = accounts.authenticate(token);
       const { mine, order, limit, ...filter } = parse(reportQuerySchema, query);
       if (!mine) accounts.authenticateReviewer(token);
-      const { cursor } = parse(cursorSchema, filter);
+      const { cursor = -Infinity } = parse(cursorSchema, filter);
       const getSortKey = (row: ReportRow) =>
         order === 'urgency'
           ? getUrgencyRank(views.getEffectiveReport(row)) * RANK_STRIDE + row.seq

@@ -1,8 +1,9 @@
 import { MAX_PHOTO_BYTES } from '@tidecall/api/server/limits/sizes';
+import { uuidString } from '@tidecall/core/base-schemas';
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { listAllPhotos } from '@tidecall/core/reports/current-report';
 import { STORAGE_KEY_HEADER, TUS_VERSION } from '@tidecall/core/uploads';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { parse, Refusal } from './refusal';
 
 type Token = string | undefined;
@@ -15,7 +16,7 @@ interface ReportRoutes {
   uploadPhoto(token: Token, reportId: string, fields: unknown, bytes: Uint8Array): unknown;
 }
 
-const metadataSchema = z.object({ reportId: z.uuid(), photoId: z.uuid() });
+const metadataSchema = v.object({ reportId: uuidString, photoId: uuidString });
 
 export function parseUploadMetadata(header = ''): Record<string, any> {
   const pairs = header.split(',').map((pair) => pair.split(' '));

@@ -4,7 +4,7 @@ import {
   type ErrorCode,
   type FieldProblems,
 } from '@tidecall/core/errors';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 export class Refusal extends Error {
   readonly status: number;
@@ -18,8 +18,11 @@ export class Refusal extends Error {
   }
 }
 
-export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (!result.success) throw new Refusal('validation_failed', fieldProblems(result.error));
-  return result.data;
+export function parse<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, input);
+  if (!result.success) throw new Refusal('validation_failed', fieldProblems(result.issues));
+  return result.output;
 }

@@ -2,6 +2,7 @@ import { pinEvidenceSchema, pinSchema } from '@tidecall/app/src/models/position/
 import { getPlaceQuestion, getTimeQuestion } from '@tidecall/app/src/models/position/questions';
 import { metresBetween } from '@tidecall/core/position/distance';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { BEGUN_AT, createDraft, moveNorth, OFF_TAI_O } from './draft-driver';
 
@@ -156,7 +157,7 @@ it('a stamp’s time is the photo’s own, or else "When seen" as an estimate', 
 });
 
 it('the pin and its evidence survive storage', () => {
-  const reload = (schema, value) => schema.parse(JSON.parse(JSON.stringify(value)));
+  const reload = (schema, value) => v.parse(schema, JSON.parse(JSON.stringify(value)));
   assertAfterEveryAction(({ after: { pin, pinEvidence } }) => {
     expect(reload(pinEvidenceSchema, pinEvidence)).toEqual(pinEvidence);
     if (pin) expect(reload(pinSchema, pin)).toEqual(pin);

@@ -1,11 +1,12 @@
 import { reportFormSchema } from '@tidecall/app/src/models/form/report-form-schema';
+import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { createDraft, OFF_LAMMA, OFF_TAI_O } from './draft-driver';
 import storedForms from './fixtures/forms-1.0.0.json';
 
 function openStoredForm(name: string) {
   const draft = createDraft();
-  draft.form = reportFormSchema.parse(storedForms[name]);
+  draft.form = v.parse(reportFormSchema, storedForms[name]);
   return draft;
 }
 

@@ -5,6 +5,7 @@ import {
 } from '@tidecall/app/src/models/report/stored-report';
 import { storedReportSchema } from '@tidecall/app/src/models/report/stored-report-schema';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { sampleForm } from '../support/sample-forms';
 
@@ -31,7 +32,7 @@ test('a merge keeps the changes of both sides, and the edited side wins a confli
 test('the schema names the invariant that a report breaks', () => {
   const report = createReport({ id: 'id', refCode: 'code' }, base, base.observedAt);
   const pending = createPendingSubmission('submission', base.observedAt);
-  expect(() => storedReportSchema.parse({ ...report, baseForm: base, pending })).toThrow(
+  expect(() => v.parse(storedReportSchema, { ...report, baseForm: base, pending })).toThrow(
     'pending needs exactly one of server and pending.initialRecord',
   );
 });

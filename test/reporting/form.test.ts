@@ -16,6 +16,7 @@ import { getUnresolvedProblems, toSubmission } from '@tidecall/app/src/models/fo
 import { STATUSES } from '@tidecall/core/reports/vocabulary';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { keptPhoto, sampleForm } from '../support/sample-forms';
 
@@ -32,14 +33,14 @@ describe('the stored form', () => {
       speciesHint: 'unlisted',
       isSettingImplied: true,
     };
-    expect(reportFormSchema.parse(JSON.parse(JSON.stringify(form)))).toEqual(form);
+    expect(v.parse(reportFormSchema, JSON.parse(JSON.stringify(form)))).toEqual(form);
   });
 
   it('gets defaults for the fields that release 1.0.0 did not store', () => {
     const json = JSON.stringify(hookedTurtle, (key, value) =>
       ['speciesHint', 'timeEstimated'].includes(key) ? undefined : value,
     );
-    expect(reportFormSchema.parse(JSON.parse(json))).toEqual(hookedTurtle);
+    expect(v.parse(reportFormSchema, JSON.parse(json))).toEqual(hookedTurtle);
   });
 });
 

@@ -33,6 +33,7 @@ function buildStringArbitrary({ format, pattern }: any): Arbitrary<string> {
 /** Generates values that conform to `schema`. Supports only the keywords that the API uses. */
 export function buildArbitrary(schema: any): Arbitrary<unknown> {
   const { type, minimum: min, maximum: max, properties } = schema;
+  if ('const' in schema) return fc.constant(schema.const);
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (schema.anyOf) return fc.oneof(...schema.anyOf.map(buildArbitrary));
   if (Array.isArray(type))

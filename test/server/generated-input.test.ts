@@ -3,6 +3,7 @@ import type { Operation } from '@tidecall/api/server/http/operation';
 import { OPERATIONS } from '@tidecall/api/server/routes/operations';
 import { errorAnswerSchema } from '@tidecall/core/error-schema';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { afterAll, expect, test } from 'vitest';
 import { aRegistration, SMALL_JPEG } from '../contract/client';
 import type { Person } from '../support/cast';
@@ -127,7 +128,7 @@ test.for(OPERATIONS_WITH_INPUT)(
         expect(Object.keys(paths[path][method].responses)).toContain(String(status));
         if (method === 'head') return;
         const schema = status in responses ? responses[status] : errorAnswerSchema;
-        if (schema && typeof schema !== 'string') expect(schema.parse(body)).toEqual(body);
+        if (schema && typeof schema !== 'string') expect(v.parse(schema, body)).toEqual(body);
         if (status === 422 && schema === errorAnswerSchema)
           expect(Object.keys(body.error.fields)).not.toEqual([]);
       },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { uuidString } from '@tidecall/core/base-schemas';
 import { inLanguage, type Language } from '@tidecall/core/language';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { readOperator } from '../content/editions';
 import type { Database } from '../db/database';
 import { defineJob, enqueue } from '../jobs/job';
@@ -39,7 +40,7 @@ async function readSignature(db: Database, language: Language): Promise<string[]
 
 export const mailLoginChangeJob = defineJob(
   'mail_login_change',
-  z.object({ userId: z.uuid(), noticeId: z.uuid() }),
+  v.object({ userId: uuidString, noticeId: uuidString }),
   async ({ userId, noticeId }, { db, mailer }) => {
     const notice = await db
       .selectFrom('loginChangeNotices')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { uuidString } from '@tidecall/core/base-schemas';
 import type { Language } from '@tidecall/core/language';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { defineJob } from '../jobs/job';
 import { ignoreMissingMailbox } from '../mail/mailer';
 import { findUser } from './profile';
@@ -28,7 +29,7 @@ const WORDS: Record<Language, { subject: string; before: string; after: string }
 export const mailResetCodeJob = defineJob(
   'mail_reset_code',
   // A job that release 1.0.0 queued has no `requestId`.
-  z.object({ userId: z.uuid(), requestId: z.uuid().optional() }),
+  v.object({ userId: uuidString, requestId: v.optional(uuidString) }),
   async ({ userId, requestId = randomUUID() }, context) => {
     const user = await findUser(context.db, 'id', userId);
     if (!user?.email) return;

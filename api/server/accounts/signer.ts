@@ -1,16 +1,17 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 import { ACCESS_TOKEN_LIFE_MS } from '@tidecall/core/accounts/token-life';
+import { finiteNumber, integer, uuidString } from '@tidecall/core/base-schemas';
 import { SECOND_MS } from '@tidecall/core/time';
 import jwt from 'jsonwebtoken';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 const ACCESS_TOKEN_SECONDS = ACCESS_TOKEN_LIFE_MS / SECOND_MS;
 
 // No kind of token has another's claims, so none can pass for another.
-const accessClaims = z.object({ sid: z.uuid(), exp: z.number() });
-const backgroundClaims = z.object({ bid: z.uuid(), exp: z.number() });
-const refreshClaims = z.object({ sessionId: z.uuid(), generation: z.int32() });
-export type RefreshClaims = z.infer<typeof refreshClaims>;
+const accessClaims = v.object({ sid: uuidString, exp: finiteNumber });
+const backgroundClaims = v.object({ bid: uuidString, exp: finiteNumber });
+const refreshClaims = v.object({ sessionId: uuidString, generation: integer });
+export type RefreshClaims = v.InferOutput<typeof refreshClaims>;
 
 export type Signer = ReturnType<typeof createSigner>;
 
@@ -22,9 +23,13 @@ export function createSigner(secret: string, clock: () => Date) {
   const digitsKey = createHmac('sha256', key).update('digits').digest();
   const seconds = () => Math.floor(clock().getTime() / SECOND_MS);
 
-  function read<Claims>(schema: z.ZodType<Claims>, token: string): Claims | undefined {
+  function read<Claims>(
+    schema: v.GenericSchema<unknown, Claims>,
+    token: string,
+  ): Claims | undefined {
     try {
-      return schema.parse(
+      return v.parse(
+        schema,
         jwt.verify(token, key, { algorithms: ['HS256'], clockTimestamp: seconds() }),
       );
     } catch {

@@ -3,6 +3,7 @@ import { REF_CODE_LENGTH } from '@tidecall/core/reports/ref-code';
 import { reportFilterSchema, type ReportFilter } from '@tidecall/core/reports/request-schemas';
 import { ANIMAL_GROUPS, STATES, STATUSES } from '@tidecall/core/reports/vocabulary';
 import { Command, Option } from 'commander';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import { writeReportsCsv } from '../export/write-csv';
 import { writeReportPhotos } from '../export/write-photos';
@@ -45,16 +46,17 @@ const FILTERS = [
 ];
 
 function readFilter(options: unknown): ReportFilter {
-  const { data, error } = reportFilterSchema.safeParse(options);
-  if (error) {
-    const fields = error.issues.map(({ path }) => path[0]);
+  const { success, output: filter, issues } = v.safeParse(reportFilterSchema, options);
+  if (!success) {
+    const fields = issues.map(({ path }) => path?.[0].key);
     const wrong = FILTERS.filter((option) => fields.includes(option.attributeName()));
     throw new OperatorError(
       wrong.map(({ long, description }) => `${long} must be ${description}.`).join('\n'),
     );
   }
-  if (data.from && data.to && data.from > data.to) throw new OperatorError('--from is after --to.');
-  return data;
+  if (filter.from && filter.to && filter.from > filter.to)
+    throw new OperatorError('--from is after --to.');
+  return filter;
 }
 
 async function validateSpeciesId({ db }: ServerContext, speciesId: string) {

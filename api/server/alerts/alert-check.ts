@@ -1,6 +1,6 @@
 import { STATUSES, isLiveIncident } from '@tidecall/core/reports/vocabulary';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { defineJob, enqueue } from '../jobs/job';
@@ -70,7 +70,7 @@ async function hasWaitingChecks(db: Database): Promise<boolean> {
   return (await db.selectFrom('alertChecks').select('id').limit(1).execute()).length > 0;
 }
 
-export const checkReportsJob = defineJob('check_reports', z.object({}), async (_, context) => {
+export const checkReportsJob = defineJob('check_reports', v.object({}), async (_, context) => {
   while (await hasWaitingChecks(context.db)) {
     await withAlertLock(context.db, (db) => checkBatch({ ...context, db }));
   }

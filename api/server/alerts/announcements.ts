@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
@@ -28,7 +29,7 @@ export async function readAnnouncements(
   return new Map(
     rows.map(({ reportId, summary, ...row }) => [
       reportId,
-      { ...row, summary: summarySchema.parse(summary) },
+      { ...row, summary: v.parse(summarySchema, summary) },
     ]),
   );
 }

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { uuidString } from '@tidecall/core/base-schemas';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { defineJob } from '../jobs/job';
@@ -7,11 +8,11 @@ import { addPendingAlerts, withAlertLock, type PendingAlert } from './outbox';
 import { recipientSchema } from './send-alerts';
 import { summarySchema } from './summary';
 
-const payloadSchema = z.union([
-  recipientSchema.extend({ alertId: z.uuid() }),
-  recipientSchema.extend({ withdrawn: summarySchema }),
+const payloadSchema = v.union([
+  v.object({ ...recipientSchema.entries, alertId: uuidString }),
+  v.object({ ...recipientSchema.entries, withdrawn: summarySchema }),
 ]);
-type Payload = z.infer<typeof payloadSchema>;
+type Payload = v.InferOutput<typeof payloadSchema>;
 
 /** Returns undefined if a later announcement has superseded the one in `payload`. */
 async function findPendingAlert(db: Database, payload: Payload): Promise<PendingAlert | undefined> {
@@ -37,7 +38,7 @@ function moveToOutbox(payload: Payload, { db }: ServerContext): Promise<void> {
 
 /** Release 1.0.0 queued these, and some may still be waiting at the upgrade. */
 export const LEGACY_JOBS = [
-  defineJob('check_incident', z.object({ reportId: z.uuid() }), ({ reportId }, { db }) =>
+  defineJob('check_incident', v.object({ reportId: uuidString }), ({ reportId }, { db }) =>
     enqueueAlertCheck(db, [reportId]),
   ),
   defineJob('mail_alert', payloadSchema, moveToOutbox, 'mail'),

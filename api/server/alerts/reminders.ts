@@ -1,5 +1,6 @@
+import { uuidString } from '@tidecall/core/base-schemas';
 import { MINUTE_MS } from '@tidecall/core/time';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { LOW_PRIORITY, defineJob, enqueue } from '../jobs/job';
@@ -20,7 +21,7 @@ async function remindReviewers(context: ServerContext, reportId: string): Promis
 
 export const remindJob = defineJob(
   'remind_reviewers',
-  z.object({ reportId: z.uuid() }),
+  v.object({ reportId: uuidString }),
   ({ reportId }, context) =>
     withAlertLock(context.db, (db) => remindReviewers({ ...context, db }, reportId)),
 );

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { uuidString } from '@tidecall/core/base-schemas';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { LOW_PRIORITY, defineJob, enqueue, type JobRequest } from '../jobs/job';
@@ -10,8 +11,8 @@ import { wordReporterPush } from './wording';
 /** 240 attempts last about an hour. */
 const JOB_OPTIONS = { priority: LOW_PRIORITY, maxAttempts: 240 };
 
-const payloadSchema = z.object({ userId: z.uuid(), channel: z.string(), reportId: z.uuid() });
-type Payload = z.infer<typeof payloadSchema>;
+const payloadSchema = v.object({ userId: uuidString, channel: v.string(), reportId: uuidString });
+type Payload = v.InferOutput<typeof payloadSchema>;
 
 async function pushToReporter(payload: Payload, context: ServerContext): Promise<void> {
   const { userId, reportId } = payload;
@@ -51,7 +52,7 @@ async function claimNotification(trx: Database, reportId: string, messageAt: Dat
 /** Queues a push to each of the reporter's devices, unless they were told of `messageAt` before. */
 const notifyReporterJob = defineJob(
   'notify_reporter',
-  z.object({ reportId: z.uuid(), messageAt: z.coerce.date() }),
+  v.object({ reportId: uuidString, messageAt: v.pipe(v.string(), v.toDate()) }),
   async ({ reportId, messageAt }, context) => {
     const userId = (await findReport(context.db, reportId))?.userId;
     if (!userId) return;

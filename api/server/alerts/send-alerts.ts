@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { uuidString } from '@tidecall/core/base-schemas';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import { defineJob } from '../jobs/job';
 import type { PushOutcome } from '../push/gateway';
@@ -58,7 +59,7 @@ async function sendPendingAlerts(recipient: Recipient, context: ServerContext): 
   });
 }
 
-export const recipientSchema = z.object({ userId: z.uuid(), channel: z.string() });
+export const recipientSchema = v.object({ userId: uuidString, channel: v.string() });
 
 export const SEND_JOBS = [
   defineJob(SEND_JOB_NAMES.mail, recipientSchema, sendPendingAlerts, 'mail'),

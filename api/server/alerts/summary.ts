@@ -4,7 +4,7 @@ import { speciesSchema, type Content } from '@tidecall/core/content/schemas';
 import { reportSchema, type Report, type UpdateEntry } from '@tidecall/core/reports/answer-schemas';
 import { getLatestPosition, listUpdates } from '@tidecall/core/reports/current-report';
 import type { State } from '@tidecall/core/reports/vocabulary';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { readServedContent } from '../content/editions';
 import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
@@ -12,30 +12,29 @@ import { serialiseForReporter } from '../reports/serialise-report';
 import { selectReports, type StoredReport } from '../reports/sql/reports';
 
 /** All that an alert may say. It shows on a locked screen, so it holds nothing about the reporter. */
-export const summarySchema = reportSchema
-  .pick({
-    id: true,
-    refCode: true,
-    status: true,
-    group: true,
-    speciesHint: true,
-    gear: true,
-    count: true,
-    setting: true,
-    lat: true,
-    lng: true,
-    accuracyM: true,
-    locationEstimated: true,
-    observedAt: true,
-    timeEstimated: true,
-  })
-  .extend({
-    speciesName: speciesSchema.shape.commonName.optional(),
-    // Release 1.0.0 stored summaries of incidents only.
-    needsResponse: z.boolean().default(true),
-  });
-export type Summary = z.output<typeof summarySchema>;
-export type StoredSummary = z.input<typeof summarySchema>;
+export const summarySchema = v.object({
+  ...v.pick(reportSchema, [
+    'id',
+    'refCode',
+    'status',
+    'group',
+    'speciesHint',
+    'gear',
+    'count',
+    'setting',
+    'lat',
+    'lng',
+    'accuracyM',
+    'locationEstimated',
+    'observedAt',
+    'timeEstimated',
+  ]).entries,
+  speciesName: v.optional(speciesSchema.entries.commonName),
+  // Release 1.0.0 stored summaries of incidents only.
+  needsResponse: v.optional(v.boolean(), true),
+});
+export type Summary = v.InferOutput<typeof summarySchema>;
+export type StoredSummary = v.InferInput<typeof summarySchema>;
 
 /** An update without its text. */
 export type UpdateSummary = Pick<UpdateEntry, 'change' | 'observedAt'>;
@@ -62,7 +61,7 @@ function createSnapshot(stored: StoredReport, content: Content): ReportSnapshot 
   const report = serialiseForReporter(stored);
   const position = getLatestPosition(report);
   return {
-    summary: summarySchema.parse({
+    summary: v.parse(summarySchema, {
       ...stored,
       ...position,
       timeEstimated:

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@tidecall/core/language';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { compareAlerts, type DueAlert } from './alert-rules';
 import { summarySchema, type Summary } from './summary';
@@ -7,7 +8,7 @@ import { wordAlerts } from './wording';
 const MAX_PUSH_BYTES = 4096;
 
 function createAlert(fields: Partial<Summary>, alert: Partial<DueAlert> = {}): DueAlert {
-  const summary = summarySchema.parse({
+  const summary = v.parse(summarySchema, {
     id: '00000000-0000-4000-8000-000000000001',
     refCode: 'YBWNNMZP',
     status: 'entangled',

@@ -1,3 +1,4 @@
+import { emailAddress } from '@tidecall/core/base-schemas';
 import { inconsistenciesOf } from '@tidecall/core/content/consistency';
 import {
   contentSchema,
@@ -10,7 +11,7 @@ import {
 } from '@tidecall/core/content/schemas';
 import { DEFAULT_REGION } from '@tidecall/core/position/regions';
 import JSON5 from 'json5';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { OperatorError } from '../operator-error';
 import { findHiddenContacts, isDialable } from './contact-checks';
 import { normaliseField } from './normalise-field';
@@ -18,37 +19,59 @@ import { normaliseField } from './normalise-field';
 const MAX_MEGABYTES = 1;
 
 // The import dates each record itself, so whatever the file says is set aside.
-const updatedAt = z
-  .unknown()
-  .optional()
-  .transform(() => '');
-
-// The rules below bind only an import. A phone accepts what an older or newer server has stored.
-const phone = responderContactSchema.shape.phone.pipe(
-  z.string().refine(isDialable, {
-    error: ({ input }) =>
-      `${JSON.stringify(input)} can't be dialled: expected 8 digits, a service number such as 1823, or + and a whole international number`,
-  }),
+const updatedAt = v.optional(
+  v.pipe(
+    v.unknown(),
+    v.transform(() => ''),
+  ),
+  '',
 );
 
-const region = z.string().refine((name) => name === DEFAULT_REGION, {
-  error: ({ input }) => `${JSON.stringify(input)} is unknown: expected "${DEFAULT_REGION}"`,
-});
+// The rules below bind only an import. A phone accepts what an older or newer server has stored.
+const phone = v.pipe(
+  responderContactSchema.entries.phone,
+  v.check(
+    isDialable,
+    ({ input }) =>
+      `${JSON.stringify(input)} can't be dialled: expected 8 digits, a service number such as 1823, or + and a whole international number`,
+  ),
+);
 
-const allowBlank = (schema: z.ZodType<string>) =>
-  z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
+const region = v.pipe(
+  v.string(),
+  v.check(
+    (name) => name === DEFAULT_REGION,
+    ({ input }) => `${JSON.stringify(input)} is unknown: expected "${DEFAULT_REGION}"`,
+  ),
+);
 
-const fileOperatorSchema = operatorSchema
-  .extend({ email: allowBlank(z.email()), phone: allowBlank(phone) })
-  .strict()
-  .refine((operator) => operator.email ?? operator.phone, 'needs an email or a phone');
+function allowBlank(schema: v.GenericSchema<unknown, string>) {
+  return v.optional(
+    v.pipe(
+      v.unknown(),
+      v.transform((value): unknown => (value === '' || value === null ? undefined : value)),
+      v.optional(schema),
+    ),
+  );
+}
+
+const fileOperatorSchema = v.pipe(
+  v.strictObject({
+    ...operatorSchema.entries,
+    email: allowBlank(v.message(emailAddress, 'Invalid email address')),
+    phone: allowBlank(phone),
+  }),
+  v.check((operator) => Boolean(operator.email ?? operator.phone), 'needs an email or a phone'),
+);
 
 // Strict, because a misspelt optional field would otherwise vanish without a word.
-const fileSchema = z.strictObject({
-  species: z.array(speciesSchema.extend({ updatedAt }).strict()),
-  tips: z.array(guidanceTipSchema.strict()),
-  contacts: z.array(responderContactSchema.extend({ region, phone, updatedAt }).strict()),
-  operator: fileOperatorSchema.nullish(),
+const fileSchema = v.strictObject({
+  species: v.array(v.strictObject({ ...speciesSchema.entries, updatedAt })),
+  tips: v.array(v.strictObject(guidanceTipSchema.entries)),
+  contacts: v.array(
+    v.strictObject({ ...responderContactSchema.entries, region, phone, updatedAt }),
+  ),
+  operator: v.nullish(fileOperatorSchema),
 });
 /** `operator` is absent from a file that 1.0.0 exported. */
 export type ContentFile = RecordLists & Partial<Pick<Content, 'operator'>>;
@@ -71,7 +94,20 @@ function member(value: unknown, key: PropertyKey): unknown {
   return value instanceof Object ? Reflect.get(value, key) : undefined;
 }
 
-function describeIssue(file: unknown, { path, message }: z.core.$ZodIssue): string {
+function formatDefaultMessage({ input, expected, received, message }: v.GenericIssue): string {
+  if (expected === 'never') return `Unrecognized key: ${received}`;
+  return input === undefined || input === '' ? 'required' : message;
+}
+
+/** The message of an unknown key names it, so that path ends at its object. */
+function getIssuePath({ path, expected }: v.GenericIssue): (string | number)[] {
+  const keys = path?.map(({ key }) => (typeof key === 'number' ? key : String(key))) ?? [];
+  return expected === 'never' ? keys.slice(0, -1) : keys;
+}
+
+function describeIssue(file: unknown, issue: v.GenericIssue): string {
+  const { message } = issue;
+  const path = getIssuePath(issue);
   const [list, index, ...field] = path;
   if (list === undefined) return `the file: ${message}`;
   if (typeof index !== 'number') return `${path.join('.')}: ${message}`;
@@ -88,19 +124,20 @@ export function readContentFile(bytes: Uint8Array): ContentFile {
     ]);
   }
   const file = decode(bytes);
-  const { data, error } = fileSchema.safeParse(file, {
-    error: ({ input }) => (input === undefined || input === '' ? 'required' : undefined),
+  const { success, output, issues } = v.safeParse(fileSchema, file, {
+    abortPipeEarly: true,
+    message: formatDefaultMessage,
   });
-  if (error) throw createImportError(error.issues.map((issue) => describeIssue(file, issue)));
-  const problems = inconsistenciesOf(data);
+  if (!success) throw createImportError(issues.map((issue) => describeIssue(file, issue)));
+  const problems = inconsistenciesOf(output);
   if (problems.length > 0) throw createImportError(problems);
-  const hiddenContacts = findHiddenContacts(data.contacts);
+  const hiddenContacts = findHiddenContacts(output.contacts);
   if (hiddenContacts.length > 0) throw createImportError(hiddenContacts);
-  return data;
+  return output;
 }
 
 export function formatContentFile(content: Content): string {
   // Parsing puts the fields back in the schema's order, which the database does not keep.
-  const { operator, contacts, tips, species } = contentSchema.parse(content);
+  const { operator, contacts, tips, species } = v.parse(contentSchema, content);
   return `${JSON.stringify({ operator, contacts, tips, species }, null, 2)}\n`;
 }

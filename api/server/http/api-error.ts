@@ -1,3 +1,4 @@
+import { rejectArray } from '@tidecall/core/base-schemas';
 import {
   fieldProblems,
   type ErrorCode,
@@ -13,7 +14,7 @@ import {
 } from '@tidecall/core/reports/limits';
 import { DAY_MS } from '@tidecall/core/time';
 import { inspect } from 'node:util';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 /** For developers. The app translates the code and never shows these. */
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
@@ -110,12 +111,12 @@ export function pickValues(input: unknown, fields: FieldProblems): Values {
 }
 
 /** `input` as `schema` reads it. Throws a 422 that names each invalid field and its value. */
-export function parseInput<Schema extends z.ZodType>(
+export function parseInput<Schema extends v.GenericSchema>(
   schema: Schema,
   input: unknown,
-): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  const fields = fieldProblems(result.error);
+): v.InferOutput<Schema> {
+  const result = v.safeParse(rejectArray(schema), input);
+  if (result.success) return result.output;
+  const fields = fieldProblems(result.issues);
   throw createValidationError(fields, pickValues(input, fields));
 }

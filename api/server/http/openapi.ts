@@ -1,17 +1,52 @@
 import { STATUS_CODES } from 'node:http';
-import {
-  OpenApiGeneratorV31,
-  OpenAPIRegistry,
-  type ResponseConfig,
-} from '@asteasolutions/zod-to-openapi';
 import { errorAnswerSchema } from '@tidecall/core/error-schema';
 import { ERROR_STATUS, type ErrorCode } from '@tidecall/core/errors';
-import type { z } from 'zod';
+import { toJsonSchema, type ConversionConfig } from '@valibot/to-json-schema';
+import type * as v from 'valibot';
 import { ERROR_MESSAGES } from './api-error';
-import type { Operation } from './operation';
+import type { Operation, ParametersSchema } from './operation';
 
-const describeJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
-const ERROR_CONTENT = describeJson(errorAnswerSchema.meta({ id: 'Error' }));
+interface ResponseDescription {
+  description: string;
+  content?: Record<string, { schema: object }>;
+}
+
+// JSON Schema measures a string in code points, but the converter does not map these actions.
+const LENGTH_KEYWORDS: Record<string, string> = {
+  min_code_points: 'minLength',
+  max_code_points: 'maxLength',
+};
+
+const CONVERSION_CONFIG: ConversionConfig = {
+  target: 'draft-2020-12',
+  // Custom checks and transformations have no JSON Schema equivalent.
+  errorMode: 'ignore',
+  overrideAction({ valibotAction, jsonSchema }) {
+    const keyword = LENGTH_KEYWORDS[valibotAction.type];
+    return keyword && 'requirement' in valibotAction
+      ? { ...jsonSchema, [keyword]: valibotAction.requirement }
+      : undefined;
+  },
+};
+
+const ERROR_CONTENT = { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } };
+
+function describeSchema(schema: v.GenericSchema) {
+  return { ...toJsonSchema(schema, CONVERSION_CONFIG), $schema: undefined };
+}
+
+function describeContent(schema: v.GenericSchema, mediaType = 'application/json') {
+  return { [mediaType]: { schema: describeSchema(schema) } };
+}
+
+function describeParameters(location: 'path' | 'query' | 'header', parameters?: ParametersSchema) {
+  if (!parameters) return [];
+  const { required = [] } = describeSchema(parameters);
+  return Object.entries(parameters.entries).map(([name, entry]) => {
+    const { description, ...schema } = describeSchema(entry);
+    return { name, in: location, required: required.includes(name), description, schema };
+  });
+}
 
 function listErrorCodes({
   access,
@@ -30,11 +65,11 @@ function listErrorCodes({
   return codes;
 }
 
-function describeResponses(operation: Operation): Record<string, ResponseConfig> {
-  const responses: Record<string, ResponseConfig> = {};
+function describeResponses(operation: Operation): Record<string, ResponseDescription> {
+  const responses: Record<string, ResponseDescription> = {};
   for (const [status, body] of Object.entries(operation.responses)) {
     const content =
-      typeof body === 'string' ? { [body]: { schema: {} } } : body && describeJson(body);
+      typeof body === 'string' ? { [body]: { schema: {} } } : body && describeContent(body);
     responses[status] = { description: STATUS_CODES[status] ?? '', ...(content && { content }) };
   }
   for (const code of listErrorCodes(operation)) {
@@ -45,26 +80,38 @@ function describeResponses(operation: Operation): Record<string, ResponseConfig>
   return responses;
 }
 
+function describeOperation(operation: Operation) {
+  const { path, summary, access, params, query, headers, json, rawBody } = operation;
+  const content = json
+    ? describeContent(json)
+    : rawBody && describeContent(rawBody.schema, rawBody.mediaType);
+  return {
+    summary,
+    tags: path.split('/').slice(1, 2),
+    security: access === 'anyone' ? [] : [{ accessToken: [] }],
+    parameters: [
+      ...describeParameters('path', params),
+      ...describeParameters('query', query),
+      ...describeParameters('header', headers),
+    ],
+    requestBody: content && { required: true, content },
+    responses: describeResponses(operation),
+  };
+}
+
 export function buildOpenApiDocument(operations: Operation[]) {
-  const registry = new OpenAPIRegistry();
-  registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
+  const paths: Record<string, object> = {};
   for (const operation of operations) {
-    const { method, path, summary, access, params, query, headers, json, rawBody } = operation;
-    const content = json
-      ? describeJson(json)
-      : rawBody && { [rawBody.mediaType]: { schema: rawBody.schema } };
-    registry.registerPath({
-      method,
-      path,
-      summary,
-      tags: path.split('/').slice(1, 2),
-      security: access === 'anyone' ? [] : [{ accessToken: [] }],
-      request: { params, query, headers, body: content && { required: true, content } },
-      responses: describeResponses(operation),
-    });
+    const { path, method } = operation;
+    paths[path] = { ...paths[path], [method]: describeOperation(operation) };
   }
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  return {
     openapi: '3.1.0',
     info: { title: 'Tidecall API', version: '1' },
-  });
+    components: {
+      securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      schemas: { Error: describeSchema(errorAnswerSchema) },
+    },
+    paths,
+  };
 }

@@ -1,11 +1,13 @@
 import type { ErrorCode } from '@tidecall/core/errors';
 import { Router, type Request, type Response } from 'express';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 import type { ServerContext } from '../context';
 import { authenticate, requireReviewer, type Caller } from '../middleware/authenticate';
 import { parseInput } from './api-error';
 
 type Access = 'anyone' | 'signed in' | 'reviewer';
+
+export type ParametersSchema = v.GenericSchema<unknown, object> & { entries: v.ObjectEntries };
 
 interface Input<Level extends Access, Params, Query, Body> {
   context: ServerContext;
@@ -20,9 +22,9 @@ interface Input<Level extends Access, Params, Query, Body> {
 /** One row of the operations table. */
 export interface Operation<
   Level extends Access = Access,
-  Params extends z.ZodObject = z.ZodObject,
-  Query extends z.ZodObject = z.ZodObject,
-  Body extends z.ZodType = z.ZodType,
+  Params extends ParametersSchema = ParametersSchema,
+  Query extends ParametersSchema = ParametersSchema,
+  Body extends v.GenericSchema = v.GenericSchema,
 > {
   method: 'get' | 'head' | 'post' | 'put' | 'patch' | 'delete' | 'options';
   /** In OpenAPI's form: `/reports/{id}`. */
@@ -35,23 +37,25 @@ export interface Operation<
   query?: Query;
   json?: Body;
   /** A body that `handle` reads itself. `schema` only documents it. */
-  rawBody?: { mediaType: string; schema: z.ZodType };
+  rawBody?: { mediaType: string; schema: v.GenericSchema };
   /** Request headers that `handle` reads itself. The schema only documents them. */
-  headers?: z.ZodObject;
+  headers?: ParametersSchema;
   /** By status: a JSON schema, a media type, or null for no body. */
-  responses: Record<number, z.ZodType | string | null>;
+  responses: Record<number, v.GenericSchema | string | null>;
   /** Beyond those that follow from `access` and the input schemas. */
   errors?: ErrorCode[];
   /** Runs once access is checked and the input is parsed. It writes the response. */
-  handle(input: Input<Level, z.output<Params>, z.output<Query>, z.output<Body>>): unknown;
+  handle(
+    input: Input<Level, v.InferOutput<Params>, v.InferOutput<Query>, v.InferOutput<Body>>,
+  ): unknown;
 }
 
 /** Infers the types that `handle` is given from the rest of the row. */
 export function defineOperation<
   Level extends Access,
-  Params extends z.ZodObject,
-  Query extends z.ZodObject,
-  Body extends z.ZodType,
+  Params extends ParametersSchema,
+  Query extends ParametersSchema,
+  Body extends v.GenericSchema,
 >(operation: Operation<Level, Params, Query, Body>): Operation {
   return operation;
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { z } from 'zod';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 
@@ -34,7 +34,7 @@ export interface JobRequest extends JobOptions {
 
 export function defineJob<Shape extends Payload>(
   name: string,
-  payloadSchema: z.ZodType<Shape>,
+  payloadSchema: v.GenericSchema<unknown, Shape>,
   handle: (payload: Shape, context: ServerContext) => Promise<void>,
   lane: LaneName = 'main',
 ) {
@@ -42,7 +42,7 @@ export function defineJob<Shape extends Payload>(
     name,
     lane,
     run: (payload: unknown, context: ServerContext) =>
-      handle(payloadSchema.parse(payload), context),
+      handle(v.parse(payloadSchema, payload), context),
     with: (payload: Shape, options?: JobOptions): JobRequest => ({ name, payload, ...options }),
   };
 }

@@ -1,6 +1,7 @@
+import { finiteNumber } from '@tidecall/core/base-schemas';
 import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -30,14 +31,14 @@ export class MailRejected extends Error {}
 // Only these enhanced status codes blame the recipient. A bare 550 can be a relay that is set up wrongly.
 const BAD_RECIPIENT = /^5\d\d[ -]5\.(1\.([123]|10)|2\.1)\b/;
 
-const smtpFailure = z
-  .object({ code: z.string(), responseCode: z.number(), response: z.string() })
-  .partial()
-  .catch({});
+const smtpFailure = v.fallback(
+  v.partial(v.object({ code: v.string(), responseCode: finiteNumber, response: v.string() })),
+  {},
+);
 
 /** Leaves out the server's own text, which quotes the address: a job's error is logged and stored. */
 function translateSmtpError(error: unknown): Error {
-  const { code, responseCode, response = '' } = smtpFailure.parse(error);
+  const { code, responseCode, response = '' } = v.parse(smtpFailure, error);
   if (BAD_RECIPIENT.test(response)) return new NoSuchMailbox('no such mailbox');
   const message = `The mail was not sent: ${code} ${responseCode ?? ''}`;
   return responseCode && responseCode >= 500 ? new MailRejected(message) : new Error(message);

@@ -1,18 +1,19 @@
 import { finished } from 'node:stream/promises';
+import { integer, tryParse } from '@tidecall/core/base-schemas';
 import { ERROR_STATUS } from '@tidecall/core/errors';
 import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { isDatabaseUnavailable } from '../db/database-errors';
 import { ApiError } from '../http/api-error';
 import { isBodyOversized } from './reject-oversized-body';
 
 /** How Express and its body parser report a bad request. */
-const expressRefusal = z.object({ status: z.int().min(400).max(499) });
+const expressRefusal = v.object({ status: v.pipe(integer, v.minValue(400), v.maxValue(499)) });
 
 function asApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  const status = expressRefusal.safeParse(error).data?.status;
+  const status = tryParse(expressRefusal, error)?.status;
   if (status) {
     return new ApiError(status === ERROR_STATUS.too_large ? 'too_large' : 'malformed_request');
   }

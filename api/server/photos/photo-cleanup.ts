@@ -1,8 +1,9 @@
 import { once } from 'node:events';
+import { uuidString } from '@tidecall/core/base-schemas';
 import { improvesOn } from '@tidecall/core/reports/revision-rules';
 import { PHOTO_KINDS, type PhotoKind } from '@tidecall/core/reports/vocabulary';
 import { MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { defineJob, enqueue } from '../jobs/job';
@@ -51,7 +52,7 @@ async function removeUnusedFiles({ db, photoStore }: ServerContext, reportId: st
 
 export const photoCleanupJob = defineJob(
   'tidy_photos',
-  z.object({ reportId: z.uuid() }),
+  v.object({ reportId: uuidString }),
   ({ reportId }, context) => removeUnusedFiles(context, reportId),
   'photos',
 );

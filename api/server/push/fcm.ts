@@ -1,26 +1,27 @@
 import { ALERT_CHANNELS } from '@tidecall/core/alerts';
+import { tryParse } from '@tidecall/core/base-schemas';
 import { SECOND_MS } from '@tidecall/core/time';
 import { JWT } from 'google-auth-library';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { GATEWAY_TIMEOUT_MS, type PushGateway, type PushOutcome } from './gateway';
 
-export const serviceAccountSchema = z.object({
-  project_id: z.string().regex(/^[\w.:-]+$/),
-  client_email: z.string(),
-  private_key: z.string(),
+export const serviceAccountSchema = v.object({
+  project_id: v.pipe(v.string(), v.regex(/^[\w.:-]+$/)),
+  client_email: v.string(),
+  private_key: v.string(),
 });
 
-const failureSchema = z.object({
-  error: z.object({
-    status: z.string(),
-    message: z.string().default(''),
-    details: z.array(z.object({ errorCode: z.string().optional() })).default([]),
+const failureSchema = v.object({
+  error: v.object({
+    status: v.string(),
+    message: v.optional(v.string(), ''),
+    details: v.optional(v.array(v.object({ errorCode: v.optional(v.string()) })), []),
   }),
 });
 
 function readFailure(status: number, headers: Headers, body: unknown): PushOutcome {
   // A proxy's 502 is HTML.
-  const failure = failureSchema.safeParse(body).data?.error;
+  const failure = tryParse(failureSchema, body)?.error;
   const errorCode = failure?.details.find((detail) => detail.errorCode)?.errorCode;
   const reason = errorCode ?? failure?.status ?? `status ${status}`;
   if (reason === 'UNREGISTERED') return { result: 'dead_token' };
@@ -36,7 +37,7 @@ function readFailure(status: number, headers: Headers, body: unknown): PushOutco
 }
 
 export function createFcmGateway(
-  account: z.infer<typeof serviceAccountSchema>,
+  account: v.InferOutput<typeof serviceAccountSchema>,
   fetchImplementation: typeof fetch,
 ): PushGateway {
   // A JWT client uses only the key that it is given. GoogleAuth would look for others on the network.

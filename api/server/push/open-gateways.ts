@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import * as v from 'valibot';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { createApnsGateway } from './apns';
@@ -28,7 +29,7 @@ async function openFcm({ FCM_KEY_FILE }: Settings): Promise<PushGateway | undefi
   if (!FCM_KEY_FILE) return undefined;
   try {
     const text = new TextDecoder().decode(await readFile(FCM_KEY_FILE));
-    const account = serviceAccountSchema.parse(JSON.parse(text));
+    const account = v.parse(serviceAccountSchema, JSON.parse(text));
     // A damaged key shows now, and not at the first alert.
     createPrivateKey(account.private_key);
     return createFcmGateway(account, fetch);

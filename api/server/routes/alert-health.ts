@@ -1,5 +1,5 @@
 import { ERROR_STATUS } from '@tidecall/core/errors';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { listAlertProblems } from '../alerts/health';
 import { defineOperation } from '../http/operation';
 
@@ -9,7 +9,7 @@ export const ALERT_HEALTH_OPERATIONS = [
     path: '/health/alerts',
     summary: 'Check that alerts reach reviewers',
     access: 'anyone',
-    responses: { 200: z.object({ ok: z.literal(true) }) },
+    responses: { 200: v.object({ ok: v.literal(true) }) },
     errors: ['unavailable'],
     async handle({ context, response }) {
       const problems = await listAlertProblems(context);

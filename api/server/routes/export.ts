@@ -1,11 +1,11 @@
 import { reportFilterSchema } from '@tidecall/core/reports/request-schemas';
 import { hongKongClock } from '@tidecall/core/time';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { writeReportsCsv } from '../export/write-csv';
 import { defineOperation } from '../http/operation';
 
-const clientDisconnectSchema = z.object({
-  code: z.enum(['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE']),
+const clientDisconnectSchema = v.object({
+  code: v.picklist(['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE']),
 });
 
 export const EXPORT_OPERATIONS = [
@@ -19,7 +19,7 @@ export const EXPORT_OPERATIONS = [
     async handle({ context, query, response }) {
       response.attachment(`tidecall-reports-${hongKongClock(context.clock()).date}.csv`);
       await writeReportsCsv(context.db, query, response).catch((error: unknown) => {
-        if (!clientDisconnectSchema.safeParse(error).success) throw error;
+        if (!v.safeParse(clientDisconnectSchema, error).success) throw error;
       });
     },
   }),

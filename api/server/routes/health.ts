@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { defineOperation } from '../http/operation';
 
 export const HEALTH_OPERATIONS = [
@@ -8,7 +8,7 @@ export const HEALTH_OPERATIONS = [
     path: '/health',
     summary: 'Check that the database responds',
     access: 'anyone',
-    responses: { 200: z.object({ ok: z.literal(true) }) },
+    responses: { 200: v.object({ ok: v.literal(true) }) },
     errors: ['unavailable'],
     async handle({ context, response }) {
       await sql`select 1`.execute(context.db);

@@ -1,5 +1,6 @@
+import { uuidString } from '@tidecall/core/base-schemas';
 import { LANGUAGES, type Language } from '@tidecall/core/language';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { PHRASES } from '../alerts/phrases';
 import { formatAppLink } from '../alerts/wording';
 import { defineOperation } from '../http/operation';
@@ -33,8 +34,8 @@ export const OPEN_APP_OPERATIONS = [
     path: '/open/{id}',
     summary: 'A page that opens a report in the app. It reveals nothing of the report',
     access: 'anyone',
-    params: z.object({ id: z.uuid() }),
-    query: z.object({ lang: z.enum(LANGUAGES).default('en') }),
+    params: v.object({ id: uuidString }),
+    query: v.object({ lang: v.optional(v.picklist(LANGUAGES), 'en') }),
     responses: { 200: 'text/html' },
     handle({ params, query, response }) {
       response

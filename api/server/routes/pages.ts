@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { credentialsSchema } from '@tidecall/core/accounts/schemas';
 import { ERROR_STATUS } from '@tidecall/core/errors';
 import express, { type Request, type Response } from 'express';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { deleteAccount } from '../accounts/delete-account';
 import { verifyCredentials } from '../accounts/sign-in';
 import { readOperator } from '../content/editions';
@@ -25,25 +25,25 @@ const resolveFontFile = (weight: string) =>
   createRequire(import.meta.url).resolve(
     `@expo-google-fonts/atkinson-hyperlegible-next/${weight}/AtkinsonHyperlegibleNext_${weight}.ttf`,
   );
-const assetName = z.enum(['mark.png', 'regular.ttf', 'bold.ttf']);
-const ASSET_FILES: Record<z.infer<typeof assetName>, string> = {
+const assetName = v.picklist(['mark.png', 'regular.ttf', 'bold.ttf']);
+const ASSET_FILES: Record<v.InferOutput<typeof assetName>, string> = {
   'mark.png': MARK_FILE,
   'regular.ttf': resolveFontFile('400Regular'),
   'bold.ttf': resolveFontFile('700Bold'),
 };
 
-const pageQuery = z.object({
-  lang: z
-    .string()
-    .optional()
-    .describe('`en`, `zh-Hant` or `zh-Hans`. By default, `Accept-Language`'),
+const pageQuery = v.object({
+  lang: v.pipe(
+    v.optional(v.string()),
+    v.description('`en`, `zh-Hant` or `zh-Hans`. By default, `Accept-Language`'),
+  ),
 });
-const typedLoginSchema = z.object({ login: z.string() }).catch({ login: '' });
+const typedLoginSchema = v.fallback(v.object({ login: v.string() }), { login: '' });
 const parseFormBody = promisify(express.urlencoded({ limit: MAX_JSON_BYTES }));
 
 interface PageInput {
   context: ServerContext;
-  query: z.infer<typeof pageQuery>;
+  query: v.InferOutput<typeof pageQuery>;
   request: Request;
 }
 
@@ -104,7 +104,7 @@ export const PAGE_OPERATIONS = [
           throw error;
         const { retryAfterSeconds } = error.details;
         if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
-        const failure = { error, ...typedLoginSchema.parse(request.body) };
+        const failure = { error, ...v.parse(typedLoginSchema, request.body) };
         sendPage(
           response.status(ERROR_STATUS[error.code]),
           renderDeletionForm(pageContext, failure),
@@ -117,7 +117,7 @@ export const PAGE_OPERATIONS = [
     path: '/assets/{name}',
     summary: 'The mark and the fonts of the pages',
     access: 'anyone',
-    params: z.object({ name: assetName }),
+    params: v.object({ name: assetName }),
     responses: { 200: '*/*' },
     async handle({ params: { name }, response }) {
       const bytes = await readFile(ASSET_FILES[name]);

@@ -5,7 +5,7 @@ import {
   photoUploadSchema,
   reportPathSchema,
 } from '@tidecall/core/reports/request-schemas';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { parseInput } from '../http/api-error';
 import { defineOperation } from '../http/operation';
 import { receiveFile } from '../http/receive-file';
@@ -23,7 +23,10 @@ export const PHOTO_OPERATIONS = [
     params: reportPathSchema,
     rawBody: {
       mediaType: 'multipart/form-data',
-      schema: photoUploadSchema.extend({ file: z.string().meta({ format: 'binary' }) }),
+      schema: v.object({
+        ...photoUploadSchema.entries,
+        file: v.pipe(v.string(), v.metadata({ format: 'binary' })),
+      }),
     },
     responses: { 200: storedPhotoSchema },
     errors: ['photo_not_listed', 'report_deleted', 'rate_limited'],

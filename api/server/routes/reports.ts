@@ -11,6 +11,7 @@ import {
   submissionSchema,
   viewQuerySchema,
 } from '@tidecall/core/reports/request-schemas';
+import * as v from 'valibot';
 import { defineOperation } from '../http/operation';
 import { addEntry } from '../reports/add-entry';
 import { deleteReport } from '../reports/delete-report';
@@ -18,7 +19,7 @@ import { listReports } from '../reports/list-reports';
 import { readReport } from '../reports/read-report';
 import { submitReport } from '../reports/submit-report';
 
-const eitherViewSchema = reviewerReportSchema.or(reportSchema);
+const eitherViewSchema = v.union([reviewerReportSchema, reportSchema]);
 
 export const REPORT_OPERATIONS = [
   defineOperation({
@@ -45,7 +46,7 @@ export const REPORT_OPERATIONS = [
     summary: 'List your own reports, or as a reviewer all of them',
     access: 'signed in',
     query: reportQuerySchema,
-    responses: { 200: reviewerReportPageSchema.or(reportPageSchema) },
+    responses: { 200: v.union([reviewerReportPageSchema, reportPageSchema]) },
     errors: ['not_allowed'],
     async handle({ context, caller, query, response }) {
       response.json(await listReports(context.db, caller, query));

@@ -1,12 +1,13 @@
+import { integer } from '@tidecall/core/base-schemas';
 import { CHUNK_CONTENT_TYPE, TUS_VERSION } from '@tidecall/core/uploads';
 import type { RequestHandler } from 'express';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { defineOperation } from '../http/operation';
 import { MAX_PHOTO_BYTES } from '../limits/sizes';
 import { handleUploadRequest } from '../uploads/handle-upload';
 
-const uploadPathSchema = z.object({ uploadId: z.string() });
-const tusHeadersSchema = z.object({ 'Tus-Resumable': z.literal(TUS_VERSION) });
+const uploadPathSchema = v.object({ uploadId: v.string() });
+const tusHeadersSchema = v.object({ 'Tus-Resumable': v.literal(TUS_VERSION) });
 const COMMON_ERRORS = ['photo_not_listed', 'report_deleted', 'unsupported_version'] as const;
 
 /** tus 1.0 lets a client that cannot send PATCH send a POST with `X-HTTP-Method-Override`. */
@@ -39,9 +40,10 @@ export const UPLOAD_OPERATIONS = [
     summary: "Create a listed photo's tus upload, or get the offset of the one that exists",
     access: 'signed in',
     acceptsBackgroundToken: true,
-    headers: tusHeadersSchema.extend({
-      'Upload-Length': z.int().max(MAX_PHOTO_BYTES),
-      'Upload-Metadata': z.string().describe('reportId <base64>,photoId <base64>'),
+    headers: v.object({
+      ...tusHeadersSchema.entries,
+      'Upload-Length': v.pipe(integer, v.maxValue(MAX_PHOTO_BYTES)),
+      'Upload-Metadata': v.pipe(v.string(), v.description('reportId <base64>,photoId <base64>')),
     }),
     responses: { 201: null },
     errors: [
@@ -76,8 +78,14 @@ export const UPLOAD_OPERATIONS = [
     access: 'signed in',
     acceptsBackgroundToken: true,
     params: uploadPathSchema,
-    headers: tusHeadersSchema.extend({ 'Upload-Offset': z.int().min(0) }),
-    rawBody: { mediaType: CHUNK_CONTENT_TYPE, schema: z.string().meta({ format: 'binary' }) },
+    headers: v.object({
+      ...tusHeadersSchema.entries,
+      'Upload-Offset': v.pipe(integer, v.minValue(0)),
+    }),
+    rawBody: {
+      mediaType: CHUNK_CONTENT_TYPE,
+      schema: v.pipe(v.string(), v.metadata({ format: 'binary' })),
+    },
     responses: { 204: null },
     errors: [...COMMON_ERRORS, 'upload_conflict'],
     handle: ({ context, caller, request, response }) =>

@@ -3,7 +3,7 @@ import { uuid } from '@tidecall/core/field-schemas';
 import { STORAGE_KEY_HEADER, TUS_VERSION } from '@tidecall/core/uploads';
 import { Metadata, Server } from '@tus/server';
 import type { Request as ExpressRequest, Response as ExpressResponse } from 'express';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ServerContext } from '../context';
 import { ApiError, parseInput } from '../http/api-error';
 import { MAX_PHOTO_BYTES } from '../limits/sizes';
@@ -19,7 +19,7 @@ const TUS_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
 };
 const TUS_HEADER_PATTERN = /^(tus|upload|content)-/;
 
-const metadataSchema = z.object({ reportId: uuid, photoId: uuid });
+const metadataSchema = v.object({ reportId: uuid, photoId: uuid });
 
 /** Ends without an error when the connection is cut, so that every byte received is written. */
 async function* readBody(request: ExpressRequest): AsyncGenerator<Uint8Array, void> {

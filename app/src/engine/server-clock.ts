@@ -1,5 +1,6 @@
+import { finiteNumber } from '@tidecall/core/base-schemas';
 import { MINUTE_MS } from '@tidecall/core/time';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ClockReading } from '../models/report/stored-report';
 import { CLOCK_TOLERANCE_MS, type ClockSample } from '../models/report/time-correction';
 import type { Transport } from '../services/api/transport';
@@ -8,7 +9,7 @@ import type { EngineDevice } from '../services/device-services';
 
 const SAVED_SAMPLE = {
   key: 'clock.sample',
-  schema: z.object({ serverTime: z.number(), offsetMs: z.number() }),
+  schema: v.object({ serverTime: finiteNumber, offsetMs: finiteNumber }),
 };
 const SAVE_INTERVAL_MS = 5 * MINUTE_MS;
 

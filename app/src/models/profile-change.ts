@@ -4,6 +4,8 @@ import {
   type Profile,
   type ProfileChange,
 } from '@tidecall/core/accounts/schemas';
+import { tryParse } from '@tidecall/core/base-schemas';
+import * as v from 'valibot';
 
 /** `profile` may be stale, so sending an untouched field could undo a change made on another phone. */
 export function omitUnchangedFields(profile: Profile, change: ProfileChange): ProfileChange {
@@ -18,10 +20,10 @@ export function omitUnchangedFields(profile: Profile, change: ProfileChange): Pr
 
 /** Whether the text of a form, valid or not, differs from the login of `profile`. */
 export function isLoginEdited(profile: Profile, typed: { email?: string | null; phone?: string }) {
-  const { email, phone } = profileChangeSchema.shape;
-  const parsedEmail = email.safeParse(typed.email);
+  const { email, phone } = profileChangeSchema.entries;
+  const parsedEmail = v.safeParse(email, typed.email);
   return changesLogin(profile, {
-    email: parsedEmail.success ? parsedEmail.data : typed.email,
-    phone: phone.safeParse(typed.phone).data,
+    email: parsedEmail.success ? parsedEmail.output : typed.email,
+    phone: tryParse(phone, typed.phone),
   });
 }

@@ -1,13 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReviewerReport } from '@tidecall/core/reports/answer-schemas';
 import { useCallback, useEffect } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getAlertKey } from '../models/review/banner-alerts';
 import { useEngine } from '../providers/services';
 
 const MAX_ALERT_KEYS = 2000;
 const QUERY_KEY = ['noticed-alerts'];
-const NOTICED_ALERTS = { key: 'noticed-alerts', schema: z.array(z.string()) };
+const NOTICED_ALERTS = { key: 'noticed-alerts', schema: v.array(v.string()) };
 
 /** The alerts that this phone's reviewer has seen. They persist, so a restart repeats none. */
 export function useNoticedAlerts() {

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { LANGUAGES } from '../language';
 import { BUNDLED_CONTENT, BUNDLE_VERSION } from './bundled';
@@ -19,7 +20,7 @@ const texts = [
 
 describe('the bundled content', () => {
   it('passes every check that an import must pass, and is in reading order', () => {
-    expect(contentSchema.parse(BUNDLED_CONTENT)).toEqual(BUNDLED_CONTENT);
+    expect(v.parse(contentSchema, BUNDLED_CONTENT)).toEqual(BUNDLED_CONTENT);
     expect(inconsistenciesOf(BUNDLED_CONTENT)).toEqual([]);
     expect(inReadingOrder(BUNDLED_CONTENT)).toEqual(BUNDLED_CONTENT);
   });

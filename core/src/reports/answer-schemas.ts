@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { finiteNumber, integer, utcTimestamp, uuidString } from '../base-schemas';
 import { CONDITIONS, HUMAN_INTERACTIONS, OUTCOMES, type Findings } from './findings';
 import { REPORT_FIELD_NAMES, type ReportFields } from './report-fields';
 import {
@@ -15,177 +16,213 @@ import {
 
 // A field added since 1.0.0 has a default, so that a report which 1.0.0 cached still parses.
 
-export const reportPhotoSchema = z.object({
-  id: z.uuid(),
-  reportId: z.uuid(),
-  storageKey: z.string().nullable(),
-  stored: z.enum(STORED_LEVELS),
-  takenAt: z.iso.datetime(),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  locationEstimated: z.boolean(),
-  timeEstimated: z.boolean().default(false),
-  replacesId: z
-    .uuid()
-    .nullable()
-    .default(null)
-    .describe('The photo of which this is a re-stamped copy'),
-  width: z.int(),
-  height: z.int(),
+export const reportPhotoSchema = v.object({
+  id: uuidString,
+  reportId: uuidString,
+  storageKey: v.nullable(v.string()),
+  stored: v.picklist(STORED_LEVELS),
+  takenAt: utcTimestamp,
+  lat: v.nullable(finiteNumber),
+  lng: v.nullable(finiteNumber),
+  locationEstimated: v.boolean(),
+  timeEstimated: v.optional(v.boolean(), false),
+  replacesId: v.pipe(
+    v.nullish(uuidString, null),
+    v.description('The photo of which this is a re-stamped copy'),
+  ),
+  width: integer,
+  height: integer,
 });
-export type ReportPhoto = z.infer<typeof reportPhotoSchema>;
+export type ReportPhoto = v.InferOutput<typeof reportPhotoSchema>;
 
-export const stateChangeSchema = z.object({
-  id: z.uuid(),
-  reportId: z.uuid(),
-  from: z.enum(STATES),
-  to: z.enum(STATES),
-  byUserId: z.string().nullable().describe('Null once that account is unlinked'),
-  byName: z.string().nullable().describe('Given to reviewers only'),
-  note: z.string().nullable(),
-  skipped: z.boolean().default(false).describe('The report was closed without this step'),
-  at: z.iso.datetime(),
+export const stateChangeSchema = v.object({
+  id: uuidString,
+  reportId: uuidString,
+  from: v.picklist(STATES),
+  to: v.picklist(STATES),
+  byUserId: v.pipe(v.nullable(v.string()), v.description('Null once that account is unlinked')),
+  byName: v.pipe(v.nullable(v.string()), v.description('Given to reviewers only')),
+  note: v.nullable(v.string()),
+  skipped: v.pipe(
+    v.optional(v.boolean(), false),
+    v.description('The report was closed without this step'),
+  ),
+  at: utcTimestamp,
 });
-export type StateChange = z.infer<typeof stateChangeSchema>;
+export type StateChange = v.InferOutput<typeof stateChangeSchema>;
 
-export const reportFieldsSchema = z.object({
-  status: z.enum(STATUSES),
-  group: z.enum(ANIMAL_GROUPS),
-  speciesId: z.string().nullable(),
-  speciesHint: z.enum(SPECIES_HINTS).nullable(),
-  gear: z.enum(GEARS).nullable(),
-  count: z.int(),
-  setting: z.enum(SETTINGS),
-  activity: z.enum(ACTIVITIES),
-  lat: z.number(),
-  lng: z.number(),
-  accuracyM: z.number().nullable(),
-  locationEstimated: z.boolean(),
-  observedAt: z.iso.datetime(),
-  timeEstimated: z.boolean(),
-  notes: z.string(),
-  contactName: z.string(),
-  contactPhone: z.string(),
-}) satisfies z.ZodType<ReportFields>;
+export const reportFieldsSchema = v.object({
+  status: v.picklist(STATUSES),
+  group: v.picklist(ANIMAL_GROUPS),
+  speciesId: v.nullable(v.string()),
+  speciesHint: v.nullable(v.picklist(SPECIES_HINTS)),
+  gear: v.nullable(v.picklist(GEARS)),
+  count: integer,
+  setting: v.picklist(SETTINGS),
+  activity: v.picklist(ACTIVITIES),
+  lat: finiteNumber,
+  lng: finiteNumber,
+  accuracyM: v.nullable(finiteNumber),
+  locationEstimated: v.boolean(),
+  observedAt: utcTimestamp,
+  timeEstimated: v.boolean(),
+  notes: v.string(),
+  contactName: v.string(),
+  contactPhone: v.string(),
+}) satisfies v.GenericSchema<unknown, ReportFields>;
 
-const findingsSchema = z.object({
-  outcome: z.enum(OUTCOMES).nullable(),
-  speciesId: z.string().nullable(),
-  count: z.int().nullable(),
-  condition: z.enum(CONDITIONS).nullable(),
-  humanInteraction: z.enum(HUMAN_INTERACTIONS).nullable().describe('Null means not examined'),
-  caseNumber: z.string().nullable(),
-}) satisfies z.ZodType<Findings>;
+const findingsSchema = v.object({
+  outcome: v.nullable(v.picklist(OUTCOMES)),
+  speciesId: v.nullable(v.string()),
+  count: v.nullable(integer),
+  condition: v.nullable(v.picklist(CONDITIONS)),
+  humanInteraction: v.pipe(
+    v.nullable(v.picklist(HUMAN_INTERACTIONS)),
+    v.description('Null means not examined'),
+  ),
+  caseNumber: v.nullable(v.string()),
+}) satisfies v.GenericSchema<unknown, Findings>;
 
-const entryBaseSchema = z.object({
-  id: z.uuid(),
-  at: z.iso.datetime().describe('When the server stored it'),
-  byName: z.string().nullable().describe('Given to reviewers only'),
+const entryBaseSchema = v.object({
+  id: uuidString,
+  at: v.pipe(utcTimestamp, v.description('When the server stored it')),
+  byName: v.pipe(v.nullable(v.string()), v.description('Given to reviewers only')),
 });
-const entryText = z.string().nullable().describe('Null if none was sent, or once it is erased');
+const entryText = v.pipe(
+  v.nullable(v.string()),
+  v.description('Null if none was sent, or once it is erased'),
+);
 
-export const updateEntrySchema = entryBaseSchema.extend({
-  kind: z.literal('update'),
-  observedAt: z.iso.datetime(),
-  change: z.enum(UPDATE_CHANGES),
+export const updateEntrySchema = v.object({
+  ...entryBaseSchema.entries,
+  kind: v.literal('update'),
+  observedAt: utcTimestamp,
+  change: v.picklist(UPDATE_CHANGES),
   text: entryText,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  accuracyM: z.number().nullable(),
-  photos: z.array(reportPhotoSchema),
-  correctedFields: reportFieldsSchema.partial().nullable(),
+  lat: v.nullable(finiteNumber),
+  lng: v.nullable(finiteNumber),
+  accuracyM: v.nullable(finiteNumber),
+  photos: v.array(reportPhotoSchema),
+  correctedFields: v.nullable(v.partial(reportFieldsSchema)),
 });
-export type UpdateEntry = z.infer<typeof updateEntrySchema>;
+export type UpdateEntry = v.InferOutput<typeof updateEntrySchema>;
 
-const messageEntrySchema = entryBaseSchema.extend({ kind: z.literal('message'), text: entryText });
-export type MessageEntry = z.infer<typeof messageEntrySchema>;
+const messageEntrySchema = v.object({
+  ...entryBaseSchema.entries,
+  kind: v.literal('message'),
+  text: entryText,
+});
+export type MessageEntry = v.InferOutput<typeof messageEntrySchema>;
 
 /** `note`, `findings` and `link` are team entries, which a reporter is never given. */
-export const entrySchema = z.discriminatedUnion('kind', [
+export const entrySchema = v.variant('kind', [
   updateEntrySchema,
   messageEntrySchema,
-  entryBaseSchema.extend({ kind: z.literal('note'), text: entryText }),
-  entryBaseSchema.extend({
-    kind: z.literal('findings'),
-    findings: findingsSchema.partial().describe('The findings that changed, with their new values'),
+  v.object({ ...entryBaseSchema.entries, kind: v.literal('note'), text: entryText }),
+  v.object({
+    ...entryBaseSchema.entries,
+    kind: v.literal('findings'),
+    findings: v.pipe(
+      v.partial(findingsSchema),
+      v.description('The findings that changed, with their new values'),
+    ),
   }),
-  entryBaseSchema.extend({
-    kind: z.literal('link'),
-    leadRefCode: z.string().nullable().describe('Null when the report was unlinked'),
+  v.object({
+    ...entryBaseSchema.entries,
+    kind: v.literal('link'),
+    leadRefCode: v.pipe(v.nullable(v.string()), v.description('Null when the report was unlinked')),
   }),
 ]);
-export type Entry = z.infer<typeof entrySchema>;
+export type Entry = v.InferOutput<typeof entrySchema>;
 export type EntryKind = Entry['kind'];
 
-export const reportEditSchema = z.object({
-  revision: z.int(),
-  submissionId: z.uuid().nullable(),
-  at: z.iso.datetime(),
-  changedFields: z.array(z.enum([...REPORT_FIELD_NAMES, 'photos'])),
-  previousStatus: z.enum(STATUSES),
+export const reportEditSchema = v.object({
+  revision: integer,
+  submissionId: v.nullable(uuidString),
+  at: utcTimestamp,
+  changedFields: v.array(v.picklist([...REPORT_FIELD_NAMES, 'photos'])),
+  previousStatus: v.picklist(STATUSES),
 });
-export type ReportEdit = z.infer<typeof reportEditSchema>;
+export type ReportEdit = v.InferOutput<typeof reportEditSchema>;
 
-const commonReportSchema = reportFieldsSchema.extend({
-  id: z.uuid(),
-  refCode: z.string(),
-  userId: z.string().nullable().describe('Null on an anonymised record'),
-  revision: z.int(),
-  submissionId: z.uuid().nullable().default(null).describe('Null if the submission had none'),
-  speciesHint: reportFieldsSchema.shape.speciesHint.default(null),
-  gear: reportFieldsSchema.shape.gear.default(null),
-  timeEstimated: reportFieldsSchema.shape.timeEstimated.default(false),
-  state: z.enum(STATES),
-  receivedAt: z.iso.datetime(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  photos: z.array(reportPhotoSchema),
-  history: z.array(stateChangeSchema).describe('Oldest first'),
-  edits: z.array(reportEditSchema).default([]).describe('Before acknowledgement. Oldest first'),
-  entries: z.array(entrySchema).default([]).describe('Oldest first'),
+const commonReportSchema = v.object({
+  ...reportFieldsSchema.entries,
+  id: uuidString,
+  refCode: v.string(),
+  userId: v.pipe(v.nullable(v.string()), v.description('Null on an anonymised record')),
+  revision: integer,
+  submissionId: v.pipe(
+    v.nullish(uuidString, null),
+    v.description('Null if the submission had none'),
+  ),
+  speciesHint: v.optional(reportFieldsSchema.entries.speciesHint, null),
+  gear: v.optional(reportFieldsSchema.entries.gear, null),
+  timeEstimated: v.optional(reportFieldsSchema.entries.timeEstimated, false),
+  state: v.picklist(STATES),
+  receivedAt: utcTimestamp,
+  createdAt: utcTimestamp,
+  updatedAt: utcTimestamp,
+  photos: v.array(reportPhotoSchema),
+  history: v.pipe(v.array(stateChangeSchema), v.description('Oldest first')),
+  edits: v.pipe(
+    v.optional(v.array(reportEditSchema), []),
+    v.description('Before acknowledgement. Oldest first'),
+  ),
+  entries: v.pipe(v.optional(v.array(entrySchema), []), v.description('Oldest first')),
 });
 
 /** The reporter's view. Its fields are as submitted: `applyCorrections` gives the corrected ones. */
-export const reportSchema = commonReportSchema.extend({
-  outcome: findingsSchema.shape.outcome.optional().describe('Given once the report is closed'),
-  confirmedSpeciesId: z.string().nullish().describe('Given once the report is closed'),
+export const reportSchema = v.object({
+  ...commonReportSchema.entries,
+  outcome: v.pipe(
+    v.optional(findingsSchema.entries.outcome),
+    v.description('Given once the report is closed'),
+  ),
+  confirmedSpeciesId: v.pipe(
+    v.nullish(v.string()),
+    v.description('Given once the report is closed'),
+  ),
 });
-export type Report = z.infer<typeof reportSchema>;
+export type Report = v.InferOutput<typeof reportSchema>;
 
-export const reviewerReportSchema = commonReportSchema.extend({
-  findings: findingsSchema.describe("A linked report has its lead's"),
-  leadId: z.uuid().nullable(),
-  linkedCount: z.int().describe('How many other reports are of the same animal'),
-  needsResponse: z.boolean(),
-  lastKnownState: z
-    .enum(STATES)
-    .nullable()
-    .describe('On a report sent again after a restore, the state that the phone last saw'),
+export const reviewerReportSchema = v.object({
+  ...commonReportSchema.entries,
+  findings: v.pipe(findingsSchema, v.description("A linked report has its lead's")),
+  leadId: v.nullable(uuidString),
+  linkedCount: v.pipe(integer, v.description('How many other reports are of the same animal')),
+  needsResponse: v.boolean(),
+  lastKnownState: v.pipe(
+    v.nullable(v.picklist(STATES)),
+    v.description('On a report sent again after a restore, the state that the phone last saw'),
+  ),
 });
-export type ReviewerReport = z.infer<typeof reviewerReportSchema>;
+export type ReviewerReport = v.InferOutput<typeof reviewerReportSchema>;
 
-export const reportPageSchema = z.object({
-  items: z.array(reportSchema),
-  nextCursor: z.string().nullable(),
+export const reportPageSchema = v.object({
+  items: v.array(reportSchema),
+  nextCursor: v.nullable(v.string()),
 });
-export type ReportPage = z.infer<typeof reportPageSchema>;
+export type ReportPage = v.InferOutput<typeof reportPageSchema>;
 
-export const nearbyReportsSchema = z.object({ items: z.array(reviewerReportSchema) });
-export type NearbyReports = z.infer<typeof nearbyReportsSchema>;
+export const nearbyReportsSchema = v.object({ items: v.array(reviewerReportSchema) });
+export type NearbyReports = v.InferOutput<typeof nearbyReportsSchema>;
 
-export const reviewerReportPageSchema = reportPageSchema.extend(nearbyReportsSchema.shape);
-export type ReviewerReportPage = z.infer<typeof reviewerReportPageSchema>;
-
-const summaryRowSchema = z.object({
-  month: z.string().describe('YYYY-MM, in Hong Kong time'),
-  group: z.enum(ANIMAL_GROUPS),
-  speciesId: z.string().nullable(),
-  sightings: z.int(),
-  incidents: z.int(),
+export const reviewerReportPageSchema = v.object({
+  ...reportPageSchema.entries,
+  ...nearbyReportsSchema.entries,
 });
-export type SummaryRow = z.infer<typeof summaryRowSchema>;
+export type ReviewerReportPage = v.InferOutput<typeof reviewerReportPageSchema>;
 
-export const summarySchema = z.object({ rows: z.array(summaryRowSchema) });
-export type Summary = z.infer<typeof summarySchema>;
+const summaryRowSchema = v.object({
+  month: v.pipe(v.string(), v.description('YYYY-MM, in Hong Kong time')),
+  group: v.picklist(ANIMAL_GROUPS),
+  speciesId: v.nullable(v.string()),
+  sightings: integer,
+  incidents: integer,
+});
+export type SummaryRow = v.InferOutput<typeof summaryRowSchema>;
 
-export const storedPhotoSchema = z.object({ storageKey: z.string() });
+export const summarySchema = v.object({ rows: v.array(summaryRowSchema) });
+export type Summary = v.InferOutput<typeof summarySchema>;
+
+export const storedPhotoSchema = v.object({ storageKey: v.string() });

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { rejectArray } from '../base-schemas';
 import { problem } from '../errors';
 import { boundedText, instant, latitude, longitude, uuid } from '../field-schemas';
 import { CONDITIONS, HUMAN_INTERACTIONS, OUTCOMES, type Findings } from './findings';
@@ -9,74 +10,90 @@ import { UPDATE_CHANGES } from './vocabulary';
 // The request bodies that add an entry to a report.
 
 function nullableText(maxCharacters: number) {
-  return boundedText(maxCharacters)
-    .nullable()
-    .overwrite((text) => text || null);
+  return v.pipe(
+    v.nullable(boundedText(maxCharacters)),
+    v.transform((text) => text || null),
+  );
 }
 
-export const updateRequestSchema = z
-  .object({
+export const updateRequestSchema = v.pipe(
+  v.object({
     id: uuid,
-    kind: z.literal('update'),
+    kind: v.literal('update'),
     observedAt: instant,
-    change: z.enum(UPDATE_CHANGES, problem('invalid')),
-    text: nullableText(MAX_NOTE_CHARACTERS).default(null),
-    lat: latitude.nullable().default(null),
-    lng: longitude.nullable().default(null),
-    accuracyM: reportFieldSchemas.accuracyM.default(null),
+    change: v.picklist(UPDATE_CHANGES, problem('invalid')),
+    text: v.optional(nullableText(MAX_NOTE_CHARACTERS), null),
+    lat: v.nullish(latitude, null),
+    lng: v.nullish(longitude, null),
+    accuracyM: v.optional(reportFieldSchemas.accuracyM, null),
     photos: listedPhotosSchema,
-    correctedFields: z
-      .object(reportFieldSchemas, problem('invalid'))
-      .partial()
-      .nullable()
-      .default(null)
-      .describe('Only on a correction: the report fields that it changes'),
-    removedPhotoIds: z
-      .array(uuid)
-      .max(MAX_PHOTOS, problem('too_many_photos'))
-      .optional()
-      .describe('Listed photos that will never be sent. One that is already stored stays'),
-    previousUpdateId: uuid
-      .optional()
-      .describe('If the report has no such entry, nothing is stored, and the response is 200'),
+    correctedFields: v.pipe(
+      v.nullish(rejectArray(v.partial(v.object(reportFieldSchemas, problem('invalid')))), null),
+      v.description('Only on a correction: the report fields that it changes'),
+    ),
+    removedPhotoIds: v.pipe(
+      v.optional(v.pipe(v.array(uuid), v.maxLength(MAX_PHOTOS, problem('too_many_photos')))),
+      v.description('Listed photos that will never be sent. One that is already stored stays'),
+    ),
+    previousUpdateId: v.pipe(
+      v.optional(uuid),
+      v.description('If the report has no such entry, nothing is stored, and the response is 200'),
+    ),
     lastKnownState: lastKnownStateSchema,
-  })
-  .refine(({ lat, lng }) => lat !== null || lng === null, { path: ['lat'], error: 'required' })
-  .refine(({ lat, lng }) => lng !== null || lat === null, { path: ['lng'], error: 'required' })
-  .refine(({ change, correctedFields }) => change === 'correction' || correctedFields === null, {
-    path: ['correctedFields'],
-    error: 'invalid',
-  });
-export type UpdateRequest = z.output<typeof updateRequestSchema>;
+  }),
+  v.forward(
+    v.partialCheck([['lat'], ['lng']], ({ lat, lng }) => lat !== null || lng === null, 'required'),
+    ['lat'],
+  ),
+  v.forward(
+    v.partialCheck([['lat'], ['lng']], ({ lat, lng }) => lng !== null || lat === null, 'required'),
+    ['lng'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['change'], ['correctedFields']],
+      ({ change, correctedFields }) => change === 'correction' || correctedFields === null,
+      'invalid',
+    ),
+    ['correctedFields'],
+  ),
+);
+export type UpdateRequest = v.InferOutput<typeof updateRequestSchema>;
 
-export const reviewerEntryRequestSchema = z.object({
+export const reviewerEntryRequestSchema = v.object({
   id: uuid,
-  kind: z.enum(['message', 'note']).describe('The reporter reads a message, and never a note'),
-  text: boundedText(MAX_NOTE_CHARACTERS).min(1, 'required'),
+  kind: v.pipe(
+    v.picklist(['message', 'note']),
+    v.description('The reporter reads a message, and never a note'),
+  ),
+  text: v.pipe(boundedText(MAX_NOTE_CHARACTERS), v.nonEmpty('required')),
 });
-export type ReviewerEntryRequest = z.output<typeof reviewerEntryRequestSchema>;
+export type ReviewerEntryRequest = v.InferOutput<typeof reviewerEntryRequestSchema>;
 
-export const entryRequestSchema = z.discriminatedUnion(
+export const entryRequestSchema = v.variant(
   'kind',
   [updateRequestSchema, reviewerEntryRequestSchema],
   problem('invalid'),
 );
-export type EntryRequest = z.output<typeof entryRequestSchema>;
+export type EntryRequest = v.InferOutput<typeof entryRequestSchema>;
 
 /** An absent field stays as it is, and null clears it. */
-export const findingsPatchSchema = z
-  .object({
-    outcome: z.enum(OUTCOMES, problem('invalid')).nullable(),
+export const findingsPatchSchema = v.partial(
+  v.object({
+    outcome: v.nullable(v.picklist(OUTCOMES, problem('invalid'))),
     speciesId: reportFieldSchemas.speciesId,
-    count: reportFieldSchemas.count.nullable(),
-    condition: z.enum(CONDITIONS, problem('invalid')).nullable(),
-    humanInteraction: z.enum(HUMAN_INTERACTIONS, problem('invalid')).nullable(),
+    count: v.nullable(reportFieldSchemas.count),
+    condition: v.nullable(v.picklist(CONDITIONS, problem('invalid'))),
+    humanInteraction: v.nullable(v.picklist(HUMAN_INTERACTIONS, problem('invalid'))),
     caseNumber: nullableText(MAX_CASE_NUMBER_CHARACTERS),
-  } satisfies { [Name in keyof Findings]: z.ZodType<Findings[Name]> })
-  .partial();
-export type FindingsPatch = z.output<typeof findingsPatchSchema>;
+  } satisfies { [Name in keyof Findings]: v.GenericSchema<unknown, Findings[Name]> }),
+);
+export type FindingsPatch = v.InferOutput<typeof findingsPatchSchema>;
 
-export const leadRequestSchema = z.object({
-  leadId: uuid.nullable().describe('Another report of the same animal, or null to unlink'),
+export const leadRequestSchema = v.object({
+  leadId: v.pipe(
+    v.nullable(uuid),
+    v.description('Another report of the same animal, or null to unlink'),
+  ),
 });
-export type LeadRequest = z.output<typeof leadRequestSchema>;
+export type LeadRequest = v.InferOutput<typeof leadRequestSchema>;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { fieldProblems } from '../errors';
 import { reportFilterSchema, submissionSchema } from './request-schemas';
@@ -28,19 +29,19 @@ const incident = {
 };
 
 function problemsWith(changes: object) {
-  const { error } = submissionSchema.safeParse({ ...incident, ...changes });
-  return error ? fieldProblems(error) : {};
+  const { issues } = v.safeParse(submissionSchema, { ...incident, ...changes });
+  return issues ? fieldProblems(issues) : {};
 }
 
 test('a submission is tidied once, and stays the same when it is read again', () => {
-  const read = submissionSchema.parse(incident);
+  const read = v.parse(submissionSchema, incident);
   expect(read).toMatchObject({
     revision: 1,
     accuracyM: null,
     contactPhone: '+85291234567',
     observedAt: '2027-01-06T16:30:00.000Z',
   });
-  expect(submissionSchema.parse(read)).toEqual(read);
+  expect(v.parse(submissionSchema, read)).toEqual(read);
 });
 
 test.each<[string, string, unknown]>([
@@ -84,7 +85,7 @@ test('any value in a field is accepted, or blamed on that field alone', () => {
 });
 
 test('a filter reads days as Hong Kong days', () => {
-  expect(reportFilterSchema.parse({ from: '2027-01-07', to: '2027-01-07' })).toEqual({
+  expect(v.parse(reportFilterSchema, { from: '2027-01-07', to: '2027-01-07' })).toEqual({
     from: '2027-01-06T16:00:00.000Z',
     to: '2027-01-07T15:59:59.999Z',
   });

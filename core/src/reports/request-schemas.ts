@@ -1,7 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MAX_NAME_CHARACTERS } from '../accounts/limits';
-import { problem, type FieldProblem } from '../errors';
+import { calendarDate, finiteNumber, integer } from '../base-schemas';
+import { problem } from '../errors';
 import {
+  boundedInteger,
   boundedText,
   instant,
   latitude,
@@ -28,182 +30,214 @@ import {
 
 const HALF_THE_EQUATOR_M = 20_037_508;
 const MAX_REVISION = 2 ** 31 - 1;
-const pixels = z.int(problem('invalid')).min(1).max(65_535);
-const refCode = z.string(problem('invalid')).overwrite(tidyRefCode).regex(REF_CODE_PATTERN);
-const state = z.enum(STATES, problem('invalid'));
-const status = z.enum(STATUSES, problem('invalid'));
-const group = z.enum(ANIMAL_GROUPS, problem('invalid'));
-const speciesId = storableString.max(100, problem('unknown_species'));
+const pixels = boundedInteger(1, 65_535);
+const refCode = v.pipe(
+  v.string(problem('invalid')),
+  v.transform(tidyRefCode),
+  v.regex(REF_CODE_PATTERN, problem('invalid')),
+);
+const state = v.picklist(STATES, problem('invalid'));
+const status = v.picklist(STATUSES, problem('invalid'));
+const group = v.picklist(ANIMAL_GROUPS, problem('invalid'));
+const speciesId = v.pipe(storableString, v.maxCodePoints(100, problem('unknown_species')));
 
 /** A photo that a report or an update announces before its bytes are uploaded. */
-const listedPhotoSchema = z
-  .object({
+const listedPhotoSchema = v.pipe(
+  v.object({
     id: uuid,
     takenAt: instant,
-    lat: latitude.nullable().default(null),
-    lng: longitude.nullable().default(null),
-    locationEstimated: z.boolean().default(false),
-    timeEstimated: z.boolean().default(false),
+    lat: v.nullish(latitude, null),
+    lng: v.nullish(longitude, null),
+    locationEstimated: v.optional(v.boolean(), false),
+    timeEstimated: v.optional(v.boolean(), false),
     width: pixels,
     height: pixels,
-    replacesId: uuid.optional().describe('The photo of which this is a re-stamped copy'),
-  })
-  .refine(({ lat, lng }) => (lat === null) === (lng === null));
-export type ListedPhoto = z.output<typeof listedPhotoSchema>;
+    replacesId: v.pipe(
+      v.optional(uuid),
+      v.description('The photo of which this is a re-stamped copy'),
+    ),
+  }),
+  v.check(({ lat, lng }) => (lat === null) === (lng === null)),
+);
+export type ListedPhoto = v.InferOutput<typeof listedPhotoSchema>;
 
-export const listedPhotosSchema = z
-  .array(listedPhotoSchema)
-  .max(MAX_PHOTOS, problem('too_many_photos'))
-  .refine(
-    (photos) => new Set(photos.map(({ id }) => id)).size === photos.length,
-    problem('duplicate_photo'),
-  )
-  .default([]);
+export const listedPhotosSchema = v.optional(
+  v.pipe(
+    v.array(listedPhotoSchema),
+    v.maxLength(MAX_PHOTOS, problem('too_many_photos')),
+    v.check(
+      (photos) => new Set(photos.map(({ id }) => id)).size === photos.length,
+      problem('duplicate_photo'),
+    ),
+  ),
+  [],
+);
 
-export const lastKnownStateSchema = state
-  .optional()
-  .describe('Set when sending again what the server has lost. `closed` suppresses the alert');
+export const lastKnownStateSchema = v.pipe(
+  v.optional(state),
+  v.description('Set when sending again what the server has lost. `closed` suppresses the alert'),
+);
 
 /** The rule for each of `ReportFields`, with no default, so that a correction can be partial. */
 export const reportFieldSchemas = {
   status,
   group,
-  speciesId: speciesId.nullable(),
-  speciesHint: z.enum(SPECIES_HINTS, problem('invalid')).nullable(),
-  gear: z.enum(GEARS, problem('invalid')).nullable(),
-  count: z.int(problem('count_out_of_range')).min(MIN_COUNT).max(MAX_COUNT),
-  setting: z.enum(SETTINGS, problem('invalid')),
-  activity: z.enum(ACTIVITIES, problem('invalid')),
+  speciesId: v.nullable(speciesId),
+  speciesHint: v.nullable(v.picklist(SPECIES_HINTS, problem('invalid'))),
+  gear: v.nullable(v.picklist(GEARS, problem('invalid'))),
+  count: boundedInteger(MIN_COUNT, MAX_COUNT, 'count_out_of_range'),
+  setting: v.picklist(SETTINGS, problem('invalid')),
+  activity: v.picklist(ACTIVITIES, problem('invalid')),
   lat: latitude,
   lng: longitude,
-  accuracyM: z.number().min(0).max(HALF_THE_EQUATOR_M).nullable(),
-  locationEstimated: z.boolean(),
+  accuracyM: v.nullable(v.pipe(finiteNumber, v.minValue(0), v.maxValue(HALF_THE_EQUATOR_M))),
+  locationEstimated: v.boolean(),
   observedAt: instant,
-  timeEstimated: z.boolean(),
+  timeEstimated: v.boolean(),
   notes: boundedText(MAX_NOTE_CHARACTERS),
   contactName: boundedText(MAX_NAME_CHARACTERS),
   contactPhone: phoneOrEmpty,
-} satisfies { [Name in ReportFieldName]: z.ZodType<ReportFields[Name]> };
+} satisfies { [Name in ReportFieldName]: v.GenericSchema<unknown, ReportFields[Name]> };
 
-const withStatus = z.object({ status });
-
-// Runs even when other fields failed, so the form shows every problem at once.
-function incidentNeeds(field: string, error: FieldProblem) {
-  return {
-    path: [field],
-    error,
-    when: ({ value }: { value: unknown }) => withStatus.safeParse(value).success,
-  };
-}
-const isFilled = (value: { length: number } | null) => Boolean(value?.length);
-
-export const submissionSchema = z
-  .object({
+export const submissionSchema = v.pipe(
+  v.object({
     id: uuid,
     refCode,
-    revision: z.int(problem('invalid')).min(1).max(MAX_REVISION).default(1),
-    submissionId: uuid.optional().describe('New for each Submit'),
-    baseRevision: z
-      .int(problem('invalid'))
-      .min(0)
-      .max(MAX_REVISION - 1)
-      .optional()
-      .describe('The stored revision that this edit was made from; 0 if none'),
+    revision: v.optional(boundedInteger(1, MAX_REVISION), 1),
+    submissionId: v.pipe(v.optional(uuid), v.description('New for each Submit')),
+    baseRevision: v.pipe(
+      v.optional(boundedInteger(0, MAX_REVISION - 1)),
+      v.description('The stored revision that this edit was made from; 0 if none'),
+    ),
     lastKnownState: lastKnownStateSchema,
     ...reportFieldSchemas,
-    speciesId: reportFieldSchemas.speciesId.default(null),
-    speciesHint: reportFieldSchemas.speciesHint.default(null),
-    gear: reportFieldSchemas.gear.default(null),
-    accuracyM: reportFieldSchemas.accuracyM.default(null),
-    locationEstimated: reportFieldSchemas.locationEstimated.default(false),
-    timeEstimated: reportFieldSchemas.timeEstimated.default(false),
-    notes: reportFieldSchemas.notes.default(''),
-    contactName: reportFieldSchemas.contactName.default(''),
-    contactPhone: reportFieldSchemas.contactPhone.default(''),
+    speciesId: v.optional(reportFieldSchemas.speciesId, null),
+    speciesHint: v.optional(reportFieldSchemas.speciesHint, null),
+    gear: v.optional(reportFieldSchemas.gear, null),
+    accuracyM: v.optional(reportFieldSchemas.accuracyM, null),
+    locationEstimated: v.optional(reportFieldSchemas.locationEstimated, false),
+    timeEstimated: v.optional(reportFieldSchemas.timeEstimated, false),
+    notes: v.optional(reportFieldSchemas.notes, ''),
+    contactName: v.optional(reportFieldSchemas.contactName, ''),
+    contactPhone: v.optional(reportFieldSchemas.contactPhone, ''),
     photos: listedPhotosSchema,
-  })
-  .refine(
-    (report) => !isIncident(report.status) || isFilled(report.photos),
-    incidentNeeds('photos', 'photo_required'),
-  )
-  .refine(
-    (report) => !isIncident(report.status) || isFilled(report.contactName),
-    incidentNeeds('contactName', 'required'),
-  )
-  .refine(
-    (report) => !isIncident(report.status) || isFilled(report.contactPhone),
-    incidentNeeds('contactPhone', 'required'),
-  );
-export type Submission = z.output<typeof submissionSchema>;
+  }),
+  // Partial checks run even when other fields failed, so the form shows every problem at once.
+  v.forward(
+    v.partialCheck(
+      [['status'], ['photos']],
+      (report) => !isIncident(report.status) || report.photos.length > 0,
+      problem('photo_required'),
+    ),
+    ['photos'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['status'], ['contactName']],
+      (report) => !isIncident(report.status) || report.contactName !== '',
+      problem('required'),
+    ),
+    ['contactName'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['status'], ['contactPhone']],
+      (report) => !isIncident(report.status) || report.contactPhone !== '',
+      problem('required'),
+    ),
+    ['contactPhone'],
+  ),
+);
+export type Submission = v.InferOutput<typeof submissionSchema>;
 
-export const reportPathSchema = z.object({ id: uuid });
-export const photoPathSchema = reportPathSchema.extend({ photoId: uuid });
-export const photoQuerySchema = z.object({ size: z.literal('thumb').optional() });
+export const reportPathSchema = v.object({ id: uuid });
+export const photoPathSchema = v.object({ ...reportPathSchema.entries, photoId: uuid });
+export const photoQuerySchema = v.object({ size: v.optional(v.literal('thumb')) });
 
-export const photoUploadSchema = z.object({
+export const photoUploadSchema = v.object({
   id: uuid,
-  kind: z.enum(PHOTO_KINDS, problem('invalid')).default('full'),
+  kind: v.optional(v.picklist(PHOTO_KINDS, problem('invalid')), 'full'),
 });
 
-export const stateMoveSchema = z.object({
+export const stateMoveSchema = v.object({
   id: uuid,
   from: state,
   to: state,
-  note: boundedText(MAX_NOTE_CHARACTERS).nullish(),
+  note: v.nullish(boundedText(MAX_NOTE_CHARACTERS)),
 });
-export type StateMove = z.output<typeof stateMoveSchema>;
+export type StateMove = v.InferOutput<typeof stateMoveSchema>;
 
-function commaList<Item extends z.ZodEnum>(item: Item) {
-  return z
-    .string(problem('invalid'))
-    .describe(`One or more, with commas: ${item.options.join(', ')}`)
-    .transform((text): unknown => text.split(',').map((part) => part.trim().toLowerCase()))
-    .pipe(z.array(item));
+function commaList<Option extends string>(options: readonly Option[]) {
+  const listSchema = v.array(v.picklist(options));
+  return v.pipe(
+    v.string(problem('invalid')),
+    v.description(`One or more, with commas: ${options.join(', ')}`),
+    v.transform((text) => text.split(',').map((part) => part.trim().toLowerCase())),
+    v.guard((parts): parts is Option[] => v.is(listSchema, parts)),
+  );
 }
 
 /** An instant, or a Hong Kong day read as the instant `intoDayMs` after it begins. */
 function dayOrInstant(intoDayMs: number) {
-  const day = z.iso
-    .date()
-    .transform((date) => new Date(startOfHongKongDay(date).getTime() + intoDayMs).toISOString())
-    .pipe(instant);
-  return z.union([instant, day], problem('invalid'));
+  const day = v.pipe(
+    calendarDate,
+    v.transform((date) => new Date(startOfHongKongDay(date).getTime() + intoDayMs).toISOString()),
+    v.check((text) => v.is(instant, text)),
+  );
+  return v.union([instant, day], problem('invalid'));
 }
 
 /** An empty query parameter, as in `?state=&from=`, is treated as absent. */
-function allowBlank<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+function allowBlank<Output>(schema: v.GenericSchema<unknown, Output>) {
+  return v.optional(
+    v.pipe(
+      v.unknown(),
+      v.transform((value): unknown => (value === '' ? undefined : value)),
+      v.optional(schema),
+    ),
+  );
 }
 
+const booleanParameter = v.pipe(v.string(), v.parseBoolean());
+
 /** `from` and `to` are on `observedAt`, both inclusive. */
-export const summaryQuerySchema = z.object({
+export const summaryQuerySchema = v.object({
   from: allowBlank(dayOrInstant(0)),
   to: allowBlank(dayOrInstant(DAY_MS - 1)),
 });
-export type SummaryQuery = z.output<typeof summaryQuerySchema>;
+export type SummaryQuery = v.InferOutput<typeof summaryQuerySchema>;
 
 /** Every filter follows the latest correction. `group` and `speciesId` follow the findings first. */
-export const reportFilterSchema = summaryQuerySchema.extend({
-  state: allowBlank(commaList(state)),
-  status: allowBlank(commaList(status)),
-  group: allowBlank(commaList(group)),
+export const reportFilterSchema = v.object({
+  ...summaryQuerySchema.entries,
+  state: allowBlank(commaList(STATES)),
+  status: allowBlank(commaList(STATUSES)),
+  group: allowBlank(commaList(ANIMAL_GROUPS)),
   speciesId: allowBlank(speciesId),
-  needsResponse: allowBlank(z.stringbool()),
+  needsResponse: allowBlank(booleanParameter),
   refCode: allowBlank(refCode),
 });
-export type ReportFilter = z.output<typeof reportFilterSchema>;
+export type ReportFilter = v.InferOutput<typeof reportFilterSchema>;
 
-export const viewQuerySchema = z.object({
-  mine: allowBlank(z.stringbool()).describe("Only the caller's own, in the reporter's view"),
-});
-
-export const reportQuerySchema = reportFilterSchema.extend({
-  ...viewQuerySchema.shape,
-  updatesSince: allowBlank(instant).describe(
-    'Only reports with an update that arrived at or after this instant',
+export const viewQuerySchema = v.object({
+  mine: v.pipe(
+    allowBlank(booleanParameter),
+    v.description("Only the caller's own, in the reporter's view"),
   ),
-  order: allowBlank(z.enum(['newest', 'urgency'], problem('invalid'))),
-  cursor: allowBlank(z.string().max(200)),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
 });
-export type ReportQuery = z.output<typeof reportQuerySchema>;
+
+export const reportQuerySchema = v.object({
+  ...reportFilterSchema.entries,
+  ...viewQuerySchema.entries,
+  updatesSince: v.pipe(
+    allowBlank(instant),
+    v.description('Only reports with an update that arrived at or after this instant'),
+  ),
+  order: allowBlank(v.picklist(['newest', 'urgency'], problem('invalid'))),
+  cursor: allowBlank(v.pipe(v.string(), v.maxCodePoints(200))),
+  limit: v.optional(
+    v.pipe(v.unknown(), v.toNumber(), integer, v.minValue(1), v.maxValue(MAX_PAGE_SIZE)),
+    50,
+  ),
+});
+export type ReportQuery = v.InferOutput<typeof reportQuerySchema>;

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { profileSchema } from '@tidecall/core/accounts/schemas';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SessionState } from '../../models/session-state';
 import { ApiError, failedWith } from '../../services/api/api-error';
@@ -8,19 +8,19 @@ import type { Authorise } from '../../services/api/http-api';
 import type { Preferences } from '../../services/database/preferences';
 import type { CredentialStore } from './credential-store';
 
-const signInSchema = z.object({
-  credentialId: z.string(),
+const signInSchema = v.object({
+  credentialId: v.string(),
   user: profileSchema,
-  expired: z.boolean(),
+  expired: v.boolean(),
 });
-const accountSchema = z.object({
-  current: signInSchema.nullable(),
+const accountSchema = v.object({
+  current: v.nullable(signInSchema),
   /** Ids of the credentials whose account is to be deleted, until the server confirms it. */
-  pendingDeletions: z.array(z.string()),
+  pendingDeletions: v.array(v.string()),
   /** Accounts that were deleted elsewhere, and whose data has not been wiped from this phone. */
-  deletedUserIds: z.array(z.string()).default([]),
+  deletedUserIds: v.optional(v.array(v.string()), []),
 });
-type Account = z.infer<typeof accountSchema>;
+type Account = v.InferOutput<typeof accountSchema>;
 export const ACCOUNT = { key: 'account', schema: accountSchema };
 
 /**
@@ -36,7 +36,7 @@ export interface AccountState {
   /** Does nothing unless `credentialId` is still the current one. */
   updateCurrent(
     credentialId: string | undefined,
-    change: Partial<z.infer<typeof signInSchema>>,
+    change: Partial<v.InferOutput<typeof signInSchema>>,
   ): Promise<void>;
 }
 

@@ -1,8 +1,9 @@
 import type { SignIn } from '@tidecall/core/accounts/schemas';
 import { ACCESS_TOKEN_LIFE_MS } from '@tidecall/core/accounts/token-life';
+import { finiteNumber } from '@tidecall/core/base-schemas';
 import { MINUTE_MS } from '@tidecall/core/time';
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ApiError, failedWith } from '../../services/api/api-error';
 import type { Authorise } from '../../services/api/http-api';
 import type { OpenRoutes } from '../../services/api/tidecall-api';
@@ -11,17 +12,17 @@ import type { TokenStore } from '../../services/tokens/token-store';
 
 const REFRESH_AFTER_MS = ACCESS_TOKEN_LIFE_MS - MINUTE_MS;
 
-const credentialSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  accessToken: z.string(),
-  refreshToken: z.string(),
+const credentialSchema = v.object({
+  id: v.string(),
+  userId: v.string(),
+  accessToken: v.string(),
+  refreshToken: v.string(),
   /** Absent from what release 1.0.0 stored. */
-  backgroundToken: z.string().optional(),
-  issuedAt: z.number(),
+  backgroundToken: v.optional(v.string()),
+  issuedAt: finiteNumber,
 });
 /** The tokens of one sign-in. They outlive a sign-out until the server has revoked them. */
-export type Credential = z.infer<typeof credentialSchema>;
+export type Credential = v.InferOutput<typeof credentialSchema>;
 
 export interface CredentialStore {
   list(): Promise<Credential[]>;
@@ -41,7 +42,7 @@ export function createCredentialStore(
   let cached: Credential[] | undefined;
 
   async function loadCredentials(): Promise<Credential[]> {
-    cached ??= z.array(credentialSchema).parse(JSON.parse((await tokens.read()) ?? '[]'));
+    cached ??= v.parse(v.array(credentialSchema), JSON.parse((await tokens.read()) ?? '[]'));
     return cached;
   }
 

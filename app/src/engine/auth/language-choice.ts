@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@tidecall/core/language';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { coalesce } from '../../lib/coalesce';
 import { getSenderId } from '../../models/session-state';
 import type { Preferences } from '../../services/database/preferences';
@@ -9,7 +9,7 @@ const NEXT_USER = 'next';
 const CHOICE = {
   key: 'language',
   // `owedTo` is the id of the account whose profile lacks this choice, `NEXT_USER`, or null.
-  schema: z.object({ language: z.enum(LANGUAGES), owedTo: z.string().nullable() }),
+  schema: v.object({ language: v.picklist(LANGUAGES), owedTo: v.nullable(v.string()) }),
 };
 
 /** The language of the phone, kept in step with that of the profile. */

@@ -1,6 +1,7 @@
 import { BUNDLED_CONTENT, BUNDLE_VERSION } from '@tidecall/core/content/bundled';
 import type { Content } from '@tidecall/core/content/schemas';
 import { Mutex } from 'async-mutex';
+import * as v from 'valibot';
 import type { Sql } from '../../services/database/database';
 import type { EngineDevice } from '../../services/device-services';
 import type { Engine } from '../create-engine';
@@ -16,7 +17,7 @@ const BUNDLE: Bundle = { content: BUNDLED_CONTENT, version: BUNDLE_VERSION };
 
 async function readCopy(database: Sql): Promise<SavedCopy | null> {
   const [row] = await database.all<{ json: string }>('SELECT json FROM content_cache');
-  return row ? savedCopySchema.parse(JSON.parse(row.json)) : null;
+  return row ? v.parse(savedCopySchema, JSON.parse(row.json)) : null;
 }
 
 /** Reads the phone's copy with no engine and no write, so it works when a full disk stops the app. */

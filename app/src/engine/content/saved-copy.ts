@@ -15,7 +15,7 @@ import {
   type Content,
   type ContentDelta,
 } from '@tidecall/core/content/schemas';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ReceivedContentChanges } from '../../services/api/parse-responses';
 
 /** The content that this build of the app shipped with. */
@@ -28,14 +28,14 @@ export interface Bundle {
  * The phone keeps only how the server's content differs from its bundle. So after an app upgrade,
  * even with no signal, it shows the new bundle with the operator's changes still on top.
  */
-export const savedCopySchema = z.object({
-  cursor: z.string(),
-  bundleCursor: z.string(),
+export const savedCopySchema = v.object({
+  cursor: v.string(),
+  bundleCursor: v.string(),
   delta: contentDeltaSchema,
   // Absent from a copy that 1.0.0 saved.
-  origin: contentOriginSchema.optional(),
+  origin: v.optional(contentOriginSchema),
 });
-export type SavedCopy = z.infer<typeof savedCopySchema>;
+export type SavedCopy = v.InferOutput<typeof savedCopySchema>;
 
 /**
  * From a server with an older bundle, only the operator's changes apply, so that it never reverts

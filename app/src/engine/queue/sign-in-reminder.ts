@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getSenderId } from '../../models/session-state';
 import type { Database } from '../../services/database/database';
 import type { Preferences } from '../../services/database/preferences';
 import type { AccountState } from '../auth/account-state';
 import { selectVisibleReports } from '../reports/report-table';
 
-const REMINDED_REPORT_IDS = { key: 'queue.remindedReportIds', schema: z.array(z.string()) };
+const REMINDED_REPORT_IDS = { key: 'queue.remindedReportIds', schema: v.array(v.string()) };
 
 /** Tells the user that there is signal, and that a report is waiting for them to sign in. */
 export type SignInReminder = () => Promise<void> | void;

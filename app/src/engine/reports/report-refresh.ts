@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE } from '@tidecall/core/reports/limits';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { FULL_SIZE_RETENTION_MS } from '../../models/report/local-photos';
 import type { SyncResult } from '../../models/report/sync-result';
 import { getSenderId } from '../../models/session-state';
@@ -14,7 +14,7 @@ import { readReport, selectIdsReceivedAfter, selectIdsWithPhotosStoredBy } from 
 
 const RECENT_REPORT_COUNT = 30;
 /** The id of the credential for which every report has been fetched once. */
-const FULLY_FETCHED_FOR = { key: 'reports.fullyFetchedFor', schema: z.string() };
+const FULLY_FETCHED_FOR = { key: 'reports.fullyFetchedFor', schema: v.string() };
 
 /** These only read from the server, do nothing when signed out, and throw `ApiError`. */
 export interface ReportRefresh {

@@ -1,4 +1,5 @@
 import { isIncident } from '@tidecall/core/reports/vocabulary';
+import * as v from 'valibot';
 import { getStatus } from '../../models/report/current-record';
 import {
   hasUnsubmittedEdits,
@@ -67,12 +68,12 @@ function toColumns(report: StoredReport): Record<string, SqlValue> {
     received_at: report.server?.receivedAt ?? null,
     unseen_change: Number(report.unseenChange),
     file_names: JSON.stringify(listFileNames(report)),
-    json: JSON.stringify(storedReportSchema.parse(report)),
+    json: JSON.stringify(v.parse(storedReportSchema, report)),
     ...(!report.pending && { may_have_arrived: 0 }),
   };
 }
 
-const parseReport = (json: string) => storedReportSchema.parse(JSON.parse(json));
+const parseReport = (json: string) => v.parse(storedReportSchema, JSON.parse(json));
 
 export async function readReport(sql: Sql, id: string): Promise<StoredReport | undefined> {
   const [row] = await sql.all<{ json: string }>('SELECT json FROM reports WHERE id = ?', [id]);

@@ -1,6 +1,7 @@
 import type { FieldProblems } from '@tidecall/core/errors';
 import { MAX_UPDATES } from '@tidecall/core/reports/limits';
 import { makeRefCode } from '@tidecall/core/reports/ref-code';
+import * as v from 'valibot';
 import type { ReportForm } from '../../models/form/report-form';
 import { reportFormSchema } from '../../models/form/report-form-schema';
 import type { FormProblems } from '../../models/form/to-submission';
@@ -80,7 +81,7 @@ export interface Reports extends ReportRefresh {
 }
 
 /** A copy as it will read back, which the caller can no longer change in place. */
-const cloneForm = (form: ReportForm) => reportFormSchema.parse(JSON.parse(JSON.stringify(form)));
+const cloneForm = (form: ReportForm) => v.parse(reportFormSchema, JSON.parse(JSON.stringify(form)));
 
 function hasUpdate({ pendingUpdates, server }: StoredReport, updateId: string): boolean {
   const updates = [...(server?.entries ?? []), ...pendingUpdates.map(({ request }) => request)];

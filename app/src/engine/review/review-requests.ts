@@ -9,7 +9,7 @@ import {
 } from '@tidecall/core/reports/entry-schemas';
 import { stateMoveSchema, type StateMove } from '@tidecall/core/reports/request-schemas';
 import { isAcknowledged } from '@tidecall/core/reports/state-machine';
-import type { ZodType } from 'zod';
+import * as v from 'valibot';
 import type { LinkChange } from '../../models/review/animal-case';
 import { ApiError, failedWith } from '../../services/api/api-error';
 import type { TidecallApi } from '../../services/api/tidecall-api';
@@ -18,10 +18,10 @@ import type { Random } from '../../services/random/random';
 const SIGHTINGS_BATCH_SIZE = 5;
 
 /** Throws the error that the server would give, so a form handles both alike. */
-function parseRequest<Body>(schema: ZodType<Body>, body: unknown): Body {
-  const { data, error } = schema.safeParse(body);
-  if (error) throw new ApiError('validation_failed', { fields: fieldProblems(error) });
-  return data;
+function parseRequest<Body>(schema: v.GenericSchema<unknown, Body>, body: unknown): Body {
+  const { success, output, issues } = v.safeParse(schema, body);
+  if (!success) throw new ApiError('validation_failed', { fields: fieldProblems(issues) });
+  return output;
 }
 
 export async function addEntry(api: TidecallApi, reportId: string, entry: ReviewerEntryRequest) {

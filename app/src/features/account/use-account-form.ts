@@ -1,18 +1,40 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { fieldProblems } from '@tidecall/core/errors';
 import { useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
-import type { ZodType } from 'zod';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type Resolver,
+} from 'react-hook-form';
+import * as v from 'valibot';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { ApiError } from '../../services/api/api-error';
 
+// Not @hookform/resolvers: Metro resolves it as CommonJS, and then bundles both libraries twice.
+function createResolver<Typed extends FieldValues, Clean>(
+  schema: v.GenericSchema<Typed, Clean>,
+): Resolver<Typed, unknown, Clean> {
+  return (values) => {
+    const result = v.safeParse(schema, values);
+    if (result.success) return { values: result.output, errors: {} };
+    const errors = Object.entries(fieldProblems(result.issues)).map(([name, message]) => [
+      name,
+      { type: 'validate', message },
+    ]);
+    return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Typed> };
+  };
+}
+
 /** A form checked by the server's own schema. What the server refuses shows on its field too. */
 export function useAccountForm<Typed extends FieldValues, Clean>(
-  schema: ZodType<Clean, Typed>,
+  schema: v.GenericSchema<Typed, Clean>,
   defaultValues: DefaultValues<Typed>,
   send: (values: Clean) => Promise<unknown>,
 ) {
   const { forError } = useErrorWords();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const [failure, setFailure] = useState<unknown>();
   const busy = form.formState.isSubmitting;
 

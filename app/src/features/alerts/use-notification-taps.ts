@@ -1,14 +1,13 @@
 import { pushDataSchema } from '@tidecall/core/alerts';
+import { tryParse } from '@tidecall/core/base-schemas';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useDevice } from '../../providers/services';
 
-const tapSchema = pushDataSchema.extend({
-  path: z
-    .string()
-    .regex(/^\/(?!\/)/)
-    .optional(),
+const tapSchema = v.object({
+  ...pushDataSchema.entries,
+  path: v.optional(v.pipe(v.string(), v.regex(/^\/(?!\/)/))),
 });
 
 /** Opens what a push is about, or the route of one of the app's own notifications. */
@@ -17,7 +16,7 @@ export function useNotificationTaps() {
   useEffect(
     () =>
       notifications.onTap((data) => {
-        const { reportId, ownReportId, tab, path } = tapSchema.safeParse(data).data ?? {};
+        const { reportId, ownReportId, tab, path } = tryParse(tapSchema, data) ?? {};
         if (reportId) router.navigate(`/review/${reportId}`);
         else if (ownReportId) router.navigate(`/my-reports/${ownReportId}`);
         else if (tab) router.navigate('/review?show=unanswered');

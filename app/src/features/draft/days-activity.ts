@@ -1,15 +1,15 @@
 import { ACTIVITIES, type Activity } from '@tidecall/core/reports/vocabulary';
 import { hongKongClock } from '@tidecall/core/time';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Engine } from '../../engine/create-engine';
 import type { ReportForm } from '../../models/form/report-form';
 
 const DAYS_ACTIVITY = {
   key: 'days-activity',
-  schema: z.object({
-    activity: z.enum(ACTIVITIES),
-    day: z.string(),
-    userId: z.string().optional(),
+  schema: v.object({
+    activity: v.picklist(ACTIVITIES),
+    day: v.string(),
+    userId: v.optional(v.string()),
   }),
 };
 

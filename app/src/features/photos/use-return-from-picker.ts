@@ -1,14 +1,15 @@
+import { finiteNumber } from '@tidecall/core/base-schemas';
 import { MINUTE_MS } from '@tidecall/core/time';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useEngine } from '../../providers/services';
 import { editReport } from '../draft/open-report';
 
 /** On disk while the picker is open, since Android may end the app behind it. */
 export const OPEN_PICKER = {
   key: 'open-picker',
-  schema: z.object({ reportId: z.string(), openedAt: z.number() }),
+  schema: v.object({ reportId: v.string(), openedAt: finiteNumber }),
 };
 
 // A later launch may be for a new emergency, which an old draft must not stand in front of.

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getSenderId } from '../../models/session-state';
 import { useDevice } from '../../providers/services';
 import { useSession } from '../../queries/session';
 import { useCameraAccess } from '../photos/use-camera-access';
 import { useLocationAccess } from '../position/use-location-access';
 
-export const READY_CARD_DISMISSED = { key: 'ready-card-dismissed', schema: z.boolean() };
+export const READY_CARD_DISMISSED = { key: 'ready-card-dismissed', schema: v.boolean() };
 
 export interface ReadyStep {
   name: 'location' | 'camera' | 'account';

@@ -1,3 +1,4 @@
+import { finiteNumber } from '@tidecall/core/base-schemas';
 import {
   ACTIVITIES,
   ANIMAL_GROUPS,
@@ -6,47 +7,47 @@ import {
   SPECIES_HINTS,
   STATUSES,
 } from '@tidecall/core/reports/vocabulary';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { pinEvidenceSchema, pinSchema } from '../position/pin-schemas';
 import type { DraftPhoto, ReportForm } from './report-form';
 
 /** Requires a schema for every key of `Value`, optional keys included, and for no other key. */
-type SchemaShape<Value> = { [Key in keyof Value]-?: z.ZodType<Value[Key]> };
+type SchemaShape<Value> = { [Key in keyof Value]-?: v.GenericSchema<unknown, Value[Key]> };
 
-export const draftPhotoSchema = z.object({
-  id: z.string(),
-  takenAt: z.string(),
-  timeEstimated: z.boolean().default(false),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  locationEstimated: z.boolean(),
-  width: z.number(),
-  height: z.number(),
-  replacesId: z.string().optional(),
-  fileName: z.string(),
-  previewFileName: z.string(),
+export const draftPhotoSchema = v.object({
+  id: v.string(),
+  takenAt: v.string(),
+  timeEstimated: v.optional(v.boolean(), false),
+  lat: v.nullable(finiteNumber),
+  lng: v.nullable(finiteNumber),
+  locationEstimated: v.boolean(),
+  width: finiteNumber,
+  height: finiteNumber,
+  replacesId: v.optional(v.string()),
+  fileName: v.string(),
+  previewFileName: v.string(),
 } satisfies SchemaShape<DraftPhoto>);
 
 /**
  * Checks types only: a stored form may hold any unfinished input, which `toSubmission` validates.
  * A field with a default is absent from the forms that release 1.0.0 stored.
  */
-export const reportFormSchema = z.object({
-  status: z.enum(STATUSES),
-  setting: z.enum(SETTINGS).nullable(),
-  isSettingImplied: z.boolean().optional(),
-  group: z.enum(ANIMAL_GROUPS).nullable(),
-  gear: z.enum(GEARS).nullable(),
-  speciesId: z.string().nullable(),
-  speciesHint: z.enum(SPECIES_HINTS).nullable().default(null),
-  count: z.string(),
-  activity: z.enum(ACTIVITIES).nullable(),
-  pin: pinSchema.nullable(),
+export const reportFormSchema = v.object({
+  status: v.picklist(STATUSES),
+  setting: v.nullable(v.picklist(SETTINGS)),
+  isSettingImplied: v.optional(v.boolean()),
+  group: v.nullable(v.picklist(ANIMAL_GROUPS)),
+  gear: v.nullable(v.picklist(GEARS)),
+  speciesId: v.nullable(v.string()),
+  speciesHint: v.nullish(v.picklist(SPECIES_HINTS), null),
+  count: v.string(),
+  activity: v.nullable(v.picklist(ACTIVITIES)),
+  pin: v.nullable(pinSchema),
   pinEvidence: pinEvidenceSchema,
-  observedAt: z.string(),
-  timeEstimated: z.boolean().default(false),
-  notes: z.string(),
-  contactName: z.string(),
-  contactPhone: z.string(),
-  photos: z.array(draftPhotoSchema),
+  observedAt: v.string(),
+  timeEstimated: v.optional(v.boolean(), false),
+  notes: v.string(),
+  contactName: v.string(),
+  contactPhone: v.string(),
+  photos: v.array(draftPhotoSchema),
 } satisfies SchemaShape<ReportForm>);

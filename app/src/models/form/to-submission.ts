@@ -4,6 +4,7 @@ import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { checkObservedAt } from '@tidecall/core/reports/observed-at';
 import type { ReportFieldName } from '@tidecall/core/reports/report-fields';
 import { submissionSchema, type Submission } from '@tidecall/core/reports/request-schemas';
+import * as v from 'valibot';
 import { getPlaceQuestion, getTimeQuestion } from '../position/questions';
 import { isGearAsked, type DraftPhoto, type ReportForm } from './report-form';
 
@@ -22,7 +23,7 @@ interface Context extends Pick<Submission, 'id' | 'refCode' | 'revision'> {
 export function toSubmission(form: ReportForm, context: Context): SubmissionReading {
   const { now, acceptedObservedAt, ...identity } = context;
   const { pin } = form;
-  const parsed = submissionSchema.safeParse({
+  const parsed = v.safeParse(submissionSchema, {
     ...form,
     ...identity,
     gear: isGearAsked(form) ? form.gear : null,
@@ -33,7 +34,7 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
     locationEstimated: pin?.estimated,
     photos: form.photos.map((photo) => withFallbackPosition(photo, pin)),
   } satisfies Record<ReportFieldName | 'photos', unknown>);
-  const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.error));
+  const problems = parsed.success ? {} : toFormProblems(fieldProblems(parsed.issues));
   if (getPlaceQuestion(form)) problems.pin ??= 'required';
   if (getTimeQuestion(form)) problems.observedAt = 'required';
   const time = checkObservedAt(form.observedAt, now);
@@ -41,7 +42,7 @@ export function toSubmission(form: ReportForm, context: Context): SubmissionRead
     return { ok: false, problems: { observedAt: time.reason, ...problems } };
   }
   if (!parsed.success || problems.pin || problems.observedAt) return { ok: false, problems };
-  return { ok: true, submission: parsed.data };
+  return { ok: true, submission: parsed.output };
 }
 
 /** The form has one pin where the record has four fields. */

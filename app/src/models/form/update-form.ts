@@ -1,23 +1,24 @@
+import { finiteNumber } from '@tidecall/core/base-schemas';
 import { fieldProblems, type FieldProblems } from '@tidecall/core/errors';
 import type { Coordinates } from '@tidecall/core/position/coordinates';
 import { updateRequestSchema, type UpdateRequest } from '@tidecall/core/reports/entry-schemas';
 import { UPDATE_CHANGES, type UpdateChange } from '@tidecall/core/reports/vocabulary';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ReportForm } from './report-form';
 import { draftPhotoSchema } from './report-form-schema';
 import { withFallbackPosition } from './to-submission';
 
 /** An update as entered so far. It is stored with its report until it is sent. */
-export const updateDraftSchema = z.object({
-  id: z.string(),
-  change: z.enum(UPDATE_CHANGES).nullable(),
-  text: z.string(),
-  photos: z.array(draftPhotoSchema),
-  position: z
-    .object({ lat: z.number(), lng: z.number(), accuracyM: z.number().nullable() })
-    .nullable(),
+export const updateDraftSchema = v.object({
+  id: v.string(),
+  change: v.nullable(v.picklist(UPDATE_CHANGES)),
+  text: v.string(),
+  photos: v.array(draftPhotoSchema),
+  position: v.nullable(
+    v.object({ lat: finiteNumber, lng: finiteNumber, accuracyM: v.nullable(finiteNumber) }),
+  ),
 });
-export type UpdateDraft = z.output<typeof updateDraftSchema>;
+export type UpdateDraft = v.InferOutput<typeof updateDraftSchema>;
 
 export function createUpdateDraft(id: string): UpdateDraft {
   return { id, change: null, text: '', photos: [], position: null };
@@ -38,7 +39,7 @@ export function toUpdateRequest(
   { position, photos, ...draft }: UpdateDraft,
   { now, reportPosition }: UpdateContext,
 ): { ok: true; request: UpdateRequest } | { ok: false; problems: FieldProblems } {
-  const parsed = updateRequestSchema.safeParse({
+  const parsed = v.safeParse(updateRequestSchema, {
     ...draft,
     ...position,
     kind: 'update',
@@ -46,8 +47,8 @@ export function toUpdateRequest(
     photos: photos.map((photo) => withFallbackPosition(photo, position ?? reportPosition)),
   });
   return parsed.success
-    ? { ok: true, request: parsed.data }
-    : { ok: false, problems: fieldProblems(parsed.error) };
+    ? { ok: true, request: parsed.output }
+    : { ok: false, problems: fieldProblems(parsed.issues) };
 }
 
 export type UpdateChoice = Exclude<UpdateChange, 'correction'>;

@@ -1,47 +1,48 @@
-import { z } from 'zod';
+import { finiteNumber } from '@tidecall/core/base-schemas';
+import * as v from 'valibot';
 import { PIN_SOURCES, type Fix, type Pin, type Spot } from './pin';
 import type { PhotoEvidence, PinEvidence } from './pin-evidence';
 
 /** Requires a schema for optional fields too, which parsing would otherwise strip. */
-type Shape<Type> = { [Key in keyof Required<Type>]: z.ZodType<Type[Key]> };
+type Shape<Type> = { [Key in keyof Required<Type>]: v.GenericSchema<unknown, Type[Key]> };
 
 const spotShape = {
-  lat: z.number(),
-  lng: z.number(),
-  accuracyM: z.number().nullable(),
+  lat: finiteNumber,
+  lng: finiteNumber,
+  accuracyM: v.nullable(finiteNumber),
 } satisfies Shape<Spot>;
 
-const fixSchema = z.object({
+const fixSchema = v.object({
   ...spotShape,
-  at: z.number(),
-  speedMps: z.number().optional(),
+  at: finiteNumber,
+  speedMps: v.optional(finiteNumber),
 } satisfies Shape<Fix>);
 
-const photoEvidenceSchema = z.object({
-  fileName: z.string(),
-  origin: z.enum(['camera', 'library']),
+const photoEvidenceSchema = v.object({
+  fileName: v.string(),
+  origin: v.picklist(['camera', 'library']),
   // A shot stores the whole fix.
-  gps: fixSchema.partial({ at: true }).nullable(),
-  setsPin: z.boolean(),
-  isUndated: z.boolean().optional(),
-  isGpsUnreliable: z.boolean().optional(),
-  isGpsRejected: z.boolean().optional(),
-  contentHash: z.string().optional(),
+  gps: v.nullable(v.partial(fixSchema, ['at'])),
+  setsPin: v.boolean(),
+  isUndated: v.optional(v.boolean()),
+  isGpsUnreliable: v.optional(v.boolean()),
+  isGpsRejected: v.optional(v.boolean()),
+  contentHash: v.optional(v.string()),
 } satisfies Shape<PhotoEvidence>);
 
-export const pinSchema = z.object({
+export const pinSchema = v.object({
   ...spotShape,
-  source: z.enum(PIN_SOURCES),
-  estimated: z.boolean(),
-  confirmed: z.boolean(),
-} satisfies Shape<Pin>) satisfies z.ZodType<Pin>;
+  source: v.picklist(PIN_SOURCES),
+  estimated: v.boolean(),
+  confirmed: v.boolean(),
+} satisfies Shape<Pin>) satisfies v.GenericSchema<unknown, Pin>;
 
-export const pinEvidenceSchema = z.object({
-  begunAt: z.number(),
-  fix: fixSchema.nullable(),
-  rivalFix: fixSchema.nullable(),
-  photos: z.array(photoEvidenceSchema),
-  declined: z.array(z.string()),
-  pinConfirmedFor: z.number().optional(),
-  isTimeConfirmed: z.boolean().optional(),
-} satisfies Shape<PinEvidence>) satisfies z.ZodType<PinEvidence>;
+export const pinEvidenceSchema = v.object({
+  begunAt: finiteNumber,
+  fix: v.nullable(fixSchema),
+  rivalFix: v.nullable(fixSchema),
+  photos: v.array(photoEvidenceSchema),
+  declined: v.array(v.string()),
+  pinConfirmedFor: v.optional(finiteNumber),
+  isTimeConfirmed: v.optional(v.boolean()),
+} satisfies Shape<PinEvidence>) satisfies v.GenericSchema<unknown, PinEvidence>;

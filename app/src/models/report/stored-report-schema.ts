@@ -1,132 +1,137 @@
+import { finiteNumber, integer } from '@tidecall/core/base-schemas';
 import { FIELD_PROBLEMS, type FieldProblems } from '@tidecall/core/errors';
 import { reportFieldsSchema, reportSchema } from '@tidecall/core/reports/answer-schemas';
 import { updateRequestSchema } from '@tidecall/core/reports/entry-schemas';
 import { REPORT_FIELD_NAMES } from '@tidecall/core/reports/report-fields';
 import { PHOTO_KINDS, STATES } from '@tidecall/core/reports/vocabulary';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { draftPhotoSchema, reportFormSchema } from '../form/report-form-schema';
 import type { FormProblems } from '../form/to-submission';
 import { updateDraftSchema } from '../form/update-form';
 
-const problemsSchema = z.record(z.string(), z.enum(FIELD_PROBLEMS).optional());
-const formProblemsSchema: z.ZodType<FormProblems> = problemsSchema;
-const fieldProblemsSchema: z.ZodType<FieldProblems> = problemsSchema;
+const problemsSchema = v.record(v.string(), v.optional(v.picklist(FIELD_PROBLEMS)));
+const formProblemsSchema: v.GenericSchema<unknown, FormProblems> = problemsSchema;
+const fieldProblemsSchema: v.GenericSchema<unknown, FieldProblems> = problemsSchema;
 
 /** Values from a newer server that this release cannot read. An edit sends them back unchanged. */
-const unknownValuesSchema = z.partialRecord(z.enum(REPORT_FIELD_NAMES), z.string()).optional();
+const unknownValuesSchema = v.optional(v.record(v.picklist(REPORT_FIELD_NAMES), v.string()));
 
-const serverCopySchema = reportSchema.extend({
-  isPartial: z.boolean().optional(),
+const serverCopySchema = v.object({
+  ...reportSchema.entries,
+  isPartial: v.optional(v.boolean()),
   unknownValues: unknownValuesSchema,
 });
-export type ServerCopy = z.infer<typeof serverCopySchema>;
+export type ServerCopy = v.InferOutput<typeof serverCopySchema>;
 
-const reportRecordSchema = reportFieldsSchema.extend({ photos: z.array(draftPhotoSchema) });
+const reportRecordSchema = v.object({
+  ...reportFieldsSchema.entries,
+  photos: v.array(draftPhotoSchema),
+});
 /** What a report says, with the file names of its photos. */
-export type ReportRecord = z.infer<typeof reportRecordSchema>;
+export type ReportRecord = v.InferOutput<typeof reportRecordSchema>;
 
-const pendingSubmissionSchema = z.object({
-  submissionId: z.string(),
-  submittedAt: z.string(),
+const pendingSubmissionSchema = v.object({
+  submissionId: v.string(),
+  submittedAt: v.string(),
   /** The record that the changes apply to while there is no server copy. */
-  initialRecord: reportRecordSchema.nullable(),
-  changedFields: reportFieldsSchema.partial(),
-  addedFileNames: z.array(z.string()),
-  removedFileNames: z.array(z.string()),
+  initialRecord: v.nullable(reportRecordSchema),
+  changedFields: v.partial(reportFieldsSchema),
+  addedFileNames: v.array(v.string()),
+  removedFileNames: v.array(v.string()),
   /** The updates that were queued first. If this becomes a correction, it is sent after them. */
-  precedingUpdateIds: z.array(z.string()),
+  precedingUpdateIds: v.array(v.string()),
   /** Set when this sends again what the server has lost: the lost copy's metadata. */
-  lostCopy: z
-    .object({
-      revision: z.int(),
-      state: z.enum(STATES),
+  lostCopy: v.nullable(
+    v.object({
+      revision: integer,
+      state: v.picklist(STATES),
       unknownValues: unknownValuesSchema,
       /** The submission also holds an edit that the lost copy did not have. */
-      isEdited: z.boolean().optional(),
-    })
-    .nullable(),
+      isEdited: v.optional(v.boolean()),
+    }),
+  ),
 });
 /** A patch: every submitted change that the server has not confirmed. */
-export type PendingSubmission = z.infer<typeof pendingSubmissionSchema>;
+export type PendingSubmission = v.InferOutput<typeof pendingSubmissionSchema>;
 
-const pendingUpdateSchema = z.object({
+const pendingUpdateSchema = v.object({
   request: updateRequestSchema,
-  refusal: fieldProblemsSchema.nullable(),
+  refusal: v.nullable(fieldProblemsSchema),
 });
-export type PendingUpdate = z.infer<typeof pendingUpdateSchema>;
+export type PendingUpdate = v.InferOutput<typeof pendingUpdateSchema>;
 
-const photoFaultSchema = z.object({
-  photoId: z.string(),
-  kind: z.enum(PHOTO_KINDS),
-  reason: z.enum(['missing', 'refused']),
+const photoFaultSchema = v.object({
+  photoId: v.string(),
+  kind: v.picklist(PHOTO_KINDS),
+  reason: v.picklist(['missing', 'refused']),
 });
 /** An upload that a retry would not help. */
-export type PhotoFault = z.infer<typeof photoFaultSchema>;
+export type PhotoFault = v.InferOutput<typeof photoFaultSchema>;
 
-const clockReadingSchema = z.object({
-  deviceTime: z.number(),
-  launchId: z.string(),
+const clockReadingSchema = v.object({
+  deviceTime: finiteNumber,
+  launchId: v.string(),
   /** Monotonic within one launch. It may stop while the phone sleeps. */
-  uptime: z.number(),
+  uptime: finiteNumber,
   /** Server time minus device time at the last response; 0 if there has been none. */
-  offsetMs: z.number(),
+  offsetMs: finiteNumber,
   /** The true time cannot be earlier than this. Null if there has been no response. */
-  earliestTime: z.number().nullable(),
+  earliestTime: v.nullable(finiteNumber),
 });
 /** The state of the phone's clocks at one instant, in milliseconds. */
-export type ClockReading = z.infer<typeof clockReadingSchema>;
+export type ClockReading = v.InferOutput<typeof clockReadingSchema>;
 
-const storedFieldsSchema = z.object({
-  id: z.string(),
+const storedFieldsSchema = v.object({
+  id: v.string(),
   /** Generated on the phone. The server replaces one that is taken. */
-  refCode: z.string(),
+  refCode: v.string(),
   /** Null on a report made while signed out, until someone adopts it. */
-  ownerId: z.string().nullable(),
-  createdAt: z.string(),
+  ownerId: v.nullable(v.string()),
+  createdAt: v.string(),
 
   /** What the form shows. Changing it sends nothing. */
   form: reportFormSchema,
   /** `form` without its unsubmitted edits. Null until the first Submit. */
-  baseForm: reportFormSchema.nullable(),
+  baseForm: v.nullable(reportFormSchema),
   /** The server's latest response. Null before the first, and after the server loses the report. */
-  server: serverCopySchema.nullable(),
+  server: v.nullable(serverCopySchema),
   /** The case was closed, and `server` is open only because it was restored from a backup. */
-  wasClosed: z.boolean().default(false),
-  pending: pendingSubmissionSchema.nullable(),
+  wasClosed: v.optional(v.boolean(), false),
+  pending: v.nullable(pendingSubmissionSchema),
   /** Why the server refused `pending`, which then waits for another Submit. May name no field. */
-  refusal: formProblemsSchema.nullable(),
+  refusal: v.nullable(formProblemsSchema),
 
-  updateDraft: updateDraftSchema.nullable(),
+  updateDraft: v.nullable(updateDraftSchema),
   /** In the order of sending. */
-  pendingUpdates: z.array(pendingUpdateSchema),
+  pendingUpdates: v.array(pendingUpdateSchema),
   /** The corrections that were made on this phone. */
-  correctionIds: z.array(z.string()).default([]),
+  correctionIds: v.optional(v.array(v.string()), []),
 
   /** Every submitted photo, oldest first. A file that was re-stamped appears once for each id. */
-  localPhotos: z.array(draftPhotoSchema),
-  photoFaults: z.array(photoFaultSchema),
+  localPhotos: v.array(draftPhotoSchema),
+  photoFaults: v.array(photoFaultSchema),
   /** Photos removed by a correction. The server may still list them. */
-  withdrawnPhotoIds: z.array(z.string()),
+  withdrawnPhotoIds: v.array(v.string()),
   /** The server time at which it last stored a full-size file that is still on the phone. */
-  photosStoredAt: z.number().nullable(),
+  photosStoredAt: v.nullable(finiteNumber),
   /** Full-size files that were deleted because the server has had them for long enough. */
-  releasedFileNames: z.array(z.string()),
+  releasedFileNames: v.array(v.string()),
 
   /** For each unconfirmed time that came from the device clock, the reading when it was saved. */
-  clockReadings: z.record(z.string(), clockReadingSchema),
+  clockReadings: v.record(v.string(), clockReadingSchema),
 
   /** A reviewer has changed the state or sent a message since the reporter last looked. */
-  unseenChange: z.boolean(),
+  unseenChange: v.boolean(),
   /** The reporter has not yet seen that a photo or an update could not be sent. */
-  unseenNotice: z.boolean(),
+  unseenNotice: v.boolean(),
   /** Accounts that answered that this ownerless report is not theirs. */
-  declinedBy: z.array(z.string()),
+  declinedBy: v.array(v.string()),
   /** A tombstone, kept until the server confirms the deletion. */
-  deleted: z.boolean(),
+  deleted: v.boolean(),
 });
 
 /** Stored as JSON. A new field needs a default, and any other change needs a migration. */
-export type StoredReport = z.infer<typeof storedFieldsSchema>;
+export type StoredReport = v.InferOutput<typeof storedFieldsSchema>;
 
 const INVARIANTS: Record<string, (report: StoredReport) => boolean> = {
   'pending needs exactly one of server and pending.initialRecord': ({ pending, server }) =>
@@ -148,8 +153,12 @@ const INVARIANTS: Record<string, (report: StoredReport) => boolean> = {
     !(report.server ?? report.pending ?? report.updateDraft ?? report.localPhotos[0]),
 };
 
-export const storedReportSchema = storedFieldsSchema.superRefine((report, context) => {
-  for (const [message, holds] of Object.entries(INVARIANTS)) {
-    if (!holds(report)) context.addIssue({ code: 'custom', message });
-  }
-});
+export const storedReportSchema = v.pipe(
+  storedFieldsSchema,
+  v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    for (const [message, holds] of Object.entries(INVARIANTS)) {
+      if (!holds(dataset.value)) addIssue({ message });
+    }
+  }),
+);

@@ -5,6 +5,7 @@ import {
 } from '@tidecall/core/reports/request-schemas';
 import { MAX_PAGE_SIZE } from '@tidecall/core/reports/limits';
 import type { AnimalGroup, State, Status } from '@tidecall/core/reports/vocabulary';
+import * as v from 'valibot';
 
 export type ListQuery = Partial<Omit<ReportQuery, 'cursor' | 'mine'>>;
 
@@ -52,7 +53,7 @@ export const UNCHECKED_SIGHTINGS_QUERY: ListQuery = {
 export type ReviewView = PresetName | ReviewFilter;
 
 export function convertDaysToInstants(days: DayRange | null): SummaryQuery {
-  return summaryQuerySchema.parse(days ?? {});
+  return v.parse(summaryQuerySchema, days ?? {});
 }
 
 export function buildListQuery(view: ReviewView): ListQuery {

@@ -3,6 +3,7 @@ import { inLanguage } from '@tidecall/core/language';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
@@ -52,7 +53,7 @@ function SetNewPassword({ login, onBack }: { login: string; onBack: () => void }
   const { session } = useEngine();
   const { report, finish } = useSignInErrand();
   const form = useAccountForm(
-    passwordResetSchema.omit({ login: true }),
+    v.omit(passwordResetSchema, ['login']),
     { code: '', password: '' },
     async (reset) => {
       await session.resetPassword({ ...reset, login }, report?.id);

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 type JsonContainer = Record<PropertyKey, unknown>;
 
@@ -16,10 +16,11 @@ function listAncestors(root: unknown, path: PropertyKey[]): JsonContainer[] {
 }
 
 /** Changes `json` in place so that `issue` no longer applies. Returns false if it cannot. */
-function repairIssue(json: unknown, { code, path }: z.core.$ZodIssue, fallbacks: EnumFallbacks) {
+function repairIssue(json: unknown, issue: v.GenericIssue, fallbacks: EnumFallbacks) {
+  const path = issue.path?.map(({ key }) => String(key)) ?? [];
   const ancestors = listAncestors(json, path);
   const [parent, name = ''] = [ancestors.at(-1), path.at(-1)];
-  if (parent && code === 'invalid_value' && name in fallbacks && parent[name] !== fallbacks[name]) {
+  if (parent && name in fallbacks && parent[name] !== fallbacks[name]) {
     parent[name] = fallbacks[name];
     return true;
   }
@@ -36,18 +37,17 @@ function repairIssue(json: unknown, { code, path }: z.core.$ZodIssue, fallbacks:
  * mismatch has neither a fallback nor an array around it.
  */
 export function parseLeniently<Value>(
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
   json: unknown,
   fallbacks: EnumFallbacks = {},
 ): { value: Value; isPartial: boolean } | null {
-  let result = schema.safeParse(json);
-  if (result.success) return { value: result.data, isPartial: false };
+  let result = v.safeParse(schema, json);
+  if (result.success) return { value: result.output, isPartial: false };
 
   const copy: unknown = JSON.parse(JSON.stringify(json ?? null));
   while (!result.success) {
-    const [issue] = result.error.issues;
-    if (!issue || !repairIssue(copy, issue, fallbacks)) return null;
-    result = schema.safeParse(copy);
+    if (!repairIssue(copy, result.issues[0], fallbacks)) return null;
+    result = v.safeParse(schema, copy);
   }
-  return { value: result.data, isPartial: true };
+  return { value: result.output, isPartial: true };
 }

@@ -1,4 +1,5 @@
 import { profileSchema, signInSchema } from '@tidecall/core/accounts/schemas';
+import { tryParse } from '@tidecall/core/base-schemas';
 import { contentChangesSchema, type ContentChanges } from '@tidecall/core/content/schemas';
 import {
   reportSchema,
@@ -13,7 +14,7 @@ import {
   type ReportFields,
 } from '@tidecall/core/reports/report-fields';
 import { STATES } from '@tidecall/core/reports/vocabulary';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ApiError } from './api-error';
 import { parseLeniently, type EnumFallbacks } from './parse-leniently';
 import type { HttpResponse } from './response-error';
@@ -50,40 +51,46 @@ const REPORT_FALLBACKS: EnumFallbacks = {
 };
 const CONTENT_FALLBACKS: EnumFallbacks = { presence: undefined };
 
-const reportIdentitySchema = z.object({ id: z.string(), refCode: z.string() });
-const historySchema = z.object({ history: z.array(z.object({ to: z.string() })) });
-const listSchema = z.object({ items: z.array(z.unknown()) });
-const cursorSchema = z.object({ nextCursor: z.string().nullable() });
-const recordIdsSchema = z.array(z.object({ id: z.string() })).catch([]);
+const reportIdentitySchema = v.object({ id: v.string(), refCode: v.string() });
+const historySchema = v.object({ history: v.array(v.object({ to: v.string() })) });
+const listSchema = v.object({ items: v.array(v.unknown()) });
+const cursorSchema = v.object({ nextCursor: v.nullable(v.string()) });
+const recordIdsSchema = v.fallback(v.array(v.object({ id: v.string() })), []);
 
-const lenientProfileSchema = profileSchema.extend({
-  language: profileSchema.shape.language.catch('en'),
-  role: profileSchema.shape.role.catch('reporter'),
+const lenientProfileSchema = v.object({
+  ...profileSchema.entries,
+  language: v.fallback(profileSchema.entries.language, 'en'),
+  role: v.fallback(profileSchema.entries.role, 'reporter'),
 });
 
-export function createBodyParser<Body>(schema: z.ZodType<Body>, fallbacks?: EnumFallbacks) {
+export function createBodyParser<Body>(
+  schema: v.GenericSchema<unknown, Body>,
+  fallbacks?: EnumFallbacks,
+) {
   return ({ data }: HttpResponse): Body =>
-    parseLeniently(schema, data, fallbacks)?.value ?? schema.parse(data);
+    parseLeniently(schema, data, fallbacks)?.value ?? v.parse(schema, data);
 }
 
 export const parseProfile = createBodyParser(lenientProfileSchema);
-export const parseSignIn = createBodyParser(signInSchema.extend({ user: lenientProfileSchema }));
-export const parseTokens = createBodyParser(signInSchema.omit({ user: true }));
+export const parseSignIn = createBodyParser(
+  v.object({ ...signInSchema.entries, user: lenientProfileSchema }),
+);
+export const parseTokens = createBodyParser(v.omit(signInSchema, ['user']));
 export const parseSummary = createBodyParser(summarySchema, REPORT_FALLBACKS);
 
 /** The furthest known state that the report's history reached. */
 function findLastKnownState(json: unknown) {
-  const history = historySchema.safeParse(json).data?.history ?? [];
+  const history = tryParse(historySchema, json)?.history ?? [];
   return STATES.filter((state) => history.some(({ to }) => to === state)).at(-1) ?? 'queued';
 }
 
 function findUnknownValues(json: unknown, report: ReportFields) {
-  const sent = z.record(z.string(), z.unknown()).parse(json);
+  const sent = v.parse(v.record(v.string(), v.unknown()), json);
   const names = REPORT_FIELD_NAMES.filter((name) => name in sent && sent[name] !== report[name]);
   return Object.fromEntries(names.map((name) => [name, String(sent[name])]));
 }
 
-function createReportParsers<View extends ReportFields>(schema: z.ZodType<View>) {
+function createReportParsers<View extends ReportFields>(schema: v.GenericSchema<unknown, View>) {
   function parseItem(json: unknown): Received<View> | null {
     const fallbacks = { ...REPORT_FALLBACKS, state: findLastKnownState(json) };
     const parsed = parseLeniently(schema, json, fallbacks);
@@ -95,22 +102,22 @@ function createReportParsers<View extends ReportFields>(schema: z.ZodType<View>)
   function parseReport({ data }: HttpResponse): Received<View> {
     const report = parseItem(data);
     if (report) return report;
-    reportIdentitySchema.parse(data);
+    v.parse(reportIdentitySchema, data);
     throw new ApiError('app_outdated', { mayHaveArrived: true });
   }
 
   function parseList({ data }: HttpResponse): ReportList<View> {
     const list: ReportList<View> = { items: [], unreadable: [] };
-    for (const json of listSchema.parse(data).items) {
+    for (const json of v.parse(listSchema, data).items) {
       const report = parseItem(json);
       if (report) list.items.push(report);
-      else list.unreadable.push(reportIdentitySchema.parse(json));
+      else list.unreadable.push(v.parse(reportIdentitySchema, json));
     }
     return list;
   }
 
   function parsePage(response: HttpResponse): ReceivedPage<View> {
-    return { ...parseList(response), ...cursorSchema.parse(response.data) };
+    return { ...parseList(response), ...v.parse(cursorSchema, response.data) };
   }
 
   return { parseReport, parseList, parsePage };
@@ -121,7 +128,7 @@ export const reviewerView = createReportParsers(reviewerReportSchema);
 
 function listRecordIds(content: unknown): string[] {
   return Object.values(content ?? {}).flatMap((records) =>
-    recordIdsSchema.parse(records).map(({ id }) => id),
+    v.parse(recordIdsSchema, records).map(({ id }) => id),
   );
 }
 

@@ -1,3 +1,4 @@
+import { tryParse } from '@tidecall/core/base-schemas';
 import { errorAnswerSchema } from '@tidecall/core/error-schema';
 import { ERROR_STATUS, asFieldProblem, type ErrorCode } from '@tidecall/core/errors';
 import { SECOND_MS } from '@tidecall/core/time';
@@ -29,7 +30,7 @@ const INTERMEDIARY_CODES: Partial<Record<number, ApiErrorCode>> = {
 const isKnownCode = (code: string): code is ErrorCode => Object.keys(ERROR_STATUS).includes(code);
 
 export function parseErrorBody({ data }: HttpResponse) {
-  return errorAnswerSchema.safeParse(data).data?.error;
+  return tryParse(errorAnswerSchema, data)?.error;
 }
 
 function chooseErrorCode(status: number, serverCode: string | undefined): ApiErrorCode {

@@ -1,7 +1,7 @@
 import { APP_VERSION_HEADER } from '@tidecall/core/app-version';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@tidecall/core/time';
 import { create, type AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Clock } from '../clock/clock';
 import type { NetworkMonitor } from '../network/network-monitor';
 import { ApiError, isLinkFailure } from './api-error';
@@ -54,7 +54,7 @@ export interface Transport {
 
 const HEALTH_PATH = '/health';
 const NO_CONTENT = 204;
-const healthSchema = z.object({ ok: z.boolean() });
+const healthSchema = v.object({ ok: v.boolean() });
 
 export function parseNoContent({ status }: HttpResponse): void {
   if (status !== NO_CONTENT) throw new Error(`Expected status ${NO_CONTENT}, got ${status}`);
@@ -140,7 +140,11 @@ export function createTransport(device: TransportDevice): Transport {
   }
 
   function probeServer() {
-    return send({ method: 'get', url: HEALTH_PATH, parse: ({ data }) => healthSchema.parse(data) });
+    return send({
+      method: 'get',
+      url: HEALTH_PATH,
+      parse: ({ data }) => v.parse(healthSchema, data),
+    });
   }
 
   return {

@@ -2,7 +2,7 @@ import { storedPhotoSchema } from '@tidecall/core/reports/answer-schemas';
 import type { PhotoKind } from '@tidecall/core/reports/vocabulary';
 import { SECOND_MS } from '@tidecall/core/time';
 import { CHUNK_CONTENT_TYPE, STORAGE_KEY_HEADER, TUS_VERSION } from '@tidecall/core/uploads';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { UploadPart } from '../files/photo-files';
 import { createBodyParser } from './parse-responses';
 import { IDLE_TIMEOUT_MS } from './request-timeout';
@@ -32,15 +32,15 @@ export interface ResumableUpload {
 }
 
 // Only a relative address is accepted, so the access token never goes to another host.
-const locationSchema = z.string().regex(/^uploads\/[\w-]+$/);
-const offsetSchema = z.string().regex(/^\d+$/).transform(Number);
-const storageKeySchema = z.string().nullable().default(null);
+const locationSchema = v.pipe(v.string(), v.regex(/^uploads\/[\w-]+$/));
+const offsetSchema = v.pipe(v.string(), v.regex(/^\d+$/), v.transform(Number));
+const storageKeySchema = v.nullish(v.string(), null);
 
 function parseUploadHeaders(path: string, { headers }: HttpResponse): ResumableUpload {
   return {
     path,
-    offset: offsetSchema.parse(headers['upload-offset']),
-    storageKey: storageKeySchema.parse(headers[STORAGE_KEY_HEADER.toLowerCase()]),
+    offset: v.parse(offsetSchema, headers['upload-offset']),
+    storageKey: v.parse(storageKeySchema, headers[STORAGE_KEY_HEADER.toLowerCase()]),
   };
 }
 
@@ -70,7 +70,7 @@ export function buildCreationCall(upload: UploadDescription): Call<ResumableUplo
       'Upload-Metadata': `reportId ${btoa(upload.reportId)},photoId ${btoa(upload.photoId)}`,
     },
     parse: (response) =>
-      parseUploadHeaders(`/${locationSchema.parse(response.headers.location)}`, response),
+      parseUploadHeaders(`/${v.parse(locationSchema, response.headers.location)}`, response),
   };
 }
 

@@ -1,10 +1,11 @@
-import type { ZodType } from 'zod';
+import { tryParse } from '@tidecall/core/base-schemas';
+import type * as v from 'valibot';
 import type { Database } from './database';
 
-/** Declared once, beside the feature that owns it: `{ key: 'language', schema: z.enum(...) }`. */
+/** Declared once, beside the feature that owns it: `{ key: 'language', schema: v.picklist(...) }`. */
 export interface Preference<Value> {
   key: string;
-  schema: ZodType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
 }
 
 export interface Preferences {
@@ -25,8 +26,7 @@ export async function loadPreferences(database: Database): Promise<Preferences> 
   }
 
   return {
-    get: ({ key, schema }) =>
-      values.has(key) ? schema.safeParse(values.get(key)).data : undefined,
+    get: ({ key, schema }) => (values.has(key) ? tryParse(schema, values.get(key)) : undefined),
     set({ key }, value) {
       if (value === undefined) return removeValue(key);
       values.set(key, value);

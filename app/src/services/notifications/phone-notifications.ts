@@ -1,5 +1,6 @@
 import { pushDeviceSchema } from '@tidecall/core/accounts/schemas';
 import { ALERT_CHANNELS } from '@tidecall/core/alerts';
+import { tryParse } from '@tidecall/core/base-schemas';
 import { SECOND_MS } from '@tidecall/core/time';
 import Constants from 'expo-constants';
 import { openSettings, sendIntent } from 'expo-linking';
@@ -91,7 +92,7 @@ export const phoneNotifications: Notifications = {
   watchPushToken(listener) {
     let isStopped = false;
     function report({ type, data }: System.DevicePushToken) {
-      const device = pushDeviceSchema.safeParse({ platform: type, token: data }).data;
+      const device = tryParse(pushDeviceSchema, { platform: type, token: data });
       if (device && !isStopped) listener(device);
     }
     const starting = createChannels()

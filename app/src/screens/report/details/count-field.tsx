@@ -1,6 +1,7 @@
 import { MAX_COUNT, MIN_COUNT } from '@tidecall/core/reports/limits';
 import { submissionSchema } from '@tidecall/core/reports/request-schemas';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { Field } from '../../../components/field';
 import { TextBox } from '../../../components/text-field';
 import { useDraft } from '../../../features/draft/use-draft';
@@ -15,8 +16,8 @@ export function CountField({ error: submitError }: { error?: string }) {
   const { form, updateForm } = useDraft();
   const count = readCount(form.count);
   // An empty box is on its way to a number, so only Submit objects to it.
-  const typed = submissionSchema.shape.count.optional().safeParse(count);
-  const error = submitError ?? forProblem(typed.error?.issues[0]?.message);
+  const typed = v.safeParse(v.optional(submissionSchema.entries.count), count);
+  const error = submitError ?? forProblem(typed.issues?.[0].message);
   const step = (by: number) => () => updateForm((held) => withCountStep(held, by));
   return (
     <Field label={t('details.count')} error={error}>

@@ -153,6 +153,38 @@ test('a time that nothing can establish is sent as an estimate', async () => {
   });
 });
 
+test('the time is true if the clock was set back by the interval between two launches', async () => {
+  const skewMs = 16 * MINUTE_MS;
+  const phone = await startPhone();
+  phone.setClockAhead(skewMs);
+  await phone.refresh();
+  phone.link.set(isLost);
+  await phone.clock.advance(skewMs);
+  phone.setClockAhead(0);
+  await phone.relaunch();
+  const trueTime = phone.clock.now();
+  const report = await phone.submit(phone.incident());
+  await phone.sendNow();
+  expectTrueTimes(phone.getServerReport(report), trueTime);
+});
+
+test('a time is uncertain if the clock was set back by the duration of a sleep', () => {
+  const trueTime = Date.UTC(2027, 0, 7);
+  const sleepMs = 16 * MINUTE_MS;
+  const reading = { launchId: 'a', deviceTime: trueTime, uptime: 0 };
+  const serverTime = trueTime + SECOND_MS;
+  const estimate = estimateTrueTime(
+    {
+      ...reading,
+      offsetMs: -sleepMs,
+      isOffsetFromSameLaunch: true,
+      earliestTime: trueTime - sleepMs,
+    },
+    { launchId: 'a', deviceTime: serverTime, uptime: SECOND_MS, serverTime },
+  );
+  expect(estimate).toEqual({ time: trueTime, isUncertain: true });
+});
+
 test('a constant skew is removed exactly, however long the phone slept', () => {
   const duration = fc.integer({ min: 0, max: 10 * DAY_MS });
   const skew = fc.integer({ min: -400 * DAY_MS, max: 400 * DAY_MS });

@@ -35,8 +35,11 @@ function isSampledAfter(reading: ClockReading, sample: ClockSample | null): samp
 }
 
 /** Whether the device clock had kept pace with the uptime since the response before `reading`. */
-function hasCurrentOffset({ deviceTime, earliestTime, offsetMs }: ClockReading): boolean {
-  return earliestTime !== null && Math.abs(deviceTime + offsetMs - earliestTime) <= MAX_DRIFT_MS;
+function hasCurrentOffset(reading: ClockReading): boolean {
+  const { deviceTime, earliestTime, isOffsetFromSameLaunch, offsetMs } = reading;
+  // Uptime omits the interval between launches, so a match across one is a coincidence.
+  if (!isOffsetFromSameLaunch || earliestTime === null) return false;
+  return Math.abs(deviceTime + offsetMs - earliestTime) <= MAX_DRIFT_MS;
 }
 
 /**
@@ -45,19 +48,23 @@ function hasCurrentOffset({ deviceTime, earliestTime, offsetMs }: ClockReading):
  */
 export function estimateTrueTime(reading: ClockReading, sample: ClockSample | null): TimeEstimate {
   const byEarlierOffset = reading.deviceTime + reading.offsetMs;
-  if (hasCurrentOffset(reading)) return { time: byEarlierOffset, isUncertain: false };
-
+  const wasSteadyBefore = hasCurrentOffset(reading);
   const earliest = reading.earliestTime ?? -Infinity;
   if (!isSampledAfter(reading, sample)) {
-    return { time: Math.max(byEarlierOffset, earliest), isUncertain: false };
+    const time = wasSteadyBefore ? byEarlierOffset : Math.max(byEarlierOffset, earliest);
+    return { time, isUncertain: false };
   }
 
   const isSameLaunch = sample.launchId === reading.launchId;
   const awakeMs = isSameLaunch ? sample.uptime - reading.uptime : sample.uptime;
   const latest = sample.serverTime - awakeMs;
   const byLaterOffset = reading.deviceTime + sample.serverTime - sample.deviceTime;
-  const hasRunSteadily = Math.abs(byLaterOffset - latest) <= MAX_DRIFT_MS;
-  if (hasRunSteadily) return { time: byLaterOffset, isUncertain: false };
+  const wasSteadyAfter = Math.abs(byLaterOffset - latest) <= MAX_DRIFT_MS;
+  // A clock that is set back by the duration of a sleep appears steady, on either side of `reading`.
+  const hasConflict = wasSteadyBefore && wasSteadyAfter && !isNear(byEarlierOffset, byLaterOffset);
+  if (hasConflict) return { time: byLaterOffset, isUncertain: true };
+  if (wasSteadyBefore) return { time: byEarlierOffset, isUncertain: false };
+  if (wasSteadyAfter) return { time: byLaterOffset, isUncertain: false };
 
   // No launch lasts MAX_REPORT_AGE_MS, so such a gap within one is a clock change.
   const lowerBound = isSameLaunch ? Math.max(earliest, latest - MAX_REPORT_AGE_MS) : earliest;

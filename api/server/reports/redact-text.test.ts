@@ -39,6 +39,7 @@ test.each([
   'Seen 2027-01-09 14:30, again on 20270110 and 21012027',
   'Watched 2130-2200 in the 2026-2027 season',
   'About 2500-3000 mm and 2100-2345kg，重2500-2875公斤',
+  'Among 2000-3000 fish',
   'Chip 985121012345678, tag 0412345678',
   'Surfaced at 0730 0800 0915, and 0930-1000',
 ])('"%s" is unchanged', (text) => {

@@ -46,6 +46,7 @@ const NON_PHONE_PATTERNS = {
   date: /^(?:20\d\d[ -]?[01]\d[0-3]\d|[0-3]\d[01]\d20\d\d)/,
   yearRange: /^20\d\d ?[-–/] ?20\d\d/,
   timeRange: /^2[0-3][0-5]\d ?[-–] ?[0-2]\d[0-5][05]/,
+  roundRange: /^\d[05]00 ?[-–] ?\d[05]00/,
   measurement: /^\d{4} ?[-–/.] ?\d{4} ?(?:(?:[kcm]?m|k?g|hrs?|N)\b|[毫厘釐]?米|公[斤里分]|克)/,
 };
 const SUBSCRIBER_DIGIT_COUNT = 8;

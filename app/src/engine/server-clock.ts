@@ -64,7 +64,12 @@ export function createServerClock(
     getTime: () => clock.now() + (Math.abs(getOffsetMs()) > CLOCK_TOLERANCE_MS ? getOffsetMs() : 0),
     takeReading() {
       const clocks = readClocks();
-      return { ...clocks, offsetMs: getOffsetMs(), earliestTime: getEarliestTime(clocks.uptime) };
+      return {
+        ...clocks,
+        offsetMs: getOffsetMs(),
+        isOffsetFromSameLaunch: sample !== null,
+        earliestTime: getEarliestTime(clocks.uptime),
+      };
     },
   };
 }

@@ -75,6 +75,8 @@ const clockReadingSchema = v.object({
   uptime: finiteNumber,
   /** Server time minus device time at the last response; 0 if there has been none. */
   offsetMs: finiteNumber,
+  /** That response came in the launch `launchId`. */
+  isOffsetFromSameLaunch: v.optional(v.boolean()),
   /** The true time cannot be earlier than this. Null if there has been no response. */
   earliestTime: v.nullable(finiteNumber),
 });

@@ -1,33 +1,18 @@
 import * as v from 'valibot';
 
-type JsonContainer = Record<PropertyKey, unknown>;
-
 /** By field name, the value to use in place of an enum value that the schema does not know. */
 export type EnumFallbacks = Record<PropertyKey, unknown>;
 
-/** The containers that `path` passes through: `root` first, and the value's parent last. */
-function listAncestors(root: unknown, path: PropertyKey[]): JsonContainer[] {
-  let value = root;
-  return path.map((key) => {
-    const container = value as JsonContainer;
-    value = container[key];
-    return container;
-  });
-}
-
-/** Changes `json` in place so that `issue` no longer applies. Returns false if it cannot. */
-function repairIssue(json: unknown, issue: v.GenericIssue, fallbacks: EnumFallbacks) {
-  const path = issue.path?.map(({ key }) => String(key)) ?? [];
-  const ancestors = listAncestors(json, path);
-  const [parent, name = ''] = [ancestors.at(-1), path.at(-1)];
-  if (parent && name in fallbacks && parent[name] !== fallbacks[name]) {
-    parent[name] = fallbacks[name];
+/** Changes the issue's input in place so that it no longer applies. Returns false if it cannot. */
+function repairIssue({ path }: v.GenericIssue, fallbacks: EnumFallbacks): boolean {
+  const field = path?.at(-1);
+  if (field?.type === 'object' && field.key in fallbacks && field.value !== fallbacks[field.key]) {
+    field.input[field.key] = fallbacks[field.key];
     return true;
   }
-  const depth = ancestors.map((ancestor) => Array.isArray(ancestor)).lastIndexOf(true);
-  const array = ancestors[depth];
-  if (!Array.isArray(array)) return false;
-  array.splice(Number(path[depth]), 1);
+  const item = path?.filter((pathItem) => pathItem.type === 'array').at(-1);
+  if (!item || !Array.isArray(item.input)) return false;
+  item.input.splice(item.key, 1);
   return true;
 }
 
@@ -45,8 +30,10 @@ export function parseLeniently<Value>(
   if (result.success) return { value: result.output, isPartial: false };
 
   const copy: unknown = JSON.parse(JSON.stringify(json ?? null));
+  // An issue refers to the input that was parsed, and `json` must stay unchanged.
+  result = v.safeParse(schema, copy);
   while (!result.success) {
-    if (!repairIssue(copy, result.issues[0], fallbacks)) return null;
+    if (!repairIssue(result.issues[0], fallbacks)) return null;
     result = v.safeParse(schema, copy);
   }
   return { value: result.output, isPartial: true };

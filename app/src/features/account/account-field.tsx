@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { TextField, type TextFieldProps } from '../../components/text-field';
 import { useErrorWords } from '../../hooks/use-error-words';
+import type { AccountForm } from './use-account-form';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -29,44 +29,32 @@ const LABEL_KEYS = {
   currentPassword: 'credentials.password',
 } as const;
 
-interface Props<Typed extends FieldValues, Clean> extends Partial<TextFieldProps> {
-  form: {
-    control: Control<Typed, unknown, Clean>;
-    setFocus: (name: Path<Typed>) => void;
-    submit: () => void;
-  };
-  name: NoInfer<Path<Typed>> & keyof typeof KINDS;
+type FieldName = keyof typeof KINDS;
+
+interface Props<Name extends FieldName> extends Partial<TextFieldProps> {
+  form: AccountForm<Name>;
+  name: NoInfer<Name>;
   /** Where the return key goes. In the last field it submits. */
-  next?: NoInfer<Path<Typed>>;
+  next?: NoInfer<Name>;
 }
 
-export function AccountField<Typed extends FieldValues, Clean>({
-  form,
-  name,
-  next,
-  ...props
-}: Props<Typed, Clean>) {
+export function AccountField<Name extends FieldName>({ form, name, next, ...props }: Props<Name>) {
   const { t } = useTranslation();
   const { forProblem } = useErrorWords();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control: form.control, name });
   const [revealed, setRevealed] = useState(false);
-  const kind: keyof typeof KINDS = name;
+  const kind: FieldName = name;
   const isPassword = kind === 'password' || kind === 'currentPassword';
 
   return (
     <TextField
-      ref={ref}
+      ref={(input) => form.registerInput(name, input)}
       label={t(LABEL_KEYS[kind])}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={forProblem(fieldState.error?.message)}
+      value={form.values[name]}
+      onChangeText={(value) => form.setValue(name, value)}
+      error={forProblem(form.problems[name])}
       enterKeyHint={next ? 'next' : 'done'}
       submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={next ? () => form.setFocus(next) : form.submit}
+      onSubmitEditing={next ? () => form.focusInput(next) : form.submit}
       secureTextEntry={isPassword && !revealed}
       trailing={
         isPassword && (

@@ -1,58 +1,82 @@
-import { fieldProblems } from '@tidecall/core/errors';
+import { fieldProblems, type FieldProblems } from '@tidecall/core/errors';
 import { useState } from 'react';
-import {
-  useForm,
-  type DefaultValues,
-  type FieldErrors,
-  type FieldValues,
-  type Path,
-  type Resolver,
-} from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { useErrorWords } from '../../hooks/use-error-words';
 import { ApiError } from '../../services/api/api-error';
 
-// Not @hookform/resolvers: Metro resolves it as CommonJS, and then bundles both libraries twice.
-function createResolver<Typed extends FieldValues, Clean>(
-  schema: v.GenericSchema<Typed, Clean>,
-): Resolver<Typed, unknown, Clean> {
-  return (values) => {
-    const result = v.safeParse(schema, values);
-    if (result.success) return { values: result.output, errors: {} };
-    const errors = Object.entries(fieldProblems(result.issues)).map(([name, message]) => [
-      name,
-      { type: 'validate', message },
-    ]);
-    return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Typed> };
-  };
+export interface AccountForm<Name extends string, Output = unknown> {
+  values: Record<Name, string>;
+  problems: FieldProblems;
+  /** Why the last request failed, if the server named no field of this form. */
+  failure: string | undefined;
+  busy: boolean;
+  setValue: (name: Name, value: string) => void;
+  registerInput: (name: Name, input: TextInput | null) => void;
+  focusInput: (name: Name) => void;
+  /** Returns the parsed values, or shows their problems and returns undefined. */
+  validate: () => Output | undefined;
+  submit: () => void;
 }
 
 /** A form checked by the server's own schema. What the server refuses shows on its field too. */
-export function useAccountForm<Typed extends FieldValues, Clean>(
-  schema: v.GenericSchema<Typed, Clean>,
-  defaultValues: DefaultValues<Typed>,
-  send: (values: Clean) => Promise<unknown>,
-) {
+export function useAccountForm<Name extends string, Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  initialValues: Record<Name, string>,
+  send: (output: Output) => Promise<unknown>,
+): AccountForm<Name, Output> {
   const { forError } = useErrorWords();
-  const form = useForm({ resolver: createResolver(schema), defaultValues });
+  const [values, setValues] = useState(initialValues);
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const [isValidated, setIsValidated] = useState(false);
+  const [serverProblems, setServerProblems] = useState<FieldProblems>({});
   const [failure, setFailure] = useState<unknown>();
-  const busy = form.formState.isSubmitting;
+  const [busy, setBusy] = useState(false);
+
+  const result = v.safeParse(schema, values);
+  const schemaProblems = result.success ? {} : fieldProblems(result.issues);
+
+  /** Returns false if `problems` names no field of this form. */
+  function focusFirstProblem(problems: FieldProblems): boolean {
+    const name = Object.keys(values).find((key) => problems[key]);
+    if (name) inputs.get(name)?.focus();
+    return name !== undefined;
+  }
+
+  function validate() {
+    setIsValidated(true);
+    setServerProblems({});
+    setFailure(undefined);
+    focusFirstProblem(schemaProblems);
+    return result.success ? result.output : undefined;
+  }
 
   function showRefusal(error: unknown) {
-    const refused = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
-      ([name]) => name in defaultValues,
-    );
-    for (const [name, message] of refused) {
-      form.setError(name as Path<Typed>, { message }, { shouldFocus: true });
-    }
-    if (refused.length === 0) setFailure(error);
+    const problems = error instanceof ApiError ? error.fields : {};
+    setServerProblems(problems);
+    if (!focusFirstProblem(problems)) setFailure(error);
   }
 
-  function submit() {
-    if (busy) return;
-    setFailure(undefined);
-    void form.handleSubmit((values) => send(values).catch(showRefusal))();
-  }
-
-  return { ...form, busy, submit, failure: forError(failure) };
+  return {
+    values,
+    problems: { ...serverProblems, ...(isValidated && schemaProblems) },
+    failure: forError(failure),
+    busy,
+    setValue(name, value) {
+      setValues((current) => ({ ...current, [name]: value }));
+      setServerProblems((current) => ({ ...current, [name]: undefined }));
+    },
+    registerInput: (name, input) => void inputs.set(name, input),
+    focusInput: (name) => inputs.get(name)?.focus(),
+    validate,
+    submit() {
+      if (busy) return;
+      const output = validate();
+      if (output === undefined) return;
+      setBusy(true);
+      void send(output)
+        .catch(showRefusal)
+        .finally(() => setBusy(false));
+    },
+  };
 }

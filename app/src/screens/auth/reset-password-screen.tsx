@@ -27,13 +27,16 @@ function AskForCode({ login, onAsked }: { login: string; onAsked: (login: string
     onAsked(request.login);
   });
   // Asking again would cancel the code that they hold.
-  const skip = form.handleSubmit((request) => onAsked(request.login));
+  function skipRequest() {
+    const request = form.validate();
+    if (request) onAsked(request.login);
+  }
 
   return (
     <AuthFrame title={t('reset.title')} submitLabel={t('reset.getCode')} form={form}>
       <Text colour="muted">{t('reset.how')}</Text>
       <AccountField form={form} name="login" />
-      <Button variant="quiet" label={t('reset.haveCode')} onPress={() => void skip()} />
+      <Button variant="quiet" label={t('reset.haveCode')} onPress={skipRequest} />
     </AuthFrame>
   );
 }

@@ -32,7 +32,7 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
       variant="secondary"
       icon="person-add-outline"
       label={t('register.title')}
-      onPress={() => continueTo('/register', form.getValues('login'))}
+      onPress={() => continueTo('/register', form.values.login)}
     />
   );
 
@@ -60,7 +60,7 @@ function SignInForm({ report, continueTo, finish }: SignInErrand) {
         variant="quiet"
         className="-my-3 self-end px-1"
         label={t('signIn.forgot')}
-        onPress={() => continueTo('/reset-password', form.getValues('login'))}
+        onPress={() => continueTo('/reset-password', form.values.login)}
       />
       {!showsRegisterFirst && (
         <View className="gap-1.5 border-t border-line pt-4">

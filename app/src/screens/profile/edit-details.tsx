@@ -1,7 +1,6 @@
 import { profileChangeSchema, type Profile } from '@tidecall/core/accounts/schemas';
 import { formatPhone } from '@tidecall/core/phone';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
@@ -31,14 +30,13 @@ export function EditDetails({ user }: { user: Profile }) {
       closeSheet();
     },
   );
-  const typed = useWatch({ control: form.control });
   // The server also asks for it if another phone has made the number the login.
   const showsPassword =
-    isLoginEdited(user, typed) ||
-    Boolean(typed.currentPassword || form.formState.errors.currentPassword);
+    isLoginEdited(user, form.values) ||
+    Boolean(form.values.currentPassword || form.problems.currentPassword);
 
   function closeSheet() {
-    form.resetField('currentPassword');
+    form.setValue('currentPassword', '');
     setOpen(false);
   }
 

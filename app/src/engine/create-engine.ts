@@ -91,16 +91,7 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
   const session = createSession({ ...shared, accountData, credentials, ownership, revocations });
   const languageChoice = createLanguageChoice(preferences, session);
   const reports = createReports({ ...shared, ownership });
-  const uploader = createPhotoUploader({ api, clock, files });
-  const queue = createQueue({
-    ...shared,
-    network,
-    reports,
-    revocations,
-    summary,
-    sweeper,
-    uploader,
-  });
+  let queue: Queue | undefined;
   return {
     database,
     preferences,
@@ -110,6 +101,17 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
     session,
     languageChoice,
     reports,
-    queue,
+    // Created on first use, so that the first screen does not wait for its modules.
+    get queue() {
+      return (queue ??= createQueue({
+        ...shared,
+        network,
+        reports,
+        revocations,
+        summary,
+        sweeper,
+        uploader: createPhotoUploader({ api, clock, files }),
+      }));
+    },
   };
 }

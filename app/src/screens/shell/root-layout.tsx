@@ -2,7 +2,7 @@ import { Stack, usePathname } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useLayoutEffect } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard, guardAgainstDoubleTap } from '../../components/double-tap-guard';
@@ -17,6 +17,15 @@ import { QueueBanner } from '../../features/delivery/queue-banner';
 import { usePalette } from '../../hooks/use-palette';
 import { useContentUpkeep } from '../../queries/content';
 
+function AppWideTasks() {
+  useQueueLifecycle();
+  useProfileUpkeep();
+  useContentUpkeep();
+  useReturnToSignIn();
+  useSharedFileCleanup();
+  return null;
+}
+
 /** Keeps every screen clear of the status bar and the keyboard, and runs what is app-wide. */
 export function RootLayout() {
   const { page } = usePalette();
@@ -25,22 +34,24 @@ export function RootLayout() {
   useEffect(() => hideSplash(), []);
   const pathname = usePathname();
   useLayoutEffect(() => guardAgainstDoubleTap(), [pathname]);
-  useQueueLifecycle();
-  useProfileUpkeep();
-  useContentUpkeep();
-  useReturnToSignIn();
-  useSharedFileCleanup();
+  // The first screen is drawn before the queue, the alerts and their modules are evaluated.
+  const isFirstScreenDrawn = useDeferredValue(true, false);
 
   return (
     <DoubleTapGuard>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
         <StatusBar style="auto" />
         <View style={{ height: top }} />
-        <QueueBanner />
-        <AlertsHost />
+        {isFirstScreenDrawn && (
+          <>
+            <AppWideTasks />
+            <QueueBanner />
+            <AlertsHost />
+          </>
+        )}
         <View className="flex-1">
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
-          <AdoptQuestion />
+          {isFirstScreenDrawn && <AdoptQuestion />}
           <ToastHost />
         </View>
       </KeyboardAvoidingView>

@@ -184,3 +184,30 @@ test.each(['report', 'revisions'])(
     expect(world.getServerReport(report).notes).toBe('Latest');
   },
 );
+
+/** A restore loses one phone's re-stamp, and another phone sends that edit again. */
+async function resendRestampFromOtherPhone() {
+  const world = createWorld();
+  const [phone, otherPhone] = [await startPhone({ world }), await startPhone({ world })];
+  const report = await phone.submit(phone.incident());
+  const [photo] = report.form.photos;
+  const snapshot = world.model.takeSnapshot();
+  await phone.edit(report, { notes: 'Moved', photos: [{ ...photo, lat: photo.lat + 0.01 }] });
+  await otherPhone.refresh();
+  await restoreAndRefresh(otherPhone, snapshot);
+  return { phone, photo, report };
+}
+
+test('a phone without the file does not replace a stored photo after a restore', async () => {
+  const { phone, photo, report } = await resendRestampFromOtherPhone();
+  expect(phone.getServerReport(report)).toMatchObject({
+    notes: 'Moved',
+    photos: [{ id: photo.id, stored: 'full' }],
+  });
+});
+
+test('a phone keeps its file when the server lists the original of a re-stamp again', async () => {
+  const { phone, photo } = await resendRestampFromOtherPhone();
+  await phone.refresh();
+  expect(await phone.device.files.list()).toContain(photo.fileName);
+});

@@ -1,7 +1,8 @@
 import type { UpdateEntry } from '@tidecall/core/reports/answer-schemas';
 import { listAllPhotos, listUpdates } from '@tidecall/core/reports/current-report';
+import type { DraftPhoto } from '../form/report-form';
 import { getSubmittedRecord } from './current-record';
-import { toListedPhoto } from './local-photos';
+import { findLocalPhoto, toListedPhoto } from './local-photos';
 import { discardEdits, queueDifference, type ChangeContext } from './reporter-changes';
 import {
   createPendingSubmission,
@@ -40,6 +41,16 @@ export function reconcileUpdates(report: StoredReport, copy: ServerCopy | null):
   ];
 }
 
+/** `report.localPhotos`, after each original that `copy` lists again in place of its re-stamp. */
+export function reconcileLocalPhotos(report: StoredReport, copy: ServerCopy): DraftPhoto[] {
+  const originals = (report.server?.photos ?? []).flatMap(({ id, replacesId }) => {
+    const localPhoto = findLocalPhoto(report, id);
+    const original = copy.photos.find((photo) => photo.id === replacesId);
+    return localPhoto && original ? { ...localPhoto, ...toListedPhoto(original) } : [];
+  });
+  return [...originals, ...report.localPhotos];
+}
+
 /** Turns a refused edit back into an unsubmitted one, so that it does not block the record. */
 function unsubmitRefusedEdit(report: StoredReport): StoredReport {
   return { ...discardEdits(report), form: report.form };
@@ -75,6 +86,16 @@ export function requeueReport(stored: StoredReport, context: ChangeContext): Sto
   };
 }
 
+/** Undoes another phone's lost re-stamps: this one has no file to put in the original's place. */
+function keepOriginalPhotos(report: StoredReport, copy: ServerCopy): StoredReport {
+  if (!report.server) return report;
+  const photos = report.server.photos.map((photo) => {
+    const original = copy.photos.find(({ id }) => id === photo.replacesId);
+    return original && !findLocalPhoto(report, photo.id) ? original : photo;
+  });
+  return { ...report, server: { ...report.server, photos } };
+}
+
 /** Queues the edits that `copy`, an earlier revision than the phone knows, has lost. */
 export function requeueRevisions(
   stored: StoredReport,
@@ -84,5 +105,6 @@ export function requeueRevisions(
   const report = unsubmitRefusedEdit(stored);
   const pendingUpdates = omitCorrections(reconcileUpdates(report, copy));
   const resubmission = { ...createResubmission(report, context), initialRecord: null };
-  return queueDifference({ ...report, server: copy, pendingUpdates }, report, resubmission);
+  const target = keepOriginalPhotos(report, copy);
+  return queueDifference({ ...report, server: copy, pendingUpdates }, target, resubmission);
 }

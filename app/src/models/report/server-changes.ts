@@ -6,7 +6,7 @@ import { getCorrectedRecord, getSubmittedRecord, rebaseForms, toForm } from './c
 import { adoptServerStamps, applyRetention, pruneLocalPhotos } from './local-photos';
 import { findByFileName } from './merge';
 import { queueRecord, type ChangeContext } from './reporter-changes';
-import { reconcileUpdates, requeueRevisions } from './restore';
+import { reconcileLocalPhotos, reconcileUpdates, requeueRevisions } from './restore';
 import {
   createReport,
   isClosed,
@@ -118,6 +118,7 @@ function reconcile(report: StoredReport, copy: ServerCopy, context: SyncContext)
     server: copy,
     pending: pending && { ...pending, initialRecord: null },
     pendingUpdates: reconcileUpdates(report, copy),
+    localPhotos: reconcileLocalPhotos(report, copy),
   };
   if (!pending) return pruneLocalPhotos(rebased);
   // `pending` may have been applied, its response lost, and the report then edited elsewhere.

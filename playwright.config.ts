@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/support/chromium';
 import { WORKER_COUNT } from './test/support/worker-count.js';
 
+const launchOptions = chromiumOptions();
+// A journey ends before V8's optimising compilers repay their CPU time.
+launchOptions.args.push('--js-flags=--no-opt --no-maglev --liftoff-only');
+
 export default defineConfig({
   testDir: 'test/journeys',
   testMatch: '**/*.journey.ts',
@@ -12,5 +16,5 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: true,
   reporter: 'list',
-  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });

@@ -97,7 +97,7 @@ test.for(OPERATIONS_WITH_INPUT)(
 
     // Only 1 to 3 fields of a valid request are mutated, so that many requests pass validation.
     const fields = listInputFields(paths[path][method]);
-    const mutation = fc.constantFrom(...fields).chain((field) => {
+    const fieldMutations = fields.map((field) => {
       const conforming = { arbitrary: buildArbitrary(field.schema), weight: 3 };
       const value = fc.option(fc.oneof(conforming, { arbitrary: anyValue, weight: 2 }), {
         nil: undefined,
@@ -106,7 +106,7 @@ test.for(OPERATIONS_WITH_INPUT)(
     });
 
     const respondsAsDocumented = fc.asyncProperty(
-      fc.array(mutation, { minLength: 1, maxLength: 3 }),
+      fc.array(fc.oneof(...fieldMutations), { minLength: 1, maxLength: 3 }),
       async (mutations) => {
         const request = {
           path: { id, photoId, uploadId },

@@ -218,3 +218,15 @@ test('an account deleted on another phone can be erased from this one', async ()
   await pressControls('Erase them from this phone');
   await waitFor(() => expect(engine.session.getState().user).toBeNull());
 });
+
+test('an open list drops a queued report when someone else signs in', async () => {
+  const { renderPath, link, signIn } = await createAppWithQueuedIncident();
+  link.isUp = false;
+  await renderPath('/my-reports');
+  await screen.findByText('Injured');
+
+  link.isUp = true;
+  await act(() => signIn('rosa'));
+  await screen.findByText('No reports yet');
+  expect(screen.queryByText('Injured')).not.toBeOnTheScreen();
+});

@@ -49,6 +49,8 @@ export async function seed(
     register(url, TEST_LOGINS.reviewer),
     register(url, { ...OTHER_REPORTER, password: randomUUID(), language: 'en' }),
   ]);
+  // Before the reports, whose alerts would otherwise reach nobody and fail /health/alerts.
+  await db.updateTable('users').set({ role: 'reviewer' }).where('id', '=', reviewer.id).execute();
 
   const ownReports = buildOwnReports();
   const badDay = buildBadDay();
@@ -69,7 +71,6 @@ export async function seed(
     .set(({ ref }) => ({ at: ref('reports.observedAt') }))
     .execute();
 
-  await db.updateTable('users').set({ role: 'reviewer' }).where('id', '=', reviewer.id).execute();
   const moveReport = ({ id }: Submission, to: string, note?: string) =>
     reviewer.api.post(`/reports/${id}/state`, { id: randomUUID(), from: 'submitted', to, note });
   const { acceptedSighting, injuredTurtle } = ownReports;

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 
-// Each worker's servers open up to 32 connections, and PostgreSQL's default limit is 100.
+// Three workers' servers peak at about 60 connections, and PostgreSQL's default limit is 100.
 const MAX_WORKER_COUNT = 3;
 
 export const WORKER_COUNT =

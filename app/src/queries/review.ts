@@ -191,7 +191,6 @@ function useReviewMutation<Variables>(
     onSettled: () => void client.invalidateQueries({ queryKey: reviewKeys.all }),
   });
 }
-export type ReviewMutation<Variables> = ReturnType<typeof useReviewMutation<Variables>>;
 
 export const useMoveReport = (id: string) =>
   useReviewMutation<MoveRequest>((api, move) => moveReport(api, id, move));

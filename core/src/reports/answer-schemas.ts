@@ -112,7 +112,6 @@ const messageEntrySchema = v.object({
   kind: v.literal('message'),
   text: entryText,
 });
-export type MessageEntry = v.InferOutput<typeof messageEntrySchema>;
 
 /** `note`, `findings` and `link` are team entries, which a reporter is never given. */
 export const entrySchema = v.variant('kind', [

@@ -96,4 +96,3 @@ export const leadRequestSchema = v.object({
     v.description('Another report of the same animal, or null to unlink'),
   ),
 });
-export type LeadRequest = v.InferOutput<typeof leadRequestSchema>;

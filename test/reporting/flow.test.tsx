@@ -150,7 +150,7 @@ test('the keyboard scrolls the focused input into view', async () => {
   const spy = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(focusedInput);
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
   spy.mockRestore();
-  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 856, animated: true });
 });
 

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Keyboard, TextInput, type ScrollView, type View } from 'react-native';
 
 export type FormScroll = ReturnType<typeof useFormScroll>;
 
@@ -12,10 +11,13 @@ export function useFormScroll() {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [fields] = useState(() => new Map<string, View | null>());
-  const animated = !useReducedMotion();
 
   function scrollToOffset(top: number) {
-    scrollRef.current?.scrollTo({ y: Math.max(0, top - FIELD_MARGIN), animated });
+    const y = Math.max(0, top - FIELD_MARGIN);
+    // Reanimated's `useReducedMotion` would make the Emergency panel wait for that library to load.
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }),
+    );
   }
 
   // KeyboardAvoidingView only pads, and iOS does not scroll a multiline input into view.

@@ -65,3 +65,11 @@ describe('parsePhone', () => {
     );
   });
 });
+
+describe('formatPhone', () => {
+  it.each([
+    ['+85291234567', '+852 9123 4567'],
+    ['55500100', '5550 0100'],
+    ['1823', '1823'],
+  ])('formats %s as %s', (phone, expected) => expect(formatPhone(phone)).toBe(expected));
+});

@@ -44,7 +44,8 @@ export function parsePhone(text: string): PhoneReading {
     : { ok: false, reason: 'phone_invalid' };
 }
 
-/** An E.164 number in groups, for reading out. */
+/** An E.164 or local number in groups, for reading out. */
 export function formatPhone(phone: string): string {
+  if (!phone.startsWith('+')) return phone.replace(/^(\d{4})(\d{4})$/, '$1 $2');
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }

@@ -151,7 +151,7 @@ test('the viewer steps to a photo, zooms it and removes it', async ({ openPhone 
   await tap('Next photo');
   const image = page.getByRole('img', { name: 'Photo 2 of 2' });
   await expect(image).toHaveJSProperty('naturalWidth', 320);
-  await tap('Zoom in');
+  await page.getByRole('dialog').getByRole('button', { name: 'Zoom in' }).click();
   await expect.poll(async () => (await image.boundingBox()).width).toBe(720);
   for (const label of ['Remove', 'Remove photo']) await tap(label);
   await expect(page.getByRole('button', { name: /^View photo/ })).toHaveCount(1);

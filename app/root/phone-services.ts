@@ -8,6 +8,7 @@ import { PhoneDatePicker } from '../src/services/date-picker/phone-date-picker';
 import type { DeviceServices } from '../src/services/device-services';
 import { phoneDialer } from '../src/services/dialer/phone-dialer';
 import { phoneFiles } from '../src/services/files/phone-files';
+import { phoneLanguageCache } from '../src/services/language-cache/phone-language-cache';
 import { phoneLocator } from '../src/services/locator/phone-locator';
 import { phoneMap } from '../src/services/map/phone-map';
 import { phoneNetwork } from '../src/services/network/phone-network';
@@ -27,6 +28,7 @@ export const phoneServices: DeviceServices = {
   DatePicker: PhoneDatePicker,
   dialer: phoneDialer,
   files: phoneFiles,
+  languageCache: phoneLanguageCache,
   locator: phoneLocator,
   OnlineMap: phoneMap(),
   network: phoneNetwork,

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { PinPicker } from '../../app/src/features/position/pin-picker';
 import { TypedPositionSheet } from '../../app/src/features/position/typed-position-sheet';
 import { i18n } from '../../app/src/locales/i18n';
-import { ServicesContext } from '../../app/src/providers/services';
+import { DeviceContext } from '../../app/src/providers/services';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 jest.mock('expo-network', () => ({ useNetworkState: () => ({}) }));
@@ -14,7 +14,7 @@ function Providers({ children }) {
   return (
     <I18nextProvider i18n={i18n}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        <ServicesContext value={{ device: { OnlineMap: null } }}>{children}</ServicesContext>
+        <DeviceContext value={{ OnlineMap: null }}>{children}</DeviceContext>
       </SafeAreaInsetsContext>
     </I18nextProvider>
   );

@@ -7,6 +7,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { createFakeDevice } from '../support/fake-device';
+import { launchApp } from '../support/render-app';
 import { sightingBody } from '../support/samples';
 import { createSignedInApp } from '../support/signed-in-app';
 import { OPERATOR, withOrca } from './edited';
@@ -29,20 +30,20 @@ describe('the failure screen', () => {
 
     const { all } = await device.openDatabase();
     const readOnlyConnection = { all, exec: rejectAsFull, close: async () => {} };
-    render(<AppProviders device={{ ...device, openDatabase: async () => readOnlyConnection }} />);
+    launchApp('/profile', { ...device, openDatabase: async () => readOnlyConnection });
     expect(
-      await screen.findByText(/call 55500100 \(09:00-18:00\) or 1823 \(24 hours\)/),
+      await screen.findByText(/call 5550 0100 \(09:00-18:00\) or 1823 \(24 hours\)/),
     ).toBeOnTheScreen();
   });
 
   test('gives the bundled hotline if the database cannot be opened', async () => {
-    render(<AppProviders device={createFakeDevice({ openDatabase: rejectAsFull })} />);
+    launchApp('/profile', createFakeDevice({ openDatabase: rejectAsFull }));
     expect(await screen.findByText(/call 1823\./)).toBeOnTheScreen();
   });
 
   test('dials the hotline with no engine', async () => {
     const device = createFakeDevice({ openDatabase: rejectAsFull });
-    render(<AppProviders device={device} />);
+    launchApp('/profile', device);
     fireEvent.press(await screen.findByRole('button', { name: 'Call now' }));
     expect(device.dialer.phone.dialled).toEqual(['1823']);
   });

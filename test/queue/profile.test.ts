@@ -1,3 +1,4 @@
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { isLoginEdited, omitUnchangedFields } from '@tidecall/app/src/models/profile-change';
 import { SECOND_MS } from '@tidecall/core/time';
 import { describe, expect, test } from 'vitest';
@@ -40,6 +41,20 @@ describe('the language', () => {
     await engine.languageChoice.sync();
     return [engine.languageChoice.get(), (await engine.api.getProfile()).language];
   }
+
+  test('is cached for the next launch', async () => {
+    const { engine, device } = await startPhone({ signedIn: false });
+    await engine.languageChoice.set('zh-Hant');
+    expect(device.languageCache.read()).toBe('zh-Hant');
+  });
+
+  test('is cached at launch if only the database has it, as after an upgrade', async () => {
+    const { engine, device } = await startPhone({ signedIn: false });
+    await engine.languageChoice.set('zh-Hant');
+    device.languageCache.write('');
+    await openEngine({ ...device });
+    expect(device.languageCache.read()).toBe('zh-Hant');
+  });
 
   test('chosen before a sign-in replaces that of the profile', async () => {
     const phone = await startPhone({ signedIn: false });

@@ -1,1 +1,4 @@
-export { RegisterScreen as default } from '../../src/screens/auth/register-screen';
+import { RegisterScreen } from '../../src/screens/auth/register-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(RegisterScreen);

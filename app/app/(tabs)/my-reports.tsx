@@ -1,1 +1,4 @@
-export { MyReportsScreen as default } from '../../src/screens/my-reports/my-reports-screen';
+import { MyReportsScreen } from '../../src/screens/my-reports/my-reports-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(MyReportsScreen);

@@ -1,1 +1,4 @@
-export { ReviewScreen as default } from '../../src/screens/review/review-screen';
+import { ReviewScreen } from '../../src/screens/review/review-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(ReviewScreen);

@@ -1,1 +1,4 @@
-export { ReportDetailScreen as default } from '../../src/screens/my-reports/report-detail-screen';
+import { ReportDetailScreen } from '../../src/screens/my-reports/report-detail-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(ReportDetailScreen);

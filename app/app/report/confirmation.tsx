@@ -1,1 +1,4 @@
-export { ConfirmationScreen as default } from '../../src/screens/report/confirmation/confirmation-screen';
+import { ConfirmationScreen } from '../../src/screens/report/confirmation/confirmation-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(ConfirmationScreen);

@@ -1,1 +1,4 @@
-export { DetailsScreen as default } from '../../src/screens/report/details/details-screen';
+import { DetailsScreen } from '../../src/screens/report/details/details-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(DetailsScreen);

@@ -1,1 +1,4 @@
-export { ReviewDetailScreen as default } from '../../src/screens/review/review-detail-screen';
+import { ReviewDetailScreen } from '../../src/screens/review/review-detail-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(ReviewDetailScreen);

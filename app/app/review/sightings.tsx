@@ -1,1 +1,4 @@
-export { SightingsScreen as default } from '../../src/screens/review/sightings-screen';
+import { SightingsScreen } from '../../src/screens/review/sightings-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(SightingsScreen);

@@ -1,1 +1,4 @@
-export { SummaryScreen as default } from '../../src/screens/review/summary-screen';
+import { SummaryScreen } from '../../src/screens/review/summary-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+
+export default requireEngine(SummaryScreen);

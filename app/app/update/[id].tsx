@@ -1,1 +1,4 @@
-export { UpdateScreen as default } from '../../src/screens/update/update-screen';
+import { requireEngine } from '../../src/screens/shell/require-engine';
+import { UpdateScreen } from '../../src/screens/update/update-screen';
+
+export default requireEngine(UpdateScreen);

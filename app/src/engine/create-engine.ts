@@ -51,11 +51,9 @@ export function openEngine(device: EngineDevice): Promise<Engine> {
 
 async function createEngine(device: EngineDevice): Promise<Engine> {
   const { clock, network, random } = device;
-  // The database opens on another thread, so the HTTP client's modules load in the meantime.
-  const pendingConnection = device.openDatabase();
-  const transport = createTransport(device);
-  const database = await prepareDatabase(await pendingConnection, reindexReports);
+  const database = await prepareDatabase(await device.openDatabase(), reindexReports);
   const preferences = await loadPreferences(database);
+  const transport = createTransport(device);
   const serverClock = createServerClock(device, transport, preferences);
 
   const summary = createStore(() => EMPTY_SUMMARY);
@@ -89,7 +87,7 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
 
   const shared = { account, api, clock, database, preferences, random, serverClock, store };
   const session = createSession({ ...shared, accountData, credentials, ownership, revocations });
-  const languageChoice = createLanguageChoice(preferences, session);
+  const languageChoice = createLanguageChoice(preferences, session, device.languageCache);
   const reports = createReports({ ...shared, ownership });
   let queue: Queue | undefined;
   return {

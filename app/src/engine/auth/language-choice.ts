@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { coalesce } from '../../lib/coalesce';
 import { getSenderId } from '../../models/session-state';
 import type { Preferences } from '../../services/database/preferences';
+import type { LanguageCache } from '../../services/language-cache/language-cache';
 import type { Session } from './session';
 
 const NEXT_USER = 'next';
@@ -22,26 +23,39 @@ export interface LanguageChoice {
   sync(): Promise<void>;
 }
 
-export function createLanguageChoice(preferences: Preferences, session: Session): LanguageChoice {
+export function createLanguageChoice(
+  preferences: Preferences,
+  session: Session,
+  cache: LanguageCache,
+): LanguageChoice {
   const getLanguage = () => preferences.get(CHOICE)?.language;
+
+  function updateCache(language = '') {
+    if (cache.read() !== language) cache.write(language);
+  }
+
+  function saveChoice(language: Language, owedTo: string | null) {
+    updateCache(language);
+    return preferences.set(CHOICE, { language, owedTo });
+  }
 
   async function syncLanguage() {
     const { user, expired } = session.getState();
     if (!user || expired) return;
     const choice = preferences.get(CHOICE);
     if (choice?.owedTo !== user.id && choice?.owedTo !== NEXT_USER)
-      return preferences.set(CHOICE, { language: user.language, owedTo: null });
+      return saveChoice(user.language, null);
 
     // Sent even if the stored profile agrees: a request whose response was lost may have changed it.
     const { language } = choice;
     await session.updateProfile({ language });
-    if (getLanguage() === language) await preferences.set(CHOICE, { language, owedTo: null });
+    if (getLanguage() === language) await saveChoice(language, null);
   }
 
+  updateCache(getLanguage());
   return {
     get: getLanguage,
-    set: (language) =>
-      preferences.set(CHOICE, { language, owedTo: getSenderId(session.getState()) ?? NEXT_USER }),
+    set: (language) => saveChoice(language, getSenderId(session.getState()) ?? NEXT_USER),
     sync: coalesce(syncLanguage),
   };
 }

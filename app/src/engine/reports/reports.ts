@@ -1,6 +1,5 @@
 import type { FieldProblems } from '@tidecall/core/errors';
 import { MAX_UPDATES } from '@tidecall/core/reports/limits';
-import { makeRefCode } from '@tidecall/core/reports/ref-code';
 import * as v from 'valibot';
 import type { ReportForm } from '../../models/form/report-form';
 import { reportFormSchema } from '../../models/form/report-form-schema';
@@ -21,6 +20,7 @@ import { findLocalUpdatedPosition } from '../../models/report/updated-position';
 import { discardUpdate, listAcceptedUpdates, queueUpdate } from '../../models/report/updates';
 import { getSenderId } from '../../models/session-state';
 import type { Random } from '../../services/random/random';
+import { createReportIdentity } from './report-identity';
 import type { ReportOwnership } from './report-ownership';
 import {
   createReportRefresh,
@@ -143,7 +143,7 @@ export function createReports(dependencies: Dependencies): Reports {
 
   return {
     ...createReportRefresh(dependencies),
-    newIdentity: () => ({ id: random.uuid(), refCode: makeRefCode(random.bytes) }),
+    newIdentity: () => createReportIdentity(random),
     get: (id) => selectVisibleReport(database, getViewerId(), id),
     list: (query) => selectVisibleReports(database, getViewerId(), query),
 

@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { SeaMap } from './sea-map';
 import { STATUS_COLOURS } from '../../config/theme';
 import { i18n } from '../../locales/i18n';
-import { ServicesContext } from '../../providers/services';
+import { DeviceContext } from '../../providers/services';
 import { GoogleMap } from '../../services/map/google-map';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
@@ -31,9 +31,9 @@ function showMap(props = {}, { OnlineMap = GoogleMap, network = {} } = {}) {
   useNetworkState.mockReturnValue(network);
   render(
     <I18nextProvider i18n={i18n}>
-      <ServicesContext value={{ device: { OnlineMap } }}>
+      <DeviceContext value={{ OnlineMap }}>
         <SeaMap {...props} />
-      </ServicesContext>
+      </DeviceContext>
     </I18nextProvider>,
   );
   layOut();

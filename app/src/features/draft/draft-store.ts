@@ -1,9 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Engine } from '../../engine/create-engine';
 import type { Reports, SubmitResult } from '../../engine/reports/reports';
 import { coalesce } from '../../lib/coalesce';
 import type { UpdateForm, ReportForm } from '../../models/form/report-form';
 import type { ReportIdentity } from '../../models/report/stored-report';
 import { isStorageFull } from '../../services/files/storage-full';
+
+type FormWrite<Result> = (...formArguments: Parameters<Reports['saveDraft']>) => Promise<Result>;
 
 export interface OpenedDraft {
   identity: ReportIdentity;
@@ -29,18 +32,19 @@ export interface Draft extends OpenedDraft {
   replace: (opened: OpenedDraft) => void;
 }
 
-export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreApi<Draft> {
+/** The form can be changed at once. Its writes wait for `loadEngine`. */
+export function createDraftStore(
+  loadEngine: () => Promise<Engine>,
+  opened: OpenedDraft,
+): StoreApi<Draft> {
   return createStore<Draft>((set, get) => {
     async function writeForm<Result>(
-      write: (
-        identity: ReportIdentity,
-        form: ReportForm,
-        storedForm?: ReportForm,
-      ) => Promise<Result>,
+      selectWrite: (reports: Reports) => FormWrite<Result>,
     ): Promise<Result | null> {
       const { identity, form, storedForm } = get();
       set({ storedForm: form });
       try {
+        const write = selectWrite((await loadEngine()).reports);
         const result = await write(identity, form, storedForm);
         if (get().saveFailure) set({ saveFailure: null });
         return result;
@@ -56,7 +60,7 @@ export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreAp
 
     // No timer, so a kill loses at most the write in flight. Fast typing shares writes instead.
     const writeLatest = coalesce(async () => {
-      await writeForm(reports.saveDraft);
+      await writeForm((reports) => reports.saveDraft);
     });
 
     function save() {
@@ -84,7 +88,7 @@ export function createDraftStore(reports: Reports, opened: OpenedDraft): StoreAp
       },
       async submit() {
         if (get().stage === 'untouched') set({ stage: 'draft' });
-        const result = await writeForm(reports.submit);
+        const result = await writeForm((reports) => reports.submit);
         if (result?.ok) set({ stage: 'submitted' });
         return result;
       },

@@ -3,7 +3,7 @@ import type { Status } from '@tidecall/core/reports/vocabulary';
 import type { Engine } from '../../engine/create-engine';
 import { newForm, withSpecies } from '../../models/form/form-changes';
 import type { ReportForm } from '../../models/form/report-form';
-import type { StoredReport } from '../../models/report/stored-report';
+import type { ReportIdentity, StoredReport } from '../../models/report/stored-report';
 import { recallActivity } from './days-activity';
 import type { OpenedDraft } from './draft-store';
 
@@ -17,18 +17,19 @@ function withProfileContact(form: ReportForm, { session }: Engine): ReportForm {
   };
 }
 
-/** Reads nothing from disk, so the Emergency panel has nothing to wait for. */
+/** Needs no engine, so the Emergency panel has nothing to wait for. */
 export function beginDraft(
-  engine: Engine,
+  identity: ReportIdentity,
   { status, species, now }: { status: Status; species?: Species; now: Date },
 ): OpenedDraft {
-  const form = { ...newForm(status, now), activity: recallActivity(engine, now) };
-  return {
-    identity: engine.reports.newIdentity(),
-    form: withProfileContact(withSpecies(form, species ?? null), engine),
-    storedForm: undefined,
-    stage: 'untouched',
-  };
+  const form = withSpecies(newForm(status, now), species ?? null);
+  return { identity, form, storedForm: undefined, stage: 'untouched' };
+}
+
+/** Fills a new form's blank contact fields from the profile, and its activity from earlier today. */
+export function prefillForm(form: ReportForm, engine: Engine, now: Date): ReportForm {
+  const activity = form.activity ?? recallActivity(engine, now);
+  return { ...withProfileContact(form, engine), activity };
 }
 
 /** A new sighting of the same kind of animal, in the same setting and activity as `previous`. */
@@ -38,8 +39,9 @@ export function beginNextSighting(
   now: Date,
 ): OpenedDraft {
   const { group, speciesId, speciesHint, setting, activity } = previous;
-  const draft = beginDraft(engine, { status: 'sighting', now });
-  return { ...draft, form: { ...draft.form, group, speciesId, speciesHint, setting, activity } };
+  const draft = beginDraft(engine.reports.newIdentity(), { status: 'sighting', now });
+  const form = { ...draft.form, group, speciesId, speciesHint, setting, activity };
+  return { ...draft, form: withProfileContact(form, engine) };
 }
 
 export function openStoredDraft(engine: Engine, report: StoredReport): OpenedDraft {

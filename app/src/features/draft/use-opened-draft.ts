@@ -1,40 +1,42 @@
 import { STATUSES } from '@tidecall/core/reports/vocabulary';
 import { useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDevice, useEngine } from '../../providers/services';
+import { createReportIdentity } from '../../engine/reports/report-identity';
+import { useDevice, useEngineLoader } from '../../providers/services';
 import { useContent } from '../../queries/content';
 import { createDraftStore } from './draft-store';
-import { beginDraft, openStoredDraft } from './load-draft';
+import { beginDraft, openStoredDraft, prefillForm } from './load-draft';
 import type { ReportParams } from './open-report';
 
 /** The report that the stack was opened for. Undefined while it is read, and null if there is none. */
 export function useOpenedDraft() {
-  const engine = useEngine();
-  const { clock } = useDevice();
+  const { loadEngine } = useEngineLoader();
+  const { clock, random } = useDevice();
   // A link's query reaches only the screen, while a navigation's reaches its layout first.
   const [params] = useState({
     ...useGlobalSearchParams<ReportParams>(),
     ...useLocalSearchParams<ReportParams>(),
   });
 
-  function begin() {
+  function createNewStore() {
     const status = STATUSES.find((each) => each === params.status);
     if (!status) return null;
     const species = useContent.getState().species.find(({ id }) => id === params.species);
     const now = new Date(clock.now());
-    return createDraftStore(engine.reports, beginDraft(engine, { status, species, now }));
+    const draft = beginDraft(createReportIdentity(random), { status, species, now });
+    return createDraftStore(loadEngine, draft);
   }
 
-  const [store, setStore] = useState(() => (params.report ? undefined : begin()));
-  const load = useEffectEvent((id: string) =>
-    engine.reports
-      .get(id)
-      .then((report) =>
-        report ? createDraftStore(engine.reports, openStoredDraft(engine, report)) : begin(),
-      ),
-  );
-  useEffect(() => {
-    if (params.report) load(params.report).then(setStore, () => setStore(null));
-  }, [params]);
+  const [store, setStore] = useState(() => (params.report ? undefined : createNewStore()));
+
+  const loadStore = useEffectEvent(async () => {
+    const engine = await loadEngine();
+    const report = params.report && (await engine.reports.get(params.report));
+    if (report) return createDraftStore(loadEngine, openStoredDraft(engine, report));
+    const newStore = store ?? createNewStore();
+    newStore?.getState().observe((form) => prefillForm(form, engine, new Date(clock.now())));
+    return newStore;
+  });
+  useEffect(() => void loadStore().then(setStore, () => setStore(null)), []);
   return store;
 }

@@ -1,17 +1,29 @@
-import type { Language } from '@tidecall/core/language';
+import { LANGUAGES, type Language } from '@tidecall/core/language';
 import type { Engine } from '../../engine/create-engine';
 import { i18n } from '../../locales/i18n';
+import type { LanguageCache } from '../../services/language-cache/language-cache';
 
-export async function restoreLanguage({ languageChoice }: Engine) {
-  const language = languageChoice.get();
+// The translations are bundled, so the change is complete before the promise is returned.
+async function showLanguage(language: Language | undefined) {
   if (language && language !== i18n.language) await i18n.changeLanguage(language);
+}
+
+export function applyCachedLanguage(cache: LanguageCache): void {
+  const cachedText = cache.read();
+  void showLanguage(LANGUAGES.find((language) => language === cachedText));
+}
+
+export function restoreLanguage({ languageChoice }: Engine) {
+  return showLanguage(languageChoice.get());
 }
 
 export async function matchProfileLanguage(engine: Engine) {
   await engine.languageChoice.sync().finally(() => restoreLanguage(engine));
 }
 
-export async function chooseLanguage(engine: Engine, language: Language) {
+/** Shows `language` at once, and saves it when the engine is open. */
+export async function chooseLanguage(pendingEngine: Promise<Engine>, language: Language) {
+  const [engine] = await Promise.all([pendingEngine, showLanguage(language)]);
   await Promise.all([engine.languageChoice.set(language), restoreLanguage(engine)]);
   await matchProfileLanguage(engine);
 }

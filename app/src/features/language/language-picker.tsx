@@ -2,7 +2,7 @@ import type { Language } from '@tidecall/core/language';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup, type Choice } from '../../components/choice-group';
 import { useLanguage } from '../../hooks/use-language';
-import { useEngine } from '../../providers/services';
+import { useEngineLoader } from '../../providers/services';
 import { chooseLanguage } from './language-choice';
 
 // Each in its own script, so that it can be found from a language one can't read.
@@ -14,11 +14,11 @@ const CHOICES: Choice<Language>[] = [
 
 export function LanguagePicker({ onChosen }: { onChosen?: () => void }) {
   const { t } = useTranslation();
-  const engine = useEngine();
+  const { loadEngine } = useEngineLoader();
 
   function choose(language: Language) {
     // With no signal the phone changes now, and the profile hears of it on reconnection.
-    chooseLanguage(engine, language).catch(() => undefined);
+    chooseLanguage(loadEngine(), language).catch(() => undefined);
     onChosen?.();
   }
 

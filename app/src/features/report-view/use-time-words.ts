@@ -1,7 +1,7 @@
 import { DAY_MS, hongKongClock } from '@tidecall/core/time';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/use-language';
-import { useDevice, useEngine } from '../../providers/services';
+import { useDevice, useOptionalEngine } from '../../providers/services';
 
 const LOCALES = { en: 'en-GB', 'zh-Hant': 'zh-HK', 'zh-Hans': 'zh-CN' };
 const DAY_STYLE = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
@@ -14,10 +14,10 @@ export function useTimeWords(clockName: 'server' | 'device' = 'server') {
   const { t } = useTranslation();
   const language = useLanguage();
   const { clock } = useDevice();
-  const { serverClock } = useEngine();
+  const engine = useOptionalEngine();
 
   function dayWords(date: string) {
-    const now = clockName === 'server' ? serverClock.getTime() : clock.now();
+    const now = engine && clockName === 'server' ? engine.serverClock.getTime() : clock.now();
     if (date === hongKongClock(now).date) return t('reportView.today');
     if (date === hongKongClock(now - DAY_MS).date) return t('reportView.yesterday');
     return new Date(date).toLocaleDateString(LOCALES[language], DAY_STYLE);

@@ -5,10 +5,12 @@ import { DraftContext, useDraft } from '../../features/draft/use-draft';
 import { useOpenedDraft } from '../../features/draft/use-opened-draft';
 import { usePinSearch } from '../../features/position/use-pin-search';
 import { usePalette } from '../../hooks/use-palette';
-import { useEngine } from '../../providers/services';
+import { EngineBoundary } from '../../providers/engine-boundary';
+import { useEngineLoader } from '../../providers/services';
+import { EngineFallbackScreen } from '../shell/require-engine';
 
 function ReportStack() {
-  const { preferences } = useEngine();
+  const { loadEngine } = useEngineLoader();
   const { page } = usePalette();
   const { identity, form, stage, observe } = useDraft();
   // The phone has moved on since a report was submitted, so its position no longer counts.
@@ -16,9 +18,12 @@ function ReportStack() {
 
   const screen = useSegments().at(-1);
   useEffect(() => {
-    // If this can't be written, nor can the draft, which says so.
-    if (stage === 'draft') rememberStep(preferences, identity.id, screen).catch(() => undefined);
-  }, [preferences, identity, stage, screen]);
+    if (stage !== 'draft') return;
+    loadEngine()
+      .then(({ preferences }) => rememberStep(preferences, identity.id, screen))
+      // If this can't be written, nor can the draft, which says so.
+      .catch(() => undefined);
+  }, [loadEngine, identity, stage, screen]);
 
   return (
     <Stack
@@ -34,11 +39,10 @@ function ReportStack() {
 export function ReportLayout() {
   const draft = useOpenedDraft();
   if (draft === null) return <Redirect href="/" />;
+  if (!draft) return <EngineBoundary fallback={<EngineFallbackScreen />} />;
   return (
-    draft && (
-      <DraftContext value={draft}>
-        <ReportStack />
-      </DraftContext>
-    )
+    <DraftContext value={draft}>
+      <ReportStack />
+    </DraftContext>
   );
 }

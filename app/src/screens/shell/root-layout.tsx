@@ -2,7 +2,7 @@ import { Stack, usePathname } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useDeferredValue, useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard, guardAgainstDoubleTap } from '../../components/double-tap-guard';
@@ -15,9 +15,13 @@ import { useQueueLifecycle } from '../../features/background/use-queue-lifecycle
 import { AdoptQuestion } from '../../features/delivery/adopt-question';
 import { QueueBanner } from '../../features/delivery/queue-banner';
 import { usePalette } from '../../hooks/use-palette';
+import { EngineBoundary } from '../../providers/engine-boundary';
+import { useEngineLoader } from '../../providers/services';
 import { useContentUpkeep } from '../../queries/content';
+import { useQueryFocus } from '../../queries/query-client';
 
 function AppWideTasks() {
+  useQueryFocus();
   useQueueLifecycle();
   useProfileUpkeep();
   useContentUpkeep();
@@ -34,24 +38,25 @@ export function RootLayout() {
   useEffect(() => hideSplash(), []);
   const pathname = usePathname();
   useLayoutEffect(() => guardAgainstDoubleTap(), [pathname]);
-  // The first screen is drawn before the queue, the alerts and their modules are evaluated.
-  const isFirstScreenDrawn = useDeferredValue(true, false);
+  const { loadEngine } = useEngineLoader();
+  // In an effect, so that the first screen is drawn before any module of the engine is evaluated.
+  useEffect(() => void loadEngine(), [loadEngine]);
 
   return (
     <DoubleTapGuard>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
         <StatusBar style="auto" />
         <View style={{ height: top }} />
-        {isFirstScreenDrawn && (
-          <>
-            <AppWideTasks />
-            <QueueBanner />
-            <AlertsHost />
-          </>
-        )}
+        <EngineBoundary>
+          <AppWideTasks />
+          <QueueBanner />
+          <AlertsHost />
+        </EngineBoundary>
         <View className="flex-1">
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
-          {isFirstScreenDrawn && <AdoptQuestion />}
+          <EngineBoundary>
+            <AdoptQuestion />
+          </EngineBoundary>
           <ToastHost />
         </View>
       </KeyboardAvoidingView>

@@ -15,15 +15,16 @@ const ICONS = {
   profile: 'person',
 } as const;
 export type TabName = keyof typeof ICONS;
+export type BadgeCounts = Partial<Record<TabName, number>>;
 
 interface TabProps {
   name: TabName;
   selected: boolean;
-  news: number;
+  badgeCount: number;
   onPress: () => void;
 }
 
-function Tab({ name, selected, news, onPress }: TabProps) {
+function Tab({ name, selected, badgeCount, onPress }: TabProps) {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
   const colour = selected ? 'accent' : 'muted';
@@ -31,7 +32,7 @@ function Tab({ name, selected, news, onPress }: TabProps) {
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={news > 0 ? t('tabs.withNews', { tab: label, number: news }) : label}
+      aria-label={badgeCount > 0 ? t('tabs.withNews', { tab: label, number: badgeCount }) : label}
       onPress={onPress}
       className="min-w-12 grow items-center justify-center gap-0.5 active:opacity-60"
     >
@@ -42,7 +43,7 @@ function Tab({ name, selected, news, onPress }: TabProps) {
         )}
       >
         <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={21} colour={colour} />
-        {news > 0 && (
+        {badgeCount > 0 && (
           <View className="absolute -top-1 left-5 min-w-5 items-center rounded-full bg-alarm px-1">
             <Text
               colour="on-alarm"
@@ -50,7 +51,7 @@ function Tab({ name, selected, news, onPress }: TabProps) {
               numberOfLines={1}
               className="text-[12px] font-bold leading-[20px]"
             >
-              {news > 9 ? '9+' : news}
+              {badgeCount > 9 ? '9+' : badgeCount}
             </Text>
           </View>
         )}
@@ -69,11 +70,11 @@ function Tab({ name, selected, news, onPress }: TabProps) {
 interface Props {
   tabs: TabName[];
   current: string | undefined;
-  news: Partial<Record<TabName, number>>;
+  badgeCounts: BadgeCounts;
   onSelect: (tab: TabName) => void;
 }
 
-export function TabBar({ tabs, current, news, onSelect }: Props) {
+export function TabBar({ tabs, current, badgeCounts, onSelect }: Props) {
   const { bottom } = useSafeAreaInsets();
   if (useKeyboardShown()) return null;
   return (
@@ -84,7 +85,7 @@ export function TabBar({ tabs, current, news, onSelect }: Props) {
             key={name}
             name={name}
             selected={name === current}
-            news={news[name] ?? 0}
+            badgeCount={badgeCounts[name] ?? 0}
             onPress={() => onSelect(name)}
           />
         ))}

@@ -16,8 +16,10 @@ import { CallFooter } from '../../../features/hotline/call-footer';
 import { HotlineDetails } from '../../../features/hotline/hotline-card';
 import { useFormScroll } from '../../../hooks/use-form-scroll';
 import { useLanguage } from '../../../hooks/use-language';
+import { EngineBoundary } from '../../../providers/engine-boundary';
 import { SaveFailure } from '../save-failure';
 import { GearChoice, GroupChoice, SettingChoice } from '../situation-choices';
+import { StorageFailureCard } from '../storage-failure-card';
 import { CallScript } from './call-script';
 import { MoreBelow } from './more-below';
 import { QuietLines } from './quiet-lines';
@@ -71,8 +73,11 @@ export function EmergencyScreen() {
           <Card className="gap-2 pb-3 pt-2">
             <HotlineDetails {...call} />
           </Card>
-          <ResumeOffer />
+          <EngineBoundary>
+            <ResumeOffer />
+          </EngineBoundary>
           <TopTips situation={form} kinds={['dont']} />
+          <StorageFailureCard />
           <SaveFailure />
 
           <SettingChoice />

@@ -22,21 +22,35 @@ import { phoneTokens } from '../src/services/tokens/phone-tokens';
 export const phoneServices: DeviceServices = {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
   appVersion: version,
-  background: phoneBackground,
   camera: phoneCamera,
   clock: systemClock,
-  DatePicker: PhoneDatePicker,
   dialer: phoneDialer,
   files: phoneFiles,
   languageCache: phoneLanguageCache,
-  locator: phoneLocator,
   OnlineMap: phoneMap(),
   network: phoneNetwork,
-  notifications: phoneNotifications,
   openDatabase: openPhoneDatabase,
   photoLibrary: phonePhotoLibrary,
   photoResizer: phonePhotoResizer,
-  random: phoneRandom,
   sharing: phoneSharing,
-  tokens: phoneTokens,
+
+  // Getters, because evaluating these modules loads a native library that Start does not need.
+  get background() {
+    return phoneBackground;
+  },
+  get DatePicker() {
+    return PhoneDatePicker;
+  },
+  get locator() {
+    return phoneLocator;
+  },
+  get notifications() {
+    return phoneNotifications;
+  },
+  get random() {
+    return phoneRandom;
+  },
+  get tokens() {
+    return phoneTokens;
+  },
 };

@@ -36,6 +36,32 @@ test('editing the name sends only the name', async () => {
   await waitFor(() => expect(getRequestBodies('put /me')).toEqual([{ displayName: 'Mei Ling' }]));
 });
 
+test('restoring a field undoes a change whose response was lost', async () => {
+  const { engine, link, renderPath } = await createSignedInApp('mei');
+  await renderPath('/profile');
+  await pressControls('Edit details');
+  link.dropResponseForRoute = 'put /me';
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Mie Chna');
+  await pressControls('Save');
+  await screen.findByText(/Can’t reach Tidecall/);
+
+  link.dropResponseForRoute = '';
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Mei Chan');
+  await pressControls('Save');
+  await screen.findByText('Details saved');
+  expect(await engine.api.getProfile()).toMatchObject({ displayName: 'Mei Chan' });
+});
+
+test('a change to the profile updates an open form’s other fields, and keeps what is typed', async () => {
+  const { engine, renderPath } = await createSignedInApp('mei');
+  await renderPath('/profile');
+  await pressControls('Edit details');
+  fireEvent.changeText(screen.getByLabelText('Phone'), '6123');
+  await act(() => engine.session.updateProfile({ displayName: 'Mei Ling' }));
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mei Ling');
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('6123');
+});
+
 test('a signed-out Submit assumes no login, and warns before a second account', async () => {
   const { engine, renderPath } = await createSignedInApp('mei');
   await engine.session.signOut();

@@ -1,5 +1,5 @@
 import { openEngine } from '@tidecall/app/src/engine/create-engine';
-import { isLoginEdited, omitUnchangedFields } from '@tidecall/app/src/models/profile-change';
+import { isLoginEdited, pickEditedFields } from '@tidecall/app/src/models/profile-change';
 import { SECOND_MS } from '@tidecall/core/time';
 import { describe, expect, test } from 'vitest';
 import { isLost, losesAnswer } from '../link/scripted-link';
@@ -18,7 +18,7 @@ test('an e-mail changed on one phone survives a change of name on another', asyn
   await phone.engine.session.updateProfile({ email: 'new@example.org', currentPassword: password });
 
   const staleProfile = staleSession.getState().user!;
-  const change = omitUnchangedFields(staleProfile, { ...staleProfile, displayName: 'Mei Chan' });
+  const change = pickEditedFields({ ...staleProfile, displayName: 'Mei Chan' }, ['displayName']);
   expect(await staleSession.updateProfile(change)).toMatchObject({
     authId: 'new@example.org',
     displayName: 'Mei Chan',

@@ -7,13 +7,16 @@ import {
 import { tryParse } from '@tidecall/core/base-schemas';
 import * as v from 'valibot';
 
-/** `profile` may be stale, so sending an untouched field could undo a change made on another phone. */
-export function omitUnchangedFields(profile: Profile, change: ProfileChange): ProfileChange {
+/**
+ * The stored profile may be stale, so a comparison with it can't decide what to send: an untouched
+ * field could undo another phone's change, and a restored one must undo an unconfirmed request.
+ */
+export function pickEditedFields(change: ProfileChange, editedNames: string[]): ProfileChange {
   const { displayName, phone, email, currentPassword } = change;
   return {
-    ...(displayName !== profile.displayName && { displayName }),
-    ...(phone !== profile.phone && { phone }),
-    ...(email !== profile.email && { email }),
+    ...(editedNames.includes('displayName') && { displayName }),
+    ...(editedNames.includes('phone') && { phone }),
+    ...(editedNames.includes('email') && { email }),
     ...(currentPassword && { currentPassword }),
   };
 }

@@ -11,7 +11,10 @@ export interface AccountForm<Name extends string, Output = unknown> {
   /** Why the last request failed, if the server named no field of this form. */
   failure: string | undefined;
   busy: boolean;
+  /** The fields that have been typed in, even if only to restore them. */
+  editedNames: string[];
   setValue: (name: Name, value: string) => void;
+  clearEdits: () => void;
   registerInput: (name: Name, input: TextInput | null) => void;
   focusInput: (name: Name) => void;
   /** Returns the parsed values, or shows their problems and returns undefined. */
@@ -19,20 +22,24 @@ export interface AccountForm<Name extends string, Output = unknown> {
   submit: () => void;
 }
 
-/** A form checked by the server's own schema. What the server refuses shows on its field too. */
+/**
+ * A form checked by the server's own schema. What the server refuses shows on its field too.
+ * A field follows `defaultValues` until it is edited.
+ */
 export function useAccountForm<Name extends string, Output>(
   schema: v.GenericSchema<unknown, Output>,
-  initialValues: Record<Name, string>,
+  defaultValues: Record<Name, string>,
   send: (output: Output) => Promise<unknown>,
 ): AccountForm<Name, Output> {
   const { forError } = useErrorWords();
-  const [values, setValues] = useState(initialValues);
+  const [edits, setEdits] = useState<Partial<Record<Name, string>>>({});
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const [isValidated, setIsValidated] = useState(false);
   const [serverProblems, setServerProblems] = useState<FieldProblems>({});
   const [failure, setFailure] = useState<unknown>();
   const [busy, setBusy] = useState(false);
 
+  const values = { ...defaultValues, ...edits };
   const result = v.safeParse(schema, values);
   const schemaProblems = result.success ? {} : fieldProblems(result.issues);
 
@@ -62,8 +69,10 @@ export function useAccountForm<Name extends string, Output>(
     problems: { ...serverProblems, ...(isValidated && schemaProblems) },
     failure: forError(failure),
     busy,
+    editedNames: Object.keys(edits),
+    clearEdits: () => setEdits({}),
     setValue(name, value) {
-      setValues((current) => ({ ...current, [name]: value }));
+      setEdits((current) => ({ ...current, [name]: value }));
       setServerProblems((current) => ({ ...current, [name]: undefined }));
     },
     registerInput: (name, input) => void inputs.set(name, input),

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/sheet';
 import { AccountField } from '../../features/account/account-field';
 import { SubmitBar } from '../../features/account/submit-bar';
 import { useAccountForm } from '../../features/account/use-account-form';
-import { isLoginEdited, omitUnchangedFields } from '../../models/profile-change';
+import { isLoginEdited, pickEditedFields } from '../../models/profile-change';
 import { useEngine } from '../../providers/services';
 import { showToast } from '../../stores/toast';
 
@@ -25,9 +25,10 @@ export function EditDetails({ user }: { user: Profile }) {
       currentPassword: '',
     },
     async (change) => {
-      const { authId } = await session.updateProfile(omitUnchangedFields(user, change));
+      const { authId } = await session.updateProfile(pickEditedFields(change, form.editedNames));
       showToast(authId === user.authId ? t('profile.saved') : t('profile.newLogin', { authId }));
-      closeSheet();
+      form.clearEdits();
+      setOpen(false);
     },
   );
   // The server also asks for it if another phone has made the number the login.

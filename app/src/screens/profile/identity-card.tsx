@@ -32,7 +32,7 @@ export function IdentityCard({ user }: { user: Profile }) {
       </View>
       <Detail icon="call-outline" text={formatPhone(user.phone)} />
       <Detail icon="mail-outline" text={user.email ?? t('profile.noEmail')} />
-      <EditDetails key={[user.id, user.displayName, user.phone, user.email].join()} user={user} />
+      <EditDetails key={user.id} user={user} />
     </Card>
   );
 }

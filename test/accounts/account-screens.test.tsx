@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { registrationOf } from '../queue/world';
 import { createFakeDevice } from '../support/fake-device';
 import { httpAnswer } from '../support/model-adapter';
 import { pressControls } from '../support/press';
@@ -17,6 +18,19 @@ test('Cancel stops an account deletion that waits on a slow link', async () => {
   await pressControls('Delete account and data', 'Delete for good', 'Cancel');
   releaseRequests();
   expect(await act(() => deleteAccount.mock.results[0].value)).toBe('cancelled');
+});
+
+test('a phone whose session a reset had ended learns at launch that the account is deleted', async () => {
+  const { engine, model, renderPath } = await createSignedInApp('mei');
+  const { email: login } = await engine.session.register(registrationOf('kit'));
+  model.forgotPassword({ login });
+  const code = model.inspect.resetCodeOf(login);
+  const { accessToken } = model.resetPassword({ login, code, password: 'a new password' });
+  await expect(engine.session.refreshProfile()).rejects.toThrow('not_signed_in');
+  model.deleteAccount(accessToken);
+
+  await renderPath('/sign-in');
+  expect(await screen.findByText('Erase them from this phone')).toBeOnTheScreen();
 });
 
 test("a reviewer's sign-out deletes their exports", async () => {

@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { incidentBody, listedPhoto, sightingBody } from '../support/samples';
-import { refusal, type Client } from './client';
+import { clientOf, refusal, type Client } from './client';
 import { describeContract } from './describe-contract';
 
 const GONE = refusal(410, 'report_deleted');
@@ -191,6 +191,18 @@ describeContract('deletion', (api) => {
     const refresh = ({ refreshToken }) => api.nobody.post('/auth/refresh', { refreshToken });
     expect(await refresh(leaver)).toMatchObject(refusal(401, 'account_deleted'));
     expect(await refresh(signedOut)).toMatchObject(refusal(401, 'not_signed_in'));
+  });
+
+  test('a session that a password reset ended is told of a later deletion', async () => {
+    const { email: login, refreshToken } = await api.signUp();
+    const refresh = () => api.nobody.post('/auth/refresh', { refreshToken });
+    await api.nobody.post('/auth/forgot-password', { login });
+    const reset = { login, code: await api.resetCodeOf(login), password: 'a new password' };
+    const { body: signIn } = await api.nobody.post('/auth/reset-password', reset);
+    expect(await refresh()).toMatchObject(refusal(401, 'not_signed_in'));
+
+    await clientOf(api.url, signIn.accessToken).delete('/me');
+    expect(await refresh()).toMatchObject(refusal(401, 'account_deleted'));
   });
 
   test('a write that races DELETE /me is erased too, or gets 401', async () => {

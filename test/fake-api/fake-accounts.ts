@@ -24,7 +24,7 @@ export const createAccountTables = () => ({
   accounts: new Map<string, Account>(),
   /** `generation` is that of the oldest refresh token which still works. */
   sessions: new Map<string, { userId: string; generation: number }>(),
-  deletedSessions: new Map<string, true>(),
+  deletedSessions: new Map<string, { userId: string }>(),
 });
 
 export function createFakeAccounts(
@@ -85,6 +85,13 @@ export function createFakeAccounts(
     }
   }
 
+  function deleteSessionsOfUser(userId: string) {
+    for (const [sessionId, session] of sessions) {
+      if (session.userId === userId) deletedSessions.set(sessionId, { userId });
+    }
+    endSignIns(userId);
+  }
+
   const routes = {
     register(body: unknown): SignIn {
       const { password, ...fields } = parse(registrationSchema, body);
@@ -111,7 +118,9 @@ export function createFakeAccounts(
 
     refresh(body: unknown): SignIn {
       const claims = refreshTokens.get(parse(refreshTokenSchema, body).refreshToken);
-      if (claims && deletedSessions.has(claims.sessionId)) throw new Refusal('account_deleted');
+      const deletedSession = claims && deletedSessions.get(claims.sessionId);
+      if (deletedSession && !accounts.has(deletedSession.userId))
+        throw new Refusal('account_deleted');
       const session = claims && sessions.get(claims.sessionId);
       if (!session || claims.generation < session.generation) throw new Refusal('not_signed_in');
       session.generation = claims.generation;
@@ -136,7 +145,7 @@ export function createFakeAccounts(
         throw new Refusal('validation_failed', { code: 'code_wrong' });
       }
       Object.assign(account, { password, resetCode: undefined });
-      endSignIns(account.profile.id);
+      deleteSessionsOfUser(account.profile.id);
       return startSession(account);
     },
 
@@ -185,10 +194,7 @@ export function createFakeAccounts(
     nameOf: (userId: string | null) => accounts.get(userId ?? '')?.profile.displayName ?? null,
     resetCodeOf: (login: string) => byLogin(login)?.resetCode,
     remove(userId: string) {
-      for (const [sessionId, session] of sessions) {
-        if (session.userId === userId) deletedSessions.set(sessionId, true);
-      }
-      endSignIns(userId);
+      deleteSessionsOfUser(userId);
       accounts.delete(userId);
     },
   };

@@ -8,7 +8,7 @@ import { hashPassword } from './passwords';
 import { findUser } from './profile';
 import { redeemResetCode } from './reset-codes';
 import { mailResetCodeJob } from './reset-mail';
-import { startSession } from './sessions';
+import { deleteSessionsOfUser, startSession } from './sessions';
 import { forgiveWrongPasswords } from './sign-in';
 
 // Someone is waiting for this mail; hours later it would only puzzle them.
@@ -39,7 +39,7 @@ export async function resetPassword(
   await db.transaction().execute(async (trx) => {
     await lockUser(trx, id);
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
-    await trx.deleteFrom('sessions').where('userId', '=', id).execute();
+    await deleteSessionsOfUser(trx, id, context.clock());
   });
   await forgiveWrongPasswords(rates, login, address);
   return startSession(context, { id, passwordHash });

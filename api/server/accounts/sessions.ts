@@ -68,6 +68,7 @@ export async function refreshSession(
       .selectFrom('deletedSessions')
       .select('id')
       .where('id', '=', sessionId)
+      .where('userId', 'is', null)
       .executeTakeFirst();
     throw new ApiError(trace ? 'account_deleted' : 'not_signed_in');
   }
@@ -81,12 +82,16 @@ export async function endSession({ db, signer }: ServerContext, refreshToken: st
   if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sessionId).execute();
 }
 
-/** Call before deleting `userId`, so that a refresh of its sessions gives `account_deleted`. */
-export async function recordDeletedSessions(trx: Database, userId: string, now: Date) {
+/** Keeps each session's id, so that its refresh gives `account_deleted` once `userId` is deleted. */
+export async function deleteSessionsOfUser(trx: Database, userId: string, now: Date) {
+  const columns = ['id', 'userId', 'expiresAt'] as const;
   await trx.deleteFrom('deletedSessions').where('expiresAt', '<=', now).execute();
   await trx
+    .with('removed', (db) =>
+      db.deleteFrom('sessions').where('userId', '=', userId).returning(columns),
+    )
     .insertInto('deletedSessions')
-    .columns(['id', 'expiresAt'])
-    .expression(trx.selectFrom('sessions').select(['id', 'expiresAt']).where('userId', '=', userId))
+    .columns(columns)
+    .expression((eb) => eb.selectFrom('removed').select(columns))
     .execute();
 }

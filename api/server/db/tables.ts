@@ -17,7 +17,7 @@ interface UsersTable extends Omit<Profile, 'authId' | 'role' | 'createdAt'> {
 export interface Tables extends AlertTables, ReportTables {
   users: UsersTable;
   sessions: { id: string; userId: string; generation: Generated<number>; expiresAt: Instant };
-  deletedSessions: { id: string; expiresAt: Instant };
+  deletedSessions: { id: string; userId: string | null; expiresAt: Instant };
   devices: PushDevice & { userId: string; sessionId: string };
   resetCodes: {
     id: Generated<number>;

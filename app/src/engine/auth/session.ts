@@ -9,7 +9,7 @@ import type {
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
-import type { SessionState } from '../../models/session-state';
+import { getSenderId, type SessionState } from '../../models/session-state';
 import { ApiError, failedWith } from '../../services/api/api-error';
 import type { TidecallApi } from '../../services/api/tidecall-api';
 import type { Random } from '../../services/random/random';
@@ -37,6 +37,8 @@ export interface Session extends Omit<StoreApi<SessionState>, 'setState'> {
    * cancel it for as long as the user is still signed in.
    */
   deleteAccount(signal?: AbortSignal): Promise<'deleted' | 'unconfirmed' | 'cancelled'>;
+  /** An expired session sends no other request, so only this tells it that its account is deleted. */
+  checkForDeletion(): Promise<void>;
   /** Wipes the data of each account that was deleted elsewhere. */
   wipeDeletedAccount(): Promise<void>;
   /** The bearer token for requests that the system sends later. Null if nobody can send. */
@@ -62,6 +64,11 @@ export function createSession(dependencies: Dependencies): Session {
   let profileWriteCount = 0;
   /** The last reset that got no verdict from the server, and so may have used up its code. */
   let unconfirmedReset: PasswordReset | undefined;
+
+  async function findCurrentCredential() {
+    const credentialId = account.get().current?.credentialId;
+    return (await credentials.list()).find(({ id }) => id === credentialId);
+  }
 
   /** A restore can lose an account. Its reports then follow the login to the new account. */
   async function transferOrphanedReports(user: Profile) {
@@ -172,12 +179,20 @@ export function createSession(dependencies: Dependencies): Session {
       return account.get().pendingDeletions.includes(credentialId) ? 'unconfirmed' : 'deleted';
     },
 
+    async checkForDeletion() {
+      const credential = await findCurrentCredential();
+      if (!credential) return;
+      await api.refresh(credential.refreshToken).catch((error: unknown) => {
+        if (failedWith(error, 'account_deleted')) return accountData.hide(credential.userId);
+        if (!failedWith(error, 'not_signed_in')) throw error;
+      });
+    },
+
     wipeDeletedAccount: accountData.wipeHidden,
 
     async getBackgroundToken() {
-      const { current } = account.get();
-      if (!current || current.expired) return null;
-      const credential = (await credentials.list()).find(({ id }) => id === current.credentialId);
+      if (!getSenderId(getState())) return null;
+      const credential = await findCurrentCredential();
       return credential?.backgroundToken ?? credential?.accessToken ?? null;
     },
   };

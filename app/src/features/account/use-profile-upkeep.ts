@@ -6,7 +6,7 @@ import { useSession } from '../../queries/session';
 import { matchProfileLanguage } from '../language/language-choice';
 
 // With no signal the stored profile stands, and the next launch or reconnection tries again.
-const untilNextTime = () => undefined;
+const ignoreFailure = () => undefined;
 
 /** Keeps the role and the language in step with the server. */
 export function useProfileUpkeep() {
@@ -16,17 +16,18 @@ export function useProfileUpkeep() {
   const active = useAppActive();
 
   useEffect(() => {
-    matchProfileLanguage(engine).catch(untilNextTime);
+    matchProfileLanguage(engine).catch(ignoreFailure);
   }, [engine, user?.id, user?.language]);
 
   useEffect(() => {
     if (!active) return;
     function refresh() {
+      if (engine.session.getState().expired) engine.session.checkForDeletion().catch(ignoreFailure);
       if (!getSenderId(engine.session.getState())) return;
       engine.session
         .refreshProfile()
         .then(() => matchProfileLanguage(engine))
-        .catch(untilNextTime);
+        .catch(ignoreFailure);
     }
     refresh();
     return network.onReconnect(refresh);

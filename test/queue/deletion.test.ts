@@ -225,6 +225,26 @@ test('an incident whose sending reveals the deletion can be sent from a new acco
   expect(await phone.stage(report)).toBe('submitted');
 });
 
+test('wiping an account that was deleted elsewhere erases the draft that was left in view', async () => {
+  const phone = await startPhone();
+  await phone.engine.reports.saveDraft(phone.engine.reports.newIdentity(), phone.incident());
+  await deleteOnAnotherPhone(phone);
+  await expect(phone.refresh()).rejects.toThrow('account_deleted');
+  await phone.relaunch();
+  await phone.engine.session.wipeDeletedAccount();
+  expect([await phone.listed(), phone.device.files.kept.size]).toEqual([[], 0]);
+});
+
+test('wiping a deleted account keeps its report that another account has adopted', async () => {
+  const phone = await startPhone();
+  await deleteOnAnotherPhone(phone);
+  const report = await phone.submit(phone.incident());
+  await phone.signIn('kit');
+  await phone.engine.reports.adopt([report.id]);
+  await phone.engine.session.wipeDeletedAccount();
+  expect(await phone.listed()).toEqual([report.id]);
+});
+
 test('a session that the server has merely lost offers no wipe, and hides nothing', async () => {
   const phone = await startPhone();
   const { session } = phone.engine;

@@ -1,14 +1,21 @@
+import * as v from 'valibot';
 import type { Database } from '../../services/database/database';
 import type { Preferences } from '../../services/database/preferences';
 import type { ReportOwnership } from '../reports/report-ownership';
 import { ACCOUNT, type AccountState } from './account-state';
+
+/** The reports that `hide` left in view as ownerless ones, so that they can still be sent. */
+const getReleasedIdsPreference = (userId: string) => ({
+  key: `reports.releasedIds.${userId}`,
+  schema: v.array(v.string()),
+});
 
 /** Hides or wipes what the phone holds of a deleted account. */
 export interface AccountData {
   /** For an account that was deleted elsewhere: signs it out, and lists it for `wipeHidden`. */
   hide(userId: string): Promise<void>;
   wipeHidden(): Promise<void>;
-  /** Idempotent. Ownerless reports stay, since they may be someone else's. */
+  /** Idempotent. Reports made while signed out stay, since they may be someone else's. */
   wipe(userId: string): Promise<void>;
 }
 
@@ -25,6 +32,9 @@ export function createAccountData(dependencies: Dependencies): AccountData {
   const truncateLog = () => database.all('PRAGMA wal_checkpoint(TRUNCATE)');
 
   async function wipeUser(userId: string) {
+    const releasedIds = getReleasedIdsPreference(userId);
+    await ownership.reclaim(userId, preferences.get(releasedIds) ?? []);
+    await preferences.set(releasedIds, undefined);
     // Matching on values covers every feature's preferences, with no list of keys to keep in step.
     const ids = [userId, ...(await ownership.listOwnedIds(userId))];
     await preferences.removeWhere(
@@ -41,10 +51,11 @@ export function createAccountData(dependencies: Dependencies): AccountData {
       const { current, deletedUserIds } = account.get();
       if (current?.user.id !== userId) return;
       // The release is queued first and not awaited, so no autosave can run between the two.
-      await Promise.all([
+      const [releasedIds] = await Promise.all([
         ownership.releaseEdited(userId),
         account.update({ current: null, deletedUserIds: [...deletedUserIds, userId] }),
       ]);
+      await preferences.set(getReleasedIdsPreference(userId), releasedIds);
     },
     async wipeHidden() {
       for (const userId of account.get().deletedUserIds) await wipeUser(userId);

@@ -7,8 +7,10 @@ import { selectOwnedIds, selectIdsDeclinedBy } from './report-table';
 export interface ReportOwnership {
   /** Records that the form of `reportId` was saved in this launch. */
   markEdited(reportId: string): void;
-  /** Makes the unsent reports that `userId` edited in this launch ownerless, so they stay in view. */
-  releaseEdited(userId: string): Promise<void>;
+  /** Makes the unsent reports that `userId` edited in this launch ownerless. Returns their ids. */
+  releaseEdited(userId: string): Promise<string[]>;
+  /** Gives those of `reportIds` that are still ownerless back to `userId`. */
+  reclaim(userId: string, reportIds: string[]): Promise<void>;
   /** Records that `reportId` was first submitted while nobody could send it. */
   markProvisional(reportId: string): void;
   /**
@@ -32,10 +34,20 @@ export function createReportOwnership(
 
   return {
     markEdited: (reportId) => void editedIds.add(reportId),
-    releaseEdited: (userId) =>
-      store.change([...editedIds], (report) =>
-        report?.ownerId === userId && !report.server && !report.deleted
-          ? { action: 'save', report: { ...report, ownerId: null } }
+    async releaseEdited(userId) {
+      const releasedIds: string[] = [];
+      await store.change([...editedIds], (report) => {
+        if (report?.ownerId !== userId || report.server || report.deleted)
+          return { action: 'none' };
+        releasedIds.push(report.id);
+        return { action: 'save', report: { ...report, ownerId: null } };
+      });
+      return releasedIds;
+    },
+    reclaim: (userId, reportIds) =>
+      store.change(reportIds, (report) =>
+        report?.ownerId === null
+          ? { action: 'save', report: { ...report, ownerId: userId } }
           : { action: 'none' },
       ),
 

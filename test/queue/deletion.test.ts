@@ -103,6 +103,24 @@ test('an account deletion that the link swallows is repeated until the server ha
   expect(await phone.device.tokens.read()).toBe('[]');
 });
 
+test.each([
+  ['request', isLost, true],
+  ['response', losesAnswer, false],
+])(
+  'an account deletion whose %s is lost and whose session ends is flagged only if it failed',
+  async (_, fault, expected) => {
+    const phone = await startPhone();
+    const { id: userId } = phone.engine.session.getState().user!;
+    phone.link.set(fault, 'delete /me');
+    await phone.engine.session.deleteAccount();
+    phone.model.endSignIns(userId);
+
+    phone.link.heal();
+    await phone.relaunch();
+    expect(phone.engine.session.getState().deletionFailed).toBe(expected);
+  },
+);
+
 test('the effect of deleting an acknowledged report counts what will never be sent', async () => {
   const phone = await startPhone();
   phone.link.set(isLost, 'full');

@@ -9,6 +9,8 @@ export interface SessionState {
   expired: boolean;
   /** The phone holds hidden data of an account that was deleted elsewhere. */
   accountDeleted: boolean;
+  /** The session of a pending account deletion ended, so the account may still exist. */
+  deletionFailed: boolean;
 }
 
 /** The account that requests can be sent as, if any. */

@@ -19,6 +19,7 @@ const accountSchema = v.object({
   pendingDeletions: v.array(v.string()),
   /** Accounts that were deleted elsewhere, and whose data has not been wiped from this phone. */
   deletedUserIds: v.optional(v.array(v.string()), []),
+  deletionFailed: v.optional(v.boolean(), false),
 });
 type Account = v.InferOutput<typeof accountSchema>;
 export const ACCOUNT = { key: 'account', schema: accountSchema };
@@ -45,11 +46,13 @@ export function loadAccountState(preferences: Preferences): AccountState {
     current: null,
     pendingDeletions: [],
     deletedUserIds: [],
+    deletionFailed: false,
   };
   const getSessionState = (): SessionState => ({
     user: account.current?.user ?? null,
     expired: account.current?.expired ?? false,
     accountDeleted: account.deletedUserIds.length > 0,
+    deletionFailed: account.deletionFailed,
   });
   const session = createStore(getSessionState);
   let saved = Promise.resolve();

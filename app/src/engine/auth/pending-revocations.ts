@@ -31,10 +31,14 @@ export function createPendingRevocations(dependencies: Dependencies): PendingRev
     const isDeletion = account.get().pendingDeletions.includes(id);
     // The app may have been killed before it finished the wipe.
     if (isDeletion) await wipeUserData(userId);
-    await (isDeletion ? api.deleteAccount() : api.logout(refreshToken)).catch((error: unknown) => {
-      // An earlier attempt succeeded, and only its response was lost.
+    try {
+      await (isDeletion ? api.deleteAccount() : api.logout(refreshToken));
+    } catch (error) {
+      // `account_deleted` means that an earlier attempt succeeded, and only its response was lost.
       if (!failedWith(error, 'not_signed_in', 'account_deleted')) throw error;
-    });
+      if (isDeletion && failedWith(error, 'not_signed_in'))
+        await account.update({ deletionFailed: true });
+    }
     await credentials.remove(id);
     if (!isDeletion) return;
     const pendingDeletions = account.get().pendingDeletions.filter((other) => other !== id);

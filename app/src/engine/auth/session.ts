@@ -33,10 +33,11 @@ export interface Session extends Omit<StoreApi<SessionState>, 'setState'> {
   resetPassword(reset: PasswordReset, reportId?: string): Promise<Profile>;
   /**
    * Throws, with nothing changed, if the server is unreachable. Otherwise the phone is wiped, and
-   * `unconfirmed` means that the request is retried until the server responds. `signal` can
-   * cancel it for as long as the user is still signed in.
+   * `unconfirmed` means that the request is retried until the server responds. For `failed`, see
+   * `deletionFailed`. `signal` can cancel it for as long as the user is still signed in.
    */
-  deleteAccount(signal?: AbortSignal): Promise<'deleted' | 'unconfirmed' | 'cancelled'>;
+  deleteAccount(signal?: AbortSignal): Promise<'deleted' | 'unconfirmed' | 'failed' | 'cancelled'>;
+  dismissDeletionFailure(): Promise<void>;
   /** An expired session sends no other request, so only this tells it that its account is deleted. */
   checkForDeletion(): Promise<void>;
   /** Wipes the data of each account that was deleted elsewhere. */
@@ -162,7 +163,7 @@ export function createSession(dependencies: Dependencies): Session {
 
     async deleteAccount(signal) {
       const credentialId = account.get().current?.credentialId ?? '';
-      // Proves that link and session work, so that a later 401 can be read as "already deleted".
+      // Proves that link and session work, before anything on the phone is wiped.
       const profile = await api.getProfile().catch((error: unknown) => {
         if (!failedWith(error, 'account_deleted')) throw error;
       });
@@ -174,10 +175,14 @@ export function createSession(dependencies: Dependencies): Session {
       await account.update({
         current: null,
         pendingDeletions: [...account.get().pendingDeletions, credentialId],
+        deletionFailed: false,
       });
       await revocations.flush();
+      if (account.get().deletionFailed) return 'failed';
       return account.get().pendingDeletions.includes(credentialId) ? 'unconfirmed' : 'deleted';
     },
+
+    dismissDeletionFailure: () => account.update({ deletionFailed: false }),
 
     async checkForDeletion() {
       const credential = await findCurrentCredential();

@@ -11,6 +11,7 @@ import { LanguagePicker } from '../../features/language/language-picker';
 import { useDevice } from '../../providers/services';
 import { useSession } from '../../queries/session';
 import { AccountId } from './account-id';
+import { DeletionFailureNotice } from './deletion-failure-notice';
 import { IdentityCard } from './identity-card';
 import { DeleteAccountRow, SignOutRow } from './leaving-rows';
 import { ReadyRow } from './ready-row';
@@ -41,6 +42,7 @@ export function ProfileScreen() {
     <Screen title={t('tabs.profile')}>
       <ScreenScroll>
         <DeletedAccountNotice />
+        <DeletionFailureNotice />
         {user && !expired ? <IdentityCard user={user} /> : <SignInCard expired={expired} />}
         <Card>
           <LanguagePicker />

@@ -1,9 +1,18 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openEngine } from '@tidecall/app/src/engine/create-engine';
 import { listPhotoStatuses } from '@tidecall/app/src/models/report/sync-status';
 import { isStorageFull } from '@tidecall/app/src/services/files/storage-full';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tidecall/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { createFakeModel } from '../fake-api/fake-model';
 import { isLost, isRefused } from '../link/scripted-link';
+import { modelAdapter } from '../support/model-adapter';
+import { nodeDatabase } from '../support/node-database';
+import { createNodeDevice } from '../support/node-device';
 import { startPhone } from './test-phone';
+import { registrationOf } from './world';
 
 test('a save on a full disk fails plainly, and what was saved before is kept', async () => {
   const phone = await startPhone();
@@ -121,4 +130,24 @@ test.each([
   arrange(phone, snapshot);
   await phone.relaunch();
   expect(phone.device.files.kept.size).toBe(2);
+});
+
+test('a sign-out leaves no copy of the profile in the database files', async () => {
+  const directory = mkdtempSync(join(tmpdir(), 'tidecall-phone-'));
+  const { database, session } = await openEngine(
+    createNodeDevice({
+      httpAdapter: modelAdapter(createFakeModel()),
+      openDatabase: nodeDatabase(join(directory, 'tidecall.db')),
+    }),
+  );
+  onTestFinished(() => database.close().then(() => rmSync(directory, { recursive: true })));
+  const { email } = await session.register(registrationOf('rosa'));
+  const isEmailOnDisk = () =>
+    ['tidecall.db', 'tidecall.db-wal'].some((name) =>
+      readFileSync(join(directory, name)).includes(email),
+    );
+
+  expect(isEmailOnDisk()).toBe(true);
+  await session.signOut();
+  expect(isEmailOnDisk()).toBe(false);
 });

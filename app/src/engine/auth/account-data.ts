@@ -17,6 +17,8 @@ export interface AccountData {
   wipeHidden(): Promise<void>;
   /** Idempotent. Reports made while signed out stay, since they may be someone else's. */
   wipe(userId: string): Promise<void>;
+  /** The write-ahead log holds deleted and replaced rows until it is truncated. */
+  truncateLog(): Promise<unknown>;
 }
 
 interface Dependencies {
@@ -28,7 +30,6 @@ interface Dependencies {
 
 export function createAccountData(dependencies: Dependencies): AccountData {
   const { account, database, ownership, preferences } = dependencies;
-  /** The write-ahead log holds deleted rows until it is truncated. */
   const truncateLog = () => database.all('PRAGMA wal_checkpoint(TRUNCATE)');
 
   async function wipeUser(userId: string) {
@@ -61,5 +62,6 @@ export function createAccountData(dependencies: Dependencies): AccountData {
       for (const userId of account.get().deletedUserIds) await wipeUser(userId);
     },
     wipe: wipeUser,
+    truncateLog,
   };
 }

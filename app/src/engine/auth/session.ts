@@ -136,6 +136,7 @@ export function createSession(dependencies: Dependencies): Session {
 
     async signOut() {
       await Promise.all([ownership.endProvisionalOwnership(), account.update({ current: null })]);
+      await accountData.truncateLog();
     },
 
     updateProfile(change) {

@@ -1,4 +1,4 @@
-import { redactText } from '@tidecall/api/server/reports/redact-text';
+import { redactText } from '@tidecall/api/server/redaction/redact-text';
 import type { Profile } from '@tidecall/core/accounts/schemas';
 import type { Report } from '@tidecall/core/reports/answer-schemas';
 import { listUpdates } from '@tidecall/core/reports/current-report';

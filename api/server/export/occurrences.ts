@@ -4,7 +4,7 @@ import type { ReportFilter } from '@tidecall/core/reports/request-schemas';
 import pLimit from 'p-limit';
 import { anyOf } from '../db/any-of';
 import type { Database } from '../db/database';
-import { redactText } from '../reports/redact-text';
+import { redactText } from '../redaction/redact-text';
 import { findReports, type SortKey } from '../reports/sql/report-search';
 import type { StoredReport } from '../reports/sql/reports';
 

@@ -22,6 +22,11 @@ test.each([
   ['Call 6123 4567 6234 5678', 'Call […] […]'],
   ['Guests: 07400 123456, 0412 345 678, (202) 555-0113', 'Guests: […], […], […]'],
   ['Office 0755-8888 1234 or 020 7946 0018', 'Office […] or […]'],
+  ['1.61234567 2.62345678', '1.[…] 2.[…]'],
+  ['Call 61 23 45 67, tel: 612 34567 或致電6123，4567', 'Call […], tel: […] 或致電[…]'],
+  ['Skipper 6123\u20094567，船家六一二三四五六七', 'Skipper […]，船家[…]'],
+  ['Mine is 9123，0001 or 9123\n0001', 'Mine is […] or […]'],
+  ['tm@example。com。hk。Thanks, or tm@ example.com', '[…]。Thanks, or […]'],
   ['Mail josé@example.org or zoë.b@example.org', 'Mail […] or […]'],
   ['Mail TM.Chan+sea@Example.org.', 'Mail […].'],
   ['電郵ｔｍ＠ｅｘａｍｐｌｅ．ｏｒｇ。', '電郵[…]。'],
@@ -39,11 +44,36 @@ test.each([
   'Seen 2027-01-09 14:30, again on 20270110 and 21012027',
   'Watched 2130-2200 in the 2026-2027 season',
   'About 2500-3000 mm and 2100-2345kg，重2500-2875公斤',
+  'Found it 9/1/2027 1545, and watched 2115-2143',
+  'Flipper tags 3051/3052, photos 4521-4530',
+  'Dolphin @ Lamma.It left，一二三四次',
+  'Call 1823 2 times, or call 2130-2200',
   'Among 2000-3000 fish',
   'Chip 985121012345678, tag 0412345678',
   'Surfaced at 0730 0800 0915, and 0930-1000',
 ])('"%s" is unchanged', (text) => {
   expect(redactText(text, DETAILS)).toBe(text);
+});
+
+test.each([
+  ['Chan Tai Man (Peter)', 'I am Chan Tai Man (Peter), or Chan Tai Man', 'I am […], or […]'],
+  ['陳大文 Chan Tai Man', '我係陳大文。Chan Tai Man', '我係[…]。[…]'],
+  ['Peter Chan / 陳大文', 'Peter Chan / 陳大文, or just Peter', '[…], or just Peter'],
+  ['Peter Chan - AFCD', 'Peter Chan rang AFCD', '[…] rang AFCD'],
+  ['Peter Chan Tai Man', 'Ask for Chan Tai Man', 'Ask for […]'],
+  ['Dr. Mei Chan', 'Mei Chan is here', '[…] is here'],
+  ['陳大文先生', '多謝陳大文', '多謝[…]'],
+])('each full name within "%s" is removed', (name, text, expected) => {
+  expect(redactText(text, { names: [name], phones: [] })).toBe(expected);
+});
+
+test.each([
+  ['Cheung', 'On Cheung Sha beach, facing Cheung Chau'],
+  ['Peter (Tai O)', 'By Tai O Public Pier'],
+  ['To Wing', 'A boat is towing it'],
+  ['Mr Wong', 'Another Wong is here'],
+])('the name "%s" leaves "%s" unchanged', (name, text) => {
+  expect(redactText(text, { names: [name], phones: [] })).toBe(text);
 });
 
 test('a one-word name is kept where it is an ordinary word', () => {

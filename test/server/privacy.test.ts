@@ -88,18 +88,24 @@ test('a deleted account leaves nothing of the person in any table or in the phot
   expect([lat, entries.at(-1).text]).toEqual([closed.lat, '[…] cut the net away']);
 });
 
-test("a linked report's team notes lose only the deleted person's details", async () => {
-  const ingrid = await signUp(server.url, PROFILE);
-  const { body: lead } = await reviewer.submit(incidentBody());
-  const { body: follower } = await ingrid.submit(incidentBody({ contactName: 'Ingrid Berg' }));
-  await reviewer.put(`/reports/${follower.id}/lead`, { leadId: lead.id });
-  const vetContact = 'Vet: 2765 4321, vet@example.org';
-  const note = `Ingrid Berg, +852 6842 1357, Ingrid@example.org. ${vetContact}`;
-  await reviewer.sendText(lead, 'note', note);
+test.each([
+  ['account', () => '/me'],
+  ['report', ({ id }) => `/reports/${id}`],
+])(
+  "deleting the %s removes only that person's details from a linked report's team notes",
+  async (_, getPath) => {
+    const ingrid = await signUp(server.url, PROFILE);
+    const { body: lead } = await reviewer.submit(incidentBody());
+    const { body: follower } = await ingrid.submit(incidentBody({ contactName: 'Ingrid Berg' }));
+    await reviewer.put(`/reports/${follower.id}/lead`, { leadId: lead.id });
+    const vetContact = 'Vet: 2765 4321, vet@example.org';
+    const note = `Ingrid Berg, +852 6842 1357, Ingrid@example.org. ${vetContact}`;
+    await reviewer.sendText(lead, 'note', note);
 
-  await ingrid.delete('/me');
-  expect((await reviewer.read(lead)).entries.at(-1).text).toBe(`[…], […], […]. ${vetContact}`);
-});
+    await ingrid.delete(getPath(follower));
+    expect((await reviewer.read(lead)).entries.at(-1).text).toBe(`[…], […], […]. ${vetContact}`);
+  },
+);
 
 test('photos that could not be removed with their account go a minute later', async () => {
   const { ingrid } = await populateAccount();

@@ -86,6 +86,7 @@ async function anonymiseReport(trx: Database, report: StoredReport, owner: Perso
 
 /** Erases the report, or anonymises it once it is acknowledged. */
 export async function deleteReport(context: ServerContext, userId: string, reportId: string) {
+  await redactLinkedTeamNotes(context, userId, reportId);
   const hasPhotos = await asUser(context.db, userId, async (trx) => {
     await lockReport(trx, reportId);
     const report = await findOwnReport(trx, userId, reportId);
@@ -109,12 +110,16 @@ export async function deleteReport(context: ServerContext, userId: string, repor
 
 /**
  * Removes the names, numbers and address of `userId` from the team notes of every report that is
- * linked to one of theirs, since a case's notes are written on its lead. It runs in its own
- * transaction, because other people's reports can't be locked after `lockUser` without a deadlock.
+ * linked to `onlyReportId`, or else to any of theirs, since a case's notes are written on its lead.
+ * It has its own transaction: locking other people's reports after `lockUser` could deadlock.
  */
-export function redactLinkedTeamNotes({ db, clock }: ServerContext, userId: string): Promise<void> {
+export function redactLinkedTeamNotes(
+  { db, clock }: ServerContext,
+  userId: string,
+  onlyReportId?: string,
+): Promise<void> {
   return asUser(db, userId, async (trx) => {
-    const ownIds = await listLinkedReportIdsOfUser(trx, userId);
+    const ownIds = await listLinkedReportIdsOfUser(trx, userId, onlyReportId);
     if (ownIds.length === 0) return;
 
     const reports = await lockLinkedReports(trx, ownIds);

@@ -96,11 +96,16 @@ export async function lockOwners(trx: Database, reportIds: string[]): Promise<vo
 }
 
 /** The reports of `userId` that have a lead or are one, including those that they have anonymised. */
-export async function listLinkedReportIdsOfUser(db: Database, userId: string): Promise<string[]> {
+export async function listLinkedReportIdsOfUser(
+  db: Database,
+  userId: string,
+  onlyReportId?: string,
+): Promise<string[]> {
   const rows = await db
     .selectFrom('reports')
     .select('id')
     .where((eb) => eb('userId', '=', userId).or('formerUserId', '=', userId))
+    .where((eb) => eb.and({ id: onlyReportId }))
     .where(LINKED_COUNT, '>', 0)
     .execute();
   return rows.map(({ id }) => id);

@@ -29,7 +29,7 @@ describe('the bundled content', () => {
     expect(
       [BUNDLE_VERSION, contentCursor(BUNDLED_CONTENT)],
       'If this BUNDLE_VERSION has been released, raise it. Then update the expected cursor',
-    ).toEqual([2, '2eba59a4867b65862d4664272d8d9490']);
+    ).toEqual([2, '3c3b96f932182974bfe4f79e2fd6e6a8']);
   });
 
   it('lists 20 cetaceans and 5 turtles, starting with those that people meet', () => {

@@ -16,6 +16,8 @@ describe('searchSpecies', () => {
         'S. chinensis',
         'ｓｏｕｓａ',
         'pink dolphin',
+        'cwd',
+        '白忌',
         'dolphin, chinese white',
         '粉紅海豚',
         '粉红色海豚',
@@ -26,6 +28,7 @@ describe('searchSpecies', () => {
     ],
     ['balaenoptera-edeni', ["Bryde's", 'Bryde’s whale', 'brydes', 'Bryde＇s', 'Bryde´s']],
     ['neophocaena-phocaenoides', ['indo pacific finless', '江豚', '印度太平洋江豚']],
+    ['chelonia-mydas', ['綠蠵龜']],
     ['caretta-caretta', ['赤蠵龜', '紅海龜', '红海龟', 'loggerhead sea turtle']],
   ])('finds %s however its name is typed', (id, queries) => {
     for (const query of queries) expect(found(query), query).toEqual([id]);

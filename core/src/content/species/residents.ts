@@ -5,7 +5,14 @@ export const RESIDENTS: SpeciesEntry[] = [
   {
     scientificName: 'Sousa chinensis',
     commonName: trilingual('Chinese white dolphin', '中華白海豚', '中华白海豚'),
-    otherNames: ['Indo-Pacific humpback dolphin', 'Pink dolphin', '粉紅海豚', '粉红海豚'],
+    otherNames: [
+      'Indo-Pacific humpback dolphin',
+      'Pink dolphin',
+      'CWD',
+      '粉紅海豚',
+      '粉红海豚',
+      '白忌',
+    ],
     group: 'cetacean',
     taxonId: 220226,
     idFeatures: fieldMarks(

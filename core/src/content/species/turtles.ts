@@ -6,6 +6,7 @@ export const TURTLES: SpeciesEntry[] = [
   {
     scientificName: 'Chelonia mydas',
     commonName: trilingual('Green turtle', '綠海龜', '绿海龟'),
+    otherNames: ['綠蠵龜'],
     group: 'turtle',
     taxonId: 137206,
     idFeatures: fieldMarks(

@@ -6,7 +6,7 @@ import { DEFAULT_REGION } from '@tidecall/core/position/regions';
 import { STATUSES, type Status } from '@tidecall/core/reports/vocabulary';
 
 // Hong Kong's emergency, hotline and freephone numbers, which `parsePhone` refuses by their length.
-const SERVICE_NUMBER = /^(99\d|112|(\+852)?(18\d{2,5}|800\d{6}))$/;
+const SERVICE_NUMBER = /^(999|112|(\+852)?(18\d{2,5}|800\d{6}))$/;
 
 export function isDialable(phone: string): boolean {
   return SERVICE_NUMBER.test(phone) || parsePhone(phone).ok;

@@ -96,6 +96,7 @@ describe('a content file', () => {
       'contacts "hong-kong-hotline", phone: must be one number',
       (file) => (file.contacts[0].phone = '1823/999'),
     ],
+    ['appliesTo: required', (file) => (file.contacts[0].appliesTo = [])],
     ['none with region "hong-kong" applies to dead', (file) => file.contacts[0].appliesTo.pop()],
     [
       'contacts "second-line", region: "hongkong" is unknown: expected "hong-kong"',

@@ -96,7 +96,8 @@ function member(value: unknown, key: PropertyKey): unknown {
 
 function formatDefaultMessage({ input, expected, received, message }: v.GenericIssue): string {
   if (expected === 'never') return `Unrecognized key: ${received}`;
-  return input === undefined || input === '' ? 'required' : message;
+  const isEmptyList = Array.isArray(input) && input.length === 0;
+  return input === undefined || input === '' || isEmptyList ? 'required' : message;
 }
 
 /** The message of an unknown key names it, so that path ends at its object. */

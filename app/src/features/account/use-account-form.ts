@@ -11,15 +11,18 @@ export interface AccountForm<Name extends string, Output = unknown> {
   /** Why the last request failed, if the server named no field of this form. */
   failure: string | undefined;
   busy: boolean;
-  /** The fields that have been typed in, even if only to restore them. */
-  editedNames: string[];
   setValue: (name: Name, value: string) => void;
-  clearEdits: () => void;
   registerInput: (name: Name, input: TextInput | null) => void;
   focusInput: (name: Name) => void;
   /** Returns the parsed values, or shows their problems and returns undefined. */
   validate: () => Output | undefined;
   submit: () => void;
+}
+
+interface FormEdits {
+  /** The fields that have been typed in, even if only to restore them. */
+  editedNames: string[];
+  clearEdits: () => void;
 }
 
 /**
@@ -29,7 +32,7 @@ export interface AccountForm<Name extends string, Output = unknown> {
 export function useAccountForm<Name extends string, Output>(
   schema: v.GenericSchema<unknown, Output>,
   defaultValues: Record<Name, string>,
-  send: (output: Output) => Promise<unknown>,
+  send: (output: Output, edits: FormEdits) => Promise<unknown>,
 ): AccountForm<Name, Output> {
   const { forError } = useErrorWords();
   const [edits, setEdits] = useState<Partial<Record<Name, string>>>({});
@@ -69,8 +72,6 @@ export function useAccountForm<Name extends string, Output>(
     problems: { ...serverProblems, ...(isValidated && schemaProblems) },
     failure: forError(failure),
     busy,
-    editedNames: Object.keys(edits),
-    clearEdits: () => setEdits({}),
     setValue(name, value) {
       setEdits((current) => ({ ...current, [name]: value }));
       setServerProblems((current) => ({ ...current, [name]: undefined }));
@@ -83,7 +84,7 @@ export function useAccountForm<Name extends string, Output>(
       const output = validate();
       if (output === undefined) return;
       setBusy(true);
-      void send(output)
+      void send(output, { editedNames: Object.keys(edits), clearEdits: () => setEdits({}) })
         .catch(showRefusal)
         .finally(() => setBusy(false));
     },

@@ -24,10 +24,10 @@ export function EditDetails({ user }: { user: Profile }) {
       email: user.email ?? '',
       currentPassword: '',
     },
-    async (change) => {
-      const { authId } = await session.updateProfile(pickEditedFields(change, form.editedNames));
+    async (change, { editedNames, clearEdits }) => {
+      const { authId } = await session.updateProfile(pickEditedFields(change, editedNames));
       showToast(authId === user.authId ? t('profile.saved') : t('profile.newLogin', { authId }));
-      form.clearEdits();
+      clearEdits();
       setOpen(false);
     },
   );

@@ -1,23 +1,26 @@
+import { createHash } from 'node:crypto';
 import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { migrate } from '@tidecall/api/server/db/migrate';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { startLocalApns } from '../alerts/local-gateways';
 import { clientOf } from '../contract/client';
 import { sightingBody } from '../support/samples';
 import { createTestDatabase, type TestDatabase } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
 import { createTestSite } from '../support/test-site';
+import { until } from '../support/until';
 import { createTusClient } from '../uploads/tus-client';
 
 const RELEASES_DIRECTORY = join(import.meta.dirname, 'releases');
 const VERSIONS = await readdir(RELEASES_DIRECTORY);
 
-async function restoreBackup(version: string) {
+async function restoreBackup(version: string, { setupSql = '', parts = {} } = {}) {
   const site = await createTestSite({ isMigrated: false });
   const dump = await readFile(join(RELEASES_DIRECTORY, version, 'dump.sql'));
-  await site.database.query(`${dump}; reset all`);
+  await site.database.query(`${dump}; reset all; ${setupSql}`);
   await cp(join(RELEASES_DIRECTORY, version, 'photos'), site.photoDir, { recursive: true });
-  const server = await startTestServer({ site });
+  const server = await startTestServer({ site, parts });
   return {
     url: server.url,
     fetchToken: async (credentials: object) =>
@@ -76,6 +79,38 @@ describe.each(VERSIONS.filter((version) => version !== '1.0.0'))('the cases of %
     const { path, offset, remainingHex } = facts.partialUpload;
     const tus = createTusClient(server.url, await server.fetchToken(facts.reporter));
     expect((await tus.patch(path, offset, Buffer.from(remainingHex, 'hex'))).status).toBe(204);
+  });
+});
+
+describe('a job that 1.0.0 left waiting', () => {
+  test('check_incident alerts an incident that was never announced', async () => {
+    const server = await restoreBackup('1.0.0', {
+      setupSql: `
+        delete from graphile_worker._private_jobs;
+        delete from alerts;
+        update reports set ref_code = 'ABCD2345' where status = 'dead';
+        select graphile_worker.add_job('check_incident', json_build_object('reportId', id))
+        from reports where status = 'dead'`,
+    });
+    onTestFinished(server.close);
+    expect((await server.waitForAlert('ABCD2345')).subject).toContain('Dead');
+  });
+
+  test('push_alert reaches the device', async () => {
+    const apns = await startLocalApns();
+    const channelId = createHash('sha256').update('ab12').digest('base64url');
+    const server = await restoreBackup('1.0.0', {
+      parts: { push: { ios: apns.gateway } },
+      setupSql: `
+        delete from graphile_worker._private_jobs where payload ->> 'channel' is null;
+        select graphile_worker.add_job('push_alert', (payload::jsonb || '{"channel": "${channelId}"}')::json)
+        from graphile_worker._private_jobs where payload ->> 'channel' = 'mail'`,
+    });
+    onTestFinished(() => server.close().then(apns.close));
+    expect(await until('a push arrives', () => apns.received[0])).toMatchObject({
+      path: '/3/device/ab12',
+      body: { aps: { alert: { title: expect.stringMatching(/Dead/) } } },
+    });
   });
 });
 

@@ -8,6 +8,10 @@ const LATIN_BOUNDARY = String.raw`(?:(?<!\p{sc=Latin})|(?!\p{sc=Latin}))`;
 const NAME_DIVIDER =
   /[/|()[\]]| [-–] |(?<=\p{sc=Han}) *(?=\p{sc=Latin})|(?<=\p{sc=Latin}) *(?=\p{sc=Han})/u;
 const TITLE = /^\s*(?:mrs?|ms|miss|dr|prof)\b|(?:先生|小姐|女士|太太|博士)\s*$/gi;
+const COMMON_SURNAMES =
+  '陳陈黃黄李張张梁林王吳吴劉刘何鄭郑周楊杨葉叶郭蔡鄧邓羅罗許许馮冯曾謝谢朱譚谭胡蘇苏潘盧卢黎鍾钟趙赵徐余馬马廖孫孙';
+const CHINESE_NAME = new RegExp(String.raw`^[${COMMON_SURNAMES}]\p{sc=Han}{1,3}$`, 'u');
+const CAPITALISED_WORDS = /^\p{Lu}\S* \p{Lu}/u;
 const ROMANISED_NAME_PART_COUNT = 3;
 const SYLLABLE = /^(?=[a-z]+$)[^aeiou]*[aeiou]*[^aeiou]*$/i;
 
@@ -29,13 +33,23 @@ function isFullName(parts: string[]): boolean {
   return parts.length > 1 && !spellings.some((spelling) => PLACE_NAMES.has(spelling));
 }
 
+/** After the first name in a field may come another, or else a trade, an employer or a hobby. */
+function isPersonalName(segment: string): boolean {
+  return (
+    CHINESE_NAME.test(segment) ||
+    CAPITALISED_WORDS.test(segment) ||
+    isRomanisedName(splitParts(segment))
+  );
+}
+
 /** The parts of `field`, and of each full name that it contains. */
 function listWholeNames(field: string): string[][] {
-  const containedNames = [...new Set(field.split(NAME_DIVIDER))].flatMap((name) => {
-    const parts = splitParts(name.replace(TITLE, ''));
+  const containedNames = [...new Set(field.split(NAME_DIVIDER))]
+    .map((segment) => segment.replace(TITLE, '').trim())
+    .filter((segment, index) => index === 0 || isPersonalName(segment))
+    .map(splitParts)
     // An English name may stand before or after a romanised one: "Peter Chan Tai Man".
-    return [parts, ...[parts.slice(1), parts.slice(0, -1)].filter(isRomanisedName)];
-  });
+    .flatMap((parts) => [parts, [parts.slice(1), parts.slice(0, -1)].find(isRomanisedName) ?? []]);
   return [splitParts(field), ...containedNames.filter(isFullName)];
 }
 

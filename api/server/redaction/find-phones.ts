@@ -15,9 +15,9 @@ const INTERNATIONAL_PHONE = new RegExp(
   'g',
 );
 const PHONE_LABEL = String.raw`(?:\b(?:call|ring|tel|phone|mobile|whatsapp)|電話|电话|致電|致电|手機|手机)`;
-/** After a word such as "call", any grouping counts. */
+/** After a word such as "call", any grouping by spaces or commas counts. */
 const LABELLED_PHONE = new RegExp(
-  String.raw`(?<=${PHONE_LABEL}[ .:]{0,3})\d(?:[ ,.-]?\d){7,14}`,
+  String.raw`(?<=${PHONE_LABEL}[ .:]{0,3})\d(?:[ ,]?\d){7,14}`,
   'gi',
 );
 /** Eight digits for Hong Kong and Macau, or a mainland mobile's eleven. */
@@ -36,7 +36,7 @@ const NATIONAL_PHONE = new RegExp(
 const TIME_LIST = /^(?:[0-2]\d[0-5]\d[ -]?){3}$/;
 /** Eight digits that could be dialled, but that a note means as something else. */
 const NON_PHONE_PATTERNS = {
-  date: /^(?:20\d\d[ -]?[01]\d[0-3]\d|[0-3]\d[01]\d20\d\d)/,
+  date: /^(?:20\d\d[ -]?[01]\d ?[0-3]\d|[0-3]\d ?[01]\d ?20\d\d)/,
   yearRange: /^20\d\d ?[-–/] ?20\d\d/,
   yearAndTime: /^20[2-4]\d [0-2]\d[0-5]\d/,
   timeRange: /^2[0-3][0-5]\d ?[-–] ?(?:2[0-3]|0\d)[0-5]\d/,

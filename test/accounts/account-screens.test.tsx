@@ -50,6 +50,16 @@ test('editing the name sends only the name', async () => {
   await waitFor(() => expect(getRequestBodies('put /me')).toEqual([{ displayName: 'Mei Ling' }]));
 });
 
+test('a field that is restored before any request is not sent', async () => {
+  const { getRequestBodies, renderPath } = await createSignedInApp('mei');
+  await renderPath('/profile');
+  await pressControls('Edit details');
+  for (const text of ['Mei Cha', 'Mei Chan'])
+    fireEvent.changeText(screen.getByLabelText('Name'), text);
+  await pressControls('Save');
+  await waitFor(() => expect(getRequestBodies('put /me')).toEqual([{}]));
+});
+
 test('restoring a field undoes a change whose response was lost', async () => {
   const { engine, link, renderPath } = await createSignedInApp('mei');
   await renderPath('/profile');

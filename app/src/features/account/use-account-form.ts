@@ -20,7 +20,7 @@ export interface AccountForm<Name extends string, Output = unknown> {
 }
 
 interface FormEdits {
-  /** The fields that have been typed in, even if only to restore them. */
+  /** The fields that were changed, and those restored after a request that had changed them. */
   editedNames: string[];
   clearEdits: () => void;
 }
@@ -35,7 +35,9 @@ export function useAccountForm<Name extends string, Output>(
   send: (output: Output, edits: FormEdits) => Promise<unknown>,
 ): AccountForm<Name, Output> {
   const { forError } = useErrorWords();
-  const [edits, setEdits] = useState<Partial<Record<Name, string>>>({});
+  const [edits, setEdits] = useState<Record<string, string>>({});
+  // A request that failed may still have been applied, so these fields' defaults may be stale.
+  const [sentNames, setSentNames] = useState<string[]>([]);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const [isValidated, setIsValidated] = useState(false);
   const [serverProblems, setServerProblems] = useState<FieldProblems>({});
@@ -61,6 +63,11 @@ export function useAccountForm<Name extends string, Output>(
     return result.success ? result.output : undefined;
   }
 
+  function clearEdits() {
+    setEdits({});
+    setSentNames([]);
+  }
+
   function showRefusal(error: unknown) {
     const problems = error instanceof ApiError ? error.fields : {};
     setServerProblems(problems);
@@ -73,7 +80,10 @@ export function useAccountForm<Name extends string, Output>(
     failure: forError(failure),
     busy,
     setValue(name, value) {
-      setEdits((current) => ({ ...current, [name]: value }));
+      const isRestored = value === defaultValues[name] && !sentNames.includes(name);
+      setEdits(({ [name]: previousValue, ...others }) =>
+        isRestored ? others : { ...others, [name]: value },
+      );
       setServerProblems((current) => ({ ...current, [name]: undefined }));
     },
     registerInput: (name, input) => void inputs.set(name, input),
@@ -84,7 +94,8 @@ export function useAccountForm<Name extends string, Output>(
       const output = validate();
       if (output === undefined) return;
       setBusy(true);
-      void send(output, { editedNames: Object.keys(edits), clearEdits: () => setEdits({}) })
+      setSentNames(Object.keys(edits));
+      void send(output, { editedNames: Object.keys(edits), clearEdits })
         .catch(showRefusal)
         .finally(() => setBusy(false));
     },

@@ -20,6 +20,34 @@ test('Cancel stops an account deletion that waits on a slow link', async () => {
   expect(await act(() => deleteAccount.mock.results[0].value)).toBe('cancelled');
 });
 
+describe('a deletion whose session ends before it is sent', () => {
+  async function failDeletion() {
+    const app = await createSignedInApp('mei');
+    const { id: userId } = app.engine.session.getState().user;
+    function httpAdapter(request) {
+      if (request.method === 'delete') app.model.endSignIns(userId);
+      return app.device.httpAdapter(request);
+    }
+    const { engine } = await renderApp('/profile', { ...app.device, httpAdapter });
+    await pressControls('Delete account and data', 'Delete for good');
+    await screen.findByText(/If it is yours/);
+    return engine;
+  }
+
+  test('shows a toast as well as the notice', async () => {
+    await failDeletion();
+    await waitFor(() =>
+      expect(screen.getAllByText('The account may not have been deleted')).toHaveLength(2),
+    );
+  });
+
+  test('shows no notice to the next person who signs in', async () => {
+    const { session } = await failDeletion();
+    await act(() => session.register(registrationOf('kit')));
+    expect(screen.queryByText(/If it is yours/)).toBeNull();
+  });
+});
+
 test('a phone whose session a reset had ended learns at launch that the account is deleted', async () => {
   const { engine, model, renderPath } = await createSignedInApp('mei');
   const { email: login } = await engine.session.register(registrationOf('kit'));

@@ -4,11 +4,12 @@ import { Notice } from '../../components/notice';
 import { useEngine } from '../../providers/services';
 import { useSession } from '../../queries/session';
 
+/** Hidden while someone is signed in, since the account may be another person's. */
 export function DeletionFailureNotice() {
   const { t } = useTranslation();
   const { session } = useEngine();
-  const { deletionFailed } = useSession();
-  if (!deletionFailed) return null;
+  const { deletionFailed, user } = useSession();
+  if (!deletionFailed || user) return null;
   return (
     <Notice
       tone="warning"

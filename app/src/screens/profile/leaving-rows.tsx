@@ -80,6 +80,7 @@ export function DeleteAccountRow({ isReviewer }: { isReviewer: boolean }) {
     const result = await session.deleteAccount(signal);
     if (result === 'deleted') showToast(t('deleteAccount.deleted'));
     if (result === 'unconfirmed') showToast(t('profile.deleteAccount.unconfirmed'));
+    if (result === 'failed') showToast(t('profile.deleteAccount.failedTitle'), 'danger');
   }
 
   return (

@@ -82,6 +82,21 @@ test('a double tap acts once at each step of a report, and twice on the stepper'
   expect(await phone.text('tel:').isVisible()).toBe(false);
 });
 
+test('a double tap that removes a card from the panel does not change the answer beneath it', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ hasTouch: true, path: 'about:blank' });
+  await phone.context.route('**/*.wasm', (route) => route.abort());
+  await phone.page.goto('/report/emergency?status=injured');
+  await expect(phone.text('Can’t save or send reports')).toBeVisible();
+  await phone.choose('On shore');
+  await phone.context.unroute('**/*.wasm');
+
+  await doubleTap(phone, 'Try again', 150);
+  await expect(phone.text('Can’t save or send reports')).toBeHidden();
+  await expect(phone.page.getByRole('radio', { checked: true })).toHaveAccessibleName('On shore');
+});
+
 test('no button is under the finger when Review’s Confirm closes its sheet', async ({
   server,
   openPhone,

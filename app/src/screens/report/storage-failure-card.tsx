@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/icon-button';
 import { useEngineLoader } from '../../providers/services';
 import { OfferCard } from './start/offer-card';
 
@@ -15,8 +14,7 @@ export function StorageFailureCard() {
       title={t('shell.storageFailedTitle')}
       message={t('shell.storageFailedMessage')}
       onPress={state.retry}
-    >
-      <IconButton icon="refresh" label={t('common.tryAgain')} onPress={state.retry} />
-    </OfferCard>
+      sideButton={{ icon: 'refresh', label: t('common.tryAgain'), onPress: state.retry }}
+    />
   );
 }

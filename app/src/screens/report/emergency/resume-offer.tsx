@@ -4,7 +4,6 @@ import { HOUR_MS } from '@tidecall/core/time';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/icon-button';
 import { openStoredDraft } from '../../../features/draft/load-draft';
 import { startUpdate } from '../../../features/draft/open-report';
 import { useDraft } from '../../../features/draft/use-draft';
@@ -73,13 +72,11 @@ export function ResumeOffer() {
       title={t(earlierDraft ? 'emergency.resume.title' : 'emergency.resume.update')}
       message={summary.join(' · ')}
       onPress={() => (earlierDraft ? void resume(earlierDraft) : openUpdate(earlierReport))}
-    >
-      <IconButton
-        icon="close"
-        colour="muted"
-        label={t('emergency.resume.decline')}
-        onPress={() => setAnswered(true)}
-      />
-    </OfferCard>
+      sideButton={{
+        icon: 'close',
+        label: t('emergency.resume.decline'),
+        onPress: () => setAnswered(true),
+      }}
+    />
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Card } from '../../../components/card';
+import { guardAgainstDoubleTap } from '../../../components/double-tap-guard';
 import { Icon, type IconName } from '../../../components/icon';
+import { IconButton } from '../../../components/icon-button';
 import { Text } from '../../../components/text';
 import { TONES, type Tone } from '../../../components/tones';
 
@@ -11,17 +12,22 @@ interface Props {
   title: string;
   message: string;
   onPress: () => void;
-  /** The button that turns the offer down. */
-  children: ReactNode;
+  sideButton: { icon: IconName; label: string; onPress: () => void };
 }
 
-export function OfferCard({ icon, tone, title, message, onPress, children }: Props) {
+/** A press may remove the card, and so move another control under the finger. */
+function guardPress(onPress: () => void) {
+  guardAgainstDoubleTap();
+  onPress();
+}
+
+export function OfferCard({ icon, tone, title, message, onPress, sideButton }: Props) {
   const { fill, colour } = TONES[tone];
   return (
     <Card className="flex-row items-center gap-0 rounded-2xl p-0">
       <Pressable
         role="button"
-        onPress={onPress}
+        onPress={() => guardPress(onPress)}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pl-3 active:opacity-70"
       >
         <View className={`rounded-full p-2 ${fill}`}>
@@ -36,7 +42,7 @@ export function OfferCard({ icon, tone, title, message, onPress, children }: Pro
           </Text>
         </View>
       </Pressable>
-      {children}
+      <IconButton {...sideButton} colour="muted" onPress={() => guardPress(sideButton.onPress)} />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/icon-button';
 import { ReadySheet } from '../../../features/readiness/ready-sheet';
 import { READY_CARD_DISMISSED, useReadiness } from '../../../features/readiness/use-readiness';
 import { useEngine } from '../../../providers/services';
@@ -35,14 +34,8 @@ export function ReadyCard() {
           title={t('ready.title')}
           message={t('ready.progress', { done: doneCount, total: steps.length })}
           onPress={() => setOpen(true)}
-        >
-          <IconButton
-            icon="close"
-            colour="muted"
-            label={t('ready.dismiss')}
-            onPress={dismissCard}
-          />
-        </OfferCard>
+          sideButton={{ icon: 'close', label: t('ready.dismiss'), onPress: dismissCard }}
+        />
       )}
       {isOpen && <ReadySheet onClose={() => setOpen(false)} />}
     </>

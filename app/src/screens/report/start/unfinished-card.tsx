@@ -3,7 +3,6 @@ import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '../../../components/confirm-sheet';
-import { IconButton } from '../../../components/icon-button';
 import { recallStep } from '../../../features/draft/draft-step';
 import { editReport, startUpdate } from '../../../features/draft/open-report';
 import { useTimeWords } from '../../../features/report-view/use-time-words';
@@ -46,18 +45,18 @@ export function UnfinishedCard({ report }: { report: LocalReport }) {
   }[part];
 
   return (
-    <OfferCard
-      icon="create"
-      tone="warning"
-      title={t(refusal ? 'unfinished.refused' : `unfinished.${part}.title`)}
-      message={`${status} · ${seen}`}
-      onPress={resume}
-    >
-      <IconButton
-        icon="trash-outline"
-        colour="muted"
-        label={t(`unfinished.${part}.discard`)}
-        onPress={() => setDiscarding(true)}
+    <>
+      <OfferCard
+        icon="create"
+        tone="warning"
+        title={t(refusal ? 'unfinished.refused' : `unfinished.${part}.title`)}
+        message={`${status} · ${seen}`}
+        onPress={resume}
+        sideButton={{
+          icon: 'trash-outline',
+          label: t(`unfinished.${part}.discard`),
+          onPress: () => setDiscarding(true),
+        }}
       />
       {isDiscarding && (
         <DiscardSheet
@@ -68,6 +67,6 @@ export function UnfinishedCard({ report }: { report: LocalReport }) {
           onClose={() => setDiscarding(false)}
         />
       )}
-    </OfferCard>
+    </>
   );
 }

@@ -42,16 +42,21 @@ test('Start and the emergency panel are drawn before schemas, the queue or other
   expect(await collectEvaluatedModules(phone.page)).toEqual([]);
 });
 
-test('the statuses do not move when the database opens and a card appears', async ({
+test('the statuses do not move when the database opens and two cards appear', async ({
   openPhone,
 }) => {
-  const phone = await openPhone({ path: 'about:blank' });
+  const phone = await openPhone();
+  await chooseStatus(phone, 'injured');
+  await phone.choose('On shore');
+  await phone.tap('Back');
+  await expect(phone.text('Finish your report')).toBeVisible();
   const pendingRoute = new Promise<Route>((resolve) => phone.context.route('**/*.wasm', resolve));
   await phone.page.goto('/');
   const lastStatus = phone.page.getByRole('button', { name: /^Dead/ });
   const initialBox = await lastStatus.boundingBox();
 
   await (await pendingRoute).continue();
+  await expect(phone.text('Finish your report')).toBeInViewport();
   await expect(phone.text('Get ready for sea')).toBeVisible();
   expect(await lastStatus.boundingBox()).toEqual(initialBox);
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Screen } from '../../../components/screen';
@@ -14,6 +15,8 @@ import { UnfinishedCard } from './unfinished-card';
 
 // Of each kind. The rest are in My Reports.
 const MAX_CARDS = 3;
+// One card, and the top edge of the next.
+const CARD_AREA_HEIGHT = 92;
 
 function StartCards() {
   const openIncidents = useOpenIncidents()?.slice(0, MAX_CARDS);
@@ -31,18 +34,26 @@ function StartCards() {
   );
 }
 
-/** The statuses come first, so nothing stands between a person and a new emergency. */
+/**
+ * The statuses come first, so nothing stands between a person and a new emergency. The cards load
+ * later, and scroll when they don't fit, so that they never move a status from under a finger.
+ */
 export function StartScreen() {
   const { t } = useTranslation();
+  const [viewportHeight, setViewportHeight] = useState(CARD_AREA_HEIGHT);
   return (
     <Screen title={t('common.appName')} action={<LanguageButton />}>
-      <ScrollView contentContainerClassName="grow gap-2 px-4 pb-2.5">
-        <Heading variant="strong" colour="muted">
-          {t('start.question')}
-        </Heading>
-        <StatusButtons onChoose={startReport} />
-        {/* The first card's height is reserved, so that its arrival does not move the statuses. */}
-        <View className="min-h-[58px] gap-2">
+      <ScrollView
+        contentContainerClassName="grow px-4"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      >
+        <View className="grow gap-2" style={{ minHeight: viewportHeight - CARD_AREA_HEIGHT }}>
+          <Heading variant="strong" colour="muted">
+            {t('start.question')}
+          </Heading>
+          <StatusButtons onChoose={startReport} />
+        </View>
+        <View className="gap-2 py-2" style={{ minHeight: CARD_AREA_HEIGHT }}>
           <EngineBoundary fallback={<StorageFailureCard />}>
             <StartCards />
           </EngineBoundary>

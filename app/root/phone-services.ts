@@ -8,7 +8,7 @@ import { PhoneDatePicker } from '../src/services/date-picker/phone-date-picker';
 import type { DeviceServices } from '../src/services/device-services';
 import { phoneDialer } from '../src/services/dialer/phone-dialer';
 import { phoneFiles } from '../src/services/files/phone-files';
-import { phoneLanguageCache } from '../src/services/language-cache/phone-language-cache';
+import { phoneLaunchCache } from '../src/services/launch-cache/phone-launch-cache';
 import { phoneLocator } from '../src/services/locator/phone-locator';
 import { phoneMap } from '../src/services/map/phone-map';
 import { phoneNetwork } from '../src/services/network/phone-network';
@@ -26,7 +26,7 @@ export const phoneServices: DeviceServices = {
   clock: systemClock,
   dialer: phoneDialer,
   files: phoneFiles,
-  languageCache: phoneLanguageCache,
+  launchCache: phoneLaunchCache,
   OnlineMap: phoneMap(),
   network: phoneNetwork,
   openDatabase: openPhoneDatabase,

@@ -10,7 +10,7 @@ import { openBrowserDatabase } from './browser-database';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserDialer } from './browser-dialer';
 import { browserFiles } from './browser-files';
-import { browserLanguageCache } from './browser-language-cache';
+import { browserLaunchCache } from './browser-launch-cache';
 import { createBrowserLocator } from './browser-locator';
 import { browserNotifications } from './browser-notifications';
 import { browserSharing } from './browser-sharing';
@@ -29,7 +29,7 @@ export const browserServices: DeviceServices = {
   DatePicker: BrowserDatePicker,
   dialer: browserDialer,
   files: browserFiles,
-  languageCache: browserLanguageCache,
+  launchCache: browserLaunchCache,
   locator: createBrowserLocator(),
   // A getter, so that the chart loads when it is first shown.
   get OnlineMap() {

@@ -45,15 +45,15 @@ describe('the language', () => {
   test('is cached for the next launch', async () => {
     const { engine, device } = await startPhone({ signedIn: false });
     await engine.languageChoice.set('zh-Hant');
-    expect(device.languageCache.read()).toBe('zh-Hant');
+    expect(device.launchCache.read('language')).toBe('zh-Hant');
   });
 
   test('is cached at launch if only the database has it, as after an upgrade', async () => {
     const { engine, device } = await startPhone({ signedIn: false });
     await engine.languageChoice.set('zh-Hant');
-    device.languageCache.write('');
+    device.launchCache.write('language', '');
     await openEngine({ ...device });
-    expect(device.languageCache.read()).toBe('zh-Hant');
+    expect(device.launchCache.read('language')).toBe('zh-Hant');
   });
 
   test('chosen before a sign-in replaces that of the profile', async () => {

@@ -1,12 +1,19 @@
 import { i18n } from '@tidecall/app/src/locales/i18n';
+import { useContent } from '@tidecall/app/src/queries/content';
+import { BUNDLED_CONTENT } from '@tidecall/core/content/bundled';
 import { screen, waitFor } from '@testing-library/react-native';
+import { withHotline } from '../content/edited';
+import { createFakeDevice } from '../support/fake-device';
 import { pressControls } from '../support/press';
 import { launchApp, waitForEngine } from '../support/render-app';
 import { createSignedInApp } from '../support/signed-in-app';
 
 const STORAGE_FAILURE_TITLE = 'Can’t save or send reports';
 
+const neverResolve = () => new Promise<never>(() => undefined);
+
 beforeEach(() => i18n.changeLanguage('en'));
+beforeEach(() => useContent.setState(BUNDLED_CONTENT));
 
 /** Launches a signed-in phone, whose database opens only when `finishOpening` is called. */
 async function launchWithSlowDatabase({ path = '/', userName = 'mei', language = 'en' } = {}) {
@@ -47,6 +54,26 @@ describe('while the database is opening', () => {
     const { device } = await launchWithSlowDatabase();
     await pressControls(/^Injured/, 'Call now');
     expect(device.dialer.phone.dialled).toEqual(['1823']);
+  });
+
+  test('the hotline is the operator’s, as of the last launch', async () => {
+    const { device, model, renderPath } = await createSignedInApp('mei');
+    model.publishContent(withHotline(BUNDLED_CONTENT, '55500100'));
+    await renderPath('/report/emergency?status=injured');
+    await screen.findByText('5550 0100');
+    screen.unmount();
+    useContent.setState(BUNDLED_CONTENT);
+
+    launchApp('/', { ...device, openDatabase: neverResolve });
+    await pressControls(/^Injured/, 'Call now');
+    expect(device.dialer.phone.dialled).toEqual(['55500100']);
+  });
+
+  test('the hotline is the bundled one if the cached contacts are truncated', async () => {
+    const device = createFakeDevice({ openDatabase: neverResolve });
+    device.launchCache.write('contacts', '[{"phone":"5550');
+    launchApp('/report/emergency?status=injured', device);
+    expect(await screen.findByText('1823')).toBeOnTheScreen();
   });
 
   test('the first render is in the chosen language', async () => {

@@ -16,16 +16,16 @@ const noSignal = () => Promise.reject(new Error('The Internet connection appears
 export function createNodeDevice(changes: Changes = {}) {
   const listeners = new Set<() => void>();
   let secret: string | null = null;
-  let cachedLanguage = '';
+  const cachedTexts = new Map<string, string>();
   return {
     apiUrl: 'http://tidecall.invalid',
     appVersion: '1.1.0',
     httpAdapter: changes.apiUrl ? 'http' : noSignal,
     openDatabase: changes.openDatabase ?? nodeDatabase(),
     tokens: { read: async () => secret, write: async (text: string) => void (secret = text) },
-    languageCache: {
-      read: () => cachedLanguage,
-      write: (language: string) => void (cachedLanguage = language),
+    launchCache: {
+      read: (key: string) => cachedTexts.get(key) ?? '',
+      write: (key: string, text: string) => void cachedTexts.set(key, text),
     },
     clock: systemClock,
     random: { uuid: () => randomUUID(), bytes: (count: number) => randomBytes(count) },

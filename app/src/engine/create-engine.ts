@@ -87,7 +87,7 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
 
   const shared = { account, api, clock, database, preferences, random, serverClock, store };
   const session = createSession({ ...shared, accountData, credentials, ownership, revocations });
-  const languageChoice = createLanguageChoice(preferences, session, device.languageCache);
+  const languageChoice = createLanguageChoice(preferences, session, device.launchCache);
   const reports = createReports({ ...shared, ownership });
   let queue: Queue | undefined;
   return {

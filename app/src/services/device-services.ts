@@ -5,7 +5,7 @@ import type { SqlConnection } from './database/database';
 import type { DatePicker } from './date-picker/date-picker';
 import type { Dialer } from './dialer/dialer';
 import type { PhotoFiles } from './files/photo-files';
-import type { LanguageCache } from './language-cache/language-cache';
+import type { LaunchCache } from './launch-cache/launch-cache';
 import type { Locator } from './locator/locator';
 import type { MapSurface } from './map/map-surface';
 import type { NetworkMonitor } from './network/network-monitor';
@@ -21,7 +21,7 @@ export interface EngineDevice extends TransportDevice {
   openDatabase: () => Promise<SqlConnection>;
   tokens: TokenStore;
   files: PhotoFiles;
-  languageCache: LanguageCache;
+  launchCache: LaunchCache;
   network: NetworkMonitor;
   random: Random;
 }

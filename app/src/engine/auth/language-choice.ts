@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { coalesce } from '../../lib/coalesce';
 import { getSenderId } from '../../models/session-state';
 import type { Preferences } from '../../services/database/preferences';
-import type { LanguageCache } from '../../services/language-cache/language-cache';
+import type { LaunchCache } from '../../services/launch-cache/launch-cache';
 import type { Session } from './session';
 
 const NEXT_USER = 'next';
@@ -26,16 +26,12 @@ export interface LanguageChoice {
 export function createLanguageChoice(
   preferences: Preferences,
   session: Session,
-  cache: LanguageCache,
+  cache: LaunchCache,
 ): LanguageChoice {
   const getLanguage = () => preferences.get(CHOICE)?.language;
 
-  function updateCache(language = '') {
-    if (cache.read() !== language) cache.write(language);
-  }
-
   function saveChoice(language: Language, owedTo: string | null) {
-    updateCache(language);
+    cache.write('language', language);
     return preferences.set(CHOICE, { language, owedTo });
   }
 
@@ -52,7 +48,7 @@ export function createLanguageChoice(
     if (getLanguage() === language) await saveChoice(language, null);
   }
 
-  updateCache(getLanguage());
+  cache.write('language', getLanguage() ?? '');
   return {
     get: getLanguage,
     set: (language) => saveChoice(language, getSenderId(session.getState()) ?? NEXT_USER),

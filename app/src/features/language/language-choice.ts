@@ -1,15 +1,15 @@
 import { LANGUAGES, type Language } from '@tidecall/core/language';
 import type { Engine } from '../../engine/create-engine';
 import { i18n } from '../../locales/i18n';
-import type { LanguageCache } from '../../services/language-cache/language-cache';
+import type { LaunchCache } from '../../services/launch-cache/launch-cache';
 
 // The translations are bundled, so the change is complete before the promise is returned.
 async function showLanguage(language: Language | undefined) {
   if (language && language !== i18n.language) await i18n.changeLanguage(language);
 }
 
-export function applyCachedLanguage(cache: LanguageCache): void {
-  const cachedText = cache.read();
+export function applyCachedLanguage(cache: LaunchCache): void {
+  const cachedText = cache.read('language');
   void showLanguage(LANGUAGES.find((language) => language === cachedText));
 }
 

@@ -40,14 +40,15 @@ function StartCards() {
  */
 export function StartScreen() {
   const { t } = useTranslation();
-  const [viewportHeight, setViewportHeight] = useState(CARD_AREA_HEIGHT);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const statusAreaHeight = Math.max(0, viewportHeight - CARD_AREA_HEIGHT);
   return (
     <Screen title={t('common.appName')} action={<LanguageButton />}>
       <ScrollView
         contentContainerClassName="grow px-4"
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
-        <View className="grow gap-2" style={{ minHeight: viewportHeight - CARD_AREA_HEIGHT }}>
+        <View className="grow gap-2" style={{ minHeight: statusAreaHeight }}>
           <Heading variant="strong" colour="muted">
             {t('start.question')}
           </Heading>

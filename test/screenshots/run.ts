@@ -58,6 +58,8 @@ try {
   await phone.openTab('Profile');
   await phone.choose('繁體中文');
   await phone.page.emulateMedia({ colorScheme: 'dark' });
+  // A component can miss the change if another renders before Chromium has sent the event.
+  await phone.page.reload();
   await phone.openTab('圖鑑');
   await expect(phone.text('中華白海豚')).toBeVisible();
   await saveScreenshot('guide');

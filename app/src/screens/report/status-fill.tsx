@@ -1,12 +1,7 @@
 import type { Status } from '@tidecall/core/reports/vocabulary';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Swells } from '../../art/swells';
 import { STATUS_COLOURS } from '../../config/theme';
-
-const SWELLS = [
-  'M0 66C50 52 96 78 160 64S280 26 360 40V80H0Z',
-  'M0 78C70 68 130 86 200 72S310 52 360 62V80H0Z',
-];
 
 /** Fills its parent with a status's colour. The swells only darken it, so white text keeps its contrast. */
 export function StatusFill({ status }: { status: Status }) {
@@ -16,11 +11,7 @@ export function StatusFill({ status }: { status: Status }) {
       className="pointer-events-none absolute inset-0"
       style={{ backgroundColor: STATUS_COLOURS[status] }}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 360 80" preserveAspectRatio="none">
-        {SWELLS.map((swell) => (
-          <Path key={swell} d={swell} fill="black" fillOpacity={0.11} />
-        ))}
-      </Svg>
+      <Swells color="black" />
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Swells } from '../../../art/swells';
 import { Screen } from '../../../components/screen';
 import { Heading } from '../../../components/text';
 import { startReport } from '../../../features/draft/open-report';
 import { LanguageButton } from '../../../features/language/language-button';
+import { usePalette } from '../../../hooks/use-palette';
 import { EngineBoundary } from '../../../providers/engine-boundary';
 import { useOpenIncidents, useUnfinishedReports } from '../../../queries/own-reports';
 import { StatusButtons } from '../status-buttons';
@@ -40,10 +42,14 @@ function StartCards() {
  */
 export function StartScreen() {
   const { t } = useTranslation();
+  const { accent } = usePalette();
   const [viewportHeight, setViewportHeight] = useState(0);
   const statusAreaHeight = Math.max(0, viewportHeight - CARD_AREA_HEIGHT);
   return (
     <Screen title={t('common.appName')} action={<LanguageButton />}>
+      <View aria-hidden className="absolute bottom-0 w-full" style={{ height: CARD_AREA_HEIGHT }}>
+        <Swells color={accent} />
+      </View>
       <ScrollView
         contentContainerClassName="grow px-4"
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}

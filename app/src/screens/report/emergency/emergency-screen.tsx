@@ -1,7 +1,7 @@
 import { inLanguage } from '@tidecall/core/language';
 import { STATUS_NAMES } from '@tidecall/core/reports/status-names';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusDrawing } from '../../../art/status-drawing';
@@ -29,9 +29,9 @@ const SCROLL_THRESHOLD = 24;
 // "More advice" scrolls by a page, less the part that it covers and a line.
 const PAGE_OVERLAP = 104;
 
-export function EmergencyScreen() {
+// Memoised, since the report's id is added to the route's parameters before the first frame.
+const EmergencyPanel = memo(function EmergencyPanel({ isFromDetails }: { isFromDetails: boolean }) {
   const { t } = useTranslation();
-  const { from } = useLocalSearchParams();
   const { form, save } = useDraft();
   const { scrollRef, contentRef, anchor, showFirstOf, scrollToOffset } = useFormScroll();
   const [isAtTop, setAtTop] = useState(true);
@@ -48,7 +48,7 @@ export function EmergencyScreen() {
   };
   const onward = {
     label: t('emergency.continue'),
-    onPress: from === 'details' ? returnToDetails : () => router.navigate('/report/capture'),
+    onPress: isFromDetails ? returnToDetails : () => router.navigate('/report/capture'),
   };
   const emblem = (
     <View className="mr-2 rounded-xl p-1" style={{ backgroundColor: STATUS_COLOURS[status] }}>
@@ -93,4 +93,8 @@ export function EmergencyScreen() {
       {isAtTop && <MoreBelow onPress={() => scrollToOffset(pageHeight.current - PAGE_OVERLAP)} />}
     </Screen>
   );
+});
+
+export function EmergencyScreen() {
+  return <EmergencyPanel isFromDetails={useLocalSearchParams().from === 'details'} />;
 }

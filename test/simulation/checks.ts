@@ -84,7 +84,12 @@ export async function checkAccount(run: SimulationRun) {
 
 function checkRecord(expected: ExpectedReport, local: LocalReport, report: Report, isRefused) {
   const { refCode, submittedForms } = expected;
-  const { count, notes, observedAt, state, timeEstimated } = applyCorrections(report);
+  const { count, notes, state, ...storedFields } = applyCorrections(report);
+  // A time correction is part of the pending edit, so it waits for as long as that is refused.
+  const { observedAt, timeEstimated } = {
+    ...storedFields,
+    ...(isRefused && local.pending?.changedFields),
+  };
   assert.equal(notes === submittedForms.at(-1)!.notes, !isRefused, `edit dropped: ${refCode}`);
   assert.equal(count, expected.counts.at(-1) ?? 1, `edit undone: the count of ${refCode}`);
   const timeErrorMs = Math.abs(Date.parse(observedAt) - expected.observedAt);

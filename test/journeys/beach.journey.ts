@@ -35,6 +35,9 @@ test('90 minutes on a beach, partly offline, end with one timeline on both phone
   const latestUpdate = responder.page.getByRole('status', { name: 'Latest update' });
 
   async function advanceMinutes(minutes: number) {
+    // After a reload, a jump of the clock would fire the timeout of the icon font's request.
+    for (const { page } of phones)
+      await expect(page.locator('[style*=ionicons]').first()).toBeAttached();
     await server.advanceClock(minutes * MINUTE_MS);
     await Promise.all(phones.map(({ page }) => page.clock.fastForward(minutes * MINUTE_MS)));
   }

@@ -48,6 +48,20 @@ export function rejectArray<Schema extends v.GenericSchema>(schema: Schema) {
   );
 }
 
+/** Makes `schema` optional, and reads each of `blankValues` as absent, as in `?state=&from=`. */
+export function allowBlank<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  blankValues: unknown[] = [''],
+) {
+  return v.optional(
+    v.pipe(
+      v.unknown(),
+      v.transform((value): unknown => (blankValues.includes(value) ? undefined : value)),
+      v.optional(schema),
+    ),
+  );
+}
+
 /** The output of `schema`, or undefined if `input` is invalid. */
 export function tryParse<Output>(
   schema: v.GenericSchema<unknown, Output>,

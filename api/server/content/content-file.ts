@@ -1,4 +1,4 @@
-import { emailAddress } from '@tidecall/core/base-schemas';
+import { allowBlank, emailAddress } from '@tidecall/core/base-schemas';
 import { inconsistenciesOf } from '@tidecall/core/content/consistency';
 import {
   contentSchema,
@@ -45,21 +45,13 @@ const region = v.pipe(
   ),
 );
 
-function allowBlank(schema: v.GenericSchema<unknown, string>) {
-  return v.optional(
-    v.pipe(
-      v.unknown(),
-      v.transform((value): unknown => (value === '' || value === null ? undefined : value)),
-      v.optional(schema),
-    ),
-  );
-}
+const BLANK_VALUES = ['', null];
 
 const fileOperatorSchema = v.pipe(
   v.strictObject({
     ...operatorSchema.entries,
-    email: allowBlank(v.message(emailAddress, 'Invalid email address')),
-    phone: allowBlank(phone),
+    email: allowBlank(v.message(emailAddress, 'Invalid email address'), BLANK_VALUES),
+    phone: allowBlank(phone, BLANK_VALUES),
   }),
   v.check((operator) => Boolean(operator.email ?? operator.phone), 'needs an email or a phone'),
 );

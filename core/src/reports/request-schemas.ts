@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_NAME_CHARACTERS } from '../accounts/limits';
-import { calendarDate, finiteNumber, integer } from '../base-schemas';
+import { allowBlank, calendarDate, finiteNumber, integer } from '../base-schemas';
 import { problem } from '../errors';
 import {
   boundedInteger,
@@ -185,17 +185,6 @@ function dayOrInstant(intoDayMs: number) {
     v.check((text) => v.is(instant, text)),
   );
   return v.union([instant, day], problem('invalid'));
-}
-
-/** An empty query parameter, as in `?state=&from=`, is treated as absent. */
-function allowBlank<Output>(schema: v.GenericSchema<unknown, Output>) {
-  return v.optional(
-    v.pipe(
-      v.unknown(),
-      v.transform((value): unknown => (value === '' ? undefined : value)),
-      v.optional(schema),
-    ),
-  );
 }
 
 const booleanParameter = v.pipe(v.string(), v.parseBoolean());

@@ -9,10 +9,8 @@ import {
 } from '@tidecall/core/reports/vocabulary';
 import * as v from 'valibot';
 import { pinEvidenceSchema, pinSchema } from '../position/pin-schemas';
+import type { SchemaShape } from '../schema-shape';
 import type { DraftPhoto, ReportForm } from './report-form';
-
-/** Requires a schema for every key of `Value`, optional keys included, and for no other key. */
-type SchemaShape<Value> = { [Key in keyof Value]-?: v.GenericSchema<unknown, Value[Key]> };
 
 export const draftPhotoSchema = v.object({
   id: v.string(),

@@ -1,22 +1,20 @@
 import { finiteNumber } from '@tidecall/core/base-schemas';
 import * as v from 'valibot';
+import type { SchemaShape } from '../schema-shape';
 import { PIN_SOURCES, type Fix, type Pin, type Spot } from './pin';
 import type { PhotoEvidence, PinEvidence } from './pin-evidence';
-
-/** Requires a schema for optional fields too, which parsing would otherwise strip. */
-type Shape<Type> = { [Key in keyof Required<Type>]: v.GenericSchema<unknown, Type[Key]> };
 
 const spotShape = {
   lat: finiteNumber,
   lng: finiteNumber,
   accuracyM: v.nullable(finiteNumber),
-} satisfies Shape<Spot>;
+} satisfies SchemaShape<Spot>;
 
 const fixSchema = v.object({
   ...spotShape,
   at: finiteNumber,
   speedMps: v.optional(finiteNumber),
-} satisfies Shape<Fix>);
+} satisfies SchemaShape<Fix>);
 
 const photoEvidenceSchema = v.object({
   fileName: v.string(),
@@ -28,14 +26,14 @@ const photoEvidenceSchema = v.object({
   isGpsUnreliable: v.optional(v.boolean()),
   isGpsRejected: v.optional(v.boolean()),
   contentHash: v.optional(v.string()),
-} satisfies Shape<PhotoEvidence>);
+} satisfies SchemaShape<PhotoEvidence>);
 
 export const pinSchema = v.object({
   ...spotShape,
   source: v.picklist(PIN_SOURCES),
   estimated: v.boolean(),
   confirmed: v.boolean(),
-} satisfies Shape<Pin>) satisfies v.GenericSchema<unknown, Pin>;
+} satisfies SchemaShape<Pin>) satisfies v.GenericSchema<unknown, Pin>;
 
 export const pinEvidenceSchema = v.object({
   begunAt: finiteNumber,
@@ -45,4 +43,4 @@ export const pinEvidenceSchema = v.object({
   declined: v.array(v.string()),
   pinConfirmedFor: v.optional(finiteNumber),
   isTimeConfirmed: v.optional(v.boolean()),
-} satisfies Shape<PinEvidence>) satisfies v.GenericSchema<unknown, PinEvidence>;
+} satisfies SchemaShape<PinEvidence>) satisfies v.GenericSchema<unknown, PinEvidence>;

@@ -1,5 +1,6 @@
 import type { Species } from '@tidecall/core/content/schemas';
 import type { Status } from '@tidecall/core/reports/vocabulary';
+import isEqual from 'fast-deep-equal';
 import type { Engine } from '../../engine/create-engine';
 import { newForm, withSpecies } from '../../models/form/form-changes';
 import type { ReportForm } from '../../models/form/report-form';
@@ -29,7 +30,9 @@ export function beginDraft(
 /** Fills a new form's blank contact fields from the profile, and its activity from earlier today. */
 export function prefillForm(form: ReportForm, engine: Engine, now: Date): ReportForm {
   const activity = form.activity ?? recallActivity(engine, now);
-  return { ...withProfileContact(form, engine), activity };
+  const prefilledForm = { ...withProfileContact(form, engine), activity };
+  // The draft store skips its render and its write if it gets the same object back.
+  return isEqual(prefilledForm, form) ? form : prefilledForm;
 }
 
 /** A new sighting of the same kind of animal, in the same setting and activity as `previous`. */

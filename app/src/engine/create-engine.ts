@@ -99,7 +99,7 @@ async function createEngine(device: EngineDevice): Promise<Engine> {
     session,
     languageChoice,
     reports,
-    // Created on first use, so that the first screen does not wait for its modules.
+    // Created on first use, so that opening the engine blocks the JavaScript thread for less time.
     get queue() {
       return (queue ??= createQueue({
         ...shared,

@@ -34,7 +34,7 @@ export function createAccountData(dependencies: Dependencies): AccountData {
 
   async function wipeUser(userId: string) {
     const releasedIds = getReleasedIdsPreference(userId);
-    await ownership.reclaim(userId, preferences.get(releasedIds) ?? []);
+    await ownership.reclaimReports(userId, preferences.get(releasedIds) ?? []);
     await preferences.set(releasedIds, undefined);
     // Matching on values covers every feature's preferences, with no list of keys to keep in step.
     const ids = [userId, ...(await ownership.listOwnedIds(userId))];

@@ -10,7 +10,7 @@ export interface ReportOwnership {
   /** Makes the unsent reports that `userId` edited in this launch ownerless. Returns their ids. */
   releaseEdited(userId: string): Promise<string[]>;
   /** Gives those of `reportIds` that are still ownerless back to `userId`. */
-  reclaim(userId: string, reportIds: string[]): Promise<void>;
+  reclaimReports(userId: string, reportIds: string[]): Promise<void>;
   /** Records that `reportId` was first submitted while nobody could send it. */
   markProvisional(reportId: string): void;
   /**
@@ -44,7 +44,7 @@ export function createReportOwnership(
       });
       return releasedIds;
     },
-    reclaim: (userId, reportIds) =>
+    reclaimReports: (userId, reportIds) =>
       store.change(reportIds, (report) =>
         report?.ownerId === null
           ? { action: 'save', report: { ...report, ownerId: userId } }
